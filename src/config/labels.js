@@ -1,0 +1,51 @@
+// The words and icons that stand for enum values on screens, in the PDF and in notifications.
+
+export const APPOINTMENT_TYPES = {
+  clinic: { label: 'Clinic', icon: 'stethoscope' },
+  chemo: { label: 'Chemo', icon: 'iv-bag' },
+  radiation: { label: 'Radiation', icon: 'radioactive' },
+  scan: { label: 'Scan', icon: 'radiology-box-outline' },
+  lab: { label: 'Lab', icon: 'test-tube' },
+  other: { label: 'Other', icon: 'calendar-heart' },
+};
+
+export const MEDICATION_ROUTES = {
+  oral: { label: 'By mouth', phrase: 'by mouth', icon: 'pill' },
+  IV: { label: 'IV', phrase: 'by IV', icon: 'iv-bag' },
+  injection: { label: 'Injection', phrase: 'by injection', icon: 'needle' },
+  topical: {
+    label: 'On the skin',
+    phrase: 'on the skin',
+    icon: 'lotion-outline',
+  },
+  other: { label: 'Other', phrase: null, icon: 'medication-outline' },
+};
+
+export const SIDE_EFFECT_KINDS = {
+  nausea: { label: 'Nausea', icon: 'stomach' },
+  vomiting: { label: 'Vomiting', icon: 'emoticon-sick-outline' },
+  fever: { label: 'Fever', icon: 'thermometer' },
+  pain: { label: 'Pain', icon: 'flash-outline' },
+  fatigue: { label: 'Fatigue', icon: 'sleep' },
+  mouthSores: { label: 'Mouth sores', icon: 'tooth-outline' },
+  diarrhea: { label: 'Diarrhea', icon: 'toilet' },
+  rash: { label: 'Rash', icon: 'allergy' },
+  other: { label: 'Other', icon: 'note-text-outline' },
+};
+
+export const SEVERITY_LABELS = {
+  1: 'Mild',
+  2: 'Moderate',
+  3: 'Severe',
+  4: 'Very severe',
+};
+
+export const MOOD_LABELS = {
+  1: 'Awful',
+  2: 'Low',
+  3: 'Okay',
+  4: 'Good',
+  5: 'Great',
+};
+
+export const ROLE_LABELS = { owner: 'Owner', caregiver: 'Caregiver' };

@@ -1,0 +1,20 @@
+/** Input limits. The server enforces the same values; `validationCases.json` tests both. */
+export const LIMITS = {
+  displayNameLength: 60,
+  nameLength: 200,
+  phoneLength: 60,
+  noteLength: 4000,
+  allergyCount: 50,
+  dailyTimeCount: 6,
+  scheduleCount: 500,
+  cycleDayCount: 366,
+  photoCount: 5,
+  doseAmount: 1000000,
+  bloodCount: 1000000,
+  minimumTemperatureC: 34,
+  maximumTemperatureC: 43,
+  minimumFeverThresholdC: 37,
+  maximumFeverThresholdC: 38,
+  minimumDate: '1900-01-01',
+  maximumDate: '2200-12-31',
+};

@@ -1,0 +1,7 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+export const calendarSlice = createSlice({
+  name: 'calendar',
+  initialState: {},
+  reducers: {},
+});

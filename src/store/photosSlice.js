@@ -1,0 +1,7 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+export const photosSlice = createSlice({
+  name: 'photos',
+  initialState: {},
+  reducers: {},
+});

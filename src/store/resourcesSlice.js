@@ -1,0 +1,7 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+export const resourcesSlice = createSlice({
+  name: 'resources',
+  initialState: {},
+  reducers: {},
+});
