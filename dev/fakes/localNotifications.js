@@ -71,11 +71,7 @@ export function createFakeLocalNotifications({
   async function getPermission() {
     const isAndroid = platform === 'android';
     return {
-      // Android reports a permission that was never requested as denied.
-      status:
-        isAndroid && state.permission === 'undetermined'
-          ? 'denied'
-          : state.permission,
+      status: state.permission,
       canScheduleExactly: !isAndroid || state.canScheduleExactly,
       hasBlockedChannel: isAndroid && state.hasBlockedChannel,
     };

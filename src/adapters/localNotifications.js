@@ -1,3 +1,6 @@
+import escape from 'lodash/escape';
+import unescape from 'lodash/unescape';
+import { Platform } from 'react-native';
 import notifee, {
   AlarmType,
   AndroidImportance,
@@ -47,14 +50,18 @@ const PERMISSION_STATUSES = {
   [AuthorizationStatus.PROVISIONAL]: 'granted',
 };
 
+// Android parses the title and the body as HTML.
+const encodeText = text => (Platform.OS === 'android' ? escape(text) : text);
+const decodeText = text => (Platform.OS === 'android' ? unescape(text) : text);
+
 function toLibraryNotification(notification) {
   const { id, channel, title, body, patientId, at, phoneTimeZone } =
     notification;
   const isUrgent = URGENT_CHANNEL_IDS.includes(channel);
   return {
     id,
-    title,
-    body,
+    title: encodeText(title),
+    body: encodeText(body),
     // The library rejects null and undefined values in `data`.
     data: {
       channel,
@@ -82,8 +89,8 @@ function fromLibraryNotification({ id, title, body, data = {} }) {
   return {
     id,
     channel: data.channel,
-    title,
-    body,
+    title: decodeText(title),
+    body: decodeText(body),
     patientId: data.patientId || null,
     at: data.at || undefined,
     phoneTimeZone: data.phoneTimeZone || undefined,
@@ -144,7 +151,6 @@ export function createLocalNotifications() {
   return {
     subscribeToPresses: registerPressHandlers(),
 
-    /** On Android, `status` is "denied" also before the first request. */
     async getPermission() {
       const settings = await notifee.getNotificationSettings();
       const channels = await notifee.getChannels();
