@@ -1,0 +1,33 @@
+import { Text } from 'react-native';
+import { TYPOGRAPHY } from '../../config/theme';
+import { useAppTheme } from '../../hooks/useAppTheme';
+
+const MUTED_VARIANTS = ['label', 'secondary', 'caption'];
+const HEADING_VARIANTS = [
+  'display',
+  'screenTitle',
+  'sheetTitle',
+  'sectionTitle',
+];
+const MAXIMUM_HEADING_SCALE = 1.5;
+
+/** Text in a `TYPOGRAPHY` variant. `color` is a theme color token. */
+export function AppText({ variant = 'body', color, style, ...props }) {
+  const { colors } = useAppTheme();
+  const defaultColor = MUTED_VARIANTS.includes(variant)
+    ? 'onSurfaceVariant'
+    : 'onSurface';
+  const isHeading = HEADING_VARIANTS.includes(variant);
+  return (
+    <Text
+      role={isHeading ? 'heading' : undefined}
+      maxFontSizeMultiplier={isHeading ? MAXIMUM_HEADING_SCALE : undefined}
+      style={[
+        TYPOGRAPHY[variant],
+        { color: colors[color ?? defaultColor] },
+        style,
+      ]}
+      {...props}
+    />
+  );
+}

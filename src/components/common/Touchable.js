@@ -1,0 +1,25 @@
+import { StyleSheet, View } from 'react-native';
+import { TouchableRipple } from 'react-native-paper';
+
+/**
+ * A pressable area with the platform's press feedback. `style` shapes the area and
+ * `contentStyle` lays out its children.
+ */
+export function Touchable({
+  style,
+  contentStyle,
+  children,
+  role = 'button',
+  ...props
+}) {
+  return (
+    <TouchableRipple role={role} style={[styles.area, style]} {...props}>
+      <View style={[styles.content, contentStyle]}>{children}</View>
+    </TouchableRipple>
+  );
+}
+
+const styles = StyleSheet.create({
+  area: { overflow: 'hidden' },
+  content: { flexGrow: 1 },
+});

@@ -1,0 +1,40 @@
+import { StyleSheet } from 'react-native';
+import Modal from 'react-native-modal';
+import { SCRIM_OPACITY } from '../../config/theme';
+import { useAppTheme } from '../../hooks/useAppTheme';
+import { useReducedMotion } from '../../hooks/useReducedMotion';
+import { SheetFrame } from '../common/SheetFrame';
+
+const ANIMATION_MILLISECONDS = 180;
+
+/** The only use of react-native-modal: a bottom sheet above everything else. */
+export function DialogModal({ label, isVisible, onClose, onHidden, children }) {
+  const { colors } = useAppTheme();
+  // The library reads 0 as "use the default duration".
+  const duration = useReducedMotion() ? 1 : ANIMATION_MILLISECONDS;
+  return (
+    <Modal
+      aria-label={label}
+      isVisible={isVisible}
+      onBackButtonPress={onClose}
+      onModalHide={onHidden}
+      backdropColor={colors.scrim}
+      backdropOpacity={SCRIM_OPACITY}
+      animationInTiming={duration}
+      animationOutTiming={duration}
+      backdropTransitionInTiming={duration}
+      // These two props prevent the backdrop from flickering on close.
+      backdropTransitionOutTiming={1}
+      hideModalContentWhileAnimating
+      statusBarTranslucent
+      navigationBarTranslucent
+      style={styles.modal}
+    >
+      <SheetFrame onClose={onClose}>{children}</SheetFrame>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  modal: { margin: 0 },
+});

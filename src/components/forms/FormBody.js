@@ -1,0 +1,71 @@
+import { FormProvider } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { SPACING } from '../../config/theme';
+import { useAppTheme } from '../../hooks/useAppTheme';
+import { useFormSubmission } from '../../hooks/useFormSubmission';
+import { useKeyboardVisibility } from '../../hooks/useKeyboardVisibility';
+import { AppButton } from '../common/AppButton';
+import { Banner } from '../common/Banner';
+import { FieldScrollView } from './FieldScrollView';
+
+/**
+ * Scrolling fields with the submit button pinned below them. `summary` sits above the button while
+ * the keyboard is closed. `form`, `onSubmit` and `onSaved` are those of `useFormSubmission`.
+ */
+export function FormBody({
+  form,
+  onSubmit,
+  onSaved,
+  submitLabel,
+  summary,
+  hasDivider,
+  children,
+}) {
+  const { colors } = useAppTheme();
+  const insets = useSafeAreaInsets();
+  const isKeyboardVisible = useKeyboardVisibility();
+  const { submitForm, isSubmitting, errorMessage } = useFormSubmission({
+    form,
+    onSubmit,
+    onSaved,
+  });
+  const paddingBottom = SPACING.md + (isKeyboardVisible ? 0 : insets.bottom);
+
+  return (
+    <FormProvider {...form}>
+      <FieldScrollView style={styles.fields}>{children}</FieldScrollView>
+      <View
+        style={[
+          styles.footer,
+          hasDivider && styles.divider,
+          {
+            paddingBottom,
+            backgroundColor: colors.surface,
+            borderColor: colors.outlineVariant,
+          },
+        ]}
+      >
+        {errorMessage && (
+          <Banner tone="error" message={errorMessage} isAnnounced />
+        )}
+        {!isKeyboardVisible && summary}
+        <AppButton
+          label={submitLabel}
+          onPress={submitForm}
+          isLoading={isSubmitting}
+        />
+      </View>
+    </FormProvider>
+  );
+}
+
+const styles = StyleSheet.create({
+  fields: { paddingTop: SPACING.xs },
+  footer: {
+    gap: SPACING.md,
+    paddingHorizontal: SPACING.lg,
+    paddingTop: SPACING.xs,
+  },
+  divider: { borderTopWidth: 1, paddingTop: SPACING.md },
+});

@@ -1,0 +1,104 @@
+import { useEffect, useMemo, useState } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import {
+  RADII,
+  SPACING,
+  TAB_BAR_HEIGHT,
+  TOUCH_TARGET_SIZE,
+} from '../../config/theme';
+import { SnackbarContext, SnackbarHeightContext } from '../../context/contexts';
+import { useAppTheme } from '../../hooks/useAppTheme';
+import { AppText } from '../common/AppText';
+import { Touchable } from '../common/Touchable';
+
+const MESSAGE_MILLISECONDS = 4000;
+const ACTION_MILLISECONDS = 8000;
+
+function Snackbar({ snackbar, onHide, onHeightChange }) {
+  const { colors } = useAppTheme();
+  const insets = useSafeAreaInsets();
+  const { message, action } = snackbar;
+
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(snackbar.message);
+    const timer = setTimeout(
+      onHide,
+      snackbar.action ? ACTION_MILLISECONDS : MESSAGE_MILLISECONDS,
+    );
+    return () => clearTimeout(timer);
+  }, [snackbar, onHide]);
+
+  function handleActionPress() {
+    onHide();
+    action.onPress();
+  }
+
+  const bottom = insets.bottom + TAB_BAR_HEIGHT + SPACING.sm;
+  return (
+    <View
+      onLayout={event => onHeightChange(event.nativeEvent.layout.height)}
+      style={[
+        styles.snackbar,
+        { bottom, backgroundColor: colors.inverseSurface },
+      ]}
+    >
+      <AppText color="inverseOnSurface" style={styles.message}>
+        {message}
+      </AppText>
+      {action && (
+        <Touchable onPress={handleActionPress} contentStyle={styles.action}>
+          <AppText variant="button" color="inversePrimary">
+            {action.label}
+          </AppText>
+        </Touchable>
+      )}
+    </View>
+  );
+}
+
+/** Shows one snackbar at a time, above the tab bar. */
+export function SnackbarProvider({ children }) {
+  const [snackbar, setSnackbar] = useState(null);
+  const [height, setHeight] = useState(0);
+  const controls = useMemo(
+    () => ({
+      showSnackbar: (message, action) => setSnackbar({ message, action }),
+      hideSnackbar: () => setSnackbar(null),
+    }),
+    [],
+  );
+
+  return (
+    <SnackbarContext value={controls}>
+      <SnackbarHeightContext value={snackbar ? height : 0}>
+        {children}
+      </SnackbarHeightContext>
+      {snackbar && (
+        <Snackbar
+          snackbar={snackbar}
+          onHide={controls.hideSnackbar}
+          onHeightChange={setHeight}
+        />
+      )}
+    </SnackbarContext>
+  );
+}
+
+const styles = StyleSheet.create({
+  snackbar: {
+    position: 'absolute',
+    left: SPACING.lg,
+    right: SPACING.lg,
+    flexDirection: 'row',
+    alignItems: 'center',
+    borderRadius: RADII.control,
+    overflow: 'hidden',
+  },
+  message: { flex: 1, paddingHorizontal: SPACING.lg, paddingVertical: 14 },
+  action: {
+    minHeight: TOUCH_TARGET_SIZE,
+    justifyContent: 'center',
+    paddingHorizontal: SPACING.lg,
+  },
+});

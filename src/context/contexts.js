@@ -1,0 +1,25 @@
+import { createContext } from 'react';
+
+/** `{services, adapters}` from the entry point. */
+export const DependencyContext = createContext(null);
+
+/** The current instant. */
+export const NowContext = createContext(null);
+
+/** `{timeZone, today, uses24HourClock}`: the patient's zone in a patient's screens, else the phone's. */
+export const TimeZoneContext = createContext(null);
+
+/** The patient whose screens are rendered. */
+export const PatientContext = createContext(null);
+
+/** `openDialog(dialog)`, which resolves to the answer. */
+export const DialogContext = createContext(null);
+
+/** `{showSnackbar, hideSnackbar}`. */
+export const SnackbarContext = createContext(null);
+
+/** The height of the visible snackbar, or 0. */
+export const SnackbarHeightContext = createContext(0);
+
+/** Lets a form field ask its scroll view to keep it visible. */
+export const FieldScrollContext = createContext(null);

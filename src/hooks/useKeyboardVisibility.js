@@ -1,0 +1,15 @@
+import { useEffect, useState } from 'react';
+import { Keyboard } from 'react-native';
+
+/** Returns whether the on-screen keyboard is open. */
+export function useKeyboardVisibility() {
+  const [isVisible, setIsVisible] = useState(false);
+  useEffect(() => {
+    const subscriptions = [
+      Keyboard.addListener('keyboardDidShow', () => setIsVisible(true)),
+      Keyboard.addListener('keyboardDidHide', () => setIsVisible(false)),
+    ];
+    return () => subscriptions.forEach(subscription => subscription.remove());
+  }, []);
+  return isVisible;
+}

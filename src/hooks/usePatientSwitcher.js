@@ -1,0 +1,47 @@
+import { useNavigation } from '@react-navigation/native';
+import { useStore } from 'react-redux';
+import { ROLE_LABELS } from '../config/labels';
+import { selectPatients } from '../store/selectors';
+import { useAction } from './useAction';
+import { useDialogs } from './useDialogs';
+import { usePatient } from './usePatient';
+import { useServices } from './useServices';
+
+const ALL_PATIENTS = 'allPatients';
+
+/** Returns a function that offers the user's patients and switches to the chosen one. */
+export function usePatientSwitcher() {
+  const navigation = useNavigation();
+  const store = useStore();
+  const { patients } = useServices();
+  const { chooseOption } = useDialogs();
+  const [runAction] = useAction();
+  const patient = usePatient();
+
+  return () =>
+    runAction(async () => {
+      const choice = await chooseOption({
+        title: 'Switch child',
+        selectedValue: patient.id,
+        options: [
+          ...selectPatients(store.getState()).map(({ id, name, role }) => ({
+            value: id,
+            label: name,
+            description: ROLE_LABELS[role],
+            avatarName: name,
+          })),
+          {
+            value: ALL_PATIENTS,
+            label: 'All patients',
+            description: 'Add a child or see invitations',
+            icon: 'account-multiple-outline',
+          },
+        ],
+      });
+      if (choice === ALL_PATIENTS) {
+        navigation.navigate('Patients', undefined, { pop: true });
+      } else if (choice) {
+        await patients.openPatient(choice);
+      }
+    });
+}

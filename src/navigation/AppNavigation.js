@@ -1,0 +1,100 @@
+import {
+  DefaultTheme,
+  NavigationContainer,
+  useNavigationContainerRef,
+} from '@react-navigation/native';
+import { useEffect, useMemo, useRef, useState } from 'react';
+import { useSelector, useStore } from 'react-redux';
+import { useAppTheme } from '../hooks/useAppTheme';
+import { useServices } from '../hooks/useServices';
+import { useSnackbar } from '../hooks/useSnackbar';
+import { selectAccessLevel } from '../store/navigationSelectors';
+import { selectCurrentPatient, selectPatients } from '../store/selectors';
+import { RootStack } from './RootStack';
+
+const PATIENTS_STATE = { routes: [{ name: 'Patients' }] };
+const DASHBOARD_STATE = {
+  routes: [{ name: 'Patients' }, { name: 'Dashboard' }],
+};
+
+/** Opens Home of the child whose notification was pressed, or Patients if that child is unknown. */
+function useNotificationNavigation(navigationRef, isEnabled) {
+  const { notifications, patients } = useServices();
+  const store = useStore();
+  useEffect(() => {
+    if (isEnabled) {
+      return notifications.subscribeToPresses(({ patientId }) => {
+        const isKnown = selectPatients(store.getState()).some(
+          ({ id }) => id === patientId,
+        );
+        if (isKnown) {
+          patients.openPatient(patientId);
+        }
+        navigationRef.resetRoot(isKnown ? DASHBOARD_STATE : PATIENTS_STATE);
+      });
+    }
+  }, [isEnabled, navigationRef, notifications, patients, store]);
+}
+
+/** Returns to Patients when the open patient leaves the phone. */
+function usePatientRemovalNavigation(navigationRef, isEnabled) {
+  const hasPatient = useSelector(state => selectCurrentPatient(state) !== null);
+  const hadPatientRef = useRef(hasPatient);
+  useEffect(() => {
+    if (isEnabled && hadPatientRef.current && !hasPatient) {
+      navigationRef.resetRoot(PATIENTS_STATE);
+    }
+    hadPatientRef.current = hasPatient;
+  }, [isEnabled, hasPatient, navigationRef]);
+}
+
+/** The navigation container. A launch opens the dashboard of the patient that was open last. */
+export function AppNavigation() {
+  const { colors, dark } = useAppTheme();
+  const { hideSnackbar } = useSnackbar();
+  const store = useStore();
+  const navigationRef = useNavigationContainerRef();
+  const routeCountRef = useRef(0);
+  const isSignedIn = useSelector(selectAccessLevel) === 'signedIn';
+  const [isReady, setIsReady] = useState(false);
+  const [initialState] = useState(() =>
+    isSignedIn && selectCurrentPatient(store.getState())
+      ? DASHBOARD_STATE
+      : undefined,
+  );
+  const theme = useMemo(
+    () => ({
+      ...DefaultTheme,
+      dark,
+      colors: { ...DefaultTheme.colors, background: colors.background },
+    }),
+    [colors, dark],
+  );
+  useNotificationNavigation(navigationRef, isReady && isSignedIn);
+  usePatientRemovalNavigation(navigationRef, isReady && isSignedIn);
+
+  // A snackbar would cover the buttons of a sheet or form that opens under it.
+  function hideSnackbarOnPush({ routes }) {
+    if (routes.length > routeCountRef.current) {
+      hideSnackbar();
+    }
+    routeCountRef.current = routes.length;
+  }
+
+  function handleReady() {
+    routeCountRef.current = navigationRef.getRootState().routes.length;
+    setIsReady(true);
+  }
+
+  return (
+    <NavigationContainer
+      ref={navigationRef}
+      theme={theme}
+      initialState={initialState}
+      onReady={handleReady}
+      onStateChange={hideSnackbarOnPush}
+    >
+      <RootStack />
+    </NavigationContainer>
+  );
+}

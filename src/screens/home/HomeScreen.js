@@ -1,0 +1,5 @@
+import { TabScreen } from '../../components/common/TabScreen';
+
+export function HomeScreen() {
+  return <TabScreen title="Home" />;
+}

@@ -1,0 +1,23 @@
+import { StatusBar, StyleSheet, View } from 'react-native';
+import { Logo } from '../../components/common/Logo';
+import { useAppTheme } from '../../hooks/useAppTheme';
+
+/** Continues the native launch screen while storage loads. */
+export function LaunchScreen() {
+  const { colors } = useAppTheme();
+  return (
+    <View
+      accessible
+      role="progressbar"
+      aria-label="Opening Goldcrest"
+      style={[styles.screen, { backgroundColor: colors.header }]}
+    >
+      <StatusBar barStyle="light-content" />
+      <Logo size={144} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, alignItems: 'center', justifyContent: 'center' },
+});

@@ -1,0 +1,5 @@
+import { TabScreen } from '../../components/common/TabScreen';
+
+export function ReportsScreen() {
+  return <TabScreen title="Reports" />;
+}

@@ -1,0 +1,5 @@
+import { TabScreen } from '../../components/common/TabScreen';
+
+export function TrackScreen() {
+  return <TabScreen title="Track" />;
+}
