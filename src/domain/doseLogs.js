@@ -1,0 +1,34 @@
+import sortBy from 'lodash/sortBy';
+
+/** Returns when the dose was given, or when it was logged if it was skipped. */
+export function getLogTime(doseLog) {
+  return doseLog.givenAt ?? doseLog.loggedAt;
+}
+
+/** Sorts logs by `(givenAt, id)`, an order on which all phones agree. */
+export function sortDoseLogs(doseLogs) {
+  return sortBy(doseLogs, [getLogTime, 'id']);
+}
+
+/**
+ * Lists the Given logs that each stand for an administration, in time order. A log that was
+ * answered with "given once" is left out for as long as the log that it duplicates exists.
+ */
+export function listAdministrations(doseLogs) {
+  const givenLogs = sortDoseLogs(
+    doseLogs.filter(log => log.status === 'given'),
+  );
+  const remainingIds = new Set(givenLogs.map(log => log.id));
+  // Latest first, so that two logs that duplicate each other leave the earlier one.
+  for (const log of [...givenLogs].reverse()) {
+    if (!log.isDuplicateConfirmed && remainingIds.has(log.duplicateOfLogId)) {
+      remainingIds.delete(log.id);
+    }
+  }
+  return givenLogs.filter(log => remainingIds.has(log.id));
+}
+
+/** Returns the log that decides a dose's status and amount. Given outranks Skipped. */
+export function findPrimaryLog(doseLogs) {
+  return listAdministrations(doseLogs)[0] ?? sortDoseLogs(doseLogs)[0];
+}
