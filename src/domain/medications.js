@@ -1,0 +1,51 @@
+import sortBy from 'lodash/sortBy';
+import { toLocalDate } from './timeZones';
+
+/** Lists the schedules that are in force on `date` or later, by start date. */
+export function listCurrentSchedules(medication, date) {
+  return sortBy(
+    medication.schedules.filter(({ endDate }) => !endDate || endDate >= date),
+    'startDate',
+  );
+}
+
+/** Lists a medication's holds that have not ended at `now`, future ones included, by start. */
+export function listOpenHolds({ medicationId, medicationHolds, now }) {
+  return sortBy(
+    medicationHolds.filter(
+      hold =>
+        hold.medicationId === medicationId &&
+        (!hold.endsAt || hold.endsAt > now),
+    ),
+    'startsAt',
+  );
+}
+
+/** Lists a medication's holds that cover `now`, by start. */
+export function listCurrentHolds({ medicationId, medicationHolds, now }) {
+  return listOpenHolds({ medicationId, medicationHolds, now }).filter(
+    hold => hold.startsAt <= now,
+  );
+}
+
+/** Returns stopped, ended (every schedule ended before today), held or active. */
+export function getMedicationStatus({
+  medication,
+  medicationHolds,
+  timeZone,
+  now,
+}) {
+  if (!medication.active) {
+    return 'stopped';
+  }
+  const today = toLocalDate(now, timeZone);
+  if (listCurrentSchedules(medication, today).length === 0) {
+    return 'ended';
+  }
+  const currentHolds = listCurrentHolds({
+    medicationId: medication.id,
+    medicationHolds,
+    now,
+  });
+  return currentHolds.length > 0 ? 'held' : 'active';
+}
