@@ -1,0 +1,45 @@
+import { readBody } from './createApiClient';
+
+/** @typedef {import('./schema').components['schemas']} Schemas */
+
+// A full page is large for a hospital's guest network.
+const PAGE_TIMEOUT_MILLISECONDS = 60000;
+
+/**
+ * Fetches the next page of changes after revision `since`.
+ * @returns {Promise<Schemas['SyncPage']>}
+ */
+export async function fetchChanges(apiClient, patientId, since) {
+  const response = await apiClient.get(`/patients/${patientId}/sync`, {
+    params: { since },
+    timeout: PAGE_TIMEOUT_MILLISECONDS,
+  });
+  return readBody(
+    response,
+    body => Array.isArray(body.changes) && Number.isInteger(body.cursor),
+  );
+}
+
+/**
+ * Sends one mutation. An edit conflict resolves, because the server has applied the other fields.
+ * @param {Schemas['Mutation']} mutation
+ * @returns {Promise<{record: object, conflicts: Schemas['Conflict'][]}>}
+ */
+export async function sendMutation(apiClient, patientId, mutation) {
+  try {
+    const response = await apiClient.post(
+      `/patients/${patientId}/entries`,
+      mutation,
+    );
+    const { record } = readBody(
+      response,
+      body => body.record?.id === mutation.entityId,
+    );
+    return { record, conflicts: [] };
+  } catch (error) {
+    if (error.code !== 'edit_conflict') {
+      throw error;
+    }
+    return { record: error.cause.record, conflicts: error.cause.conflicts };
+  }
+}

@@ -1,0 +1,58 @@
+import { readBody } from './createApiClient';
+
+/** @typedef {import('./schema').components['schemas']} Schemas */
+
+function readRecord(response) {
+  return readBody(response, body => body.record).record;
+}
+
+/**
+ * Invites an e-mail address to the patient's team.
+ * @returns {Promise<Schemas['Invitation']>}
+ */
+export async function createInvitation(apiClient, { patientId, email }) {
+  return readRecord(
+    await apiClient.post(`/patients/${patientId}/invitations`, { email }),
+  );
+}
+
+/**
+ * Sends an invitation's e-mail again and extends its expiry.
+ * @returns {Promise<Schemas['Invitation']>}
+ */
+export async function resendInvitation(apiClient, { patientId, invitationId }) {
+  return readRecord(
+    await apiClient.post(
+      `/patients/${patientId}/invitations/${invitationId}/resend`,
+    ),
+  );
+}
+
+/** Revokes a pending invitation. */
+export async function revokeInvitation(apiClient, { patientId, invitationId }) {
+  await apiClient.delete(`/patients/${patientId}/invitations/${invitationId}`);
+}
+
+/**
+ * Accepts an invitation that the user received.
+ * @returns {Promise<Schemas['PatientSummary']>}
+ */
+export async function acceptInvitation(apiClient, invitationId) {
+  const response = await apiClient.post(`/invitations/${invitationId}/accept`);
+  return readBody(response, body => body.id);
+}
+
+/** Declines an invitation that the user received. */
+export async function declineInvitation(apiClient, invitationId) {
+  await apiClient.post(`/invitations/${invitationId}/decline`);
+}
+
+/** Removes a caregiver, or the user, from the patient's team. */
+export async function removeMember(apiClient, { patientId, userId }) {
+  await apiClient.delete(`/patients/${patientId}/members/${userId}`);
+}
+
+/** Makes another caregiver the patient's owner. */
+export async function transferOwnership(apiClient, { patientId, userId }) {
+  await apiClient.post(`/patients/${patientId}/ownership`, { userId });
+}

@@ -1,0 +1,126 @@
+import differenceBy from 'lodash/differenceBy';
+import isEqual from 'lodash/isEqual';
+import unionBy from 'lodash/unionBy';
+
+// When a field of `triggers` changes, all of `fields` are sent, so that a merge with another
+// caregiver's edit cannot produce a combination that nobody entered.
+const FIELD_GROUPS = {
+  appointment: [{ fields: ['start', 'end'] }],
+  medication: [
+    { fields: ['asNeeded', 'schedules'] },
+    { fields: ['active', 'stoppedAt'] },
+    { fields: ['name', 'pubchemCid'], triggers: ['name'] },
+  ],
+  medicationHold: [{ fields: ['startsAt', 'endsAt'] }],
+  bloodCount: [{ fields: ['wbc', 'anc', 'neutrophilPct', 'isAncCalculated'] }],
+};
+
+const TYPES_WITH_AUTHOR = [
+  'medicationHold',
+  'medicationPhoto',
+  'moodEntry',
+  'sideEffect',
+  'bloodCount',
+];
+
+const toAllergyKey = allergy => allergy.toLowerCase();
+
+/** Copies `value` without null or undefined properties, which both mean "absent". */
+function omitAbsentValues(value) {
+  const json = JSON.stringify(value, (key, item) => item ?? undefined);
+  return json === undefined ? undefined : JSON.parse(json);
+}
+
+function getAllergyChanges(previousAllergies, nextAllergies) {
+  const addAllergies = differenceBy(
+    nextAllergies,
+    previousAllergies,
+    toAllergyKey,
+  );
+  const removeAllergies = differenceBy(
+    previousAllergies,
+    nextAllergies,
+    toAllergyKey,
+  );
+  return {
+    ...(addAllergies.length > 0 && { addAllergies }),
+    ...(removeAllergies.length > 0 && { removeAllergies }),
+  };
+}
+
+/**
+ * Returns the `fields` of an update mutation: those that differ from `record`, with their groups.
+ * A field that is present but undefined is cleared.
+ */
+export function getUpdateFields(entityType, record, { allergies, ...fields }) {
+  const changedNames = Object.keys(fields).filter(
+    name =>
+      !isEqual(omitAbsentValues(fields[name]), omitAbsentValues(record[name])),
+  );
+  const groupedNames = (FIELD_GROUPS[entityType] ?? [])
+    .filter(group =>
+      (group.triggers ?? group.fields).some(name =>
+        changedNames.includes(name),
+      ),
+    )
+    .flatMap(group => group.fields);
+  const values = { ...record, ...fields };
+  return {
+    ...Object.fromEntries(
+      [...changedNames, ...groupedNames].map(name => [
+        name,
+        values[name] ?? null,
+      ]),
+    ),
+    ...(allergies && getAllergyChanges(record.allergies, allergies)),
+  };
+}
+
+function createPendingRecord(mutation) {
+  const { entityType, userId, updatedAt } = mutation;
+  return {
+    ...mutation.fields,
+    ...(TYPES_WITH_AUTHOR.includes(entityType) && { by: userId }),
+    ...(entityType === 'doseLog' && { loggedBy: userId, loggedAt: updatedAt }),
+    id: mutation.entityId,
+    patientId: mutation.patientId,
+    revision: 0,
+    createdAt: updatedAt,
+    updatedAt,
+    updatedBy: userId,
+  };
+}
+
+function applyUpdate(record, mutation) {
+  const { addAllergies, removeAllergies, ...fields } = mutation.fields;
+  return {
+    ...record,
+    ...fields,
+    ...(record.allergies && {
+      allergies: unionBy(
+        differenceBy(record.allergies, removeAllergies, toAllergyKey),
+        addAllergies,
+        toAllergyKey,
+      ),
+    }),
+    updatedAt: mutation.updatedAt,
+    updatedBy: mutation.userId,
+    isPending: true,
+  };
+}
+
+/** Returns `record` (or undefined) as it looks with an unsent `mutation` applied. */
+export function applyMutation(record, mutation) {
+  if (record?.deletedAt) {
+    return record;
+  }
+  switch (mutation.operation) {
+    case 'create':
+      // A pull can deliver the record before the create is acknowledged.
+      return { ...(record ?? createPendingRecord(mutation)), isPending: true };
+    case 'update':
+      return record && applyUpdate(record, mutation);
+    default:
+      return undefined;
+  }
+}

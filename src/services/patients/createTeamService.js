@@ -1,0 +1,86 @@
+import { isRefusal } from '../../api/ApiError';
+import * as teamApi from '../../api/teamApi';
+import { invitationAnswered } from '../../store/patientsSlice';
+import { selectPatientSyncState, selectUser } from '../../store/selectors';
+
+/** Creates the service for invitations and memberships. All of its actions need a connection. */
+export function createTeamService({
+  store,
+  apiClient,
+  persistence,
+  recordCache,
+  requestGuard,
+  patientRegistry,
+  sync,
+}) {
+  /** Wraps `action` to refresh after it, and after a refusal, which means the team changed. */
+  function withRefresh(action) {
+    return async parameters => {
+      try {
+        await action(parameters);
+      } catch (error) {
+        if (isRefusal(error)) {
+          await sync.refresh();
+        }
+        throw error;
+      }
+      await sync.refresh();
+    };
+  }
+
+  async function storeInvitation(sendRequest, parameters) {
+    const { patientId } = parameters;
+    const applyResponse = requestGuard.beginRequest();
+    const record = await sendRequest(apiClient, parameters);
+    await applyResponse(async () => {
+      if (selectPatientSyncState(store.getState(), patientId)) {
+        await recordCache.storeChanges(patientId, [
+          { entityType: 'invitation', record },
+        ]);
+      }
+    });
+  }
+
+  function removeReceivedInvitation(invitationId) {
+    return persistence.applyThenSave(() => {
+      // A poll in flight would list the invitation again.
+      requestGuard.invalidate();
+      store.dispatch(invitationAnswered(invitationId));
+    });
+  }
+
+  return {
+    inviteCaregiver: withRefresh(parameters =>
+      storeInvitation(teamApi.createInvitation, parameters),
+    ),
+    resendInvitation: withRefresh(parameters =>
+      storeInvitation(teamApi.resendInvitation, parameters),
+    ),
+    revokeInvitation: withRefresh(parameters =>
+      teamApi.revokeInvitation(apiClient, parameters),
+    ),
+    acceptInvitation: withRefresh(async invitationId => {
+      await patientRegistry.joinPatient(() =>
+        teamApi.acceptInvitation(apiClient, invitationId),
+      );
+      await removeReceivedInvitation(invitationId);
+    }),
+    declineInvitation: withRefresh(async invitationId => {
+      await teamApi.declineInvitation(apiClient, invitationId);
+      await removeReceivedInvitation(invitationId);
+    }),
+    removeCaregiver: withRefresh(parameters =>
+      teamApi.removeMember(apiClient, parameters),
+    ),
+    transferOwnership: withRefresh(parameters =>
+      teamApi.transferOwnership(apiClient, parameters),
+    ),
+    leaveTeam: patientId =>
+      patientRegistry.departFromPatient(patientId, () =>
+        teamApi.removeMember(apiClient, {
+          patientId,
+          userId: selectUser(store.getState()).id,
+        }),
+      ),
+  };
+}

@@ -1,0 +1,224 @@
+import groupBy from 'lodash/groupBy';
+import keyBy from 'lodash/keyBy';
+import min from 'lodash/min';
+import { addDays } from '../../domain/dates';
+import {
+  UNDATED_SHARD_NAME,
+  getMonth,
+  getShardName,
+  replaceRecords,
+} from '../../domain/recordShards';
+import { noticeAdded } from '../../store/noticesSlice';
+import { cacheDamaged } from '../../store/patientsSlice';
+import { shardsChanged } from '../../store/recordsReducer';
+import {
+  selectPatientSyncState,
+  selectPatientSyncStates,
+} from '../../store/selectors';
+import { historyProgressed } from '../../store/syncSlice';
+import { isValidShard, parseShardKeys } from './storageFormat';
+import { CACHE_DAMAGED_NOTICE } from './storageNotices';
+
+// 100 days, plus a margin for time zones.
+const RECENT_DAY_COUNT = 102;
+
+/**
+ * Moves the server's records between storage and the store.
+ *
+ * Shards load from the newest month backwards, and a shard is loaded before it is written. A
+ * record that was changed while its former month was not loaded has an outdated copy there. That
+ * copy is always in an older month than the current one, and is dropped when that month loads.
+ */
+export function createRecordCache({
+  store,
+  clock,
+  documentStorage,
+  persistence,
+}) {
+  // By cacheId: `{recordsByType: {[entityType]: Map<id, record>}, unloadedShards}`.
+  const caches = new Map();
+
+  function getCache(patientId) {
+    const { cacheId } = selectPatientSyncState(store.getState(), patientId);
+    if (!caches.has(cacheId)) {
+      caches.set(cacheId, { cacheId, recordsByType: {}, unloadedShards: [] });
+    }
+    return caches.get(cacheId);
+  }
+
+  function getRecordIndex(patientId, entityType) {
+    const { recordsByType } = getCache(patientId);
+    recordsByType[entityType] ??= new Map();
+    return recordsByType[entityType];
+  }
+
+  function getFirstRecentMonth() {
+    return getMonth(addDays(clock.getNow().slice(0, 10), -RECENT_DAY_COUNT));
+  }
+
+  function isInMonthsFrom(firstMonth, shardName) {
+    return shardName === UNDATED_SHARD_NAME || shardName >= firstMonth;
+  }
+
+  function stageShards(patientId, entityType, shards) {
+    const { cacheId } = getCache(patientId);
+    for (const [shardName, shard] of Object.entries(shards)) {
+      persistence.stageShard({ cacheId, entityType, shardName }, shard);
+    }
+  }
+
+  /** Returns the shards that change when each record replaces an older revision of itself. */
+  function mergeRecords(patientId, entityType, records) {
+    const index = getRecordIndex(patientId, entityType);
+    const replacements = [];
+    for (const record of records) {
+      const previous = index.get(record.id);
+      if (!previous || record.revision > previous.revision) {
+        index.set(record.id, record);
+        replacements.push({ previous, next: record });
+      }
+    }
+    const shards = store.getState().records[patientId]?.[entityType] ?? {};
+    return replaceRecords(entityType, shards, replacements);
+  }
+
+  // One unreadable row fails a whole batch, so a failed batch is read again key by key.
+  async function readShards(keys) {
+    try {
+      return await documentStorage.readDocuments(keys);
+    } catch {
+      const documents = {};
+      for (const key of keys.length > 1 ? keys : []) {
+        Object.assign(documents, await readShards([key]));
+      }
+      return documents;
+    }
+  }
+
+  // The shard is saved as empty together with cursor 0, so the next pull refills it.
+  function discardDamagedShard(patientId, { entityType, shardName }) {
+    stageShards(patientId, entityType, { [shardName]: {} });
+    const isRecentDataLost = isInMonthsFrom(getFirstRecentMonth(), shardName);
+    store.dispatch(cacheDamaged({ patientId, isRecentDataLost }));
+    store.dispatch(noticeAdded(CACHE_DAMAGED_NOTICE));
+  }
+
+  async function loadMonthsFrom(patientId, firstMonth) {
+    const cache = getCache(patientId);
+    const isRequested = ({ shardName }) =>
+      isInMonthsFrom(firstMonth, shardName);
+    const locations = cache.unloadedShards.filter(isRequested);
+    if (locations.length === 0) {
+      return;
+    }
+    const documents = await readShards(locations.map(({ key }) => key));
+    cache.unloadedShards = cache.unloadedShards.filter(
+      location => !isRequested(location),
+    );
+    const shardsByType = {};
+    for (const location of locations) {
+      const { key, entityType, shardName } = location;
+      if (!isValidShard(documents[key])) {
+        discardDamagedShard(patientId, location);
+        continue;
+      }
+      shardsByType[entityType] ??= {};
+      shardsByType[entityType][shardName] = indexShard(
+        patientId,
+        location,
+        documents[key],
+      );
+    }
+    store.dispatch(shardsChanged({ patientId, shardsByType }));
+    const hasUnloadedHistory = cache.unloadedShards.length > 0;
+    store.dispatch(historyProgressed({ patientId, hasUnloadedHistory }));
+  }
+
+  /** Indexes a stored shard's records and returns the shard without its outdated copies. */
+  function indexShard(patientId, { entityType, shardName }, records) {
+    const index = getRecordIndex(patientId, entityType);
+    const currentRecords = records.filter(({ id }) => !index.has(id));
+    currentRecords.forEach(record => index.set(record.id, record));
+    const shard = keyBy(currentRecords, record => record.id);
+    if (currentRecords.length < records.length) {
+      stageShards(patientId, entityType, { [shardName]: shard });
+    }
+    return shard;
+  }
+
+  /** Loads every patient's undated, recent and future shards. */
+  async function loadRecentRecords() {
+    const locations = parseShardKeys(await documentStorage.listKeys()).sort(
+      (first, second) => (first.shardName < second.shardName ? 1 : -1),
+    );
+    const locationsByCacheId = groupBy(locations, 'cacheId');
+    caches.clear();
+    for (const { id, cacheId } of selectPatientSyncStates(store.getState())) {
+      getCache(id).unloadedShards = locationsByCacheId[cacheId] ?? [];
+      await loadMonthsFrom(id, getFirstRecentMonth());
+    }
+    if (Object.keys(locationsByCacheId).some(id => !caches.has(id))) {
+      await persistence.removeOrphanedShards();
+    }
+  }
+
+  function findPatientWithUnloadedShards() {
+    return selectPatientSyncStates(store.getState()).find(
+      ({ id }) => getCache(id).unloadedShards.length > 0,
+    );
+  }
+
+  /** Loads the newest month that one of the patients has not loaded. */
+  async function loadNextMonth() {
+    const patient = findPatientWithUnloadedShards();
+    if (patient) {
+      const [{ shardName }] = getCache(patient.id).unloadedShards;
+      await loadMonthsFrom(patient.id, shardName);
+    }
+  }
+
+  /** Stores each `{entityType, record}` whose revision is higher than the stored one. */
+  async function storeChanges(patientId, changes) {
+    if (changes.length === 0) {
+      return;
+    }
+    const shardNames = changes.map(({ entityType, record }) =>
+      getShardName(entityType, record),
+    );
+    await loadMonthsFrom(patientId, min(shardNames));
+    const shardsByType = {};
+    const changesByType = groupBy(changes, change => change.entityType);
+    for (const [entityType, typeChanges] of Object.entries(changesByType)) {
+      const records = typeChanges.map(({ record }) => record);
+      const shards = mergeRecords(patientId, entityType, records);
+      if (Object.keys(shards).length > 0) {
+        shardsByType[entityType] = shards;
+        stageShards(patientId, entityType, shards);
+      }
+    }
+    if (Object.keys(shardsByType).length > 0) {
+      store.dispatch(shardsChanged({ patientId, shardsByType }));
+    }
+  }
+
+  function releaseDiscardedCaches() {
+    const syncStates = selectPatientSyncStates(store.getState());
+    for (const cacheId of [...caches.keys()]) {
+      if (!syncStates.some(syncState => syncState.cacheId === cacheId)) {
+        caches.delete(cacheId);
+      }
+    }
+  }
+  store.subscribe(releaseDiscardedCaches);
+
+  // The asynchronous functions must run under the persistence lock.
+  return {
+    loadRecentRecords,
+    loadNextMonth,
+    storeChanges,
+    hasUnloadedShards: () => Boolean(findPatientWithUnloadedShards()),
+    /** Tells whether a loaded record or tombstone has `id`. */
+    hasRecord: (patientId, entityType, id) =>
+      getRecordIndex(patientId, entityType).has(id),
+  };
+}

@@ -1,0 +1,59 @@
+import { isMembershipError } from '../../api/ApiError';
+import { fetchChanges } from '../../api/recordsApi';
+import { cursorMoved } from '../../store/patientsSlice';
+import { selectPatientSyncState } from '../../store/selectors';
+import { coalesceCallsByKey } from './coalesceCalls';
+
+/**
+ * Returns `pullPatient(patientId)`, which stores pages of changes until the cursor reaches the
+ * server's head, and rejects with an ApiError if a page cannot be fetched.
+ */
+export function createPuller({
+  store,
+  apiClient,
+  credentials,
+  recordCache,
+  requestGuard,
+  patientRegistry,
+}) {
+  const getCursor = patientId =>
+    selectPatientSyncState(store.getState(), patientId)?.cursor;
+
+  /** Resolves to whether the patient is now up to date. */
+  async function pullPage(patientId) {
+    const since = getCursor(patientId);
+    const applyResponse = requestGuard.beginRequest();
+    let page;
+    try {
+      page = await fetchChanges(apiClient, patientId, since);
+    } catch (error) {
+      if (!isMembershipError(error)) {
+        throw error;
+      }
+      await patientRegistry.removePatient(patientId, applyResponse);
+      return false;
+    }
+    const { changes, cursor, hasMore } = page;
+    let isUpToDate = false;
+    await applyResponse(async () => {
+      await recordCache.storeChanges(patientId, changes);
+      // A damaged shard found meanwhile has reset the cursor, which must then stay at 0.
+      if (getCursor(patientId) === since) {
+        store.dispatch(cursorMoved({ patientId, cursor, hasMore }));
+        isUpToDate = !hasMore;
+      }
+    });
+    return isUpToDate;
+  }
+
+  return coalesceCallsByKey(async patientId => {
+    let isUpToDate = false;
+    while (
+      !isUpToDate &&
+      credentials.getToken() &&
+      getCursor(patientId) !== undefined
+    ) {
+      isUpToDate = await pullPage(patientId);
+    }
+  });
+}

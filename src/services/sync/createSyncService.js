@@ -1,0 +1,115 @@
+import { ApiError } from '../../api/ApiError';
+import { noticeDismissed } from '../../store/noticesSlice';
+import {
+  selectPatientSyncStates,
+  selectPendingMutations,
+} from '../../store/selectors';
+import { syncCompleted } from '../../store/syncSlice';
+import { createNotificationInbox } from './createNotificationInbox';
+import { createPoller } from './createPoller';
+import { createPuller } from './createPuller';
+import { createQueueSender } from './createQueueSender';
+import { createRetrySchedule } from './createRetrySchedule';
+
+/** Resolves to whether `promise` succeeded. A failed request is expected and is not logged. */
+async function settleStep(promise) {
+  try {
+    await promise;
+    return true;
+  } catch (error) {
+    if (!(error instanceof ApiError)) {
+      console.error('A sync step failed.', error);
+    }
+    return false;
+  }
+}
+
+/** Creates the service that sends the queue and pulls changes. */
+export function createSyncService(core) {
+  const { store, events, persistence, credentials } = core;
+  const retrySchedule = createRetrySchedule();
+  const sendQueue = createQueueSender({ ...core, retrySchedule });
+  const poll = createPoller(core);
+  const pullPatient = createPuller(core);
+  const deliverNotifications = createNotificationInbox(core);
+
+  // A patient missing from the poll is pulled too: only that 403 proves the removal.
+  async function pullOutdatedPatients({ patients, startedAt }) {
+    const token = credentials.getToken();
+    const results = await Promise.all(
+      selectPatientSyncStates(store.getState())
+        .filter(
+          ({ id, cursor, headRevision, isComplete }) =>
+            !isComplete ||
+            cursor < headRevision ||
+            !patients.some(patient => patient.id === id),
+        )
+        .map(({ id }) => settleStep(pullPatient(id))),
+    );
+    if (results.every(Boolean) && token && token === credentials.getToken()) {
+      store.dispatch(syncCompleted(startedAt));
+    }
+  }
+
+  /** Polls and pulls, and resolves to whether the poll succeeded. */
+  async function refresh({ onPollSuccess } = {}) {
+    let result = null;
+    await settleStep(
+      poll().then(value => {
+        result = value;
+      }),
+    );
+    if (!result) {
+      return false;
+    }
+    await Promise.all([
+      pullOutdatedPatients(result),
+      settleStep(deliverNotifications(result.notifications)),
+      onPollSuccess?.(),
+    ]);
+    return true;
+  }
+
+  function sendDueMutations() {
+    retrySchedule.recordSuccessfulPoll();
+    return settleStep(sendQueue());
+  }
+
+  /** Sends the queue without waiting for any retry delay. */
+  function sendNow() {
+    retrySchedule.skipDelays();
+    return settleStep(sendQueue());
+  }
+
+  /** Polls, pulls, and sends the mutations whose retry delay has passed. */
+  async function syncOnTimer() {
+    if (await refresh({ onPollSuccess: sendDueMutations })) {
+      await events.emit('pollSuccess');
+    }
+  }
+
+  /** Sends the whole queue, polls and pulls. It never rejects. */
+  async function syncNow() {
+    const queue = selectPendingMutations(store.getState());
+    // Concurrent, so that a slow write cannot delay other caregivers' entries.
+    let [isPollSuccessful] = await Promise.all([
+      refresh({ onPollSuccess: retrySchedule.recordSuccessfulPoll }),
+      sendNow(),
+    ]);
+    // The writes may have caused changes or alerts that the first poll missed.
+    if (queue !== selectPendingMutations(store.getState())) {
+      isPollSuccessful = await refresh();
+    }
+    if (isPollSuccessful) {
+      await events.emit('pollSuccess');
+    }
+  }
+
+  async function dismissNotice(noticeId) {
+    await persistence.applyThenSave(() =>
+      store.dispatch(noticeDismissed(noticeId)),
+    );
+  }
+
+  return { syncNow, syncOnTimer, sendNow, refresh, pullPatient, dismissNotice };
+}

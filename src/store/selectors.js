@@ -1,0 +1,43 @@
+import { createSelector, lruMemoize } from '@reduxjs/toolkit';
+
+export * from './patientSelectors';
+export * from './recordSelectors';
+
+/** Selects `loading`, `signedOut`, `signedIn`, or `unavailable` if storage cannot be read. */
+export const selectSessionStatus = state => state.session.status;
+
+/** Tells whether the phone holds a token that the server has not rejected. */
+export const selectIsSignedIn = state =>
+  selectSessionStatus(state) === 'signedIn';
+
+/** Selects the user whose data is on this phone, also while the session is expired, or null. */
+export const selectUser = state => state.session.user;
+
+/** Tells whether the user must sign in again to resume. */
+export const selectIsSessionExpired = state =>
+  selectSessionStatus(state) === 'signedOut' && selectUser(state) !== null;
+
+/** Selects this phone's settings. */
+export const selectSettings = state => state.settings;
+
+/** Selects the unsent mutations, oldest first. */
+export const selectPendingMutations = state => state.queue;
+
+/** Selects the notices that the user has not dismissed. */
+export const selectNotices = state => state.notices;
+
+/** Selects `{isOnline, pendingCount, lastSyncedAt}`. The result changes with each poll. */
+export const selectSyncStatus = createSelector(
+  [
+    state => state.sync.isOnline,
+    state => state.queue.length,
+    state => state.sync.lastSyncedAt,
+  ],
+  (isOnline, pendingCount, lastSyncedAt) => ({
+    isOnline,
+    pendingCount,
+    lastSyncedAt,
+  }),
+  // The default cache would keep one entry per poll.
+  { memoize: lruMemoize },
+);
