@@ -1,0 +1,79 @@
+import isNil from 'lodash/isNil';
+import { StyleSheet, View } from 'react-native';
+import { SPACING } from '../../config/theme';
+import {
+  COUNT_FIELDS,
+  COUNT_NAMES,
+  COUNT_UNITS,
+  formatCountReading,
+  formatCountValue,
+  isLowAnc,
+} from '../../domain/bloodCounts';
+import { formatNumber } from '../../domain/numbers';
+import { joinDetails } from '../../domain/text';
+import { useCountUnits } from '../../hooks/useCountUnits';
+import { AppText } from '../common/AppText';
+
+function CountFigure({ name, value, unit }) {
+  const { label, shortLabel } = COUNT_FIELDS[name];
+  const isLow = name === 'anc' && isLowAnc(value);
+  const reading = isNil(value)
+    ? 'not entered'
+    : formatCountReading(value, unit);
+  return (
+    <View
+      accessible
+      role="group"
+      aria-label={`${label} ${reading}${isLow ? ', low' : ''}`}
+      style={styles.figure}
+    >
+      <AppText variant="label">{shortLabel}</AppText>
+      {isNil(value) ? (
+        <AppText variant="figure" color="onSurfaceVariant">
+          –
+        </AppText>
+      ) : (
+        <>
+          <AppText
+            variant="figure"
+            color={isLow ? 'onWarningContainer' : undefined}
+          >
+            {formatCountValue(value, unit)}
+          </AppText>
+          <AppText variant="caption">{COUNT_UNITS[unit].label}</AppText>
+        </>
+      )}
+    </View>
+  );
+}
+
+/** The four counts of `bloodCount` in this phone's units, and how its ANC came about. */
+export function BloodCountFigures({ bloodCount }) {
+  const units = useCountUnits();
+  const { neutrophilPct, isAncCalculated } = bloodCount;
+  const footnote = joinDetails([
+    !isNil(neutrophilPct) && `Neutrophils ${formatNumber(neutrophilPct)}%`,
+    isAncCalculated && 'ANC calculated',
+  ]);
+  return (
+    <View style={styles.container}>
+      <View style={styles.figures}>
+        {COUNT_NAMES.map(name => (
+          <CountFigure
+            key={name}
+            name={name}
+            value={bloodCount[name]}
+            unit={units[name]}
+          />
+        ))}
+      </View>
+      {footnote ? <AppText variant="secondary">{footnote}</AppText> : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { gap: SPACING.sm },
+  figures: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+  figure: { flexGrow: 1, minWidth: 52, maxWidth: '100%' },
+});

@@ -1,0 +1,55 @@
+import { StyleSheet, View } from 'react-native';
+import { useSelector } from 'react-redux';
+import { SPACING } from '../../config/theme';
+import { isFeverAlertPending } from '../../domain/fever';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useRecords } from '../../hooks/useRecords';
+import { selectUser } from '../../store/selectors';
+import { AppText } from '../common/AppText';
+import { Icon } from '../common/Icon';
+
+const PENDING_STATUS = {
+  icon: 'cloud-upload-outline',
+  message:
+    'The alert has not left this phone yet. Tell the other caregivers yourself.',
+};
+const SENT_STATUS = {
+  icon: 'check-circle-outline',
+  message: 'Alert sent to the other caregivers.',
+};
+
+function findAlertStatus(fevers, userId) {
+  if (fevers.some(isFeverAlertPending)) {
+    return PENDING_STATUS;
+  }
+  const [{ feverReportedAt, by, updatedBy }] = fevers;
+  return feverReportedAt && [by, updatedBy].includes(userId)
+    ? SENT_STATUS
+    : null;
+}
+
+/** Tells the author of `fevers` whether the alert has left the phone, if there is anyone to alert. */
+export function FeverAlertStatus({ fevers }) {
+  const userId = useSelector(state => selectUser(state)?.id);
+  const hasOtherCaregivers = useRecords('membership').some(
+    membership => membership.userId !== userId && !membership.removedAt,
+  );
+  const status = hasOtherCaregivers ? findAlertStatus(fevers, userId) : null;
+  useAnnouncement(status?.message);
+  if (!status) {
+    return null;
+  }
+  return (
+    <View style={styles.row}>
+      <Icon name={status.icon} size={18} color="onAlert" />
+      <AppText variant="label" color="onAlert" style={styles.message}>
+        {status.message}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: SPACING.sm },
+  message: { flex: 1 },
+});

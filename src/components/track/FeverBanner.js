@@ -1,0 +1,91 @@
+import { useNavigation } from '@react-navigation/native';
+import isNil from 'lodash/isNil';
+import maxBy from 'lodash/maxBy';
+import { StyleSheet, View } from 'react-native';
+import { RADII, SPACING } from '../../config/theme';
+import { FEVER_MESSAGE } from '../../domain/fever';
+import { formatTemperatureInBothUnits } from '../../domain/temperature';
+import { joinDetails } from '../../domain/text';
+import { useActiveFevers } from '../../hooks/useActiveFevers';
+import { useAppTheme } from '../../hooks/useAppTheme';
+import { useCareTeamCall } from '../../hooks/useCareTeamCall';
+import { useCaregiverName } from '../../hooks/useCaregiverName';
+import { useFormatters } from '../../hooks/useFormatters';
+import { usePatient } from '../../hooks/usePatient';
+import { useTemperatureUnit } from '../../hooks/useTemperatureUnit';
+import { AppButton } from '../common/AppButton';
+import { AppText } from '../common/AppText';
+import { Banner } from '../common/Banner';
+import { ButtonRow } from '../common/ButtonRow';
+import { FeverAlertStatus } from './FeverAlertStatus';
+
+function FeverInstructions({ text }) {
+  const { colors } = useAppTheme();
+  return (
+    <View
+      style={[styles.instructions, { backgroundColor: colors.errorContainer }]}
+    >
+      <AppText variant="label" color="onErrorContainer">
+        Your fever instructions
+      </AppText>
+      <AppText color="onErrorContainer">{text}</AppText>
+    </View>
+  );
+}
+
+function ActiveFeverBanner({ fevers }) {
+  const navigation = useNavigation();
+  const { feverInstructions } = usePatient();
+  const { formatDayAndTime } = useFormatters();
+  const getName = useCaregiverName();
+  const unit = useTemperatureUnit();
+  const careTeamCall = useCareTeamCall();
+
+  function describeFever({ temperatureC, at, by }) {
+    return joinDetails([
+      !isNil(temperatureC) && formatTemperatureInBothUnits(temperatureC, unit),
+      formatDayAndTime(at),
+      `Logged by ${getName(by)}`,
+    ]);
+  }
+
+  const [latestFever] = fevers;
+  const highestFever = maxBy(fevers, 'temperatureC') ?? latestFever;
+  const message =
+    highestFever === latestFever
+      ? describeFever(latestFever)
+      : `Latest: ${describeFever(latestFever)}\nHighest: ${describeFever(highestFever)}`;
+
+  return (
+    <Banner
+      tone="alert"
+      icon="thermometer-alert"
+      title={FEVER_MESSAGE}
+      message={message}
+      isAnnounced
+    >
+      <ButtonRow>
+        <AppButton variant="filledOnAlert" {...careTeamCall} />
+        <AppButton
+          variant="outlinedOnAlert"
+          label="Summary"
+          onPress={() => navigation.navigate('Summary')}
+        />
+      </ButtonRow>
+      <FeverAlertStatus fevers={fevers} />
+      {feverInstructions ? (
+        <FeverInstructions text={feverInstructions} />
+      ) : null}
+    </Banner>
+  );
+}
+
+/** The fever alert, with the family's instructions, a call button and Summary. */
+export function FeverBanner() {
+  const fevers = useActiveFevers();
+  return fevers.length > 0 ? <ActiveFeverBanner fevers={fevers} /> : null;
+}
+
+const styles = StyleSheet.create({
+  instructions: { gap: 2, padding: SPACING.md, borderRadius: RADII.control },
+});
