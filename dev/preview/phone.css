@@ -1,0 +1,19 @@
+@import './fonts.css';
+
+html,
+body,
+#root {
+  height: 100%;
+  margin: 0;
+  overflow: hidden;
+}
+#root {
+  display: flex;
+}
+* {
+  scrollbar-width: none;
+}
+input,
+textarea {
+  outline: none;
+}

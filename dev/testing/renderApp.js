@@ -1,0 +1,37 @@
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { App } from '../../src/App';
+import { createTestPhone } from './createTestPhone';
+
+export { TEST_NOW, createTestFamily } from './createTestPhone';
+
+const ANIMATION_MILLISECONDS = 600;
+
+jest.useFakeTimers();
+
+/** Lets promises, animations and timers run for `milliseconds`. */
+export function advanceTime(milliseconds = ANIMATION_MILLISECONDS) {
+  return act(() => jest.advanceTimersByTimeAsync(milliseconds));
+}
+
+/** Renders the whole app on Sam's Home. It takes and returns what `createTestPhone` does. */
+export async function renderApp(family, options) {
+  const phonePromise = createTestPhone(family, options);
+  await advanceTime();
+  const phone = await phonePromise;
+  render(<App {...phone} />);
+  await advanceTime();
+  return phone;
+}
+
+/** Presses the control with this accessible name and role, and waits for what it opens or closes. */
+export async function press(name, role = 'button') {
+  fireEvent.press(screen.getByRole(role, { name }));
+  await advanceTime();
+  await advanceTime();
+}
+
+/** Replaces the text of the input with this label. */
+export async function fill(label, text) {
+  fireEvent.changeText(screen.getByLabelText(label), text);
+  await advanceTime(0);
+}

@@ -1,0 +1,3 @@
+import { createPlaywrightConfig } from './support/playwrightConfig.js';
+
+export default createPlaywrightConfig({ testMatch: '*.spec.js' });
