@@ -32,3 +32,28 @@ export function listAdministrations(doseLogs) {
 export function findPrimaryLog(doseLogs) {
   return listAdministrations(doseLogs)[0] ?? sortDoseLogs(doseLogs)[0];
 }
+
+/** Returns whether `doseLog` was logged as a repeat that the care team ordered. */
+export function isOrderedRepeat(doseLog) {
+  return Boolean(doseLog.isDuplicateConfirmed && doseLog.duplicateOfLogId);
+}
+
+/**
+ * Returns `{doseLog, earlierLog}` for the latest administration of one dose that nobody has
+ * explained, or null. Two logs of the same ordered repeat also need an answer.
+ */
+export function findUnansweredDuplicate(doseLogs) {
+  const administrations = listAdministrations(doseLogs);
+  for (let index = administrations.length - 1; index > 0; index -= 1) {
+    const doseLog = administrations[index];
+    const earlierLog = administrations[index - 1];
+    const isSameRepeat =
+      isOrderedRepeat(doseLog) &&
+      isOrderedRepeat(earlierLog) &&
+      doseLog.duplicateOfLogId === earlierLog.duplicateOfLogId;
+    if (!doseLog.isDuplicateConfirmed || isSameRepeat) {
+      return { doseLog, earlierLog };
+    }
+  }
+  return null;
+}

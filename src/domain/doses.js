@@ -35,6 +35,13 @@ export function getDoseKey({ id, medicationId, scheduledDate, scheduledTime }) {
     : `${medicationId}/${id}`;
 }
 
+/** Returns the route parameters that identify `dose`. An as-needed dose is identified by its log. */
+export function getDoseReference(dose) {
+  const { medicationId, scheduledDate, scheduledTime, doseLogs } = dose;
+  const doseLogId = scheduledTime ? undefined : doseLogs[0].id;
+  return { medicationId, scheduledDate, scheduledTime, doseLogId };
+}
+
 /** Returns the zero-based day of `date` in a cycle, which repeats in both directions. */
 export function getCycleDayIndex({ anchorDate, cycleDayCount }, date) {
   const remainder = countDaysBetween(anchorDate, date) % cycleDayCount;

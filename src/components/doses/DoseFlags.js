@@ -1,0 +1,56 @@
+import uniq from 'lodash/uniq';
+import { StyleSheet, View } from 'react-native';
+import { SPACING } from '../../config/theme';
+import { ADMINISTRATION_OUTCOME_LABELS } from '../../domain/doseDescriptions';
+import {
+  findUnansweredDuplicate,
+  listAdministrations,
+} from '../../domain/doseLogs';
+import { PendingBadge } from '../common/PendingBadge';
+import { StatusChip } from '../common/StatusChip';
+
+function getRepetitionLabel(doseLogs) {
+  const count = listAdministrations(doseLogs).length;
+  if (count < 2) {
+    return null;
+  }
+  const verb = findUnansweredDuplicate(doseLogs) ? 'Logged' : 'Given';
+  return `${verb} ${count === 2 ? 'twice' : `${count} times`}`;
+}
+
+/** What is unusual about `doseLogs`: a repetition, an incomplete dose, or an unsent change. */
+export function DoseFlags({ doseLogs }) {
+  const labels = uniq([
+    getRepetitionLabel(doseLogs),
+    ...doseLogs.map(
+      log => ADMINISTRATION_OUTCOME_LABELS[log.administrationOutcome],
+    ),
+  ]).filter(Boolean);
+  const isPending = doseLogs.some(log => log.isPending);
+  if (labels.length === 0 && !isPending) {
+    return null;
+  }
+  return (
+    <View style={styles.flags}>
+      {labels.map(label => (
+        <StatusChip
+          key={label}
+          label={label}
+          icon="alert-outline"
+          tone="warning"
+        />
+      ))}
+      {isPending && <PendingBadge />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  flags: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: SPACING.xs,
+    marginTop: 2,
+  },
+});
