@@ -14,7 +14,11 @@ const TIMESTAMP_GETTERS = {
 
 /** Returns the instant or date by which a record of a dated entity type is ordered. */
 export function getRecordTimestamp(entityType, record) {
-  return record.deletedAt ?? TIMESTAMP_GETTERS[entityType](record);
+  return (
+    record.deletedAt ??
+    TIMESTAMP_GETTERS[entityType](record) ??
+    record.createdAt
+  );
 }
 
 /** Returns the `YYYY-MM` of an instant or a date. */

@@ -31,6 +31,11 @@ export function createLifecycleService({
     return Promise.all([sync.syncNow(), events.emit('reconnect')]);
   }
 
+  function stopRequestsAndWrites() {
+    credentials.activateToken(null);
+    persistence.close();
+  }
+
   async function readDeviceState() {
     const storedToken = await adapters.secureStorage.getToken();
     await persistence.restoreState();
@@ -49,12 +54,14 @@ export function createLifecycleService({
       loadPromise = null;
       return;
     }
-    await runCleanups();
-    if (!isDisposed) {
-      unsubscribeFromNetwork =
-        adapters.networkMonitor.subscribe(handleConnectivity);
-      await events.emit('launch');
+    if (isDisposed) {
+      stopRequestsAndWrites();
+      return;
     }
+    unsubscribeFromNetwork =
+      adapters.networkMonitor.subscribe(handleConnectivity);
+    await runCleanups();
+    await events.emit('launch');
   }
 
   /** Resolves to whether the state is loaded. */
@@ -132,8 +139,7 @@ export function createLifecycleService({
     updatePolling();
     clearTimeout(historyTimer);
     unsubscribeFromNetwork?.();
-    credentials.activateToken(null);
-    persistence.close();
+    stopRequestsAndWrites();
     await events.emit('dispose');
   }
 

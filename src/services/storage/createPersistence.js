@@ -95,7 +95,7 @@ export function createPersistence({ store, documentStorage }) {
       await writeState(store.getState(), options);
       return true;
     } catch {
-      if (!isSaveFailing) {
+      if (savedDocuments && !isSaveFailing) {
         isSaveFailing = true;
         store.dispatch(noticeAdded(SAVE_FAILED_NOTICE));
       }
@@ -117,6 +117,7 @@ export function createPersistence({ store, documentStorage }) {
     const restored = {};
     const corruptNames = [];
     savedDocuments = {};
+    unsavedShards.clear();
     for (const { name, key, isValid, select } of STATE_DOCUMENTS) {
       const content = documents[key];
       if (content === undefined) {

@@ -1,30 +1,38 @@
 const BYPASS_FAILURE_COUNT = 3;
-const MAXIMUM_DELAY_POLL_COUNT = 12;
+const MAXIMUM_DELAY_TICK_COUNT = 12;
 
 /**
- * Decides which queued mutation is sent next. Delays count successful polls rather than time, so
- * they do not depend on the phone's clock, and an outage does not count against a mutation.
+ * Decides which queued mutation is sent next. Delays count ticks of the poll timer, so they do
+ * not depend on the phone's clock. `failureCount` counts only the failures that a successful poll
+ * separates, so an outage never reorders the queue.
  */
 export function createRetrySchedule() {
-  // By mutationId: `{failureCount, failedAtPoll, dueAtPoll}`.
+  // By mutationId: `{failureCount, failedAtPoll, delayTickCount, dueAtTick}`.
   const failures = new Map();
-  let pollCount = 0;
+  let successfulPollCount = 0;
+  let tickCount = 0;
 
   return {
+    recordTick() {
+      tickCount += 1;
+    },
+
     recordSuccessfulPoll() {
-      pollCount += 1;
+      successfulPollCount += 1;
     },
 
     recordFailure(mutationId) {
       const previous = failures.get(mutationId);
-      const hasPollSucceeded = previous?.failedAtPoll !== pollCount;
-      const failureCount =
-        (previous?.failureCount ?? 0) + (hasPollSucceeded ? 1 : 0);
-      const delay = Math.min(2 ** (failureCount - 1), MAXIMUM_DELAY_POLL_COUNT);
+      const hasPollSucceeded = previous?.failedAtPoll !== successfulPollCount;
+      const delayTickCount = previous
+        ? Math.min(previous.delayTickCount * 2, MAXIMUM_DELAY_TICK_COUNT)
+        : 1;
       failures.set(mutationId, {
-        failureCount,
-        failedAtPoll: pollCount,
-        dueAtPoll: pollCount + delay,
+        failureCount:
+          (previous?.failureCount ?? 0) + (hasPollSucceeded ? 1 : 0),
+        failedAtPoll: successfulPollCount,
+        delayTickCount,
+        dueAtTick: tickCount + delayTickCount,
       });
     },
 
@@ -35,7 +43,7 @@ export function createRetrySchedule() {
     /** Makes every failed mutation due at once. */
     skipDelays() {
       failures.forEach(failure => {
-        failure.dueAtPoll = pollCount;
+        failure.dueAtTick = tickCount;
       });
     },
 
@@ -50,7 +58,7 @@ export function createRetrySchedule() {
           continue;
         }
         const failure = failures.get(mutation.mutationId);
-        if (!failure || failure.dueAtPoll <= pollCount) {
+        if (!failure || failure.dueAtTick <= tickCount) {
           return mutation;
         }
         if (failure.failureCount < BYPASS_FAILURE_COUNT) {

@@ -11,17 +11,12 @@ import { createPuller } from './createPuller';
 import { createQueueSender } from './createQueueSender';
 import { createRetrySchedule } from './createRetrySchedule';
 
-/** Resolves to whether `promise` succeeded. A failed request is expected and is not logged. */
-async function settleStep(promise) {
-  try {
-    await promise;
-    return true;
-  } catch (error) {
-    if (!(error instanceof ApiError)) {
-      console.error('A sync step failed.', error);
-    }
-    return false;
+/** Handles a rejection and returns false. A failed request is expected and is not logged. */
+function reportFailure(error) {
+  if (!(error instanceof ApiError)) {
+    console.error('A sync step failed.', error);
   }
+  return false;
 }
 
 /** Creates the service that sends the queue and pulls changes. */
@@ -44,7 +39,7 @@ export function createSyncService(core) {
             cursor < headRevision ||
             !patients.some(patient => patient.id === id),
         )
-        .map(({ id }) => settleStep(pullPatient(id))),
+        .map(({ id }) => pullPatient(id).then(() => true, reportFailure)),
     );
     if (results.every(Boolean) && token && token === credentials.getToken()) {
       store.dispatch(syncCompleted(startedAt));
@@ -52,38 +47,32 @@ export function createSyncService(core) {
   }
 
   /** Polls and pulls, and resolves to whether the poll succeeded. */
-  async function refresh({ onPollSuccess } = {}) {
-    let result = null;
-    await settleStep(
-      poll().then(value => {
-        result = value;
-      }),
-    );
+  async function refresh() {
+    const wasOffline = !store.getState().sync.isOnline;
+    const result = await poll().catch(reportFailure);
     if (!result) {
       return false;
     }
+    retrySchedule.recordSuccessfulPoll();
     await Promise.all([
       pullOutdatedPatients(result),
-      settleStep(deliverNotifications(result.notifications)),
-      onPollSuccess?.(),
+      deliverNotifications(result.notifications).catch(reportFailure),
+      wasOffline && sendNow(),
     ]);
     return true;
-  }
-
-  function sendDueMutations() {
-    retrySchedule.recordSuccessfulPoll();
-    return settleStep(sendQueue());
   }
 
   /** Sends the queue without waiting for any retry delay. */
   function sendNow() {
     retrySchedule.skipDelays();
-    return settleStep(sendQueue());
+    return sendQueue().catch(reportFailure);
   }
 
   /** Polls, pulls, and sends the mutations whose retry delay has passed. */
   async function syncOnTimer() {
-    if (await refresh({ onPollSuccess: sendDueMutations })) {
+    retrySchedule.recordTick();
+    sendQueue().catch(reportFailure);
+    if (await refresh()) {
       await events.emit('pollSuccess');
     }
   }
@@ -92,10 +81,7 @@ export function createSyncService(core) {
   async function syncNow() {
     const queue = selectPendingMutations(store.getState());
     // Concurrent, so that a slow write cannot delay other caregivers' entries.
-    let [isPollSuccessful] = await Promise.all([
-      refresh({ onPollSuccess: retrySchedule.recordSuccessfulPoll }),
-      sendNow(),
-    ]);
+    let [isPollSuccessful] = await Promise.all([refresh(), sendNow()]);
     // The writes may have caused changes or alerts that the first poll missed.
     if (queue !== selectPendingMutations(store.getState())) {
       isPollSuccessful = await refresh();
