@@ -1,5 +1,96 @@
-import { Screen } from '../../components/common/Screen';
+import { FormProvider } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSelector } from 'react-redux';
+import { EmailField } from '../../components/auth/EmailField';
+import { InlineSubmit } from '../../components/auth/InlineSubmit';
+import { SignInHero } from '../../components/auth/SignInHero';
+import { AppButton } from '../../components/common/AppButton';
+import { AppText } from '../../components/common/AppText';
+import { Banner } from '../../components/common/Banner';
+import { LightStatusBar } from '../../components/common/LightStatusBar';
+import { FieldScrollView } from '../../components/forms/FieldScrollView';
+import { KeyboardPadding } from '../../components/forms/KeyboardPadding';
+import { SPACING } from '../../config/theme';
+import { useAction } from '../../hooks/useAction';
+import { useAppTheme } from '../../hooks/useAppTheme';
+import { useFormSubmission } from '../../hooks/useFormSubmission';
+import { useSchemaForm } from '../../hooks/useSchemaForm';
+import { useServices } from '../../hooks/useServices';
+import { emailFormSchema } from '../../schemas/account';
+import { selectIsSessionExpired, selectUser } from '../../store/selectors';
 
-export function SignInScreen() {
-  return <Screen title="SignIn" />;
+function PasskeyButton() {
+  const { passkeys } = useServices();
+  const [runAction, isRunning] = useAction();
+  return (
+    passkeys.isSupported() && (
+      <AppButton
+        label="Sign in with a passkey"
+        icon="key-variant"
+        variant="outlined"
+        isLoading={isRunning}
+        onPress={() => runAction(passkeys.signInWithPasskey)}
+      />
+    )
+  );
 }
+
+/** Asks for the address to mail a code to, or signs in with a passkey. */
+export function SignInScreen({ navigation }) {
+  const { colors } = useAppTheme();
+  const insets = useSafeAreaInsets();
+  const { session } = useServices();
+  const isSessionExpired = useSelector(selectIsSessionExpired);
+  const previousEmail = useSelector(state => selectUser(state)?.email);
+  const form = useSchemaForm(emailFormSchema, { email: previousEmail ?? '' });
+  const submission = useFormSubmission({
+    form,
+    shouldConfirmDiscard: false,
+    onSubmit: async ({ email }) => {
+      await session.requestCode(email);
+      navigation.navigate('SignInCode', { email });
+      // The form stays usable, for a user who comes back to correct the address.
+      return false;
+    },
+  });
+
+  return (
+    <KeyboardPadding>
+      <LightStatusBar />
+      <View style={{ height: insets.top, backgroundColor: colors.header }} />
+      <FormProvider {...form}>
+        <FieldScrollView style={{ paddingBottom: insets.bottom + SPACING.lg }}>
+          <SignInHero />
+          {isSessionExpired && (
+            <Banner
+              icon="lock-clock"
+              title="Please sign in again"
+              message="Use the same e-mail address, and anything you haven’t sent yet will be sent."
+              isAnnounced
+            />
+          )}
+          <EmailField
+            autoComplete="email"
+            onSubmitEditing={submission.submitForm}
+            footer={
+              <InlineSubmit label="E-mail me a code" submission={submission} />
+            }
+          />
+          <PasskeyButton />
+          <View style={styles.footer}>
+            <AppText variant="secondary" style={styles.footerText}>
+              Free, with no ads. Only the people you invite can see your child’s
+              information.
+            </AppText>
+          </View>
+        </FieldScrollView>
+      </FormProvider>
+    </KeyboardPadding>
+  );
+}
+
+const styles = StyleSheet.create({
+  footer: { flexGrow: 1, justifyContent: 'flex-end' },
+  footerText: { textAlign: 'center' },
+});

@@ -1,5 +1,123 @@
-import { Screen } from '../../components/common/Screen';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSelector } from 'react-redux';
+import { AppButton } from '../../components/common/AppButton';
+import { EmptyState } from '../../components/common/EmptyState';
+import {
+  FLOATING_BUTTON_CLEARANCE,
+  FloatingButton,
+} from '../../components/common/FloatingButton';
+import { ScrollContent } from '../../components/common/ScrollContent';
+import { Skeleton } from '../../components/common/Skeleton';
+import { InvitationCard } from '../../components/patients/InvitationCard';
+import { LoadingPatientCard } from '../../components/patients/LoadingPatientCard';
+import { PasskeyOffer } from '../../components/patients/PasskeyOffer';
+import { PatientCard } from '../../components/patients/PatientCard';
+import { PatientsHeader } from '../../components/patients/PatientsHeader';
+import { PatientProvider } from '../../components/providers/PatientProvider';
+import { AccountNoticeList } from '../../components/sync/AccountNoticeList';
+import { OfflineBanner } from '../../components/sync/OfflineBanner';
+import { SPACING } from '../../config/theme';
+import { useAction } from '../../hooks/useAction';
+import { useIsOnline } from '../../hooks/useIsOnline';
+import { useServices } from '../../hooks/useServices';
+import {
+  selectHasLoadedPatients,
+  selectInvitations,
+  selectLoadingPatients,
+  selectPatients,
+} from '../../store/selectors';
 
-export function PatientsScreen() {
-  return <Screen title="Patients" />;
+function FirstLoad() {
+  const { sync } = useServices();
+  const [runAction, isRunning] = useAction();
+  if (useIsOnline()) {
+    return <Skeleton rowCount={2} label="Loading patients" />;
+  }
+  return (
+    <EmptyState
+      title="You’re offline"
+      message="Connect to the internet to load your patients and invitations."
+    >
+      <AppButton
+        label="Try again"
+        icon="refresh"
+        isLoading={isRunning}
+        onPress={() => runAction(sync.syncNow)}
+      />
+    </EmptyState>
+  );
 }
+
+/** The user's invitations and patients. */
+export function PatientsScreen({ navigation }) {
+  const insets = useSafeAreaInsets();
+  const services = useServices();
+  const [runAction] = useAction();
+  const patients = useSelector(selectPatients);
+  const loadingPatients = useSelector(selectLoadingPatients);
+  const invitations = useSelector(selectInvitations);
+  const hasLoaded = useSelector(selectHasLoadedPatients);
+  const hasPatients = patients.length + loadingPatients.length > 0;
+  const bottomPadding = hasPatients ? FLOATING_BUTTON_CLEARANCE : SPACING.lg;
+
+  function openPatient(patientId) {
+    runAction(async () => {
+      await services.patients.openPatient(patientId);
+      navigation.navigate('Dashboard');
+    });
+  }
+
+  function openPatientForm() {
+    navigation.navigate('PatientForm');
+  }
+
+  return (
+    <View style={styles.screen}>
+      <PatientsHeader />
+      <ScrollContent bottomPadding={insets.bottom + bottomPadding}>
+        {hasLoaded && (
+          <OfflineBanner message="Adding a child and answering invitations need a connection." />
+        )}
+        <AccountNoticeList />
+        {invitations.map(invitation => (
+          <InvitationCard key={invitation.id} invitation={invitation} />
+        ))}
+        {patients.map(({ id }) => (
+          <PatientProvider key={id} patientId={id}>
+            <PatientCard onPress={() => openPatient(id)} />
+          </PatientProvider>
+        ))}
+        {loadingPatients.map(({ id, progress }) => (
+          <LoadingPatientCard key={id} progress={progress} />
+        ))}
+        {!hasPatients && !hasLoaded && <FirstLoad />}
+        {!hasPatients && hasLoaded && (
+          <EmptyState
+            title="Welcome to Goldcrest"
+            message="Add your child or accept an invitation."
+          >
+            <AppButton
+              label="Add a child"
+              icon="plus"
+              variant={invitations.length > 0 ? 'tonal' : 'filled'}
+              onPress={openPatientForm}
+            />
+          </EmptyState>
+        )}
+        {hasLoaded && <PasskeyOffer />}
+      </ScrollContent>
+      {hasPatients && (
+        <FloatingButton
+          label="Add a child"
+          bottomInset={insets.bottom}
+          onPress={openPatientForm}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1 },
+});

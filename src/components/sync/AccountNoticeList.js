@@ -1,0 +1,42 @@
+import { useSelector } from 'react-redux';
+import { formatCount } from '../../domain/text';
+import { selectNotices } from '../../store/selectors';
+import { DismissibleNotice } from './DismissibleNotice';
+
+function RemovalCard({ notice: { id, unsentCount } }) {
+  const unsentText =
+    unsentCount > 0
+      ? ` ${formatCount(unsentCount, 'unsent entry', 'unsent entries')} could not be delivered. Tell the family about any dose you gave.`
+      : '';
+  return (
+    <DismissibleNotice
+      noticeId={id}
+      tone={unsentCount > 0 ? 'warning' : 'info'}
+      icon="account-off-outline"
+      title="You’re no longer on a care team"
+      message={`That child’s information was removed from this phone.${unsentText}`}
+    />
+  );
+}
+
+function StorageFailureCard({ notice: { id, message } }) {
+  return (
+    <DismissibleNotice
+      noticeId={id}
+      tone="error"
+      icon="content-save-alert-outline"
+      title="Storage problem on this phone"
+      message={message}
+    />
+  );
+}
+
+const CARDS = { patientRemoved: RemovalCard, storage: StorageFailureCard };
+
+/** The notices that belong to no patient on this phone: removals and storage failures. */
+export function AccountNoticeList() {
+  return useSelector(selectNotices).map(notice => {
+    const NoticeCard = CARDS[notice.type];
+    return NoticeCard && <NoticeCard key={notice.id} notice={notice} />;
+  });
+}

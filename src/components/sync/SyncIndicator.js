@@ -1,0 +1,39 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet } from 'react-native';
+import { RADII, SPACING, TOUCH_TARGET_SIZE } from '../../config/theme';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useSyncSummary } from '../../hooks/useSyncSummary';
+import { AppText } from '../common/AppText';
+import { Icon } from '../common/Icon';
+import { Touchable } from '../common/Touchable';
+
+/** The sync status on the header color, as a button that opens the details. */
+export function SyncIndicator() {
+  const navigation = useNavigation();
+  const { state, label, icon } = useSyncSummary();
+  const color = state === 'offline' ? 'accent' : 'onHeaderVariant';
+  useAnnouncement(state === 'offline' ? 'You’re offline' : null);
+  return (
+    <Touchable
+      onPress={() => navigation.navigate('SyncStatus')}
+      aria-label={`Sync status: ${label}`}
+      style={styles.button}
+      contentStyle={styles.content}
+    >
+      <Icon name={icon} size={18} color={color} />
+      <AppText variant="secondary" color={color} maxFontSizeMultiplier={1.3}>
+        {label}
+      </AppText>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: { minHeight: TOUCH_TARGET_SIZE, borderRadius: RADII.control },
+  content: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.xs,
+    paddingHorizontal: SPACING.xs,
+  },
+});

@@ -1,0 +1,32 @@
+import { countMinutesBetween } from './dates';
+
+const STALE_MINUTE_COUNT = 2;
+
+/**
+ * Returns `{state, label, icon}` for a sync status. `state` is offline, sending, checking or
+ * current; it is current only after a recent sync, so cached data is never called up to date.
+ */
+export function describeSyncStatus(
+  { isOnline, pendingCount, lastSyncedAt },
+  now,
+) {
+  const waitingLabel = `${pendingCount} waiting`;
+  if (!isOnline) {
+    const label = pendingCount > 0 ? waitingLabel : 'Offline';
+    return { state: 'offline', label, icon: 'cloud-off-outline' };
+  }
+  if (pendingCount > 0) {
+    return {
+      state: 'sending',
+      label: waitingLabel,
+      icon: 'cloud-upload-outline',
+    };
+  }
+  if (
+    !lastSyncedAt ||
+    countMinutesBetween(lastSyncedAt, now) >= STALE_MINUTE_COUNT
+  ) {
+    return { state: 'checking', label: 'Checking', icon: 'cloud-sync-outline' };
+  }
+  return { state: 'current', label: 'Up to date', icon: 'cloud-check-outline' };
+}
