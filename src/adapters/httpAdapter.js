@@ -1,0 +1,6 @@
+import axios from 'axios';
+
+/** The XMLHttpRequest transport, whose timeout runs natively and so also fires in the background. */
+export function createHttpAdapter() {
+  return axios.getAdapter('xhr');
+}

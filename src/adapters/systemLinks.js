@@ -1,0 +1,17 @@
+import { Linking } from 'react-native';
+import { toDialString } from '../domain/phoneNumbers';
+import { AdapterError } from './AdapterError';
+
+/** Opens the dialer and the app's page in Settings. A call rejects on a device without a dialer. */
+export function createSystemLinks() {
+  return {
+    async callPhoneNumber(phoneNumber) {
+      const dialString = toDialString(phoneNumber);
+      if (!dialString) {
+        throw new AdapterError('failed', 'phoneNumber holds no number to dial');
+      }
+      await Linking.openURL(`tel:${dialString}`);
+    },
+    openSettings: () => Linking.openSettings(),
+  };
+}
