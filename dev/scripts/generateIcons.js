@@ -7,7 +7,13 @@ import path from 'node:path';
 const PROJECT_DIRECTORY = path.resolve(import.meta.dirname, '../..');
 const ANDROID_DIRECTORY = 'android/app/src/main/res';
 const IOS_DIRECTORY = 'ios/Goldcrest/Images.xcassets';
-const ANDROID_DENSITIES = { mdpi: 1, hdpi: 1.5, xhdpi: 2, xxhdpi: 3, xxxhdpi: 4 };
+const ANDROID_DENSITIES = {
+  mdpi: 1,
+  hdpi: 1.5,
+  xhdpi: 2,
+  xxhdpi: 3,
+  xxxhdpi: 4,
+};
 const BACKGROUND_COLOR = '#0B4A41';
 const LOGO_SIZE = 120;
 const EYE_COLOR = '#17322C';

@@ -1,0 +1,6 @@
+/** Throws an error that lists `violations` under `description`, unless there are none. */
+export function assertEmpty(violations, description) {
+  if (violations.length > 0) {
+    throw new Error([`${description}:`, ...violations].join('\n  '));
+  }
+}
