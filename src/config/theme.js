@@ -38,3 +38,9 @@ export const TONES = {
   accent: { background: 'accent', foreground: 'onAccent' },
   alert: { background: 'alert', foreground: 'onAlert' },
 };
+
+/** The PDF's web view cannot load the app's font files, so it uses the system's. */
+export const PRINT_FONTS = {
+  display: 'Georgia, "Noto Serif", serif',
+  text: '-apple-system, Roboto, "Noto Sans", Arial, sans-serif',
+};

@@ -26,9 +26,10 @@ export function OptionsDialog({
               icon={option.icon}
               tone={option.tone}
               leading={
-                option.avatarName && (
+                option.leading ??
+                (option.avatarName && (
                   <Avatar name={option.avatarName} tone="accent" />
-                )
+                ))
               }
               isDestructive={option.isDestructive}
               trailing={isSelected && <Icon name="check" color="primary" />}

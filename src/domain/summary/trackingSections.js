@@ -1,0 +1,107 @@
+import isNil from 'lodash/isNil';
+import { MOOD_LABELS } from '../../config/labels';
+import {
+  COUNT_FIELDS,
+  COUNT_NAMES,
+  formatCountReading,
+  getOtherCountUnit,
+  isLowAnc,
+} from '../bloodCounts';
+import { addDays } from '../dates';
+import { formatNumber } from '../numbers';
+import { formatTemperatureInBothUnits } from '../temperature';
+import { joinDetails } from '../text';
+import { toLocalDate } from '../timeZones';
+
+export const MOOD_DAY_COUNT = 14;
+const MAXIMUM_MOOD_COUNT = 20;
+
+const LOW_ANC_FLAG = { label: 'Low ANC', tone: 'warning', icon: 'water-alert' };
+
+/** Returns the section of the fevers that the banner shows, or nothing if there are none. */
+export function buildFeverSections({ fevers, temperatureUnit }, format) {
+  const rows = fevers.map(({ temperatureC, at, by, note }) => ({
+    title: isNil(temperatureC)
+      ? 'No temperature entered'
+      : formatTemperatureInBothUnits(temperatureC, temperatureUnit),
+    flag: { label: 'Fever', tone: 'error', icon: 'thermometer-alert' },
+    notes: [`${format.formatInstant(at)} by ${format.getName(by)}`, note],
+  }));
+  return rows.length > 0 ? [{ title: 'Recent fever', rows }] : [];
+}
+
+function buildCountRow(bloodCount, name, { countUnits, drawnAtNote }) {
+  const value = bloodCount[name];
+  const unit = countUnits[name];
+  const isAnc = name === 'anc';
+  return {
+    title: COUNT_FIELDS[name].label,
+    flag: isAnc && isLowAnc(value) ? LOW_ANC_FLAG : null,
+    lines: [
+      `${formatCountReading(value, unit)} (${formatCountReading(value, getOtherCountUnit(name, unit))})`,
+    ],
+    notes: [
+      joinDetails([
+        drawnAtNote,
+        isAnc &&
+          bloodCount.isAncCalculated &&
+          'Calculated from WBC and neutrophils',
+      ]),
+    ],
+  };
+}
+
+/** Returns the most recent set of counts. If it has no ANC, the last ANC is added with its date. */
+export function buildCountSection(
+  { latestBloodCount, latestAncCount, countUnits },
+  format,
+) {
+  const section = {
+    title: 'Most recent blood counts',
+    emptyText: 'No blood counts entered.',
+    rows: [],
+  };
+  if (!latestBloodCount) {
+    return section;
+  }
+  const rows = COUNT_NAMES.filter(name => !isNil(latestBloodCount[name])).map(
+    name => buildCountRow(latestBloodCount, name, { countUnits }),
+  );
+  if (!isNil(latestBloodCount.neutrophilPct)) {
+    rows.push({
+      title: 'Neutrophils',
+      lines: [`${formatNumber(latestBloodCount.neutrophilPct)}%`],
+    });
+  }
+  if (latestAncCount && latestAncCount.id !== latestBloodCount.id) {
+    const drawnAtNote = `From an earlier set, drawn ${format.formatDate(latestAncCount.drawnAt)}`;
+    rows.push(
+      buildCountRow(latestAncCount, 'anc', { countUnits, drawnAtNote }),
+    );
+  }
+  return {
+    ...section,
+    detail: `Drawn ${format.formatDate(latestBloodCount.drawnAt)}`,
+    rows,
+  };
+}
+
+/** Returns the moods of the last 14 days, newest first. `moodEntries` are in ascending order. */
+export function buildMoodSection({ moodEntries, patient }, format) {
+  const firstDate = addDays(format.today, 1 - MOOD_DAY_COUNT);
+  const rows = moodEntries
+    .filter(({ at }) => toLocalDate(at, patient.timeZone) >= firstDate)
+    .slice(-MAXIMUM_MOOD_COUNT)
+    .reverse()
+    .map(({ score, at, by, note }) => ({
+      title: `${MOOD_LABELS[score]} (${score} of 5)`,
+      lines: [note],
+      notes: [`${format.formatInstant(at)} by ${format.getName(by)}`],
+    }));
+  return {
+    title: 'Recent moods',
+    detail: `Last ${MOOD_DAY_COUNT} days`,
+    emptyText: `No moods in the last ${MOOD_DAY_COUNT} days.`,
+    rows,
+  };
+}

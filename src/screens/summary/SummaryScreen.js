@@ -1,0 +1,101 @@
+import { StyleSheet, View } from 'react-native';
+import { useSelector } from 'react-redux';
+import { AppButton } from '../../components/common/AppButton';
+import { AppText } from '../../components/common/AppText';
+import { Avatar } from '../../components/common/Avatar';
+import { Banner } from '../../components/common/Banner';
+import { ButtonRow } from '../../components/common/ButtonRow';
+import { Card } from '../../components/common/Card';
+import { Screen } from '../../components/common/Screen';
+import { StatusChip } from '../../components/common/StatusChip';
+import { SummarySection } from '../../components/summary/SummarySection';
+import { SPACING } from '../../config/theme';
+import { useCareTeamCall } from '../../hooks/useCareTeamCall';
+import { useFormatters } from '../../hooks/useFormatters';
+import { useNow } from '../../hooks/useNow';
+import { usePatient } from '../../hooks/usePatient';
+import { usePdfExport } from '../../hooks/usePdfExport';
+import { useTemperatureUnit } from '../../hooks/useTemperatureUnit';
+import { selectSyncStatus } from '../../store/selectors';
+import { selectSummary } from '../../store/summarySelectors';
+
+function OfflineNotice() {
+  const { formatDayAndTime } = useFormatters();
+  const { isOnline, lastSyncedAt } = useSelector(selectSyncStatus);
+  if (isOnline || !lastSyncedAt) {
+    return null;
+  }
+  return (
+    <Banner
+      icon="cloud-off-outline"
+      title="You’re offline"
+      message={`Last updated: ${formatDayAndTime(lastSyncedAt)}. Other caregivers’ newer entries are missing.`}
+    />
+  );
+}
+
+/** What a nurse asks on a night call: the PDF's content, on screen and offline. */
+export function SummaryScreen() {
+  const patient = usePatient();
+  const now = useNow();
+  const { uses24HourClock } = useFormatters();
+  const temperatureUnit = useTemperatureUnit();
+  const careTeamCall = useCareTeamCall();
+  const [exportPdf, isExporting] = usePdfExport();
+  const summary = useSelector(state =>
+    selectSummary(state, patient.id, { now, uses24HourClock, temperatureUnit }),
+  );
+
+  return (
+    <Screen title="Summary">
+      <OfflineNotice />
+      <Card>
+        <View style={styles.identity}>
+          <Avatar name={summary.name} tone="accent" size={56} />
+          <View style={styles.identityText}>
+            <AppText variant="sectionTitle">{summary.name}</AppText>
+            <AppText>{summary.birthText}</AppText>
+            {summary.diagnosis ? <AppText>{summary.diagnosis}</AppText> : null}
+          </View>
+        </View>
+        <View style={styles.allergies}>
+          {summary.allergies.map(allergy => (
+            <StatusChip
+              key={allergy}
+              label={`Allergy: ${allergy}`}
+              icon="alert-circle"
+              tone="error"
+            />
+          ))}
+          {summary.allergies.length === 0 && (
+            <StatusChip label="No allergies entered" />
+          )}
+        </View>
+        <ButtonRow>
+          <AppButton {...careTeamCall} />
+          <AppButton
+            label="Export PDF"
+            icon="file-export-outline"
+            variant="tonal"
+            isLoading={isExporting}
+            onPress={exportPdf}
+          />
+        </ButtonRow>
+      </Card>
+      {summary.sections.map(section => (
+        <SummarySection key={section.title} {...section} />
+      ))}
+      <AppText
+        variant="secondary"
+        style={styles.footnote}
+      >{`As of ${summary.timeText}`}</AppText>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  identity: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  identityText: { flex: 1 },
+  allergies: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+  footnote: { textAlign: 'center' },
+});
