@@ -1,0 +1,76 @@
+import { addMinutes } from '../../src/domain/time.js';
+import { HISTORY_DAY_COUNT } from './doseLogs.js';
+import { createEntry } from './timeline.js';
+
+/** Returns functions that build one patient's entries from compact rows. `userIds[0]` is the owner. */
+export function createEntryFactories({ getDate, getInstant }, userIds) {
+  const setupTime = getInstant(-HISTORY_DAY_COUNT, '06:00');
+  const createSetupEntry = (entityType, fields) =>
+    createEntry(entityType, userIds[0], setupTime, fields);
+  const getAuthor = dayOffset => userIds[Math.abs(dayOffset) % userIds.length];
+
+  function createTimedEntry(entityType, dayOffset, time, fields) {
+    const at = getInstant(dayOffset, time);
+    return createEntry(entityType, getAuthor(dayOffset), at, { ...fields, at });
+  }
+
+  return {
+    createProvider: fields => createSetupEntry('provider', fields),
+
+    createMedication: ({ schedules, ...fields }) =>
+      createSetupEntry('medication', {
+        route: 'oral',
+        ...fields,
+        schedules: schedules.map(schedule => ({
+          doseUnit: 'mg',
+          times: [],
+          startDate: getDate(-HISTORY_DAY_COUNT),
+          ...schedule,
+        })),
+      }),
+
+    createAppointment([dayOffset, time, minuteCount, fields]) {
+      const start = getInstant(dayOffset, time);
+      return createSetupEntry('appointment', {
+        ...fields,
+        start,
+        end: addMinutes(start, minuteCount),
+      });
+    },
+
+    createMood: ([dayOffset, score, note = null]) =>
+      createTimedEntry('moodEntry', dayOffset, '18:40', { score, note }),
+
+    createSideEffect: ([
+      dayOffset,
+      time,
+      kind,
+      severity,
+      note = null,
+      temperatureC = null,
+    ]) =>
+      createTimedEntry('sideEffect', dayOffset, time, {
+        kind,
+        severity,
+        note,
+        temperatureC,
+      }),
+
+    createBloodCount: ([
+      dayOffset,
+      wbc,
+      neutrophilPct,
+      hemoglobin,
+      platelets,
+    ]) =>
+      createEntry('bloodCount', userIds[0], getInstant(dayOffset, '15:20'), {
+        drawnAt: getDate(dayOffset),
+        wbc,
+        neutrophilPct,
+        anc: Math.round(wbc * neutrophilPct) / 100,
+        isAncCalculated: true,
+        hemoglobin,
+        platelets,
+      }),
+  };
+}

@@ -1,0 +1,142 @@
+import { createFieldVersions } from '../../src/domain/fieldMerge.js';
+import { isFever } from '../../src/domain/fever.js';
+import { ENTITY_TYPES } from '../../src/schemas/entityTypes.js';
+import { validateRecord } from '../../src/schemas/validateRecord.js';
+import { HISTORY_DAY_COUNT } from './doseLogs.js';
+import { createMateoEntries, MATEO } from './mateo.js';
+import { createSamEntries, SAM } from './sam.js';
+import { createEntry, createTimeline, DEMO_TIME_ZONE } from './timeline.js';
+
+export const DEMO_LOGINS = [
+  { displayName: 'Dana', email: 'dana@example.com' },
+  { displayName: 'Luis', email: 'luis@example.com' },
+  { displayName: 'Priya', email: 'priya@example.com' },
+];
+
+/** Returns the row that the API would have stored for `entry`. It passes the same validation. */
+function toRow(
+  { entityType, id, userId, createdAt, fields },
+  { patientId, revision, now },
+) {
+  const values = ENTITY_TYPES[entityType].isWritable
+    ? validateRecord(entityType, fields, now)
+    : fields;
+  const hasFever =
+    entityType === 'sideEffect' &&
+    isFever(values, ENTITY_TYPES.patient.defaults.feverThresholdC);
+  return {
+    ...values,
+    id,
+    patientId,
+    revision,
+    createdAt,
+    updatedAt: createdAt,
+    updatedBy: userId,
+    fieldVersions: createFieldVersions({
+      revision,
+      userId,
+      deviceToken: null,
+      updatedAt: createdAt,
+    }),
+    // Each model stores only the server fields that it has.
+    ownerId: userId,
+    by: userId,
+    loggedBy: userId,
+    loggedAt: createdAt,
+    feverReportedAt: hasFever ? createdAt : null,
+  };
+}
+
+/** Inserts a patient owned by `users[0]`, with the `entries` that precede now. Returns its id. */
+async function insertPatient(
+  { models, timeline, transaction },
+  { fields, users, entries },
+) {
+  const { now } = timeline;
+  const joinedAt = timeline.getInstant(-HISTORY_DAY_COUNT, '05:00');
+  const patient = createEntry('patient', users[0].id, joinedAt, {
+    ...fields,
+    timeZone: DEMO_TIME_ZONE,
+  });
+  const memberships = users.map(({ id: userId, displayName, email }, index) =>
+    createEntry('membership', userId, joinedAt, {
+      userId,
+      displayName,
+      email,
+      joinedAt,
+      role: index === 0 ? 'owner' : 'caregiver',
+    }),
+  );
+  const history = [patient, ...memberships, ...entries]
+    .filter(entry => entry.createdAt <= now)
+    .sort((entry, otherEntry) =>
+      entry.createdAt.localeCompare(otherEntry.createdAt),
+    );
+
+  const rowsByEntityType = {};
+  for (const [index, entry] of history.entries()) {
+    rowsByEntityType[entry.entityType] ??= [];
+    rowsByEntityType[entry.entityType].push(
+      toRow(entry, { patientId: patient.id, revision: index + 1, now }),
+    );
+  }
+  rowsByEntityType.patient[0].headRevision = history.length;
+  for (const [entityType, rows] of Object.entries(rowsByEntityType)) {
+    await models[entityType].bulkCreate(rows, {
+      returning: false,
+      transaction,
+    });
+  }
+  return patient.id;
+}
+
+/** Returns the demo users without patients or passkeys. Their sessions stay valid. */
+async function resetUsers({ models, timeline, transaction }) {
+  const users = await models.user.bulkCreate(
+    DEMO_LOGINS.map(login => ({ ...login, createdAt: timeline.now })),
+    {
+      conflictAttributes: ['email'],
+      updateOnDuplicate: ['displayName'],
+      transaction,
+    },
+  );
+  const where = { userId: users.map(user => user.id) };
+  const memberships = await models.membership.findAll({ where, transaction });
+  await models.patient.destroy({
+    where: { id: memberships.map(row => row.patientId) },
+    transaction,
+  });
+  await models.passkey.destroy({ where, transaction });
+  return users;
+}
+
+/** Replaces the demo family, with dates relative to the clock. Returns `{logins, patientIds}`. */
+export function seedDemoFamily({ database: { sequelize, models }, clock }) {
+  const timeline = createTimeline(clock.getNow());
+  return sequelize.transaction(async transaction => {
+    const context = { models, timeline, transaction };
+    const [dana, luis, priya] = await resetUsers(context);
+    const invitation = createEntry(
+      'invitation',
+      dana.id,
+      timeline.getInstant(-5, '12:00'),
+      {
+        email: 'rose@example.com',
+        inviterId: dana.id,
+        status: 'pending',
+        expiresAt: timeline.getInstant(9, '12:00'),
+      },
+    );
+    const sam = await insertPatient(context, {
+      fields: SAM,
+      users: [dana, luis],
+      entries: [invitation, ...createSamEntries(timeline, [dana.id, luis.id])],
+    });
+    const mateo = await insertPatient(context, {
+      fields: MATEO,
+      users: [priya, dana],
+      entries: createMateoEntries(timeline, [priya.id, dana.id]),
+    });
+    return { logins: DEMO_LOGINS, patientIds: { sam, mateo } };
+  });
+}

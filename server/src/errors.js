@@ -1,0 +1,70 @@
+/** Status and default message of each error code. The app shows the messages as they are. */
+export const API_ERRORS = {
+  unauthenticated: { status: 401, message: 'Please sign in again.' },
+  not_a_member: { status: 403, message: 'You are not on this care team.' },
+  owner_only: { status: 403, message: 'Only the owner can do this.' },
+  not_found: { status: 404, message: 'This could not be found.' },
+  id_conflict: {
+    status: 409,
+    message: 'This could not be saved. Please enter it again.',
+  },
+  record_deleted: {
+    status: 409,
+    message: 'This entry was deleted, so your change was not saved.',
+  },
+  edit_conflict: { status: 409, message: 'Updated by another caregiver.' },
+  already_member: { status: 409, message: 'Already on the team.' },
+  invitation_expired: {
+    status: 409,
+    message: 'This invitation has expired. Ask for a new one.',
+  },
+  invitation_not_pending: {
+    status: 409,
+    message: 'This invitation is no longer open.',
+  },
+  transfer_required: {
+    status: 409,
+    message: 'Make another caregiver the owner first.',
+  },
+  payload_too_large: { status: 413, message: 'This is too large to save.' },
+  invalid_input: { status: 422, message: 'The request could not be read.' },
+  invalid_code: {
+    status: 422,
+    message:
+      'That code is wrong or has expired. Check it, or ask for a new one.',
+  },
+  passkey_rejected: {
+    status: 422,
+    message: 'That passkey did not work. Try again, or use an e-mailed code.',
+  },
+  rate_limited: {
+    status: 429,
+    message: 'Too many tries. Please wait a while and try again.',
+  },
+  internal_error: {
+    status: 500,
+    message: 'Something went wrong. Please try again.',
+  },
+  service_unavailable: {
+    status: 503,
+    message: 'Goldcrest is not available right now. Please try again soon.',
+  },
+};
+
+/** An error with a documented `code`. `details` adds top-level properties to the response body. */
+export class ApiError extends Error {
+  constructor(code, { message, fields, details, headers } = {}) {
+    super(message ?? API_ERRORS[code].message);
+    this.name = 'ApiError';
+    this.code = code;
+    this.status = API_ERRORS[code].status;
+    this.fields = fields;
+    this.details = details;
+    this.headers = headers;
+  }
+}
+
+/** An error that the operator must fix. Commands print its message without a stack trace. */
+export class SetupError extends Error {
+  name = 'SetupError';
+}

@@ -1,0 +1,43 @@
+import { HTTPException } from 'hono/http-exception';
+import { ConnectionError } from 'sequelize';
+import { describeError } from '../config/logger.js';
+import { ApiError } from '../errors.js';
+
+// SQLSTATE classes 08 and 57 are connection failures and shutdowns; the others are socket errors.
+const CONNECTION_ERROR_CODE = /^(08|57|ECONN|EPIPE|ETIMEDOUT)/;
+
+function isDatabaseUnavailable(error) {
+  return (
+    error instanceof ConnectionError ||
+    CONNECTION_ERROR_CODE.test(describeError(error).errorCode)
+  );
+}
+
+function toApiError(error, logger) {
+  if (error instanceof ApiError) {
+    return error;
+  }
+  // Hono's validator throws 400 for malformed JSON and 415 for another content type.
+  if (error instanceof HTTPException && error.status < 500) {
+    return new ApiError('invalid_input', {
+      message: 'The request could not be read, because it is not valid JSON.',
+    });
+  }
+  logger.error('Request failed', describeError(error));
+  return new ApiError(
+    isDatabaseUnavailable(error) ? 'service_unavailable' : 'internal_error',
+  );
+}
+
+/** Converts any error to the API's error response, and logs the unexpected ones. */
+export function handleError(error, context) {
+  const { code, message, fields, details, status, headers } = toApiError(
+    error,
+    context.var.dependencies.logger,
+  );
+  return context.json(
+    { error: { code, message, fields }, ...details },
+    status,
+    headers,
+  );
+}

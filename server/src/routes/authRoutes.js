@@ -1,0 +1,67 @@
+import { z } from '@hono/zod-openapi';
+import { limitSignInRate } from '../middlewares/limits.js';
+import { signInResultSchema } from '../schemas/accounts.js';
+import { emailSchema, idSchema } from '../schemas/fields.js';
+import { deleteSession } from '../services/sessions.js';
+import { sendSignInCode, verifySignInCode } from '../services/signInCodes.js';
+import { createRouter, defineRoute } from './defineRoute.js';
+
+export const authRoutes = createRouter();
+
+authRoutes.openapi(
+  defineRoute({
+    method: 'post',
+    path: '/auth/code',
+    summary: 'E-mail a sign-in code, whether or not the address has an account',
+    isPublic: true,
+    middleware: [limitSignInRate],
+    body: z.object({ email: emailSchema }),
+    errors: ['rate_limited', 'service_unavailable'],
+  }),
+  async context => {
+    await sendSignInCode(
+      context.var.dependencies,
+      context.req.valid('json').email,
+    );
+    return context.body(null, 204);
+  },
+);
+
+authRoutes.openapi(
+  defineRoute({
+    method: 'post',
+    path: '/auth/verify',
+    summary: 'Sign in with an e-mailed code',
+    isPublic: true,
+    middleware: [limitSignInRate],
+    body: z.object({
+      email: emailSchema,
+      code: z
+        .string()
+        .trim()
+        .regex(/^\d{6}$/),
+      deviceToken: idSchema,
+    }),
+    result: signInResultSchema,
+    errors: ['invalid_code', 'rate_limited'],
+  }),
+  async context =>
+    context.json(
+      await verifySignInCode(
+        context.var.dependencies,
+        context.req.valid('json'),
+      ),
+    ),
+);
+
+authRoutes.openapi(
+  defineRoute({
+    method: 'post',
+    path: '/auth/sign-out',
+    summary: 'Revoke this device’s token',
+  }),
+  async context => {
+    await deleteSession(context.var.dependencies, context.var.session);
+    return context.body(null, 204);
+  },
+);

@@ -1,0 +1,54 @@
+import { LIMITS } from '../config/limits.js';
+import { getPatientAccess } from '../middlewares/authentication.js';
+import { limitBodySize } from '../middlewares/limits.js';
+import { idSchema } from '../schemas/fields.js';
+import { patientParametersSchema } from '../schemas/patients.js';
+import { readPhoto, storePhoto } from '../services/photos.js';
+import { createRouter, defineRoute } from './defineRoute.js';
+
+const JPEG_CONTENT = {
+  'image/jpeg': { schema: { type: 'string', format: 'binary' } },
+};
+
+const PHOTO_ROUTE = {
+  path: '/patients/{patientId}/photos/{photoId}',
+  params: patientParametersSchema.extend({ photoId: idSchema }),
+  errors: ['not_found'],
+};
+
+export const photoRoutes = createRouter();
+
+photoRoutes.openapi(
+  defineRoute({
+    ...PHOTO_ROUTE,
+    method: 'put',
+    summary: 'Upload the bytes of a medicationPhoto; idempotent',
+    middleware: [limitBodySize(LIMITS.photoBytes)],
+    request: { body: { required: true, content: JPEG_CONTENT } },
+  }),
+  async context => {
+    await storePhoto(context.var.dependencies, getPatientAccess(context), {
+      photoId: context.req.valid('param').photoId,
+      bytes: Buffer.from(await context.req.arrayBuffer()),
+    });
+    return context.body(null, 204);
+  },
+);
+
+photoRoutes.openapi(
+  defineRoute({
+    ...PHOTO_ROUTE,
+    method: 'get',
+    summary: 'Download the bytes of a medicationPhoto',
+    responses: { 200: { description: 'Success', content: JPEG_CONTENT } },
+  }),
+  async context => {
+    const { photoId } = context.req.valid('param');
+    const bytes = await readPhoto(
+      context.var.dependencies,
+      getPatientAccess(context),
+      photoId,
+    );
+    return context.body(bytes, 200, { 'Content-Type': 'image/jpeg' });
+  },
+);

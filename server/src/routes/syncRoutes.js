@@ -1,0 +1,127 @@
+import { z } from '@hono/zod-openapi';
+import { compress } from 'hono/compress';
+import {
+  getBearerToken,
+  getPatientAccess,
+} from '../middlewares/authentication.js';
+import { idSchema, revisionParameterSchema } from '../schemas/fields.js';
+import {
+  patientParametersSchema,
+  pollResultSchema,
+} from '../schemas/patients.js';
+import {
+  changeSchema,
+  conflictSchema,
+  mutationSchema,
+  syncPageSchema,
+} from '../schemas/sync.js';
+import { readChanges } from '../services/changeFeed.js';
+import { applyMutation } from '../services/mutations.js';
+import { acknowledgeNotifications } from '../services/notifications.js';
+import { readPollResult } from '../services/poll.js';
+import {
+  BEARER_SECURITY,
+  createRouter,
+  defineRoute,
+  describeJson,
+  errorResponseSchema,
+} from './defineRoute.js';
+
+const MAXIMUM_ACKNOWLEDGED_ID_COUNT = 1000;
+
+const editConflictSchema = z
+  .intersection(
+    errorResponseSchema.extend({ conflicts: z.array(conflictSchema) }),
+    changeSchema,
+  )
+  .openapi('EditConflictResponse');
+
+export const syncRoutes = createRouter();
+
+syncRoutes.openapi(
+  defineRoute({
+    method: 'get',
+    path: '/patients',
+    summary: 'Poll for patients, invitations and notifications',
+    // The poll checks the token in its own SQL statement, instead of in the middleware.
+    isPublic: true,
+    security: BEARER_SECURITY,
+    result: pollResultSchema,
+    errors: ['unauthenticated'],
+  }),
+  async context =>
+    context.json(
+      await readPollResult(context.var.dependencies, getBearerToken(context)),
+    ),
+);
+
+syncRoutes.openapi(
+  defineRoute({
+    method: 'post',
+    path: '/notifications/acknowledge',
+    summary: 'Mark notifications of this device as delivered',
+    body: z.object({
+      ids: z.array(idSchema).max(MAXIMUM_ACKNOWLEDGED_ID_COUNT),
+    }),
+  }),
+  async context => {
+    const { dependencies, session } = context.var;
+    await acknowledgeNotifications(
+      dependencies,
+      session,
+      context.req.valid('json').ids,
+    );
+    return context.body(null, 204);
+  },
+);
+
+syncRoutes.openapi(
+  defineRoute({
+    method: 'get',
+    path: '/patients/{patientId}/sync',
+    summary: 'Read one page of the changes after a revision',
+    middleware: [compress()],
+    params: patientParametersSchema,
+    query: z.object({ since: revisionParameterSchema.default(0) }),
+    result: syncPageSchema,
+  }),
+  async context => {
+    const { since } = context.req.valid('query');
+    return context.json(
+      await readChanges(context.var.dependencies, {
+        ...getPatientAccess(context),
+        since,
+      }),
+    );
+  },
+);
+
+syncRoutes.openapi(
+  defineRoute({
+    method: 'post',
+    path: '/patients/{patientId}/entries',
+    summary: 'Apply one mutation; idempotent on mutationId',
+    params: patientParametersSchema,
+    body: mutationSchema,
+    result: changeSchema,
+    errors: ['not_found'],
+    responses: {
+      409: describeJson(
+        z.union([editConflictSchema, errorResponseSchema]),
+        'edit_conflict, id_conflict, record_deleted',
+      ),
+    },
+  }),
+  async context => {
+    const { dependencies, session } = context.var;
+    const { patientId } = context.req.valid('param');
+    return context.json(
+      await applyMutation(
+        dependencies,
+        session,
+        patientId,
+        context.req.valid('json'),
+      ),
+    );
+  },
+);

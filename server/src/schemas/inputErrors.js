@@ -1,0 +1,85 @@
+import { ApiError } from '../errors.js';
+
+const MAXIMUM_REPORTED_ISSUE_COUNT = 20;
+
+const FIELD_LABELS = {
+  anc: 'ANC',
+  at: 'Time',
+  drawnAt: 'Date drawn',
+  email: 'E-mail address',
+  feverThresholdC: 'Fever threshold',
+  givenAt: 'Time given',
+  neutrophilPct: 'Neutrophils',
+  temperatureC: 'Temperature',
+  wbc: 'WBC',
+};
+
+function getFieldLabel(path) {
+  const field =
+    path.findLast(segment => typeof segment === 'string') ?? 'request';
+  const words = field.replace(/[A-Z]/g, letter => ` ${letter.toLowerCase()}`);
+  return FIELD_LABELS[field] ?? words[0].toUpperCase() + words.slice(1);
+}
+
+function describeUpperBound({ origin, maximum }) {
+  const limit = maximum.toLocaleString('en-US');
+  const descriptions = {
+    string: `Use at most ${limit} characters.`,
+    array: `Add at most ${limit}.`,
+  };
+  return descriptions[origin] ?? `This cannot be more than ${limit}.`;
+}
+
+function describeLowerBound({ origin, minimum, inclusive }) {
+  if (origin === 'string' || origin === 'array') {
+    return 'This cannot be empty.';
+  }
+  return inclusive
+    ? `This cannot be less than ${minimum}.`
+    : `This must be more than ${minimum}.`;
+}
+
+function describeIssue(issue) {
+  switch (issue.code) {
+    case 'custom':
+      return issue.message;
+    case 'too_big':
+      return describeUpperBound(issue);
+    case 'too_small':
+      return describeLowerBound(issue);
+    case 'invalid_type':
+      return 'This is missing or is the wrong kind of value.';
+    case 'invalid_format':
+      return 'This is not written in a valid way.';
+    default:
+      return 'This is not one of the allowed choices.';
+  }
+}
+
+function createError(causes) {
+  const [{ path, message }] = causes;
+  return new ApiError('invalid_input', {
+    message: `${getFieldLabel(path)}: ${message}`,
+    fields: Object.fromEntries(
+      causes.toReversed().map(cause => [cause.path.join('.'), cause.message]),
+    ),
+  });
+}
+
+/** Returns the 422 error for one invalid `field`. */
+export function createFieldError(field, message) {
+  return createError([{ path: [field], message }]);
+}
+
+/** Returns the 422 error for a ZodError. Paths in a mutation's `fields` are relative to the record. */
+export function convertZodError({ issues }) {
+  return createError(
+    issues.slice(0, MAXIMUM_REPORTED_ISSUE_COUNT).map(issue => ({
+      path:
+        issue.path[0] === 'fields' && issue.path.length > 1
+          ? issue.path.slice(1)
+          : issue.path,
+      message: describeIssue(issue),
+    })),
+  );
+}

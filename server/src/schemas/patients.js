@@ -1,0 +1,62 @@
+import { z } from '@hono/zod-openapi';
+import { ENTITY_TYPES } from './entityTypes.js';
+import {
+  idSchema,
+  instantSchema,
+  naturalNumberSchema,
+  roleSchema,
+} from './fields.js';
+import { conflictSchema } from './sync.js';
+
+export const patientParametersSchema = z.object({ patientId: idSchema });
+
+export const newPatientSchema = ENTITY_TYPES.patient.fieldsSchema
+  .partial({ diagnosis: true, feverInstructions: true, feverThresholdC: true })
+  .extend({ id: idSchema })
+  .openapi('NewPatient');
+
+export const patientHeadSchema = z
+  .object({ id: idSchema, role: roleSchema, headRevision: naturalNumberSchema })
+  .openapi('PatientHead');
+
+const receivedInvitationSchema = z
+  .object({
+    id: idSchema,
+    patientName: z.string(),
+    inviterName: z.string(),
+    expiresAt: instantSchema,
+  })
+  .openapi('ReceivedInvitation');
+
+const notificationSchema = z
+  .object({
+    id: idSchema,
+    type: z.enum([
+      'fever',
+      'duplicateDose',
+      'caregiverUpdate',
+      'invitation',
+      'editConflict',
+    ]),
+    patientId: idSchema,
+    title: z.string(),
+    body: z.string(),
+    data: z
+      .object({
+        entityType: z.enum(Object.keys(ENTITY_TYPES)),
+        entityId: idSchema,
+        conflicts: z.array(conflictSchema),
+      })
+      .partial(),
+    createdAt: instantSchema,
+  })
+  .openapi('Notification');
+
+export const pollResultSchema = z
+  .object({
+    patients: z.array(patientHeadSchema),
+    invitations: z.array(receivedInvitationSchema),
+    notifications: z.array(notificationSchema),
+    databaseEpoch: idSchema,
+  })
+  .openapi('PollResult');

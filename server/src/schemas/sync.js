@@ -1,0 +1,104 @@
+import { z } from '@hono/zod-openapi';
+import { ENTITY_TYPES } from './entityTypes.js';
+import { idSchema, instantSchema, naturalNumberSchema } from './fields.js';
+
+function toComponentName(entityType) {
+  return entityType[0].toUpperCase() + entityType.slice(1);
+}
+
+const identityFields = {
+  id: idSchema,
+  patientId: idSchema,
+  revision: naturalNumberSchema,
+};
+
+const tombstoneSchema = z
+  .object({ ...identityFields, deletedAt: instantSchema })
+  .openapi('Tombstone');
+
+/** The response schema of a live record, by entity type. */
+export const RECORD_SCHEMAS = Object.fromEntries(
+  Object.entries(ENTITY_TYPES).map(([entityType, { fields, serverFields }]) => [
+    entityType,
+    z
+      .object({
+        ...identityFields,
+        createdAt: instantSchema,
+        updatedAt: instantSchema,
+        updatedBy: idSchema,
+        ...fields,
+        ...serverFields,
+      })
+      .openapi(toComponentName(entityType)),
+  ]),
+);
+
+export const changeSchema = z
+  .discriminatedUnion(
+    'entityType',
+    Object.entries(RECORD_SCHEMAS).map(([entityType, recordSchema]) =>
+      z
+        .object({
+          entityType: z.literal(entityType),
+          record: z.union([recordSchema, tombstoneSchema]),
+        })
+        .openapi(`${toComponentName(entityType)}Change`),
+    ),
+  )
+  .openapi('Change');
+
+export const syncPageSchema = z
+  .object({
+    changes: z.array(changeSchema),
+    cursor: naturalNumberSchema,
+    hasMore: z.boolean(),
+  })
+  .openapi('SyncPage');
+
+export const conflictSchema = z
+  .object({
+    field: z.string(),
+    lostValue: z.unknown(),
+    storedValue: z.unknown(),
+    updatedBy: idSchema,
+  })
+  .openapi('Conflict');
+
+const { allergies: allergiesSchema, ...patientFields } =
+  ENTITY_TYPES.patient.fields;
+
+const PATIENT_MUTATION = {
+  operations: ['update'],
+  fields: {
+    ...patientFields,
+    addAllergies: allergiesSchema,
+    removeAllergies: allergiesSchema,
+  },
+};
+
+function createMutationSchema(entityType) {
+  const { fields, operations = ['create', 'update', 'delete'] } =
+    entityType === 'patient' ? PATIENT_MUTATION : ENTITY_TYPES[entityType];
+  return z
+    .object({
+      mutationId: idSchema,
+      operation: z.enum(operations),
+      entityType: z.literal(entityType),
+      entityId: idSchema,
+      baseRevision: naturalNumberSchema.default(0),
+      // These two come from the phone's clock, which may be wrong by any amount.
+      updatedAt: z.iso.datetime(),
+      sentAt: z.iso.datetime().optional(),
+      fields: z.object(fields).partial().default({}),
+    })
+    .openapi(`${toComponentName(entityType)}Mutation`);
+}
+
+export const mutationSchema = z
+  .discriminatedUnion(
+    'entityType',
+    Object.keys(ENTITY_TYPES)
+      .filter(entityType => ENTITY_TYPES[entityType].isWritable)
+      .map(createMutationSchema),
+  )
+  .openapi('Mutation');

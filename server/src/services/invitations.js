@@ -1,0 +1,208 @@
+import { randomUUID } from 'node:crypto';
+import { Op } from 'sequelize';
+import { addDays } from '../domain/time.js';
+import { createInvitationEmail } from '../emails/messages.js';
+import { ApiError } from '../errors.js';
+import { addMember, getPatientHead } from './memberships.js';
+import {
+  discardPendingMessages,
+  sendCaregiverUpdate,
+  sendInvitationNotification,
+} from './notifications.js';
+import { lockPatient, writeAsOwner } from './patientLock.js';
+import { consumeRateLimit } from './rateLimits.js';
+import {
+  findRecords,
+  insertRecord,
+  serializeRecord,
+  updateRecord,
+} from './records.js';
+import { lockUser } from './sessions.js';
+
+const INVITATION_LIFETIME_DAYS = 14;
+const UNANSWERED_STATUSES = ['pending', 'expired'];
+
+async function requireInvitation(scope, where) {
+  const [invitation] = scope
+    ? await findRecords(scope, 'invitation', where)
+    : [];
+  if (!invitation) {
+    throw new ApiError('not_found', {
+      message: 'This invitation no longer exists.',
+    });
+  }
+  return invitation;
+}
+
+function requireUnanswered(invitation) {
+  if (!UNANSWERED_STATUSES.includes(invitation.status)) {
+    throw new ApiError('invitation_not_pending');
+  }
+}
+
+function findUserByEmail({ models, transaction }, email) {
+  return models.user.findOne({ where: { email }, transaction });
+}
+
+/** Opens an invitation for 14 days and sends it. An unanswered one to `email` is reused. */
+async function sendInvitation(scope, email) {
+  const { userId, patient, member, members, now } = scope;
+  if (members.some(teamMember => teamMember.email === email)) {
+    throw new ApiError('already_member');
+  }
+  await consumeRateLimit(
+    scope,
+    'invitationsPerUserAndEmail',
+    `${userId} ${email}`,
+  );
+  await consumeRateLimit(scope, 'invitationsPerUser', userId);
+
+  const values = {
+    email,
+    inviterId: userId,
+    status: 'pending',
+    expiresAt: addDays(now, INVITATION_LIFETIME_DAYS),
+  };
+  const [unanswered] = await findRecords(scope, 'invitation', {
+    email,
+    status: UNANSWERED_STATUSES,
+  });
+  const invitation = await (unanswered
+    ? updateRecord(scope, 'invitation', unanswered, values)
+    : insertRecord(scope, 'invitation', { id: randomUUID(), ...values }));
+
+  const invitee = await findUserByEmail(scope, email);
+  if (invitee) {
+    await sendInvitationNotification(scope, invitee.id, invitation.id);
+  }
+  await scope.emailOutbox.enqueue(
+    scope,
+    [email],
+    createInvitationEmail({
+      inviterName: member.displayName,
+      patient,
+      lifetimeDays: INVITATION_LIFETIME_DAYS,
+    }),
+  );
+  return serializeRecord('invitation', invitation);
+}
+
+/** Gives an unanswered invitation its final `status` and withdraws its undelivered messages. */
+async function closeInvitation(scope, invitation, status) {
+  requireUnanswered(invitation);
+  await updateRecord(scope, 'invitation', invitation, { status });
+  const invitee = await findUserByEmail(scope, invitation.email);
+  await discardPendingMessages(scope, {
+    userId: invitee?.id,
+    email: invitation.email,
+  });
+}
+
+/** Invites `email` to the team and returns the invitation. */
+export function createInvitation(dependencies, access, email) {
+  return writeAsOwner(dependencies, access, scope =>
+    sendInvitation(scope, email),
+  );
+}
+
+/** Sends an unanswered invitation again, with a new expiry, and returns it. */
+export function resendInvitation(dependencies, access, invitationId) {
+  return writeAsOwner(dependencies, access, async scope => {
+    const invitation = await requireInvitation(scope, { id: invitationId });
+    requireUnanswered(invitation);
+    return sendInvitation(scope, invitation.email);
+  });
+}
+
+/** Revokes an unanswered invitation. A repeat changes nothing. */
+export function revokeInvitation(dependencies, access, invitationId) {
+  return writeAsOwner(dependencies, access, async scope => {
+    const invitation = await requireInvitation(scope, { id: invitationId });
+    if (invitation.status !== 'revoked') {
+      await closeInvitation(scope, invitation, 'revoked');
+    }
+  });
+}
+
+/** Calls `operation(scope, invitation, user)` under the patient's lock, for the invitee only. */
+function writeAsInvitee(dependencies, { userId, invitationId }, operation) {
+  const { database } = dependencies;
+  return database.sequelize.transaction(async transaction => {
+    const user = await lockUser(database, userId, transaction);
+    const where = { id: invitationId, email: user.email };
+    const patientId = (
+      await database.models.invitation.findOne({ where, transaction })
+    )?.patientId;
+    return lockPatient(
+      dependencies,
+      { patientId, userId, transaction },
+      async scope =>
+        operation(scope, await requireInvitation(scope, where), user),
+    );
+  });
+}
+
+/** Makes the invitee a caregiver and returns the patient's head. A repeat changes nothing. */
+export function acceptInvitation(dependencies, invitee) {
+  return writeAsInvitee(
+    dependencies,
+    invitee,
+    async (scope, invitation, user) => {
+      if (scope.member) {
+        return getPatientHead(scope, scope.member.role);
+      }
+      requireUnanswered(invitation);
+      if (
+        invitation.status === 'expired' ||
+        invitation.expiresAt <= new Date(scope.now)
+      ) {
+        throw new ApiError('invitation_expired');
+      }
+      await closeInvitation(scope, invitation, 'accepted');
+      await addMember(scope, user, 'caregiver');
+      await sendCaregiverUpdate(scope, 'A caregiver joined the team.', {
+        entityType: 'membership',
+      });
+      return getPatientHead(scope, 'caregiver');
+    },
+  );
+}
+
+/** Declines an invitation. A repeat changes nothing. */
+export function declineInvitation(dependencies, invitee) {
+  return writeAsInvitee(dependencies, invitee, async (scope, invitation) => {
+    if (invitation.status !== 'declined') {
+      await closeInvitation(scope, invitation, 'declined');
+    }
+  });
+}
+
+/** Sets the status of overdue invitations to `expired`. Accepting does not depend on this. */
+export async function expireInvitations(dependencies) {
+  const { sequelize, models } = dependencies.database;
+  const where = {
+    status: 'pending',
+    expiresAt: { [Op.lte]: dependencies.clock.getNow() },
+  };
+  for (const { id, patientId, inviterId } of await models.invitation.findAll({
+    where,
+  })) {
+    await sequelize.transaction(transaction =>
+      lockPatient(
+        dependencies,
+        { patientId, userId: inviterId, transaction },
+        async scope => {
+          // The invitation can be resent or deleted before the lock is granted.
+          const [invitation] = scope
+            ? await findRecords(scope, 'invitation', { ...where, id })
+            : [];
+          if (invitation) {
+            await updateRecord(scope, 'invitation', invitation, {
+              status: 'expired',
+            });
+          }
+        },
+      ),
+    );
+  }
+}

@@ -1,0 +1,94 @@
+import { randomUUID } from 'node:crypto';
+import { ApiError } from '../errors.js';
+import {
+  discardPendingMessages,
+  sendCaregiverUpdate,
+} from './notifications.js';
+import { requireOwner, writeAsMember, writeAsOwner } from './patientLock.js';
+import { findRecords, insertRecord, updateRecord } from './records.js';
+
+const UNNAMED_CAREGIVER = 'Caregiver';
+
+function requireMember({ members }, userId) {
+  const member = members.find(candidate => candidate.userId === userId);
+  if (!member) {
+    throw new ApiError('not_found', {
+      message: 'This person is no longer on the team.',
+    });
+  }
+  return member;
+}
+
+/** Returns a patient as the poll lists it for a member with `role`. */
+export function getPatientHead({ patient, headRevision }, role) {
+  return { id: patient.id, role, headRevision };
+}
+
+/** Makes `user` a member. A former member's row is reused, since old entries take its name. */
+export async function addMember(scope, user, role) {
+  const values = {
+    userId: user.id,
+    displayName: user.displayName ?? UNNAMED_CAREGIVER,
+    email: user.email,
+    role,
+    joinedAt: scope.now,
+    removedAt: null,
+  };
+  const [formerMembership] = await findRecords(scope, 'membership', {
+    userId: user.id,
+  });
+  await (formerMembership
+    ? updateRecord(scope, 'membership', formerMembership, values)
+    : insertRecord(scope, 'membership', { id: randomUUID(), ...values }));
+}
+
+/** Ends the membership of a caregiver, with `values` written to it, and tells the remaining team. */
+export async function endMembership(scope, member, values = {}) {
+  await updateRecord(scope, 'membership', member, {
+    ...values,
+    email: null,
+    removedAt: scope.now,
+  });
+  await discardPendingMessages(scope, member);
+  scope.members = scope.members.filter(({ id }) => id !== member.id);
+  await sendCaregiverUpdate(scope, 'A caregiver is no longer on the team.', {
+    entityType: 'membership',
+    entityId: member.id,
+  });
+}
+
+/** Removes `memberId` from the team: the owner removes a caregiver, or a caregiver leaves. */
+export function removeMember(dependencies, access, memberId) {
+  return writeAsMember(dependencies, access, async scope => {
+    if (memberId !== scope.userId) {
+      requireOwner(scope);
+    }
+    const member = requireMember(scope, memberId);
+    if (member.role === 'owner') {
+      throw new ApiError('transfer_required');
+    }
+    await endMembership(scope, member);
+  });
+}
+
+/** Makes the member `newOwnerId` the owner, and the current owner a caregiver. */
+export function transferOwnership(dependencies, access, newOwnerId) {
+  return writeAsOwner(dependencies, access, async scope => {
+    if (newOwnerId === scope.userId) {
+      return;
+    }
+    const newOwner = requireMember(scope, newOwnerId);
+    // A unique index allows one owner per patient, so the demotion comes first.
+    await updateRecord(scope, 'membership', scope.member, {
+      role: 'caregiver',
+    });
+    await updateRecord(scope, 'membership', newOwner, { role: 'owner' });
+    await updateRecord(scope, 'patient', scope.patient, {
+      ownerId: newOwnerId,
+    });
+    await sendCaregiverUpdate(scope, 'The team has a new owner.', {
+      entityType: 'membership',
+      entityId: newOwner.id,
+    });
+  });
+}

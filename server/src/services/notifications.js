@@ -1,0 +1,143 @@
+import { Op } from 'sequelize';
+import { getFirstName } from '../domain/people.js';
+import { createFeverEmail } from '../emails/messages.js';
+
+// Notifications appear on lock screens, so their text holds the patient's first name at most.
+
+async function notifyUsers(scope, userIds, { title, body, ...options }) {
+  if (userIds.length > 0) {
+    await scope.pushGateway.notify(
+      userIds,
+      `${title} ${getFirstName(scope.patient.name)}`,
+      body,
+      {
+        transaction: scope.transaction,
+        patientId: scope.patient.id,
+        ...options,
+      },
+    );
+  }
+}
+
+function listOtherMembers({ members, userId }) {
+  return members.filter(member => member.userId !== userId);
+}
+
+function toUserIds(members) {
+  return members.map(member => member.userId);
+}
+
+/** Tells the members other than the author about a change. */
+export function sendCaregiverUpdate(scope, body, data) {
+  return notifyUsers(scope, toUserIds(listOtherMembers(scope)), {
+    type: 'caregiverUpdate',
+    title: 'Update for',
+    body,
+    data,
+  });
+}
+
+/** Alerts the whole team, the author included, to a dose with two Given logs. */
+export function sendDuplicateDoseAlert(scope, doseLogId) {
+  return notifyUsers(scope, toUserIds(scope.members), {
+    type: 'duplicateDose',
+    title: 'A dose was logged twice for',
+    body: 'Open Goldcrest and check with each other.',
+    data: { entityType: 'doseLog', entityId: doseLogId },
+  });
+}
+
+/** Alerts the members other than the author to a fever, by notification and by e-mail. */
+export async function sendFeverAlert(scope, sideEffect) {
+  const recipients = listOtherMembers(scope);
+  await notifyUsers(scope, toUserIds(recipients), {
+    type: 'fever',
+    title: 'Fever alert for',
+    body: 'Fever: follow your care team’s instructions.',
+    data: { entityType: 'sideEffect', entityId: sideEffect.id },
+  });
+  await scope.emailOutbox.enqueue(
+    scope,
+    recipients.map(member => member.email),
+    createFeverEmail({ patient: scope.patient, measuredAt: sideEffect.at }),
+  );
+}
+
+/** Tells an existing user about an invitation. */
+export function sendInvitationNotification(scope, userId, invitationId) {
+  return notifyUsers(scope, [userId], {
+    type: 'invitation',
+    title: 'You are invited to help care for',
+    body: 'Open Goldcrest to accept or decline.',
+    data: { entityType: 'invitation', entityId: invitationId },
+  });
+}
+
+/** Tells each device of another member which of its values an update replaced. See `mergeFields`. */
+export async function sendEditConflicts(
+  scope,
+  { entityType, entityId, overwrites },
+) {
+  for (const { userId } of listOtherMembers(scope)) {
+    const userOverwrites = overwrites.filter(
+      ({ version }) => version.userId === userId,
+    );
+    for (const deviceToken of new Set(
+      userOverwrites.map(({ version }) => version.deviceToken),
+    )) {
+      const conflicts = userOverwrites
+        .filter(({ version }) => version.deviceToken === deviceToken)
+        .map(({ conflict }) => conflict);
+      await notifyUsers(scope, [userId], {
+        type: 'editConflict',
+        title: 'Update for',
+        body: 'Updated by another caregiver.',
+        data: { entityType, entityId, conflicts },
+        deviceToken,
+      });
+    }
+  }
+}
+
+/** Discards the notifications and e-mails about the patient that wait for one person. */
+export async function discardPendingMessages(
+  { models, patient, transaction },
+  { userId, email },
+) {
+  await models.outgoingEmail.destroy({
+    where: { patientId: patient.id, recipient: email },
+    transaction,
+  });
+  if (userId) {
+    const sessions = await models.session.findAll({
+      attributes: ['id'],
+      where: { userId },
+      transaction,
+    });
+    await models.notification.destroy({
+      where: {
+        patientId: patient.id,
+        sessionId: sessions.map(session => session.id),
+      },
+      transaction,
+    });
+  }
+}
+
+/** Marks the session's notifications with `ids` as delivered. Unknown ids are ignored. */
+export async function acknowledgeNotifications(
+  { database, clock },
+  session,
+  ids,
+) {
+  await database.models.notification.update(
+    { acknowledgedAt: clock.getNow() },
+    {
+      where: {
+        id: { [Op.in]: ids },
+        sessionId: session.id,
+        acknowledgedAt: null,
+      },
+    },
+  );
+}

@@ -1,0 +1,31 @@
+import { RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
+import { ApiError } from '../errors.js';
+import { hashSecret } from './sessions.js';
+
+/** Counts one request of `subject` against `config.rateLimits[limitName]`. Throws `rate_limited`. */
+export async function consumeRateLimit(
+  { database, config },
+  limitName,
+  subject,
+) {
+  const limiter = new RateLimiterPostgres({
+    ...config.rateLimits[limitName],
+    keyPrefix: limitName,
+    storeClient: database.statementPool,
+    storeType: 'pool',
+    tableName: 'rate_limits',
+    tableCreated: true,
+    clearExpiredByTimeout: false,
+  });
+  try {
+    await limiter.consume(hashSecret(subject));
+  } catch (rejection) {
+    if (!(rejection instanceof RateLimiterRes)) {
+      throw rejection;
+    }
+    const retrySeconds = Math.max(1, Math.ceil(rejection.msBeforeNext / 1000));
+    throw new ApiError('rate_limited', {
+      headers: { 'Retry-After': String(retrySeconds) },
+    });
+  }
+}

@@ -1,0 +1,92 @@
+import { ENTITY_TYPES } from '../schemas/entityTypes.js';
+
+function toJsonValue(value) {
+  return value instanceof Date ? value.toISOString() : (value ?? null);
+}
+
+/** Returns the API representation of a database row: a record, or a tombstone without content. */
+export function serializeRecord(entityType, row) {
+  const record = {
+    id: row.id,
+    patientId: row.patientId ?? row.id,
+    revision: row.revision,
+  };
+  if (row.deletedAt) {
+    record.deletedAt = toJsonValue(row.deletedAt);
+    return record;
+  }
+  record.createdAt = toJsonValue(row.createdAt);
+  record.updatedAt = toJsonValue(row.updatedAt);
+  record.updatedBy = row.updatedBy;
+  for (const field of ENTITY_TYPES[entityType].fieldNames) {
+    record[field] = toJsonValue(row[field]);
+  }
+  return record;
+}
+
+// The functions below take the scope of `lockPatient` and work on plain rows. Each write takes the
+// next revision of the patient.
+
+/** Returns the revision that the next write in `scope` takes. */
+export function getNextRevision(scope) {
+  return scope.headRevision + 1;
+}
+
+function takeRevision(scope) {
+  scope.headRevision = getNextRevision(scope);
+  return {
+    revision: scope.headRevision,
+    updatedAt: scope.now,
+    updatedBy: scope.userId,
+  };
+}
+
+/** Returns the patient's rows of `entityType` that match `where`, without tombstones. */
+export function findRecords(
+  { models, patient, transaction },
+  entityType,
+  where,
+) {
+  return models[entityType].findAll({
+    where: { ...where, patientId: patient.id, deletedAt: null },
+    raw: true,
+    transaction,
+  });
+}
+
+/** Inserts a row with `values` and returns it. */
+export async function insertRecord(scope, entityType, values) {
+  const row = {
+    patientId: scope.patient.id,
+    createdAt: scope.now,
+    ...takeRevision(scope),
+    ...values,
+  };
+  await scope.models[entityType].create(row, {
+    returning: false,
+    transaction: scope.transaction,
+  });
+  return row;
+}
+
+/** Writes `values` to `row` and returns the new row. */
+export async function updateRecord(scope, entityType, row, values) {
+  const changes = { ...takeRevision(scope), ...values };
+  await scope.models[entityType].update(changes, {
+    where: { id: row.id },
+    transaction: scope.transaction,
+  });
+  return { ...row, ...changes };
+}
+
+/** Erases the content of `row` and returns its tombstone. */
+export function deleteRecord(scope, entityType, row) {
+  const nullFields = Object.fromEntries(
+    ENTITY_TYPES[entityType].fieldNames.map(field => [field, null]),
+  );
+  return updateRecord(scope, entityType, row, {
+    ...nullFields,
+    fieldVersions: null,
+    deletedAt: scope.now,
+  });
+}
