@@ -6,7 +6,7 @@ import { createBrowserPasskeyAuthenticator } from '../browserAdapters/passkeyAut
 import { createBrowserPhotoPicker } from '../browserAdapters/photoPicker';
 import { createBrowserSecureStorage } from '../browserAdapters/secureStorage';
 import { createFakeClock } from '../fakes/clock';
-import { createFakeAdapters } from '../fakes/createFakeAdapters';
+import { createFakeServiceAdapters } from '../fakes/createFakeServiceAdapters';
 import { createFakeDeviceCalendar } from '../fakes/deviceCalendar';
 import { createFakeLocalNotifications } from '../fakes/localNotifications';
 import { createFakeNetworkMonitor } from '../fakes/networkMonitor';
@@ -66,7 +66,7 @@ export function createPreviewAdapters({ deviceName, initialDeviceState }) {
     localStorage.setItem(storageKey, JSON.stringify(savedState));
   });
 
-  return createFakeAdapters({
+  return createFakeServiceAdapters({
     apiBaseUrl: '/api',
     httpAdapter: createSwitchableHttpAdapter(networkMonitor),
     clock,

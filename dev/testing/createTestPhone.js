@@ -1,7 +1,8 @@
 import { Platform } from 'react-native';
 import { createServices } from '../../src/createServices';
+import { FakeDateTimePicker } from '../fakes/DateTimePicker';
 import { createFakeClock } from '../fakes/clock';
-import { createFakeAdapters } from '../fakes/createFakeAdapters';
+import { createFakeServiceAdapters } from '../fakes/createFakeServiceAdapters';
 import { createInMemoryApi } from '../fakes/inMemoryApi';
 
 /** Sunday, 9:41 AM in New York. */
@@ -52,10 +53,11 @@ export async function createTestPhone(
   { user = family.dana, adapters: overrides } = {},
 ) {
   const { clock, api, patientId } = family;
-  const adapters = createFakeAdapters({
+  const adapters = createFakeServiceAdapters({
     clock,
     platform: Platform.OS,
     httpAdapter: api.httpAdapter,
+    DateTimePicker: FakeDateTimePicker,
     ...overrides,
   });
   const { store, services } = createServices(adapters);

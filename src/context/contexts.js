@@ -21,5 +21,8 @@ export const SnackbarContext = createContext(null);
 /** The height of the visible snackbar, or 0. */
 export const SnackbarHeightContext = createContext(0);
 
+/** Submits the enclosing form. */
+export const SubmitFormContext = createContext(null);
+
 /** Lets a form field ask its scroll view to keep it visible. */
 export const FieldScrollContext = createContext(null);

@@ -9,7 +9,12 @@ import { useDialogs } from './useDialogs';
  * discarded, and `onSaved` (by default, going back) after a save. `onSubmit(values)` resolves to
  * false to keep the form open. A failure goes to the fields that it names, else to `errorMessage`.
  */
-export function useFormSubmission({ form, onSubmit, onSaved }) {
+export function useFormSubmission({
+  form,
+  onSubmit,
+  onSaved,
+  shouldConfirmDiscard = true,
+}) {
   const navigation = useNavigation();
   const { confirm } = useDialogs();
   const isLockedRef = useRef(false);
@@ -17,18 +22,21 @@ export function useFormSubmission({ form, onSubmit, onSaved }) {
   const [errorMessage, setErrorMessage] = useState(null);
   const { isDirty, isSubmitting } = form.formState;
 
-  usePreventRemove(isDirty && !isSaved, async ({ data }) => {
-    const shouldDiscard = await confirm({
-      title: 'Discard your changes?',
-      message: 'What you entered has not been saved.',
-      confirmLabel: 'Discard',
-      cancelLabel: 'Keep editing',
-      isDestructive: true,
-    });
-    if (shouldDiscard) {
-      navigation.dispatch(data.action);
-    }
-  });
+  usePreventRemove(
+    shouldConfirmDiscard && isDirty && !isSaved,
+    async ({ data }) => {
+      const shouldDiscard = await confirm({
+        title: 'Discard your changes?',
+        message: 'What you entered has not been saved.',
+        confirmLabel: 'Discard',
+        cancelLabel: 'Keep editing',
+        isDestructive: true,
+      });
+      if (shouldDiscard) {
+        navigation.dispatch(data.action);
+      }
+    },
+  );
 
   const leaveForm = useEffectEvent(() =>
     onSaved ? onSaved() : navigation.goBack(),

@@ -2,6 +2,7 @@ import { FormProvider } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SPACING } from '../../config/theme';
+import { SubmitFormContext } from '../../context/contexts';
 import { useAppTheme } from '../../hooks/useAppTheme';
 import { useFormSubmission } from '../../hooks/useFormSubmission';
 import { useKeyboardVisibility } from '../../hooks/useKeyboardVisibility';
@@ -34,7 +35,9 @@ export function FormBody({
 
   return (
     <FormProvider {...form}>
-      <FieldScrollView style={styles.fields}>{children}</FieldScrollView>
+      <SubmitFormContext value={submitForm}>
+        <FieldScrollView style={styles.fields}>{children}</FieldScrollView>
+      </SubmitFormContext>
       <View
         style={[
           styles.footer,

@@ -1,15 +1,17 @@
-import { useState } from 'react';
+import { useContext, useState } from 'react';
 import { useController, useFormContext } from 'react-hook-form';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { FONTS, SPACING, TOUCH_TARGET_SIZE } from '../../config/theme';
+import { SubmitFormContext } from '../../context/contexts';
 import { useAppTheme } from '../../hooks/useAppTheme';
 import { Icon } from '../common/Icon';
 import { Field } from './Field';
 import { FieldBox } from './FieldBox';
 
 /**
- * The text input of the form value `name`. The return key moves to `nextName`. `icon` and
- * `trailing` sit inside the box, `footer` below it. Other props go to the `TextInput`.
+ * The text input of the form value `name`. The return key moves to `nextName`, or submits the
+ * form if `isSubmitField`. `icon` and `trailing` sit inside the box, `footer` below it.
+ * Other props go to the `TextInput`.
  */
 export function TextField({
   name,
@@ -19,6 +21,7 @@ export function TextField({
   trailing,
   footer,
   nextName,
+  isSubmitField = false,
   multiline = false,
   style,
   onFocus,
@@ -27,6 +30,7 @@ export function TextField({
 }) {
   const { colors, dark } = useAppTheme();
   const { setFocus } = useFormContext();
+  const submitForm = useContext(SubmitFormContext);
   const { field, fieldState } = useController({ name });
   const [isFocused, setIsFocused] = useState(false);
   const error = fieldState.error?.message;
@@ -36,7 +40,10 @@ export function TextField({
         submitBehavior: 'submit',
         onSubmitEditing: () => setFocus(nextName),
       }
-    : { returnKeyType: multiline ? 'default' : 'done' };
+    : {
+        returnKeyType: multiline ? 'default' : 'done',
+        onSubmitEditing: isSubmitField ? submitForm : undefined,
+      };
 
   return (
     <Field

@@ -1,0 +1,71 @@
+import {
+  TEST_NOW,
+  createTestFamily,
+  createTestPhone,
+} from '../../../../dev/testing/createTestPhone';
+
+async function exportPdf(family) {
+  const phone = await createTestPhone(family);
+  await phone.services.pdf.exportSummary({
+    patientId: family.patientId,
+    temperatureUnit: 'C',
+  });
+  return phone;
+}
+
+test('the rendered file is passed to the share sheet', async () => {
+  const { adapters } = await exportPdf(createTestFamily());
+
+  expect(adapters.shareSheet.getCalls()).toMatchObject([
+    {
+      path: '/cache/pdfs/Care-summary-2027-01-10.pdf',
+      mimeType: 'application/pdf',
+    },
+  ]);
+});
+
+test('markup in a note is escaped and non-Latin letters are unchanged', async () => {
+  const family = createTestFamily();
+  family.addRecord('moodEntry', {
+    score: 4,
+    at: TEST_NOW,
+    note: '<b>Привет</b> & 你好',
+  });
+
+  const { adapters } = await exportPdf(family);
+
+  expect(adapters.pdfRenderer.getDocuments()[0].html).toContain(
+    '&lt;b&gt;Привет&lt;/b&gt; &amp; 你好',
+  );
+});
+
+test('sign-out deletes the rendered file', async () => {
+  const { adapters, services } = await exportPdf(createTestFamily());
+
+  await services.session.signOut();
+
+  expect(adapters.pdfRenderer.getDocuments()).toEqual([]);
+});
+
+test('removal from the team deletes the rendered file', async () => {
+  const family = createTestFamily();
+  const { adapters, services } = await exportPdf(family);
+
+  family.api.removeMember({
+    patientId: family.patientId,
+    userId: family.dana.id,
+  });
+  await services.sync.syncNow();
+
+  expect(adapters.pdfRenderer.getDocuments()).toEqual([]);
+});
+
+test('a renderer failure rejects with a user-facing message', async () => {
+  const family = createTestFamily();
+  const { adapters, services } = await createTestPhone(family);
+  adapters.pdfRenderer.failNextCall('renderPdf');
+
+  await expect(
+    services.pdf.exportSummary({ patientId: family.patientId }),
+  ).rejects.toThrow('The PDF couldn’t be shared.');
+});
