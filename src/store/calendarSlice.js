@@ -1,7 +1,40 @@
 import { createSlice } from '@reduxjs/toolkit';
 
+const initialState = {
+  /** Why the toggle could not be turned on: "permissionDenied" or "noWritableCalendar". */
+  setupProblem: null,
+  /**
+   * Why the last run left the calendar out of date: "permissionRevoked", "noWritableCalendar",
+   * "calendarMissing", "syncFailed", "removalBlocked" or "removalFailed".
+   */
+  syncProblem: null,
+  /** `{completedCount, totalCount}` during a long run. */
+  progress: null,
+  /** `{calendar, appointmentCount, doseTimeCount, syncedAt}` of the last run that reached the target. */
+  summary: null,
+};
+
+/** The state of calendar sync on this device. The links are not in the store. */
 export const calendarSlice = createSlice({
   name: 'calendar',
-  initialState: {},
-  reducers: {},
+  initialState,
+  reducers: {
+    setSetupProblem(state, { payload: setupProblem }) {
+      state.setupProblem = setupProblem;
+    },
+    setProgress(state, { payload: progress }) {
+      state.progress = progress;
+    },
+    /** A result without `summary` keeps the previous one. */
+    finishRun(state, { payload: { syncProblem, summary = state.summary } }) {
+      state.syncProblem = syncProblem;
+      state.summary = summary;
+      state.progress = null;
+    },
+  },
 });
+
+export const calendarActions = calendarSlice.actions;
+
+/** Selects the state of calendar sync. */
+export const selectCalendarState = state => state.calendar;

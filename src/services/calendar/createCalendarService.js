@@ -1,3 +1,119 @@
-export function createCalendarService() {
-  return {};
+import pick from 'lodash/pick';
+import sortBy from 'lodash/sortBy';
+import {
+  calendarActions,
+  selectCalendarState,
+} from '../../store/calendarSlice';
+import { selectSettings } from '../../store/selectors';
+import { createReconciler } from '../createReconciler';
+import { createLinkStorage } from './createLinkStorage';
+import { removeAllEvents, syncEvents } from './calendarRuns';
+import { selectDesiredCalendar } from './selectDesiredCalendar';
+
+const SETTING_NAMES = ['calendarSync', 'calendarId', 'showMedicationNames'];
+const LONG_RUN_CHANGE_COUNT = 8;
+
+/** Keeps the phone's calendar equal to the care plans while the setting is on. */
+export function createCalendarService({
+  adapters: { deviceCalendar, keyValueStorage, clock },
+  store,
+  lifecycle,
+  settings,
+}) {
+  const linkStorage = createLinkStorage(keyValueStorage);
+  // A newly chosen calendar is searched once for the events of an earlier installation.
+  let unsearchedCalendarId = null;
+
+  const getCalendarState = () => selectCalendarState(store.getState());
+
+  function reportProgress(progress) {
+    if (progress.totalCount >= LONG_RUN_CHANGE_COUNT) {
+      store.dispatch(calendarActions.setProgress(progress));
+    }
+  }
+
+  async function runSync() {
+    const now = clock.getNow();
+    const desired = selectDesiredCalendar(store.getState(), now);
+    const run = {
+      deviceCalendar,
+      linkStorage,
+      desired,
+      now,
+      onProgress: reportProgress,
+    };
+    if (!desired.isEnabled) {
+      return { syncProblem: await removeAllEvents(run), summary: null };
+    }
+    const isFullSearch = desired.calendarId === unsearchedCalendarId;
+    const result = await syncEvents({ ...run, isFullSearch });
+    if (result.summary && desired.calendarId === unsearchedCalendarId) {
+      unsearchedCalendarId = null;
+    }
+    return result;
+  }
+
+  async function reconcile() {
+    const { calendarSync } = selectSettings(store.getState());
+    const result = await runSync().catch(() => ({
+      syncProblem: calendarSync ? 'syncFailed' : 'removalFailed',
+    }));
+    store.dispatch(calendarActions.finishRun(result));
+    return result.syncProblem === null;
+  }
+
+  const { requestRun } = createReconciler({
+    store,
+    clock,
+    lifecycle,
+    selectInputs: state => pick(selectSettings(state), SETTING_NAMES),
+    reconcile,
+  });
+
+  /** Lists the calendars that can be a target, and stores the reason if there is none. */
+  async function checkSetup(hasPermission) {
+    if (!hasPermission) {
+      store.dispatch(calendarActions.setSetupProblem('permissionDenied'));
+      return [];
+    }
+    const allCalendars = await deviceCalendar.listCalendars();
+    const calendars = allCalendars.filter(calendar => calendar.isWritable);
+    const setupProblem = calendars.length > 0 ? null : 'noWritableCalendar';
+    store.dispatch(calendarActions.setSetupProblem(setupProblem));
+    return sortBy(calendars, [
+      calendar => !calendar.isPrimary,
+      'accountName',
+      'title',
+    ]);
+  }
+
+  // The user may have solved the problem in the device settings.
+  lifecycle.addListener('foreground', async () => {
+    if (getCalendarState().setupProblem) {
+      await checkSetup(await deviceCalendar.hasPermission());
+    }
+  });
+  lifecycle.addListener('signOut', () => {
+    store.dispatch(calendarActions.setSetupProblem(null));
+  });
+
+  return {
+    /** Asks for permission, and resolves with the writable calendars, the default one first. */
+    async requestAccess() {
+      return checkSetup(await deviceCalendar.requestPermission());
+    },
+
+    /** Turns sync on with `calendarId` as the target, or moves the events to it. */
+    async enableSync(calendarId) {
+      unsearchedCalendarId = calendarId;
+      await settings.updateSettings({ calendarSync: true, calendarId });
+      requestRun();
+    },
+
+    /** Turns sync off, which removes every event that the app created. */
+    disableSync: () => settings.updateSettings({ calendarSync: false }),
+
+    /** Runs a sync now. Never rejects; the result is in the store. */
+    syncCalendar: requestRun,
+  };
 }

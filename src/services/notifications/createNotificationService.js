@@ -1,3 +1,134 @@
-export function createNotificationService() {
-  return { subscribeToPresses: () => () => {} };
+import { Mutex } from 'async-mutex';
+import { selectSettings } from '../../store/selectors';
+
+const HANDLED_IDS_KEY = 'notifications/handledIds';
+// The server stops delivering a notification once it is acknowledged, so recent ids are enough.
+const HANDLED_ID_LIMIT = 500;
+
+const ALERT_TYPES = ['fever', 'duplicateDose'];
+
+function toLocalNotification({ id, type, patientId, title, body }) {
+  return {
+    id,
+    channel: ALERT_TYPES.includes(type) ? 'alerts' : 'updates',
+    title,
+    body,
+    // The invited user cannot open that patient yet.
+    patientId: type === 'invitation' ? null : patientId,
+  };
+}
+
+/** Shows each of the server's notifications once, and reports presses on any notification. */
+export function createNotificationService({
+  adapters: { localNotifications, keyValueStorage },
+  store,
+  lifecycle,
+  sync,
+}) {
+  const mutex = new Mutex();
+  const pressListeners = new Set();
+  let handledIds = null;
+  let unclaimedPress = null;
+
+  async function loadHandledIds() {
+    // A second display of an alert is better than none, so a failed read is not fatal.
+    const storedIds = await keyValueStorage
+      .getItem(HANDLED_IDS_KEY)
+      .catch(() => null);
+    return JSON.parse(storedIds) ?? [];
+  }
+
+  function isEnabled({ type }) {
+    return (
+      type !== 'caregiverUpdate' || selectSettings(store.getState()).updatesOn
+    );
+  }
+
+  async function showNotification(notification) {
+    if (isEnabled(notification)) {
+      await localNotifications.displayNotification(
+        toLocalNotification(notification),
+      );
+    }
+    handledIds = [...handledIds, notification.id].slice(-HANDLED_ID_LIMIT);
+  }
+
+  /** Rejects if one could not be shown, so that the server delivers it again. */
+  async function showNewNotifications(notifications) {
+    const { status } = await localNotifications.getPermission();
+    if (status !== 'granted') {
+      return;
+    }
+    handledIds ??= await loadHandledIds();
+    const results = await Promise.allSettled(
+      notifications
+        .filter(({ id }) => !handledIds.includes(id))
+        .map(showNotification),
+    );
+    if (results.some(result => result.status === 'fulfilled')) {
+      await keyValueStorage.setItem(
+        HANDLED_IDS_KEY,
+        JSON.stringify(handledIds),
+      );
+    }
+    const failure = results.find(result => result.status === 'rejected');
+    if (failure) {
+      throw failure.reason;
+    }
+  }
+
+  async function cancelDisplayed(predicate) {
+    const displayed = await localNotifications.listDisplayed();
+    await localNotifications.cancelDisplayed(
+      displayed.filter(predicate).map(({ id }) => id),
+    );
+  }
+
+  async function clearNotifications() {
+    unclaimedPress = null;
+    handledIds = null;
+    await cancelDisplayed(() => true);
+    await keyValueStorage.removeItem(HANDLED_IDS_KEY);
+  }
+
+  async function handlePress(press) {
+    await lifecycle.launch();
+    unclaimedPress = pressListeners.size === 0 ? press : null;
+    pressListeners.forEach(listener => listener(press));
+    await sync.syncNow();
+  }
+
+  lifecycle.addListener('notificationsReceived', ({ notifications }) =>
+    mutex.runExclusive(() => showNewNotifications(notifications)),
+  );
+  lifecycle.addListener('patientRemoved', ({ patientId }) =>
+    mutex.runExclusive(() =>
+      cancelDisplayed(notification => notification.patientId === patientId),
+    ),
+  );
+  lifecycle.addListener('signOut', () =>
+    mutex.runExclusive(clearNotifications),
+  );
+  lifecycle.addListener(
+    'dispose',
+    localNotifications.subscribeToPresses(handlePress),
+  );
+
+  return {
+    /**
+     * Calls `listener({patientId})` on each press, and at once for a press that arrived while there
+     * was no listener. `patientId` is null if the notification is not about one patient.
+     */
+    subscribeToPresses(listener) {
+      pressListeners.add(listener);
+      if (unclaimedPress) {
+        const press = unclaimedPress;
+        unclaimedPress = null;
+        listener(press);
+      }
+      return () => {
+        pressListeners.delete(listener);
+      };
+    },
+  };
 }

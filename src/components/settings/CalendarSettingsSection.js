@@ -1,0 +1,101 @@
+import { useSelector } from 'react-redux';
+import { formatCount, formatList, joinDetails } from '../../domain/text';
+import { useAction } from '../../hooks/useAction';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useServices } from '../../hooks/useServices';
+import { selectCalendarState } from '../../store/calendarSlice';
+import { selectSettings } from '../../store/selectors';
+import { CalendarProblemBanner } from '../calendar/CalendarProblemBanner';
+import { CalendarStatusRow } from '../calendar/CalendarStatusRow';
+import { useCalendarSetup } from '../calendar/useCalendarSetup';
+import { ListCard } from '../common/ListCard';
+import { ListRow } from '../common/ListRow';
+import { SectionHeader } from '../common/SectionHeader';
+import { SwitchRow } from '../common/SwitchRow';
+
+function describeSavedEvents({ appointmentCount, doseTimeCount }) {
+  const counts = [
+    appointmentCount > 0 && formatCount(appointmentCount, 'visit'),
+    doseTimeCount > 0 && formatCount(doseTimeCount, 'dose time'),
+  ].filter(Boolean);
+  return formatList(counts) || 'Nothing coming up to save yet';
+}
+
+function describeSync({ calendarSync, summary, syncProblem }) {
+  if (!calendarSync) {
+    return 'Visits and the next 7 days of dose times';
+  }
+  if (summary) {
+    return describeSavedEvents(summary);
+  }
+  return syncProblem ? 'Paused' : 'Saving…';
+}
+
+/** Settings' section for calendar sync: the toggle, the target, privacy and the last result. */
+export function CalendarSettingsSection() {
+  const { calendar, settings } = useServices();
+  const { calendarSync, showMedicationNames } = useSelector(selectSettings);
+  const { setupProblem, syncProblem, progress, summary } =
+    useSelector(selectCalendarState);
+  const { chooseCalendar, isChoosing } = useCalendarSetup();
+  const [runAction] = useAction();
+  const problem = calendarSync ? syncProblem : (setupProblem ?? syncProblem);
+  const description = describeSync({ calendarSync, summary, syncProblem });
+  useAnnouncement(calendarSync && summary ? `Calendar: ${description}` : null);
+
+  return (
+    <>
+      <SectionHeader title="Calendar" />
+      <ListCard>
+        <SwitchRow
+          icon="calendar-sync"
+          tone="primary"
+          title="Save to my calendar"
+          subtitle={description}
+          value={calendarSync || isChoosing}
+          onChange={isOn =>
+            isOn ? chooseCalendar() : runAction(calendar.disableSync)
+          }
+        />
+        {calendarSync && summary && (
+          <ListRow
+            icon="calendar"
+            title="Calendar"
+            subtitle={joinDetails([
+              summary.calendar.title,
+              summary.calendar.accountName !== summary.calendar.title &&
+                summary.calendar.accountName,
+            ])}
+            onPress={chooseCalendar}
+          />
+        )}
+        {calendarSync && (
+          <SwitchRow
+            icon={showMedicationNames ? 'eye-outline' : 'eye-off-outline'}
+            title="Show medication names"
+            subtitle="Anyone who sees this calendar can read them"
+            value={showMedicationNames}
+            onChange={isOn =>
+              runAction(() =>
+                settings.updateSettings({ showMedicationNames: isOn }),
+              )
+            }
+          />
+        )}
+        {(progress || (calendarSync && summary)) && (
+          <CalendarStatusRow
+            progress={progress}
+            syncedAt={summary?.syncedAt}
+            hasProblem={Boolean(problem)}
+          />
+        )}
+      </ListCard>
+      {problem && (
+        <CalendarProblemBanner
+          problem={problem}
+          onChooseCalendar={chooseCalendar}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,58 @@
+import { buildLink } from '../../domain/calendarLinks';
+
+/**
+ * Applies the result of `planCalendarChanges` to the device. A change that fails keeps its link, so
+ * the next run retries it, and does not stop the others.
+ *
+ * @param {object} options
+ * @param {(links: object[]) => Promise<void>} options.saveLinks
+ * @returns {Promise<{links: object[], failureCount: number}>}
+ */
+export async function applyCalendarChanges({
+  changes: { creates, updates, removals, unchangedLinks },
+  deviceCalendar,
+  saveLinks,
+  onProgress,
+}) {
+  async function removeEvent({ link }) {
+    await deviceCalendar.removeEvent(link.deviceEventId);
+    return [];
+  }
+
+  async function updateEvent({ link, event }) {
+    await deviceCalendar.updateEvent(link.deviceEventId, event);
+    const { calendarId, deviceEventId } = link;
+    return [buildLink({ reference: link, event, calendarId, deviceEventId })];
+  }
+
+  async function createEvent({ link, event }) {
+    const id = await deviceCalendar.createEvent(link.calendarId, event);
+    return [{ ...link, deviceEventId: id }];
+  }
+
+  const operations = [
+    ...removals.map(change => ({ change, apply: removeEvent })),
+    ...updates.map(change => ({ change, apply: updateEvent })),
+    ...creates.map(change => ({ change, apply: createEvent })),
+  ];
+
+  // The links are stored first, so that no event is without one if the app is terminated below.
+  await saveLinks([
+    ...unchangedLinks,
+    ...operations.map(({ change }) => change.link),
+  ]);
+
+  const links = [...unchangedLinks];
+  let failureCount = 0;
+  for (const [index, { change, apply }] of operations.entries()) {
+    onProgress({ completedCount: index, totalCount: operations.length });
+    try {
+      links.push(...(await apply(change)));
+    } catch {
+      links.push(change.link);
+      failureCount += 1;
+    }
+  }
+  await saveLinks(links);
+  return { links, failureCount };
+}

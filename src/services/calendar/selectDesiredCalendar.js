@@ -1,0 +1,74 @@
+import keyBy from 'lodash/keyBy';
+import {
+  buildAppointmentEvent,
+  buildDoseEvents,
+} from '../../domain/calendarEvents';
+import { formatMarker } from '../../domain/calendarMarkers';
+import { addDays } from '../../domain/dates';
+import {
+  selectCarePlans,
+  selectLoadingPatientIds,
+} from '../../store/carePlanSelectors';
+import {
+  selectIsHistoryLoaded,
+  selectSettings,
+  selectUser,
+} from '../../store/selectors';
+
+// Launch and the background task load at least this many past days.
+const LOADED_DAY_COUNT = 100;
+
+/**
+ * Selects what the calendar should hold at `now`.
+ *
+ * - `upcomingEvents` are created if they are missing.
+ * - `findEvent(reference)` also returns past events, which are kept up to date but never added.
+ * - `isUndecided(link)` is true while the record that decides may still be loading.
+ */
+export function selectDesiredCalendar(state, now) {
+  const { calendarSync, calendarId, showMedicationNames } =
+    selectSettings(state);
+  const userId = selectUser(state)?.id ?? null;
+  const isEnabled = calendarSync && userId !== null;
+  const carePlans = isEnabled ? selectCarePlans(state, now) : [];
+  const loadingPatientIds = selectLoadingPatientIds(state);
+
+  const events = carePlans.flatMap(
+    ({ patient, doses, medications, appointments }) => [
+      ...appointments.map(appointment =>
+        buildAppointmentEvent({ userId, patient, appointment }),
+      ),
+      ...buildDoseEvents({
+        userId,
+        patient,
+        doses,
+        medications,
+        showMedicationNames,
+        now,
+      }),
+    ],
+  );
+  const eventsByMarker = keyBy(events, formatMarker);
+  const findEvent = reference => eventsByMarker[formatMarker(reference)];
+
+  function isUndecided(link) {
+    if (!isEnabled || link.userId !== userId || findEvent(link)) {
+      return false;
+    }
+    const { patientId } = link;
+    const isAwaitingHistory =
+      link.start < addDays(now.slice(0, 10), -LOADED_DAY_COUNT) &&
+      carePlans.some(({ patient }) => patient.id === patientId) &&
+      !selectIsHistoryLoaded(state, patientId);
+    return isAwaitingHistory || loadingPatientIds.includes(patientId);
+  }
+
+  return {
+    isEnabled,
+    userId,
+    calendarId,
+    upcomingEvents: events.filter(event => event.end > now),
+    findEvent,
+    isUndecided,
+  };
+}

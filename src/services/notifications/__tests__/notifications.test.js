@@ -1,0 +1,159 @@
+import {
+  flushPromises,
+  pullChanges,
+  restartPhone,
+} from '../../../../dev/testing/carePlans';
+import {
+  createTestFamily,
+  createTestPhone,
+} from '../../../../dev/testing/createTestPhone';
+
+let family;
+let phone;
+let localNotifications;
+
+const listDisplayedIds = () =>
+  localNotifications.getDisplayed().map(({ id }) => id);
+
+async function receiveNotification(fields) {
+  family.api.addNotification({
+    id: 'fever-1',
+    userId: family.dana.id,
+    type: 'fever',
+    patientId: family.patientId,
+    title: 'Sam has a fever',
+    body: 'Open Goldcrest for the details.',
+    ...fields,
+  });
+  await pullChanges(phone);
+}
+
+beforeEach(async () => {
+  family = createTestFamily();
+  phone = await createTestPhone(family);
+  ({ localNotifications } = phone.adapters);
+});
+
+describe('display', () => {
+  test("a fever alert is displayed with the server's text", async () => {
+    await receiveNotification();
+    expect(localNotifications.getDisplayed()).toMatchObject([
+      {
+        channel: 'alerts',
+        title: 'Sam has a fever',
+        body: 'Open Goldcrest for the details.',
+      },
+    ]);
+  });
+
+  test('a redelivery after a restart is not displayed again', async () => {
+    const displaySpy = jest.spyOn(localNotifications, 'displayNotification');
+    family.api.failRoute('POST /notifications/acknowledge', { status: 503 });
+    await receiveNotification();
+    phone = await restartPhone(family, phone);
+    await pullChanges(phone);
+    expect(displaySpy).toHaveBeenCalledTimes(1);
+  });
+
+  test('a failed display is not acknowledged, and succeeds at the next poll', async () => {
+    jest.spyOn(console, 'warn').mockImplementationOnce(() => {});
+    jest
+      .spyOn(localNotifications, 'displayNotification')
+      .mockRejectedValueOnce(new Error('Display failed'));
+    await receiveNotification();
+    expect(listDisplayedIds()).toEqual([]);
+
+    await pullChanges(phone);
+    expect(listDisplayedIds()).toEqual(['fever-1']);
+  });
+
+  test('unreadable storage does not hold back an alert', async () => {
+    phone.adapters.keyValueStorage.setFailure(
+      ({ operation }) => operation === 'read',
+    );
+    await receiveNotification();
+    expect(listDisplayedIds()).toEqual(['fever-1']);
+  });
+
+  test.each([
+    ['caregiverUpdate', 0],
+    ['fever', 1],
+    ['duplicateDose', 1],
+    ['invitation', 1],
+  ])('with updatesOn false, a %s shows %i times', async (type, count) => {
+    await phone.services.settings.updateSettings({ updatesOn: false });
+    await receiveNotification({ type });
+    expect(listDisplayedIds()).toHaveLength(count);
+  });
+
+  test('with updatesOn true, a caregiverUpdate is displayed', async () => {
+    await receiveNotification({ type: 'caregiverUpdate' });
+    expect(localNotifications.getDisplayed()).toMatchObject([
+      { channel: 'updates' },
+    ]);
+  });
+
+  test('a reminder run leaves it displayed', async () => {
+    await receiveNotification();
+    await phone.services.reminders.refreshReminders();
+    expect(listDisplayedIds()).toEqual(['fever-1']);
+  });
+});
+
+describe('cleanup', () => {
+  test('signing out clears the displayed notifications', async () => {
+    await receiveNotification();
+    await phone.services.session.signOut();
+    expect(listDisplayedIds()).toEqual([]);
+  });
+
+  test("losing a patient clears only that patient's notifications", async () => {
+    const { api, dana, patientId } = family;
+    const mateoId = api.addPatient({ ownerId: dana.id, name: 'Mateo' });
+    await receiveNotification();
+    await receiveNotification({ id: 'fever-2', patientId: mateoId });
+    api.removeMember({ patientId, userId: dana.id });
+    await pullChanges(phone);
+    expect(listDisplayedIds()).toEqual(['fever-2']);
+  });
+});
+
+describe('presses', () => {
+  const listener = jest.fn();
+  const subscribe = () =>
+    phone.services.notifications.subscribeToPresses(listener);
+
+  beforeEach(() => listener.mockClear());
+
+  test('a press reports the patient', async () => {
+    subscribe();
+    await receiveNotification();
+    await localNotifications.pressNotification('fever-1');
+    expect(listener.mock.calls).toEqual([[{ patientId: family.patientId }]]);
+  });
+
+  test('a press starts a sync', async () => {
+    await receiveNotification();
+    const requestCount = family.api.getRequests().length;
+    await localNotifications.pressNotification('fever-1');
+    expect(family.api.getRequests().slice(requestCount)).toEqual([
+      'GET /patients',
+    ]);
+  });
+
+  test('a press on an invitation reports no patient', async () => {
+    subscribe();
+    await receiveNotification({ type: 'invitation' });
+    await localNotifications.pressNotification('fever-1');
+    expect(listener.mock.calls).toEqual([[{ patientId: null }]]);
+  });
+
+  test('a press before the first subscription is replayed once', async () => {
+    await receiveNotification();
+    await localNotifications.pressNotification('fever-1');
+    subscribe()();
+    subscribe();
+    await flushPromises();
+    expect(listener).toHaveBeenCalledTimes(1);
+  });
+});
