@@ -1,0 +1,79 @@
+import sortBy from 'lodash/sortBy';
+import uniq from 'lodash/uniq';
+import { addDays, countDaysBetween } from './dates';
+import { listAdministrations } from './doseLogs';
+import { isMethotrexate, isSameMedicationName } from './medicationNames';
+import { listCurrentSchedules } from './medications';
+import { listPatternDays } from './schedules';
+import { toLocalDate } from './timeZones';
+
+/** Oral methotrexate is expected on at most one day in this many. */
+export const METHOTREXATE_INTERVAL_DAY_COUNT = 7;
+
+function listOtherActiveMedications({ medication, medications, today }) {
+  return medications.filter(
+    other =>
+      other.id !== medication.id &&
+      other.active &&
+      listCurrentSchedules(other, today).length > 0,
+  );
+}
+
+function isOralMethotrexate({ name, route }) {
+  return route === 'oral' && isMethotrexate(name);
+}
+
+/** Lists the days on which oral methotrexate was given. A deleted medication's logs count. */
+function listGivenDates({ medication, medications, doseLogs, timeZone }) {
+  return listAdministrations(doseLogs)
+    .filter(log =>
+      isOralMethotrexate(
+        [medication, ...medications].find(
+          ({ id }) => id === log.medicationId,
+        ) ?? { name: log.medicationName, route: 'oral' },
+      ),
+    )
+    .map(log => toLocalDate(log.givenAt, timeZone));
+}
+
+/** Returns another medication that is neither stopped nor ended and has the same name or an alias. */
+export function findSameNameMedication({ medication, medications, today }) {
+  return listOtherActiveMedications({ medication, medications, today }).find(
+    other => isSameMedicationName(other.name, medication.name),
+  );
+}
+
+/**
+ * Returns why `medication`, as it would be saved, needs a confirmation as oral methotrexate:
+ * `{type: 'asNeeded'}`, `{type: 'closeDays', dates}` with two days less than a week apart, or null.
+ * It counts the schedules of other active entries and the `doseLogs` of the past week.
+ */
+export function findMethotrexateWarning(context) {
+  const { medication, today } = context;
+  if (!isOralMethotrexate(medication)) {
+    return null;
+  }
+  if (listCurrentSchedules(medication, today).some(item => !item.recurrence)) {
+    return { type: 'asNeeded' };
+  }
+  const fromDate = addDays(today, 1 - METHOTREXATE_INTERVAL_DAY_COUNT);
+  const schedules = [medication, ...listOtherActiveMedications(context)]
+    .filter(isOralMethotrexate)
+    .flatMap(item => listCurrentSchedules(item, fromDate));
+  const dates = sortBy(
+    uniq([
+      ...listGivenDates(context),
+      ...listPatternDays(schedules, fromDate).map(day => day.date),
+    ]),
+  );
+  const index = dates.findIndex(
+    (date, dateIndex) =>
+      dateIndex > 0 &&
+      date >= today &&
+      countDaysBetween(dates[dateIndex - 1], date) <
+        METHOTREXATE_INTERVAL_DAY_COUNT,
+  );
+  return index === -1
+    ? null
+    : { type: 'closeDays', dates: dates.slice(index - 1, index + 1) };
+}
