@@ -1,0 +1,170 @@
+import times from 'lodash/times';
+import {
+  ENTRIES_REQUEST,
+  POLL_REQUEST,
+  SYNC_REQUEST,
+  createSyncScenario,
+  flushPromises,
+} from '../../../../dev/testing/createSyncScenario';
+import { TEST_NOW } from '../../../../dev/testing/createTestPhone';
+import {
+  selectLoadingPatients,
+  selectPatients,
+  selectSyncStatus,
+} from '../../../store/selectors';
+
+jest.useFakeTimers();
+
+const MOOD = { score: 3, at: TEST_NOW };
+const SERVER_ERROR = { status: 500, data: '' };
+
+describe('an idle poll', () => {
+  test('writes nothing to storage', async () => {
+    const { phone, storage, clock } = await createSyncScenario();
+    const writeCount = storage.getWrites().length;
+    clock.setNow('2027-01-10T14:41:05.000Z');
+    await phone.syncNow();
+    expect(storage.getWrites()).toHaveLength(writeCount);
+  });
+
+  test('changes no slice but the sync status', async () => {
+    const { phone, clock } = await createSyncScenario();
+    const before = phone.store.getState();
+    clock.setNow('2027-01-10T14:41:05.000Z');
+    await phone.syncNow();
+    const after = phone.store.getState();
+    expect(
+      Object.keys(after).filter(name => after[name] !== before[name]),
+    ).toEqual(['sync']);
+  });
+
+  test('is one request', async () => {
+    const { phone, api } = await createSyncScenario();
+    const requestCount = api.getRequests().length;
+    await phone.syncNow();
+    expect(api.getRequests().slice(requestCount)).toEqual(['GET /patients']);
+  });
+});
+
+test('a pull keeps an unsent edit on top of the pulled record', async () => {
+  const { phone, api, patientId, addRecord, editMood, getMoods } =
+    await createSyncScenario();
+  const { id } = addRecord('moodEntry', MOOD);
+  await phone.syncNow();
+  phone.replaceResponses(ENTRIES_REQUEST, SERVER_ERROR);
+  await editMood(id, { score: 5 });
+  api.updateRecord({ patientId, id, fields: { note: 'Played' } });
+  await phone.syncNow();
+  expect(getMoods()).toMatchObject([
+    { score: 5, note: 'Played', isPending: true },
+  ]);
+});
+
+test('an acknowledged write does not move the cursor past an unpulled record', async () => {
+  const { phone, addRecord, saveMood, getMoods } = await createSyncScenario();
+  addRecord('moodEntry', MOOD);
+  await saveMood();
+  await flushPromises();
+  await phone.syncNow();
+  expect(getMoods()).toHaveLength(2);
+});
+
+test('a patient is hidden, with progress, until the first pull is complete', async () => {
+  const { phone, api, luis } = await createSyncScenario();
+  const patientId = api.addPatient({ ownerId: luis.id, name: 'Mateo' });
+  times(1998, () =>
+    api.addRecord({ patientId, entityType: 'moodEntry', fields: MOOD }),
+  );
+  const endFailures = phone.intercept(SYNC_REQUEST, ({ config, forward }) =>
+    config.params.since === 0 ? forward() : Promise.reject(new Error('Lost.')),
+  );
+  await phone.syncNow();
+  expect(phone.select(selectLoadingPatients)).toEqual([
+    { id: patientId, progress: 0.5 },
+  ]);
+  expect(phone.select(selectPatients)).toMatchObject([{ name: 'Sam' }]);
+  endFailures();
+  await phone.syncNow();
+  expect(phone.select(selectPatients)).toMatchObject([
+    { name: 'Mateo' },
+    { name: 'Sam' },
+  ]);
+});
+
+test("one patient's stalled pull does not delay another's", async () => {
+  const { phone, api, luis, addRecord, getMoods } = await createSyncScenario();
+  await phone.services.lifecycle.enterForeground();
+  const otherPatientId = api.addPatient({ ownerId: luis.id });
+  phone.holdNextResponse(new RegExp(`${otherPatientId}/sync`));
+  await jest.advanceTimersByTimeAsync(5000);
+  addRecord('moodEntry', MOOD);
+  await jest.advanceTimersByTimeAsync(5000);
+  expect(getMoods()).toHaveLength(1);
+});
+
+test('lastSyncedAt does not advance when the pull fails', async () => {
+  const { phone, clock, addRecord } = await createSyncScenario();
+  addRecord('moodEntry', MOOD);
+  phone.replaceResponses(SYNC_REQUEST, SERVER_ERROR);
+  clock.advanceMinutes(5);
+  await phone.syncNow();
+  expect(phone.select(selectSyncStatus).lastSyncedAt).toBe(TEST_NOW);
+});
+
+test('a failed poll sets isOnline to false', async () => {
+  const { phone, api } = await createSyncScenario();
+  api.setOnline(false);
+  await phone.syncNow();
+  expect(phone.select(selectSyncStatus).isOnline).toBe(false);
+});
+
+describe('a new databaseEpoch', () => {
+  test('restarts the pull from revision 0', async () => {
+    const { phone, api } = await createSyncScenario();
+    const cursors = [];
+    phone.intercept(SYNC_REQUEST, ({ config, forward }) => {
+      cursors.push(config.params.since);
+      return forward();
+    });
+    api.changeDatabaseEpoch();
+    await phone.syncNow();
+    expect(cursors).toEqual([0]);
+  });
+
+  test('keeps the queue', async () => {
+    const { phone, api, saveMood, getMoods } = await createSyncScenario();
+    phone.replaceResponses(ENTRIES_REQUEST, SERVER_ERROR);
+    await saveMood();
+    api.changeDatabaseEpoch();
+    await phone.syncNow();
+    expect(getMoods()).toMatchObject([{ isPending: true }]);
+  });
+
+  test('resends a mutation whose response predates it', async () => {
+    const { phone, api, saveMood } = await createSyncScenario();
+    const heldResponse = phone.holdNextResponse(ENTRIES_REQUEST);
+    await saveMood();
+    const releaseResponse = await heldResponse;
+    api.changeDatabaseEpoch();
+    const sync = phone.syncNow();
+    await flushPromises();
+    releaseResponse();
+    await sync;
+    expect(
+      api.getRequests().filter(line => ENTRIES_REQUEST.test(line)),
+    ).toHaveLength(2);
+  });
+});
+
+test('a head revision below the cursor counts as a restore', async () => {
+  const { phone } = await createSyncScenario();
+  phone.intercept(POLL_REQUEST, async ({ forward }) => {
+    const response = await forward();
+    return {
+      ...response,
+      data: response.data.replace(/"headRevision":\d+/, '"headRevision":1'),
+    };
+  });
+  await phone.syncNow();
+  expect(phone.getNotices()).toMatchObject([{ id: 'serverRestored' }]);
+});
