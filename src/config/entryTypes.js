@@ -1,26 +1,37 @@
 /** The three kinds of tracked entry, by entity type: their words, icon and form route. */
 export const ENTRY_TYPES = {
   moodEntry: {
-    segmentLabel: 'Mood',
     label: 'Mood',
-    noun: 'mood',
+    listLabel: 'Mood',
     description: 'How the day is going',
+    addLabel: 'Add mood',
+    deleteTitle: 'Delete this mood?',
+    emptyTitle: 'No moods yet',
+    emptyMessage: 'One tap a day shows everyone how the week is going.',
     icon: 'emoticon-happy-outline',
     routeName: 'MoodForm',
   },
   sideEffect: {
-    segmentLabel: 'Side effects',
     label: 'Side effect',
-    noun: 'side effect',
+    listLabel: 'Side effects',
     description: 'Fever, nausea, pain and more',
+    addLabel: 'Add side effect',
+    deleteTitle: 'Delete this side effect?',
+    emptyTitle: 'No side effects logged',
+    emptyMessage:
+      'Note a fever, nausea or pain as it happens, and have it ready for the next visit.',
     icon: 'thermometer',
     routeName: 'SideEffectForm',
   },
   bloodCount: {
-    segmentLabel: 'Blood counts',
     label: 'Blood counts',
-    noun: 'counts',
+    listLabel: 'Blood counts',
     description: 'ANC, WBC, hemoglobin and platelets',
+    addLabel: 'Add counts',
+    deleteTitle: 'Delete these counts?',
+    emptyTitle: 'No blood counts yet',
+    emptyMessage:
+      'Copy the numbers from a lab report, and everyone has the latest ones.',
     icon: 'water-outline',
     routeName: 'BloodCountForm',
   },

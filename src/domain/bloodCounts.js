@@ -84,3 +84,19 @@ export function formatCountValue(storedValue, unit) {
 export function formatCountReading(storedValue, unit) {
   return `${formatCountValue(storedValue, unit)} ${COUNT_UNITS[unit].label}`;
 }
+
+/** Returns "0.36 ×10³/µL (360 per µL)" for the count `name`, with `unit` first. */
+export function formatCountInBothUnits(storedValue, name, unit) {
+  const otherUnit = getOtherCountUnit(name, unit);
+  return `${formatCountReading(storedValue, unit)} (${formatCountReading(storedValue, otherUnit)})`;
+}
+
+/** Returns "ANC 0.36 ×10³/µL, WBC 1.2 ×10³/µL" for the counts that `bloodCount` has. */
+export function describeCounts(bloodCount, units) {
+  return COUNT_NAMES.filter(name => !isNil(bloodCount[name]))
+    .map(
+      name =>
+        `${COUNT_FIELDS[name].label} ${formatCountReading(bloodCount[name], units[name])}`,
+    )
+    .join(', ');
+}

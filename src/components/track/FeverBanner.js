@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import isNil from 'lodash/isNil';
 import maxBy from 'lodash/maxBy';
+import { useEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { RADII, SPACING } from '../../config/theme';
 import { FEVER_MESSAGE } from '../../domain/fever';
@@ -33,7 +34,7 @@ function FeverInstructions({ text }) {
   );
 }
 
-function ActiveFeverBanner({ fevers }) {
+function ActiveFeverBanner({ fevers, style }) {
   const navigation = useNavigation();
   const { feverInstructions } = usePatient();
   const { formatDayAndTime } = useFormatters();
@@ -63,6 +64,7 @@ function ActiveFeverBanner({ fevers }) {
       title={FEVER_MESSAGE}
       message={message}
       isAnnounced
+      style={style}
     >
       <ButtonRow>
         <AppButton variant="filledOnAlert" {...careTeamCall} />
@@ -80,10 +82,23 @@ function ActiveFeverBanner({ fevers }) {
   );
 }
 
-/** The fever alert, with the family's instructions, a call button and Summary. */
-export function FeverBanner() {
+/**
+ * The fever alert, with the family's instructions, a call button and Summary. `onNewFever()` lets
+ * the screen scroll the banner into view.
+ */
+export function FeverBanner({ onNewFever, style }) {
   const fevers = useActiveFevers();
-  return fevers.length > 0 ? <ActiveFeverBanner fevers={fevers} /> : null;
+  const previousCountRef = useRef(fevers.length);
+  useEffect(() => {
+    if (fevers.length > previousCountRef.current) {
+      onNewFever?.();
+    }
+    previousCountRef.current = fevers.length;
+  }, [fevers.length, onNewFever]);
+
+  return fevers.length > 0 ? (
+    <ActiveFeverBanner fevers={fevers} style={style} />
+  ) : null;
 }
 
 const styles = StyleSheet.create({

@@ -1,0 +1,86 @@
+import findLastIndex from 'lodash/findLastIndex';
+import { useMemo } from 'react';
+import { StyleSheet } from 'react-native';
+import { LineChart } from 'react-native-chart-kit/v2';
+import { SPACING, TYPOGRAPHY } from '../../config/theme';
+import { formatDate } from '../../domain/dateFormats';
+import { createTrendRows } from '../../domain/trendAxis';
+import { useAppTheme } from '../../hooks/useAppTheme';
+import { useChartTheme } from '../../hooks/useChartTheme';
+import { ChartFrame } from './ChartFrame';
+
+const HEIGHT = 176;
+const TICK_COUNT = 4;
+const MAXIMUM_DOT_COUNT = 31;
+const SERIES = [{ yKey: 'value', strokeWidth: 2.5 }];
+
+/**
+ * A line through `points` on a date axis that spans `period`, with the latest point marked. Values
+ * below `lowLimit` lie in an amber band. Other props go to chart-kit's `LineChart`.
+ */
+export function TrendChart({ points, period, lowLimit, ...props }) {
+  const { colors } = useAppTheme();
+  const theme = useChartTheme(TYPOGRAPHY.caption.fontSize);
+  const rows = useMemo(
+    () => createTrendRows(points, period, TICK_COUNT),
+    [points, period],
+  );
+  const lowRangeProps = lowLimit && {
+    referenceBands: [
+      { y1: 0, y2: lowLimit, color: colors.warningContainer, opacity: 1 },
+    ],
+    referenceLines: [
+      {
+        y: lowLimit,
+        color: colors.onWarningContainer,
+        strokeDasharray: [4, 4],
+      },
+    ],
+  };
+
+  function formatTick(_position, index) {
+    const { tickDate } = rows[index];
+    return tickDate ? formatDate(tickDate, 'MMM D') : '';
+  }
+
+  return (
+    <ChartFrame style={styles.frame}>
+      {width => (
+        <LineChart
+          data={rows}
+          xKey="position"
+          series={SERIES}
+          width={width}
+          height={HEIGHT}
+          theme={theme}
+          connectNulls
+          decimation={false}
+          showHorizontalGridLines
+          labelStrategy="show"
+          formatXLabel={formatTick}
+          dots={{
+            visible: points.length <= MAXIMUM_DOT_COUNT,
+            radius: 3.5,
+            fill: colors.surface,
+            stroke: colors.primary,
+            strokeWidth: 1.8,
+          }}
+          selectedIndex={findLastIndex(rows, row => row.value !== null)}
+          activeDot={{
+            visible: true,
+            radius: 5.5,
+            fill: colors.accent,
+            stroke: colors.primary,
+            strokeWidth: 2,
+          }}
+          {...lowRangeProps}
+          {...props}
+        />
+      )}
+    </ChartFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { marginVertical: -SPACING.sm },
+});

@@ -1,0 +1,33 @@
+import { StyleSheet, View } from 'react-native';
+import { SPACING } from '../../config/theme';
+import { useAppTheme } from '../../hooks/useAppTheme';
+import { AppText } from '../common/AppText';
+
+/** A color swatch and its meaning. `color` and `borderColor` are theme color tokens. */
+export function LegendItem({ label, color, borderColor = color }) {
+  const { colors } = useAppTheme();
+  return (
+    <View style={styles.item}>
+      <View
+        style={[
+          styles.swatch,
+          { backgroundColor: colors[color], borderColor: colors[borderColor] },
+        ]}
+      />
+      <AppText variant="secondary" style={styles.label}>
+        {label}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  item: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    maxWidth: '100%',
+  },
+  swatch: { width: 12, height: 12, borderWidth: 1, borderRadius: SPACING.xs },
+  label: { flexShrink: 1 },
+});

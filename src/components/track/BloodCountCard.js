@@ -1,0 +1,58 @@
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { SPACING } from '../../config/theme';
+import { describeCounts } from '../../domain/bloodCounts';
+import { joinDetails } from '../../domain/text';
+import { useCaregiverName } from '../../hooks/useCaregiverName';
+import { useCountUnits } from '../../hooks/useCountUnits';
+import { useEntryActions } from '../../hooks/useEntryActions';
+import { useFormatters } from '../../hooks/useFormatters';
+import { Card } from '../common/Card';
+import { IconButton } from '../common/IconButton';
+import { ListRow } from '../common/ListRow';
+import { PendingBadge } from '../common/PendingBadge';
+import { BloodCountFigures } from './BloodCountFigures';
+import { AncChip } from './LowAncChip';
+
+/** One set of blood counts of the Track list, with its date, author and menu. */
+export const BloodCountCard = memo(function BloodCountCard({ record }) {
+  const { formatDay } = useFormatters();
+  const getName = useCaregiverName();
+  const units = useCountUnits();
+  const day = formatDay(record.drawnAt);
+  const { editEntry, openMenu } = useEntryActions({
+    entityType: 'bloodCount',
+    record,
+    description: joinDetails([day, describeCounts(record, units)]),
+  });
+  return (
+    <Card isPadded={false}>
+      <ListRow
+        title={day}
+        subtitle={`Added by ${getName(record.by)}`}
+        badge={<AncChip anc={record.anc} />}
+        accessibilityHint="Edits these counts"
+        onPress={editEntry}
+        action={
+          <IconButton
+            icon="dots-vertical"
+            label={`Edit or delete: Blood counts · ${day}`}
+            onPress={openMenu}
+          />
+        }
+      />
+      <View style={styles.figures}>
+        <BloodCountFigures bloodCount={record} />
+        {record.isPending && <PendingBadge />}
+      </View>
+    </Card>
+  );
+});
+
+const styles = StyleSheet.create({
+  figures: {
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.lg,
+    paddingBottom: SPACING.lg,
+  },
+});

@@ -1,0 +1,47 @@
+import isNil from 'lodash/isNil';
+import { memo } from 'react';
+import { StyleSheet } from 'react-native';
+import { SEVERITY_LABELS, SIDE_EFFECT_KINDS } from '../../config/labels';
+import { SPACING } from '../../config/theme';
+import { isFeverEntry } from '../../domain/fever';
+import { formatTemperatureInBothUnits } from '../../domain/temperature';
+import { joinDetails } from '../../domain/text';
+import { usePatient } from '../../hooks/usePatient';
+import { useTemperatureUnit } from '../../hooks/useTemperatureUnit';
+import { StatusChip } from '../common/StatusChip';
+import { EntryRow } from './EntryRow';
+
+/** One side effect of the Track list. */
+export const SideEffectRow = memo(function SideEffectRow({ record }) {
+  const { feverThresholdC } = usePatient();
+  const unit = useTemperatureUnit();
+  const { kind, severity, temperatureC } = record;
+  const { label, icon } = SIDE_EFFECT_KINDS[kind];
+  const isFever = isFeverEntry(record, feverThresholdC);
+  const tone = isFever ? 'error' : 'neutral';
+  return (
+    <EntryRow
+      entityType="sideEffect"
+      record={record}
+      title={joinDetails([label, SEVERITY_LABELS[severity]])}
+      icon={icon}
+      tone={tone}
+    >
+      {!isNil(temperatureC) && (
+        <StatusChip
+          label={joinDetails([
+            isFever && kind !== 'fever' && 'Fever',
+            formatTemperatureInBothUnits(temperatureC, unit),
+          ])}
+          icon={isFever ? 'thermometer-alert' : 'thermometer'}
+          tone={tone}
+          style={styles.chip}
+        />
+      )}
+    </EntryRow>
+  );
+});
+
+const styles = StyleSheet.create({
+  chip: { alignSelf: 'flex-start', marginVertical: SPACING.xs },
+});

@@ -1,0 +1,52 @@
+import {
+  COUNT_FIELDS,
+  formatCountInBothUnits,
+  formatCountReading,
+  getOtherCountUnit,
+  toStoredCount,
+} from '../domain/bloodCounts';
+import { formatNumber } from '../domain/numbers';
+import { useDialogs } from './useDialogs';
+
+/**
+ * Returns the questions that precede saving doubtful counts. `askCountUnit` resolves to the chosen
+ * unit or null, and `confirmAncAboveWbc` to a boolean.
+ */
+export function useCountQuestions() {
+  const { chooseOption, confirm } = useDialogs();
+
+  function askCountUnit({ name, typedValue, unit }) {
+    const options = [unit, getOtherCountUnit(name, unit)].map(candidate => {
+      const storedValue = toStoredCount(typedValue, candidate);
+      const otherUnit = getOtherCountUnit(name, candidate);
+      return {
+        value: candidate,
+        label: formatCountReading(storedValue, candidate),
+        description: `Same as ${formatCountReading(storedValue, otherUnit)}`,
+      };
+    });
+    return chooseOption({
+      title: `${COUNT_FIELDS[name].label} ${formatNumber(typedValue)}: which unit?`,
+      message:
+        'This number can be read two ways. Choose the one on the lab report.',
+      options,
+    });
+  }
+
+  function confirmAncAboveWbc({ anc, wbc }, unit) {
+    return confirm({
+      title: 'ANC is higher than WBC',
+      message: [
+        `ANC ${formatCountInBothUnits(anc, 'anc', unit)}`,
+        `WBC ${formatCountInBothUnits(wbc, 'wbc', unit)}`,
+        '',
+        'ANC is a part of WBC, so a number or a unit may be mistyped.',
+      ].join('\n'),
+      icon: 'alert-outline',
+      confirmLabel: 'Save as entered',
+      cancelLabel: 'Check the numbers',
+    });
+  }
+
+  return { askCountUnit, confirmAncAboveWbc };
+}

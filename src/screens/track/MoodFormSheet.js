@@ -1,0 +1,38 @@
+import { FormSheet } from '../../components/forms/FormSheet';
+import { TextField } from '../../components/forms/TextField';
+import { EntryTimeField } from '../../components/track/EntryTimeField';
+import { MoodField } from '../../components/track/MoodField';
+import { getFirstName } from '../../domain/people';
+import { useAdapters } from '../../hooks/useAdapters';
+import { useEntryEditor } from '../../hooks/useEntryEditor';
+import { useNow } from '../../hooks/useNow';
+import { usePatient } from '../../hooks/usePatient';
+import { useSchemaForm } from '../../hooks/useSchemaForm';
+import {
+  createMoodEntryFormSchema,
+  toMoodEntryFormValues,
+} from '../../schemas/moodEntry';
+
+/** Adds a mood, or edits the one of the route's `entryId`. */
+export function MoodFormSheet() {
+  const { clock } = useAdapters();
+  const firstName = getFirstName(usePatient().name);
+  const { record, saveEntry } = useEntryEditor('moodEntry');
+  const form = useSchemaForm(
+    createMoodEntryFormSchema({ now: useNow(), record }),
+    toMoodEntryFormValues(record, { now: clock.getNow() }),
+  );
+
+  return (
+    <FormSheet
+      title={`How ${record ? 'was' : 'is'} ${firstName} feeling?`}
+      form={form}
+      onSubmit={saveEntry}
+      submitLabel="Save mood"
+    >
+      <MoodField name="score" />
+      <TextField name="note" label="Note (optional)" multiline />
+      <EntryTimeField name="at" />
+    </FormSheet>
+  );
+}
