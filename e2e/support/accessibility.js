@@ -13,15 +13,20 @@ const AXE_OPTIONS = {
   },
 };
 
+// Icon glyphs and avatar initials are pictures, which axe would read as part of a control's label.
+const HIDE_DECORATION_CSS = '[role] [aria-hidden=true] { visibility: hidden }';
+
 /** Lists axe's serious and critical findings on the page. */
 export async function findAxeViolations(page) {
   if (!(await page.evaluate(() => 'axe' in window))) {
     await page.evaluate(axe.source);
   }
+  const style = await page.addStyleTag({ content: HIDE_DECORATION_CSS });
   const { violations } = await page.evaluate(
     options => window.axe.run(options),
     AXE_OPTIONS,
   );
+  await style.evaluate(element => element.remove());
   return violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')
     .flatMap(({ id, nodes }) =>

@@ -61,12 +61,12 @@ export async function createPhone({
   /** Runs `requestCode` and returns the code that it causes to be mailed to `email`. */
   async function receiveCode(email, requestCode) {
     const listMessages = () =>
-      server.mailCatcher.getMessages().filter(({ to }) => to.includes(email));
-    const earlierMessages = new Set(listMessages());
+      server.mailCatcher.getMessages().filter(({ to }) => to === email);
+    const earlierCount = listMessages().length;
     await requestCode();
     const findCode = () =>
       listMessages()
-        .filter(message => !earlierMessages.has(message))
+        .slice(earlierCount)
         .map(({ text }) => text.match(/\b\d{6}\b/)?.[0])
         .find(Boolean);
     await expect.poll(findCode, { intervals: [50] }).toBeDefined();
