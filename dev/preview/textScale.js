@@ -1,15 +1,26 @@
 const TEXT_SELECTOR = '[dir="auto"], input, textarea';
 
-/** Returns the `allowFontScaling` and `maxFontSizeMultiplier` limit that a phone would apply. */
+/**
+ * Returns the limit that a phone would apply. react-native-web drops `allowFontScaling` and
+ * `maxFontSizeMultiplier`, so they are read from the components that rendered `element`.
+ */
 function getMaximumScale(element) {
   const fiberKey = Object.keys(element).find(key =>
     key.startsWith('__reactFiber'),
   );
-  const props = element[fiberKey]?.return?.return?.memoizedProps ?? {};
-  const textProps = { ...props, ...element[fiberKey]?.return?.memoizedProps };
-  return textProps.allowFontScaling === false
-    ? 1
-    : (textProps.maxFontSizeMultiplier ?? Infinity);
+  let fiber = element[fiberKey].return;
+  while (fiber && typeof fiber.type !== 'string') {
+    const { allowFontScaling, maxFontSizeMultiplier } =
+      fiber.memoizedProps ?? {};
+    if (allowFontScaling === false) {
+      return 1;
+    }
+    if (maxFontSizeMultiplier) {
+      return maxFontSizeMultiplier;
+    }
+    fiber = fiber.return;
+  }
+  return Infinity;
 }
 
 /**

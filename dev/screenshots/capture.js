@@ -41,7 +41,7 @@ async function joinImages(page, images) {
     image => `<img src="data:image/png;base64,${image.toString('base64')}">`,
   );
   await sheet.setContent(
-    `<body style="display:flex;align-items:start;gap:16px;width:max-content;margin:0;padding:16px;background:#888">${tags.join('')}`,
+    `<!doctype html><body style="display:flex;align-items:start;gap:16px;width:max-content;margin:0;padding:16px;background:#888">${tags.join('')}`,
   );
   const joinedImage = await sheet.locator('body').screenshot();
   await sheet.close();
