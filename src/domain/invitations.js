@@ -1,10 +1,10 @@
+import sortBy from 'lodash/sortBy';
 import { countMinutesBetween } from './dates';
 import { formatCount } from './text';
 
 const MINUTES_PER_DAY = 1440;
 
-/** Returns whether an unanswered invitation can no longer be accepted at `now`. */
-export function isInvitationExpired({ status, expiresAt }, now) {
+function isInvitationExpired({ status, expiresAt }, now) {
   return status === 'expired' || expiresAt <= now;
 }
 
@@ -18,4 +18,12 @@ export function describeExpiry(invitation, now) {
   return dayCount < 1
     ? 'expires within a day'
     : `expires in ${formatCount(Math.round(dayCount), 'day')}`;
+}
+
+/** Lists the pending and the expired invitations, oldest first. */
+export function listUnansweredInvitations(invitations) {
+  return sortBy(
+    invitations.filter(({ status }) => ['pending', 'expired'].includes(status)),
+    'createdAt',
+  );
 }

@@ -1,4 +1,5 @@
 import { countMinutesBetween } from './dates';
+import { formatCount, formatList } from './text';
 
 const STALE_MINUTE_COUNT = 2;
 
@@ -29,4 +30,17 @@ export function describeSyncStatus(
     return { state: 'checking', label: 'Checking', icon: 'cloud-sync-outline' };
   }
   return { state: 'current', label: 'Up to date', icon: 'cloud-check-outline' };
+}
+
+/** Returns the warning for an action that discards unsent data, or '' if there is none. */
+export function describeUnsentLoss({ entryCount, photoCount }) {
+  const items = [
+    entryCount > 0 && formatCount(entryCount, 'entry', 'entries'),
+    photoCount > 0 && formatCount(photoCount, 'photo'),
+  ].filter(Boolean);
+  if (items.length === 0) {
+    return '';
+  }
+  const verb = entryCount + photoCount === 1 ? 'has' : 'have';
+  return `${formatList(items)} ${verb} not reached the other caregivers and will be lost.`;
 }

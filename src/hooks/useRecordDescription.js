@@ -1,13 +1,15 @@
 import { useStore } from 'react-redux';
 import { describeRecord } from '../domain/recordDescriptions';
 import { selectRecord } from '../store/selectors';
+import { useCountUnits } from './useCountUnits';
 import { useFormatters } from './useFormatters';
 import { usePatient } from './usePatient';
 import { useRecord } from './useRecords';
+import { useTemperatureUnit } from './useTemperatureUnit';
 
 /**
  * Returns `{title, icon}` for the record of a notice or a mutation, with the `record` and `context`
- * that the other functions of `domain/recordDescriptions` take.
+ * that the functions of `domain/fieldDescriptions` take.
  */
 export function useRecordDescription({ entityType, entityId, fields }) {
   const store = useStore();
@@ -18,6 +20,8 @@ export function useRecordDescription({ entityType, entityId, fields }) {
     today,
     timeZone,
     uses24HourClock,
+    temperatureUnit: useTemperatureUnit(),
+    countUnits: useCountUnits(),
     findRecord: (otherEntityType, id) =>
       selectRecord(store.getState(), patient.id, otherEntityType, id),
   };

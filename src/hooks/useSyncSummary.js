@@ -1,13 +1,17 @@
 import { shallowEqual, useSelector } from 'react-redux';
 import { describeSyncStatus } from '../domain/syncStatus';
 import { selectSyncStatus } from '../store/selectors';
+import { selectUnsentCounts } from '../store/unsentSelectors';
 import { useNow } from './useNow';
 
-/** Returns the result of `describeSyncStatus`. An idle poll causes no render. */
+/** Returns the result of `describeSyncStatus`, photos included. An idle poll causes no render. */
 export function useSyncSummary() {
   const now = useNow();
-  return useSelector(
-    state => describeSyncStatus(selectSyncStatus(state), now),
-    shallowEqual,
-  );
+  return useSelector(state => {
+    const { entryCount, photoCount } = selectUnsentCounts(state);
+    return describeSyncStatus(
+      { ...selectSyncStatus(state), pendingCount: entryCount + photoCount },
+      now,
+    );
+  }, shallowEqual);
 }

@@ -25,7 +25,7 @@ function StorageFailureCard({ notice: { id, message } }) {
       noticeId={id}
       tone="error"
       icon="content-save-alert-outline"
-      title="Storage problem on this phone"
+      title="A problem with saved information"
       message={message}
     />
   );

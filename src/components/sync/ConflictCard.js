@@ -1,4 +1,4 @@
-import { describeConflicts } from '../../domain/recordDescriptions';
+import { describeConflicts } from '../../domain/fieldDescriptions';
 import { useCaregiverName } from '../../hooks/useCaregiverName';
 import { useRecordDescription } from '../../hooks/useRecordDescription';
 import { AppText } from '../common/AppText';

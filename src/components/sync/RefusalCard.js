@@ -1,4 +1,4 @@
-import { describeFields } from '../../domain/recordDescriptions';
+import { describeFields } from '../../domain/fieldDescriptions';
 import { useRecordDescription } from '../../hooks/useRecordDescription';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';

@@ -1,5 +1,68 @@
+import { ListCard } from '../../components/common/ListCard';
+import { ListRow } from '../../components/common/ListRow';
+import { ScrollContent } from '../../components/common/ScrollContent';
 import { TabScreen } from '../../components/common/TabScreen';
+import { PatientDetailsCard } from '../../components/patients/PatientDetailsCard';
+import { ConflictNotice } from '../../components/sync/ConflictNotice';
+import { listActiveMemberships } from '../../domain/memberships';
+import { formatCount, joinDetails } from '../../domain/text';
+import { usePatient } from '../../hooks/usePatient';
+import { useRecords } from '../../hooks/useRecords';
+import { useSyncSummary } from '../../hooks/useSyncSummary';
 
-export function MoreScreen() {
-  return <TabScreen title="More" />;
+/** The child's details, and the way to everything that has no tab. */
+export function MoreScreen({ navigation }) {
+  const patient = usePatient();
+  const caregiverCount = listActiveMemberships(useRecords('membership')).length;
+  const providerCount = useRecords('provider').length;
+  const syncSummary = useSyncSummary();
+  return (
+    <TabScreen title="More">
+      <ScrollContent>
+        <ConflictNotice entityType="patient" entityId={patient.id} />
+        <PatientDetailsCard />
+        <ListCard>
+          <ListRow
+            icon="account-heart-outline"
+            tone="primary"
+            title="Care Team"
+            subtitle={joinDetails([
+              formatCount(caregiverCount, 'caregiver'),
+              providerCount > 0 && formatCount(providerCount, 'provider'),
+            ])}
+            onPress={() => navigation.navigate('CareTeam')}
+          />
+          <ListRow
+            icon="clipboard-text-outline"
+            tone="primary"
+            title="Summary"
+            subtitle="For a call or a visit"
+            onPress={() => navigation.navigate('Summary')}
+          />
+          <ListRow
+            icon="book-open-page-variant-outline"
+            tone="primary"
+            title="Resources"
+            subtitle="Articles and organizations"
+            onPress={() => navigation.navigate('Resources')}
+          />
+        </ListCard>
+        <ListCard>
+          <ListRow
+            icon={syncSummary.icon}
+            tone={syncSummary.state === 'offline' ? 'warning' : 'neutral'}
+            title="Sync status"
+            subtitle={syncSummary.label}
+            onPress={() => navigation.navigate('SyncStatus')}
+          />
+          <ListRow
+            icon="cog-outline"
+            title="Settings"
+            subtitle="Calendar, notifications, account"
+            onPress={() => navigation.navigate('Settings')}
+          />
+        </ListCard>
+      </ScrollContent>
+    </TabScreen>
+  );
 }

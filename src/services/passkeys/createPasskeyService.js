@@ -5,7 +5,7 @@ import {
   requestRegistrationOptions,
   submitAuthentication,
   submitRegistration,
-} from '../../api/passkeys';
+} from '../../api/passkeysApi';
 import { UserFacingError } from '../../domain/errors';
 
 const AUTHENTICATOR_MESSAGES = {

@@ -1,0 +1,41 @@
+import { useNavigation } from '@react-navigation/native';
+import { listActiveMemberships } from '../../domain/memberships';
+import { getFirstName } from '../../domain/people';
+import { useAction } from '../../hooks/useAction';
+import { useMembershipActions } from '../../hooks/useMembershipActions';
+import { usePatient } from '../../hooks/usePatient';
+import { useRecords } from '../../hooks/useRecords';
+import { ListCard } from '../common/ListCard';
+import { ListRow } from '../common/ListRow';
+
+/** Leaving the team, if anyone would remain, and for the owner, deleting the patient. */
+export function DepartureSection() {
+  const navigation = useNavigation();
+  const { name, role } = usePatient();
+  const { leaveTeam } = useMembershipActions();
+  const [runAction, isLeaving] = useAction();
+  const hasOtherCaregivers =
+    listActiveMemberships(useRecords('membership')).length > 1;
+  return (
+    <ListCard>
+      {hasOtherCaregivers && (
+        <ListRow
+          icon="exit-run"
+          title="Leave this team"
+          hasChevron={false}
+          aria-busy={isLeaving}
+          onPress={() => runAction(leaveTeam)}
+        />
+      )}
+      {role === 'owner' && (
+        <ListRow
+          icon="delete-outline"
+          title={`Delete ${getFirstName(name)}’s information`}
+          isDestructive
+          hasChevron={false}
+          onPress={() => navigation.navigate('DeletePatient')}
+        />
+      )}
+    </ListCard>
+  );
+}

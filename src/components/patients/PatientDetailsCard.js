@@ -1,0 +1,50 @@
+import { useNavigation } from '@react-navigation/native';
+import { formatDate } from '../../domain/dateFormats';
+import { formatAge } from '../../domain/people';
+import { joinDetails } from '../../domain/text';
+import { usePatient } from '../../hooks/usePatient';
+import { useToday } from '../../hooks/useToday';
+import { AppButton } from '../common/AppButton';
+import { Card } from '../common/Card';
+import { LabeledValue } from '../common/LabeledValue';
+import { PendingBadge } from '../common/PendingBadge';
+import { PatientHeading } from './PatientHeading';
+import { StatusChipList } from './StatusChipList';
+
+/** The patient's age, diagnosis and allergies, with a button that edits them. */
+export function PatientDetailsCard() {
+  const navigation = useNavigation();
+  const {
+    id: patientId,
+    dateOfBirth,
+    diagnosis,
+    allergies,
+    isPending,
+  } = usePatient();
+  const age = formatAge(dateOfBirth, useToday());
+  return (
+    <Card>
+      <PatientHeading
+        details={joinDetails([age, `Born ${formatDate(dateOfBirth)}`])}
+      />
+      {diagnosis && <LabeledValue label="Diagnosis" text={diagnosis} />}
+      {allergies.length === 0 && (
+        <LabeledValue label="Allergies" text="None entered" />
+      )}
+      <StatusChipList
+        chips={allergies.map(allergy => ({
+          label: `Allergy: ${allergy}`,
+          icon: 'alert-circle',
+          tone: 'error',
+        }))}
+      />
+      {isPending && <PendingBadge />}
+      <AppButton
+        label="Edit details"
+        icon="pencil-outline"
+        variant="tonal"
+        onPress={() => navigation.navigate('PatientForm', { patientId })}
+      />
+    </Card>
+  );
+}

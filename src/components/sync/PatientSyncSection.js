@@ -1,0 +1,91 @@
+import { useSelector } from 'react-redux';
+import { formatCount, joinDetails } from '../../domain/text';
+import { useFormatters } from '../../hooks/useFormatters';
+import { usePatient } from '../../hooks/usePatient';
+import { usePatientNotices } from '../../hooks/usePatientNotices';
+import { useRecordDescription } from '../../hooks/useRecordDescription';
+import { selectPendingMutations } from '../../store/selectors';
+import { selectUnsentCounts } from '../../store/unsentSelectors';
+import { ListCard } from '../common/ListCard';
+import { ListRow } from '../common/ListRow';
+import { PendingBadge } from '../common/PendingBadge';
+import { SectionHeader } from '../common/SectionHeader';
+import { PatientNoticeList } from './PatientNoticeList';
+
+const OPERATION_LABELS = {
+  create: 'Added',
+  update: 'Changed',
+  delete: 'Deleted',
+};
+// The list is not virtualized, and days offline can queue hundreds of changes.
+const MAXIMUM_ROW_COUNT = 30;
+
+function PendingMutationRow({ mutation }) {
+  const { formatDayAndTime } = useFormatters();
+  const { title, icon } = useRecordDescription(mutation);
+  return (
+    <ListRow
+      accessible
+      icon={icon}
+      title={title}
+      subtitle={joinDetails([
+        OPERATION_LABELS[mutation.operation],
+        formatDayAndTime(mutation.updatedAt),
+      ])}
+    >
+      <PendingBadge />
+    </ListRow>
+  );
+}
+
+/** The patient's notices and unsent changes, newest first, or nothing if there are none. */
+export function PatientSyncSection() {
+  const patient = usePatient();
+  const notices = usePatientNotices();
+  const mutations = useSelector(selectPendingMutations).filter(
+    ({ patientId }) => patientId === patient.id,
+  );
+  const photoCount = useSelector(
+    state => selectUnsentCounts(state, patient.id).photoCount,
+  );
+  const hasUnsentData = mutations.length + photoCount > 0;
+  const hiddenCount = mutations.length - MAXIMUM_ROW_COUNT;
+  if (!hasUnsentData && notices.length === 0) {
+    return null;
+  }
+  return (
+    <>
+      <SectionHeader title={patient.name} />
+      <PatientNoticeList />
+      {hasUnsentData && (
+        <ListCard>
+          {mutations
+            .slice(-MAXIMUM_ROW_COUNT)
+            .reverse()
+            .map(mutation => (
+              <PendingMutationRow
+                key={mutation.mutationId}
+                mutation={mutation}
+              />
+            ))}
+          {hiddenCount > 0 && (
+            <ListRow
+              icon="dots-horizontal"
+              title={formatCount(hiddenCount, 'earlier change')}
+            >
+              <PendingBadge />
+            </ListRow>
+          )}
+          {photoCount > 0 && (
+            <ListRow
+              icon="image-outline"
+              title={formatCount(photoCount, 'photo')}
+            >
+              <PendingBadge label="Waiting to upload" />
+            </ListRow>
+          )}
+        </ListCard>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,43 @@
+import { EmailField } from '../../components/auth/EmailField';
+import { AppText } from '../../components/common/AppText';
+import { FormSheet } from '../../components/forms/FormSheet';
+import { OfflineBanner } from '../../components/sync/OfflineBanner';
+import { getFirstName } from '../../domain/people';
+import { usePatient } from '../../hooks/usePatient';
+import { useSchemaForm } from '../../hooks/useSchemaForm';
+import { useServices } from '../../hooks/useServices';
+import { useSnackbar } from '../../hooks/useSnackbar';
+import { emailFormSchema } from '../../schemas/account';
+
+/** Invites a caregiver by e-mail. */
+export function InviteCaregiverScreen() {
+  const { team } = useServices();
+  const { showSnackbar } = useSnackbar();
+  const patient = usePatient();
+  const form = useSchemaForm(emailFormSchema, { email: '' });
+
+  async function inviteCaregiver({ email }) {
+    await team.inviteCaregiver({ patientId: patient.id, email });
+    showSnackbar(`Invitation sent to ${email}`);
+  }
+
+  return (
+    <FormSheet
+      title="Invite a caregiver"
+      form={form}
+      submitLabel="Send invitation"
+      onSubmit={inviteCaregiver}
+    >
+      <AppText color="onSurfaceVariant">
+        {`They’ll see everything about ${getFirstName(patient.name)}, and can log doses and change the schedule.`}
+      </AppText>
+      <OfflineBanner message="Sending an invitation needs a connection." />
+      <EmailField
+        hint="They sign in with this address, and have 14 days to accept."
+        autoComplete="off"
+        autoFocus
+        isSubmitField
+      />
+    </FormSheet>
+  );
+}

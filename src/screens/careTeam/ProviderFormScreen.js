@@ -1,0 +1,140 @@
+import { useEffect, useState } from 'react';
+import { v4 as createUuid } from 'uuid';
+import { AppButton } from '../../components/common/AppButton';
+import { FormScreen } from '../../components/forms/FormScreen';
+import { SwitchField } from '../../components/forms/SwitchField';
+import { TextField } from '../../components/forms/TextField';
+import { ConflictNotice } from '../../components/sync/ConflictNotice';
+import { findOnCallProvider } from '../../domain/careTeam';
+import { useAction } from '../../hooks/useAction';
+import { useDialogs } from '../../hooks/useDialogs';
+import { usePatient } from '../../hooks/usePatient';
+import { useRecord, useRecords } from '../../hooks/useRecords';
+import { useSchemaForm } from '../../hooks/useSchemaForm';
+import { useServices } from '../../hooks/useServices';
+import { useSnackbar } from '../../hooks/useSnackbar';
+import {
+  createProviderFormSchema,
+  toProviderFormValues,
+} from '../../schemas/provider';
+
+const entityType = 'provider';
+
+/** Adds a provider, or edits or deletes the provider `providerId`. */
+export function ProviderFormScreen({ navigation, route }) {
+  const { providerId, isOnCall } = route.params ?? {};
+  const { records } = useServices();
+  const { confirm } = useDialogs();
+  const { showSnackbar } = useSnackbar();
+  const [runAction] = useAction();
+  const [isDeleted, setIsDeleted] = useState(false);
+  const patient = usePatient();
+  const [id] = useState(() => providerId ?? createUuid());
+  const [record] = useState(useRecord(entityType, providerId));
+  const otherProviders = useRecords(entityType).filter(
+    provider => provider.id !== id,
+  );
+  const otherOnCallName = findOnCallProvider(otherProviders)?.name;
+  const form = useSchemaForm(
+    createProviderFormSchema(),
+    toProviderFormValues(record, { isOnCall }),
+  );
+
+  // Leaves after the render that turns off the question about unsaved changes.
+  useEffect(() => {
+    if (isDeleted) {
+      navigation.goBack();
+    }
+  }, [isDeleted, navigation]);
+
+  async function saveProvider(fields) {
+    if (record) {
+      await records.updateRecord({ entityType, record, fields });
+    } else {
+      await records.createRecord({
+        patientId: patient.id,
+        entityType,
+        id,
+        fields,
+      });
+    }
+    // After the new on-call number is saved, so that the family is never without one.
+    if (fields.isOnCall && !record?.isOnCall) {
+      for (const other of otherProviders) {
+        await records.updateRecord({
+          entityType,
+          record: other,
+          fields: { isOnCall: false },
+        });
+      }
+    }
+    showSnackbar('Provider saved');
+  }
+
+  async function deleteProvider() {
+    const isConfirmed = await confirm({
+      title: `Delete ${record.name}?`,
+      message: record.isOnCall
+        ? 'This is the on-call number. It is removed from fever alerts for every caregiver.'
+        : 'The number and notes are removed for every caregiver. Appointments stay.',
+      confirmLabel: 'Delete',
+      isDestructive: true,
+    });
+    if (isConfirmed) {
+      await records.deleteRecord({ entityType, record });
+      showSnackbar('Provider deleted');
+      setIsDeleted(true);
+    }
+  }
+
+  return (
+    <FormScreen
+      title={record ? 'Edit provider' : 'Add a provider'}
+      form={form}
+      submitLabel="Save provider"
+      shouldConfirmDiscard={!isDeleted}
+      onSubmit={saveProvider}
+    >
+      <ConflictNotice entityType={entityType} entityId={id} />
+      <TextField
+        name="name"
+        label="Name"
+        hint="A person, a clinic or a phone line."
+        autoCapitalize="words"
+        autoComplete="off"
+        autoCorrect={false}
+        nextName="specialty"
+      />
+      <TextField
+        name="specialty"
+        label="Specialty (optional)"
+        nextName="phone"
+      />
+      <TextField
+        name="phone"
+        label="Phone"
+        keyboardType="phone-pad"
+        autoComplete="off"
+        nextName="notes"
+      />
+      <SwitchField
+        name="isOnCall"
+        title="On-call number"
+        subtitle={
+          otherOnCallName
+            ? `Shown with fever alerts, in place of ${otherOnCallName}`
+            : 'Shown with fever alerts'
+        }
+      />
+      <TextField name="notes" label="Notes (optional)" multiline />
+      {record && (
+        <AppButton
+          label="Delete provider"
+          icon="delete-outline"
+          variant="destructiveText"
+          onPress={() => runAction(deleteProvider)}
+        />
+      )}
+    </FormScreen>
+  );
+}

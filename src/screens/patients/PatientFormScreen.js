@@ -1,0 +1,117 @@
+import pick from 'lodash/pick';
+import { useState } from 'react';
+import { useStore } from 'react-redux';
+import { v4 as createUuid } from 'uuid';
+import { SectionHeader } from '../../components/common/SectionHeader';
+import { FormScreen } from '../../components/forms/FormScreen';
+import { FeverFields } from '../../components/patients/FeverFields';
+import { PatientFields } from '../../components/patients/PatientFields';
+import { TimeZoneField } from '../../components/patients/TimeZoneField';
+import { useTimeZoneConfirmation } from '../../components/patients/useTimeZoneConfirmation';
+import { PatientProvider } from '../../components/providers/PatientProvider';
+import { OfflineBanner } from '../../components/sync/OfflineBanner';
+import { useFormatters } from '../../hooks/useFormatters';
+import { useNow } from '../../hooks/useNow';
+import { usePatient } from '../../hooks/usePatient';
+import { useSchemaForm } from '../../hooks/useSchemaForm';
+import { useServices } from '../../hooks/useServices';
+import { useSnackbar } from '../../hooks/useSnackbar';
+import {
+  createPatientFormSchema,
+  toPatientFormValues,
+} from '../../schemas/patient';
+import { selectRecord } from '../../store/selectors';
+
+const CREATE_FIELD_NAMES = [
+  'name',
+  'dateOfBirth',
+  'diagnosis',
+  'allergies',
+  'timeZone',
+];
+
+function usePatientForm(patient) {
+  const context = { now: useNow(), timeZone: useFormatters().timeZone };
+  return useSchemaForm(
+    createPatientFormSchema(context),
+    toPatientFormValues(patient, context),
+  );
+}
+
+function NewPatientForm({ navigation }) {
+  const store = useStore();
+  const { patients, records } = useServices();
+  const [id] = useState(() => createUuid());
+  const form = usePatientForm();
+
+  async function createPatient(values) {
+    const fields = pick(values, CREATE_FIELD_NAMES);
+    await patients.createPatient({ id, ...fields });
+    // If an earlier attempt reached the server, it ignored this one and any edit made in between.
+    const record = selectRecord(store.getState(), id, 'patient', id);
+    await records.updateRecord({ entityType: 'patient', record, fields });
+    await patients.openPatient(id);
+  }
+
+  return (
+    <FormScreen
+      title="Add a child"
+      form={form}
+      submitLabel="Save"
+      onSubmit={createPatient}
+      onSaved={() => navigation.replace('Dashboard')}
+    >
+      <OfflineBanner message="Adding a child needs a connection." />
+      <PatientFields />
+    </FormScreen>
+  );
+}
+
+function EditPatientForm() {
+  const { records } = useServices();
+  const { showSnackbar } = useSnackbar();
+  const confirmTimeZone = useTimeZoneConfirmation();
+  const [initialPatient] = useState(usePatient());
+  const form = usePatientForm(initialPatient);
+
+  async function updatePatient(fields) {
+    const hasNewTimeZone = fields.timeZone !== initialPatient.timeZone;
+    if (hasNewTimeZone && !(await confirmTimeZone(fields.timeZone))) {
+      return false;
+    }
+    await records.updateRecord({
+      entityType: 'patient',
+      record: initialPatient,
+      fields,
+    });
+    showSnackbar('Details saved');
+    return true;
+  }
+
+  return (
+    <FormScreen
+      title="Edit details"
+      form={form}
+      submitLabel="Save"
+      onSubmit={updatePatient}
+    >
+      <PatientFields />
+      <SectionHeader title="Fever" />
+      <FeverFields />
+      <SectionHeader title="Dose times" />
+      <TimeZoneField />
+    </FormScreen>
+  );
+}
+
+/** Adds a patient, or edits the patient `patientId`. */
+export function PatientFormScreen({ navigation, route }) {
+  const patientId = route.params?.patientId;
+  return patientId ? (
+    <PatientProvider patientId={patientId}>
+      <EditPatientForm />
+    </PatientProvider>
+  ) : (
+    <NewPatientForm navigation={navigation} />
+  );
+}

@@ -1,0 +1,93 @@
+import { useState } from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { AppText } from '../../components/common/AppText';
+import { Divider } from '../../components/common/Divider';
+import { Icon } from '../../components/common/Icon';
+import { ListRow } from '../../components/common/ListRow';
+import { Screen } from '../../components/common/Screen';
+import { KeyboardPadding } from '../../components/forms/KeyboardPadding';
+import { SearchField } from '../../components/forms/SearchField';
+import { SPACING } from '../../config/theme';
+import { formatTime, formatTimeZone } from '../../domain/dateFormats';
+import { joinDetails } from '../../domain/text';
+import { searchTimeZones } from '../../domain/timeZoneSearch';
+import { isSupportedTimeZone } from '../../domain/timeZones';
+import { useAdapters } from '../../hooks/useAdapters';
+import { useNow } from '../../hooks/useNow';
+
+function TimeZoneRow({ timeZone, isSelected, onPress }) {
+  const { clock } = useAdapters();
+  const now = useNow();
+  // Checked per rendered row, because creating a formatter for every zone is slow on Hermes.
+  if (!isSupportedTimeZone(timeZone)) {
+    return null;
+  }
+  const time = formatTime(now, {
+    timeZone,
+    uses24HourClock: clock.uses24HourClock(),
+  });
+  return (
+    <ListRow
+      role="radio"
+      aria-checked={isSelected}
+      title={formatTimeZone(timeZone)}
+      subtitle={joinDetails([
+        `${time} now`,
+        timeZone === clock.getTimeZone() && 'This phone’s zone',
+      ])}
+      trailing={isSelected && <Icon name="check" color="primary" />}
+      hasChevron={false}
+      onPress={onPress}
+    />
+  );
+}
+
+/** Searches the time zones by city, and returns the chosen one to the patient form. */
+export function TimeZonePickerScreen({ navigation, route }) {
+  const insets = useSafeAreaInsets();
+  const { clock } = useAdapters();
+  const [query, setQuery] = useState('');
+  const selectedTimeZone = route.params.timeZone;
+
+  return (
+    <KeyboardPadding>
+      <Screen title="Time zone" isScrollable={false}>
+        <View style={styles.search}>
+          <SearchField
+            label="Search for a city"
+            value={query}
+            onChangeText={setQuery}
+          />
+        </View>
+        <FlatList
+          data={searchTimeZones(query, [selectedTimeZone, clock.getTimeZone()])}
+          keyExtractor={timeZone => timeZone}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={{ paddingBottom: insets.bottom }}
+          ItemSeparatorComponent={Divider}
+          ListEmptyComponent={
+            <AppText color="onSurfaceVariant" style={styles.empty}>
+              No zone has that name. Try the largest city that keeps the same
+              time.
+            </AppText>
+          }
+          renderItem={({ item: timeZone }) => (
+            <TimeZoneRow
+              timeZone={timeZone}
+              isSelected={timeZone === selectedTimeZone}
+              onPress={() =>
+                navigation.popTo('PatientForm', { timeZone }, { merge: true })
+              }
+            />
+          )}
+        />
+      </Screen>
+    </KeyboardPadding>
+  );
+}
+
+const styles = StyleSheet.create({
+  search: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm },
+  empty: { padding: SPACING.xl, textAlign: 'center' },
+});
