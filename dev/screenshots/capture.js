@@ -7,7 +7,7 @@ import {
 import { expect } from '../../e2e/support/fixtures.js';
 import { PHONE_VIEWPORT } from '../../e2e/support/phone.js';
 
-const OUTPUT_DIRECTORY = path.join(
+export const OUTPUT_DIRECTORY = path.join(
   import.meta.dirname,
   '../../output/screenshots',
 );

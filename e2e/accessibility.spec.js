@@ -1,0 +1,19 @@
+import {
+  findAxeViolations,
+  findSmallTargets,
+} from './support/accessibility.js';
+import { expect, test } from './support/fixtures.js';
+
+// `npm run screenshots` runs the same checks on every screen and state.
+for (const tabName of ['Home', 'Schedule', 'Track', 'Reports', 'More']) {
+  test(`the ${tabName} tab has no accessibility violation`, async ({
+    openDemoPhone,
+  }) => {
+    const phone = await openDemoPhone();
+
+    await phone.openTab(tabName);
+
+    await expect.poll(() => findAxeViolations(phone.page)).toEqual([]);
+    expect(await findSmallTargets(phone.page)).toEqual([]);
+  });
+}
