@@ -1,7 +1,7 @@
 import { render, screen } from '@testing-library/react-native';
 import { AppRegistry, Platform } from 'react-native';
 import BackgroundFetch from 'react-native-background-fetch';
-import { createFakeAdapters } from '../../dev/fakes/createFakeAdapters';
+import { createFakeServiceAdapters } from '../../dev/fakes/createFakeServiceAdapters';
 import { installXmlHttpRequestMock } from '../adapters/__tests__/support/installXmlHttpRequestMock';
 import { credentialsByService } from '../adapters/__tests__/support/keychainMock';
 import { resetFileSystem } from '../adapters/__tests__/support/reactNativeFsMock';
@@ -106,11 +106,12 @@ test('the root component has the name that the native projects start', () => {
 });
 
 test('the native and the fake adapters have the same names', () => {
-  const { clock, httpAdapter } = adapters;
-  const fakeAdapters = createFakeAdapters({ clock, httpAdapter });
-  expect(Object.keys(adapters).sort()).toEqual(
-    Object.keys(fakeAdapters).sort(),
-  );
+  const expectedNames = [
+    ...Object.keys(createFakeServiceAdapters()),
+    'httpAdapter',
+    'DateTimePicker',
+  ];
+  expect(Object.keys(adapters).sort()).toEqual(expectedNames.sort());
 });
 
 test('a first launch renders the sign-in screen', async () => {
