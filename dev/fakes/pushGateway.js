@@ -1,16 +1,9 @@
-import { v4 as createUuid } from 'uuid';
+import { createPushGateway } from '../../src/adapters/pushGateway';
+import { createFakeKeyValueStorage } from './keyValueStorage';
 
-const DEVICE_TOKEN_KEY = 'device/token';
-
-/** A push gateway whose device token lasts as long as `keyValueStorage`, or else the fake. */
-export function createFakePushGateway({ keyValueStorage } = {}) {
-  const newToken = createUuid();
-  return {
-    async register() {
-      const token =
-        (await keyValueStorage?.getItem(DEVICE_TOKEN_KEY)) ?? newToken;
-      await keyValueStorage?.setItem(DEVICE_TOKEN_KEY, token);
-      return token;
-    },
-  };
+/** The real adapter, which has no native part, on fake storage. */
+export function createFakePushGateway({
+  keyValueStorage = createFakeKeyValueStorage(),
+} = {}) {
+  return createPushGateway({ keyValueStorage });
 }

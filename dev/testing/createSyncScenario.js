@@ -4,9 +4,6 @@ import { TEST_NOW, createTestFamily } from './createTestPhone';
 
 /** An instant whose month is not loaded before the first screen. */
 export const OLD_INSTANT = '2025-03-10T12:00:00.000Z';
-export const ENTRIES_REQUEST = /^POST .*\/entries$/;
-export const POLL_REQUEST = /^GET \/patients$/;
-export const SYNC_REQUEST = /^GET .*\/sync$/;
 
 const phones = [];
 afterEach(() => phones.splice(0).forEach(phone => phone.terminate()));

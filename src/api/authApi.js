@@ -9,7 +9,7 @@ export async function requestCode(apiClient, email) {
 
 /**
  * Exchanges an e-mailed code for a session.
- * @returns {Promise<Schemas['Session']>}
+ * @returns {Promise<Schemas['SignInResult']>}
  */
 export async function verifyCode(apiClient, { email, code, deviceToken }) {
   const response = await apiClient.post('/auth/verify', {

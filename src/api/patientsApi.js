@@ -7,7 +7,7 @@ const POLL_TIMEOUT_MILLISECONDS = 8000;
 
 /**
  * Fetches the user's patients, invitations and notifications.
- * @returns {Promise<Schemas['Poll']>}
+ * @returns {Promise<Schemas['PollResult']>}
  */
 export async function pollPatients(apiClient) {
   const response = await apiClient.get('/patients', {
@@ -22,7 +22,7 @@ export async function pollPatients(apiClient) {
 /**
  * Creates a patient; repeating the request with the same `id` changes nothing.
  * @param {Schemas['NewPatient']} patient
- * @returns {Promise<Schemas['PatientSummary']>}
+ * @returns {Promise<Schemas['PatientHead']>}
  */
 export async function createPatient(apiClient, patient) {
   const response = await apiClient.post('/patients', patient);

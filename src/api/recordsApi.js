@@ -23,7 +23,7 @@ export async function fetchChanges(apiClient, patientId, since) {
 /**
  * Sends one mutation. An edit conflict resolves, because the server has applied the other fields.
  * @param {Schemas['Mutation']} mutation
- * @returns {Promise<{record: object, conflicts: Schemas['Conflict'][]}>}
+ * @returns {Promise<{record: Schemas['Change']['record'], conflicts: Schemas['Conflict'][]}>}
  */
 export async function sendMutation(apiClient, patientId, mutation) {
   try {

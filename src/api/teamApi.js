@@ -35,7 +35,7 @@ export async function revokeInvitation(apiClient, { patientId, invitationId }) {
 
 /**
  * Accepts an invitation that the user received.
- * @returns {Promise<Schemas['PatientSummary']>}
+ * @returns {Promise<Schemas['PatientHead']>}
  */
 export async function acceptInvitation(apiClient, invitationId) {
   const response = await apiClient.post(`/invitations/${invitationId}/accept`);

@@ -105,6 +105,8 @@ function applyUpdate(record, mutation) {
     }),
     updatedAt: mutation.updatedAt,
     updatedBy: mutation.userId,
+    // An unsent edit hides what was pulled after it, so a further edit has the same base.
+    baseRevision: record.baseRevision ?? mutation.baseRevision,
     isPending: true,
   };
 }

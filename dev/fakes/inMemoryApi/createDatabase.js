@@ -25,6 +25,7 @@ export function createDatabase(clock) {
     patient.headRevision += 1;
     const record = { ...content, revision: patient.headRevision };
     delete record.isPending;
+    delete record.baseRevision;
     // Reinserted, so that the map stays in revision order.
     patient.changes.delete(record.id);
     patient.changes.set(record.id, { entityType, record });

@@ -75,7 +75,7 @@ export function createRecordService({
         patientId: record.patientId,
         entityType,
         entityId: record.id,
-        baseRevision: record.revision,
+        baseRevision: record.baseRevision ?? record.revision,
         fields: changedFields,
       });
     }

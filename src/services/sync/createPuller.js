@@ -19,7 +19,7 @@ export function createPuller({
   const getCursor = patientId =>
     selectPatientSyncState(store.getState(), patientId)?.cursor;
 
-  /** Resolves to whether the patient is now up to date. */
+  /** Resolves to whether the pull is finished. */
   async function pullPage(patientId) {
     const since = getCursor(patientId);
     const applyResponse = requestGuard.beginRequest();
@@ -34,26 +34,30 @@ export function createPuller({
       return false;
     }
     const { changes, cursor, hasMore } = page;
-    let isUpToDate = false;
+    if (cursor < since) {
+      // The server was restored during this pull. The next poll sees that and replaces the cache.
+      return true;
+    }
+    let isFinished = false;
     await applyResponse(async () => {
       await recordCache.storeChanges(patientId, changes);
       // A damaged shard found meanwhile has reset the cursor, which must then stay at 0.
       if (getCursor(patientId) === since) {
         store.dispatch(cursorMoved({ patientId, cursor, hasMore }));
-        isUpToDate = !hasMore;
+        isFinished = !hasMore;
       }
     });
-    return isUpToDate;
+    return isFinished;
   }
 
   return coalesceCallsByKey(async patientId => {
-    let isUpToDate = false;
+    let isFinished = false;
     while (
-      !isUpToDate &&
+      !isFinished &&
       credentials.getToken() &&
       getCursor(patientId) !== undefined
     ) {
-      isUpToDate = await pullPage(patientId);
+      isFinished = await pullPage(patientId);
     }
   });
 }

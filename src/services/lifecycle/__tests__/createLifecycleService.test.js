@@ -1,8 +1,8 @@
 import {
   OLD_INSTANT,
-  POLL_REQUEST,
   createSyncScenario,
 } from '../../../../dev/testing/createSyncScenario';
+import { POLL_REQUEST } from '../../../../dev/testing/requestPatterns';
 import {
   selectIsHistoryLoaded,
   selectSessionStatus,

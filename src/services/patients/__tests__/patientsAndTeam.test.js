@@ -1,8 +1,8 @@
 import {
-  POLL_REQUEST,
   createSyncScenario,
   flushPromises,
 } from '../../../../dev/testing/createSyncScenario';
+import { POLL_REQUEST } from '../../../../dev/testing/requestPatterns';
 import {
   selectCurrentPatient,
   selectInvitations,

@@ -1,8 +1,8 @@
 import {
-  ENTRIES_REQUEST,
   createSyncScenario,
   flushPromises,
 } from '../../../../dev/testing/createSyncScenario';
+import { ENTRIES_REQUEST } from '../../../../dev/testing/requestPatterns';
 import { StorageError } from '../../storage/StorageError';
 
 jest.useFakeTimers();

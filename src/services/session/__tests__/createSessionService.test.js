@@ -1,11 +1,13 @@
 import {
-  ENTRIES_REQUEST,
-  POLL_REQUEST,
-  SYNC_REQUEST,
   createFamilyPhone,
   createSyncScenario,
   flushPromises,
 } from '../../../../dev/testing/createSyncScenario';
+import {
+  ENTRIES_REQUEST,
+  POLL_REQUEST,
+  SYNC_REQUEST,
+} from '../../../../dev/testing/requestPatterns';
 import { TEST_NOW } from '../../../../dev/testing/createTestPhone';
 import {
   selectIsSessionExpired,

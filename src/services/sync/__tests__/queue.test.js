@@ -1,9 +1,11 @@
 import {
-  ENTRIES_REQUEST,
-  POLL_REQUEST,
   createSyncScenario,
   flushPromises,
 } from '../../../../dev/testing/createSyncScenario';
+import {
+  ENTRIES_REQUEST,
+  POLL_REQUEST,
+} from '../../../../dev/testing/requestPatterns';
 
 jest.useFakeTimers();
 
