@@ -12,13 +12,16 @@ import { FieldScrollView } from './FieldScrollView';
 
 /**
  * Scrolling fields with the submit button pinned below them. `summary` sits above the button while
- * the keyboard is closed. `form`, `onSubmit` and `onSaved` are those of `useFormSubmission`.
+ * the keyboard is closed. `form`, `onSubmit`, `onSaved` and `shouldConfirmDiscard` go to
+ * `useFormSubmission`.
  */
 export function FormBody({
   form,
   onSubmit,
   onSaved,
+  shouldConfirmDiscard,
   submitLabel,
+  submitVariant,
   summary,
   hasDivider,
   children,
@@ -30,6 +33,7 @@ export function FormBody({
     form,
     onSubmit,
     onSaved,
+    shouldConfirmDiscard,
   });
   const paddingBottom = SPACING.md + (isKeyboardVisible ? 0 : insets.bottom);
 
@@ -55,6 +59,7 @@ export function FormBody({
         {!isKeyboardVisible && summary}
         <AppButton
           label={submitLabel}
+          variant={submitVariant}
           onPress={submitForm}
           isLoading={isSubmitting}
         />

@@ -116,7 +116,8 @@ export function buildMedicationSections(records, format) {
         .filter(doseLog => doseLog.givenAt > cutoff)
         .reverse()
         .map(doseLog => ({
-          title: `${doseLog.medicationName} ${formatDose(doseLog.doseAmount, doseLog.doseUnit)}`,
+          title: doseLog.medicationName,
+          lines: [formatDose(doseLog.doseAmount, doseLog.doseUnit)],
           notes: [describeAdministration(doseLog, format)],
         })),
     },

@@ -8,13 +8,14 @@ const STYLE = `
   header { padding-bottom: 8pt; border-bottom: 3pt solid ${COLORS.accent}; }
   h1, h2 { font-family: ${PRINT_FONTS.display}; color: ${COLORS.header}; }
   h1 { margin: 2pt 0; font-size: 24pt; }
-  h2 { margin: 14pt 0 3pt; font-size: 13pt; page-break-after: avoid; }
+  h2 { margin: 14pt 0 3pt; font-size: 13pt; }
   h2 small { margin-left: 6pt; font: 9pt ${PRINT_FONTS.text}; color: ${COLORS.onSurfaceVariant}; }
   p { margin: 0; white-space: pre-wrap; }
   table { width: 100%; border-collapse: collapse; table-layout: fixed; }
   tr { page-break-inside: avoid; }
   th, td { padding: 3.5pt 0; border-top: 0.5pt solid ${COLORS.outlineVariant}; text-align: left; vertical-align: top; }
-  th { width: 34%; padding-right: 10pt; }
+  th { padding-right: 10pt; }
+  thead td { padding: 0; border: 0; }
   footer { margin-top: 14pt; }
   .note { font-size: 9pt; color: ${COLORS.onSurfaceVariant}; }
   .flag { padding: 0 4pt; border: 0.75pt solid; border-radius: 6pt; font-size: 8pt; white-space: nowrap; }
@@ -34,11 +35,14 @@ function renderRow({ title, flag, lines, notes }) {
   return `<tr><th>${escape(title)}${flagHtml}</th><td>${renderParagraphs(lines)}${renderParagraphs(notes, 'note')}</td></tr>`;
 }
 
+// The heading is a table header, so that it repeats on each page of a long section.
 function renderSection({ title, detail, emptyText, rows }) {
   const heading = `<h2>${escape(title)} <small>${escape(detail)}</small></h2>`;
-  return rows.length > 0
-    ? `${heading}<table>${rows.map(renderRow).join('')}</table>`
-    : heading + renderParagraphs([emptyText], 'note');
+  const body =
+    rows.length > 0
+      ? rows.map(renderRow).join('')
+      : `<tr><td colspan="2" class="note">${escape(emptyText)}</td></tr>`;
+  return `<table><col width="34%"><thead><tr><td colspan="2">${heading}</td></tr></thead><tbody>${body}</tbody></table>`;
 }
 
 /** Returns the PDF's HTML for the result of `buildSummary`. It loads nothing and runs no script. */

@@ -1,6 +1,7 @@
-import sortBy from 'lodash/sortBy';
 import { ROLE_LABELS } from '../../config/labels';
 import { findOnCallProvider } from '../careTeam';
+import { listActiveMemberships } from '../memberships';
+import { sortProviders } from '../providers';
 import { joinDetails } from '../text';
 
 const ON_CALL_FLAG = { label: 'On call', tone: 'primary', icon: 'phone' };
@@ -8,15 +9,12 @@ const ON_CALL_FLAG = { label: 'On call', tone: 'primary', icon: 'phone' };
 /** Returns the sections "Medical providers", the on-call number first, and "Caregivers". */
 export function buildTeamSections({ providers, memberships }) {
   const onCallProvider = findOnCallProvider(providers);
-  const currentMemberships = memberships.filter(({ removedAt }) => !removedAt);
+
   return [
     {
       title: 'Medical providers',
       emptyText: 'No providers entered.',
-      rows: sortBy(providers, [
-        provider => provider !== onCallProvider,
-        'name',
-      ]).map(provider => ({
+      rows: sortProviders(providers).map(provider => ({
         title: provider.name,
         flag: provider === onCallProvider ? ON_CALL_FLAG : null,
         phone: provider.phone,
@@ -26,13 +24,12 @@ export function buildTeamSections({ providers, memberships }) {
     },
     {
       title: 'Caregivers',
-      rows: sortBy(currentMemberships, [
-        ({ role }) => role !== 'owner',
-        'displayName',
-      ]).map(({ displayName, role, email }) => ({
-        title: displayName,
-        notes: [joinDetails([ROLE_LABELS[role], email])],
-      })),
+      rows: listActiveMemberships(memberships).map(
+        ({ displayName, role, email }) => ({
+          title: displayName,
+          notes: [joinDetails([ROLE_LABELS[role], email])],
+        }),
+      ),
     },
   ];
 }
