@@ -1,6 +1,7 @@
 import { render, screen } from '@testing-library/react-native';
 import { AppRegistry, Platform } from 'react-native';
 import BackgroundFetch from 'react-native-background-fetch';
+import notifee from 'react-native-notify-kit';
 import { createFakeServiceAdapters } from '../../dev/fakes/createFakeServiceAdapters';
 import { installXmlHttpRequestMock } from '../adapters/__tests__/support/installXmlHttpRequestMock';
 import { credentialsByService } from '../adapters/__tests__/support/keychainMock';
@@ -90,6 +91,8 @@ async function signIn() {
 beforeAll(() => {
   jest.useFakeTimers();
   resetFileSystem();
+  // The library's mock resolves a bare notification; the library resolves `{notification}` or null.
+  notifee.getInitialNotification.mockResolvedValue(null);
   requests = installXmlHttpRequestMock(({ url }) => RESPONSE_BODIES[url] ?? {});
   const registerComponent = jest.spyOn(AppRegistry, 'registerComponent');
   require('../../index');
