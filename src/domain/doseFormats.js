@@ -1,4 +1,4 @@
-import { formatClockTime } from './dateFormats';
+import { formatClockTime, formatShortDate } from './dateFormats';
 import { formatMixedNumber, formatNumber } from './numbers';
 import { formatCount, formatList } from './text';
 
@@ -52,20 +52,42 @@ export function formatRecurrence(recurrence) {
   }
 }
 
-/** Returns "15 mg once a week, on Tuesdays at 8:00 PM" or "4 mg as needed", without dates. */
-export function describeSchedule(schedule, { uses24HourClock }) {
-  const { doseAmount, doseUnit, recurrence, times } = schedule;
-  const phrase = `${formatDose(doseAmount, doseUnit)} ${formatRecurrence(
-    recurrence,
-  )}`;
+/** Returns "once a week, on Tuesdays at 8:00 PM" or "as needed". */
+export function formatTiming({ recurrence, times }, { uses24HourClock }) {
+  const days = formatRecurrence(recurrence);
   if (times.length === 0) {
-    return phrase;
+    return days;
   }
   const clockTimes = [...times]
     .sort()
     .map(time => formatClockTime(time, { uses24HourClock }));
   // "Once a week" would misstate a weekly schedule that has several times.
-  const exactPhrase =
-    times.length > 1 ? phrase.replace('once a week', 'one day a week') : phrase;
-  return `${exactPhrase} at ${formatList(clockTimes)}`;
+  const exactDays =
+    times.length > 1 ? days.replace('once a week', 'one day a week') : days;
+  return `${exactDays} at ${formatList(clockTimes)}`;
+}
+
+/** Returns "15 mg once a week, on Tuesdays at 8:00 PM" or "4 mg as needed", without dates. */
+export function describeSchedule(schedule, { uses24HourClock }) {
+  const dose = formatDose(schedule.doseAmount, schedule.doseUnit);
+  return `${dose} ${formatTiming(schedule, { uses24HourClock })}`;
+}
+
+/** Returns "Jan 12 to Jan 16", "Jan 12 only", "From Jan 12" or "Since Nov 3". */
+export function formatScheduleDates({ startDate, endDate }, today) {
+  const start = formatShortDate(startDate, today);
+  if (!endDate) {
+    return `${startDate > today ? 'From' : 'Since'} ${start}`;
+  }
+  return startDate === endDate
+    ? `${start} only`
+    : `${start} to ${formatShortDate(endDate, today)}`;
+}
+
+/** Returns "Next: Today, Jan 17, Jan 24", or null for no dates. */
+export function formatNextDates(dates, today) {
+  const days = dates.map(date =>
+    date === today ? 'Today' : formatShortDate(date, today),
+  );
+  return days.length > 0 ? `Next: ${days.join(', ')}` : null;
 }

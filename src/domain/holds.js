@@ -25,3 +25,12 @@ export function formatHoldPeriod({ startsAt, endsAt }, context) {
     ? `${start} to ${formatDayAndTime(endsAt, context)}`
     : `${start} until resumed`;
 }
+
+/** Returns whether one of `holds` covers all of `date`. */
+export function isDayHeld(holds, date, timeZone) {
+  const { startsAt, endsAt } = getDayPeriod(date, timeZone);
+  return holds.some(
+    hold =>
+      hold.startsAt <= startsAt && (!hold.endsAt || endsAt <= hold.endsAt),
+  );
+}

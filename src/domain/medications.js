@@ -1,4 +1,6 @@
+import max from 'lodash/max';
 import sortBy from 'lodash/sortBy';
+import { listLastSchedules } from './schedules';
 import { toLocalDate } from './timeZones';
 
 /** Lists the schedules that are in force on `date` or later, by start date. */
@@ -48,4 +50,19 @@ export function getMedicationStatus({
     now,
   });
   return currentHolds.length > 0 ? 'held' : 'active';
+}
+
+/** Returns the day on which a stopped or ended medication finished. */
+export function getFinishDate(medication, timeZone) {
+  return medication.stoppedAt
+    ? toLocalDate(medication.stoppedAt, timeZone)
+    : max(medication.schedules.map(schedule => schedule.endDate));
+}
+
+/** Lists the schedules that describe a medication: the current ones, or else those that ended last. */
+export function listShownSchedules(medication, today) {
+  const schedules = listCurrentSchedules(medication, today);
+  return schedules.length > 0
+    ? schedules
+    : listLastSchedules(medication.schedules);
 }

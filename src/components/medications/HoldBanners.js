@@ -1,0 +1,54 @@
+import { formatHoldPeriod } from '../../domain/holds';
+import { listOpenHolds } from '../../domain/medications';
+import { useCaregiverName } from '../../hooks/useCaregiverName';
+import { useFormatters } from '../../hooks/useFormatters';
+import { useNow } from '../../hooks/useNow';
+import { useRecords } from '../../hooks/useRecords';
+import { AppButton } from '../common/AppButton';
+import { Banner } from '../common/Banner';
+import { PendingBadge } from '../common/PendingBadge';
+import { ConflictNotice } from '../sync/ConflictNotice';
+import { MEDICATION_STATUSES } from './statuses';
+
+function HoldBanner({ hold, isCurrent, children }) {
+  const formatters = useFormatters();
+  const getCaregiverName = useCaregiverName();
+  const lines = [
+    formatHoldPeriod(hold, formatters),
+    hold.note,
+    `Added by ${getCaregiverName(hold.by)}`,
+  ];
+  return (
+    <>
+      <ConflictNotice entityType="medicationHold" entityId={hold.id} />
+      <Banner
+        icon={isCurrent ? MEDICATION_STATUSES.held.icon : 'calendar-remove'}
+        title={isCurrent ? 'Doses are on hold' : 'Planned hold'}
+        message={lines.filter(Boolean).join('\n')}
+      >
+        {hold.isPending && <PendingBadge />}
+        {children}
+      </Banner>
+    </>
+  );
+}
+
+/** A medication's current and planned holds. `onCancel(hold)` removes a planned one. */
+export function HoldBanners({ medicationId, onCancel }) {
+  const now = useNow();
+  const medicationHolds = useRecords('medicationHold');
+  return listOpenHolds({ medicationId, medicationHolds, now }).map(hold => {
+    const isCurrent = hold.startsAt <= now;
+    return (
+      <HoldBanner key={hold.id} hold={hold} isCurrent={isCurrent}>
+        {!isCurrent && (
+          <AppButton
+            label="Cancel this hold"
+            variant="outlined"
+            onPress={() => onCancel(hold)}
+          />
+        )}
+      </HoldBanner>
+    );
+  });
+}

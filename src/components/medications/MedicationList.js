@@ -1,0 +1,77 @@
+import { useNavigation } from '@react-navigation/native';
+import sortBy from 'lodash/sortBy';
+import { RefreshControl, SectionList, StyleSheet } from 'react-native';
+import { getFirstName } from '../../domain/people';
+import { usePatient } from '../../hooks/usePatient';
+import { useRecords } from '../../hooks/useRecords';
+import { useRefresh } from '../../hooks/useRefresh';
+import { AppButton } from '../common/AppButton';
+import { EmptyState } from '../common/EmptyState';
+import { FLOATING_BUTTON_CLEARANCE } from '../common/FloatingButton';
+import { ScrollContent, contentStyles } from '../common/ScrollContent';
+import { SectionHeader } from '../common/SectionHeader';
+import { MedicationCard } from './MedicationCard';
+import { useMedicationStatus } from './useMedicationStatus';
+
+const SECTIONS = [
+  { title: 'On hold', statuses: ['held'] },
+  { title: 'Taking now', statuses: ['active'] },
+  { title: 'Stopped or ended', statuses: ['stopped', 'ended'] },
+];
+
+function NoMedications() {
+  const navigation = useNavigation();
+  const firstName = getFirstName(usePatient().name);
+  return (
+    <ScrollContent>
+      <EmptyState
+        title="No medications yet"
+        message={`Add what ${firstName} takes, and everyone on the team sees each dose when it is due.`}
+      >
+        <AppButton
+          label="Add a medication"
+          icon="pill"
+          onPress={() => navigation.navigate('MedicationForm')}
+        />
+      </EmptyState>
+    </ScrollContent>
+  );
+}
+
+/** The patient's medications by status and name, with its own scrolling. */
+export function MedicationList() {
+  const getStatus = useMedicationStatus();
+  const refreshProps = useRefresh();
+  const medications = useRecords('medication');
+  if (medications.length === 0) {
+    return <NoMedications />;
+  }
+
+  const items = sortBy(medications, ({ name }) => name.toLowerCase(), 'id').map(
+    medication => ({ medication, status: getStatus(medication) }),
+  );
+  const sections = SECTIONS.map(({ title, statuses }) => ({
+    key: title,
+    title,
+    data: items.filter(item => statuses.includes(item.status)),
+  })).filter(section => section.data.length > 0);
+
+  return (
+    <SectionList
+      sections={sections}
+      keyExtractor={item => item.medication.id}
+      renderItem={({ item }) => <MedicationCard {...item} />}
+      renderSectionHeader={({ section }) => (
+        <SectionHeader title={section.title} />
+      )}
+      initialNumToRender={16}
+      stickySectionHeadersEnabled={false}
+      refreshControl={<RefreshControl {...refreshProps} />}
+      contentContainerStyle={[contentStyles.content, styles.content]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingBottom: FLOATING_BUTTON_CLEARANCE },
+});

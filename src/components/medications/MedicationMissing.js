@@ -1,0 +1,19 @@
+import { useNavigation } from '@react-navigation/native';
+import { AppButton } from '../common/AppButton';
+import { EmptyState } from '../common/EmptyState';
+import { Screen } from '../common/Screen';
+
+/** The screen in place of a medication that has been deleted. */
+export function MedicationMissing() {
+  const navigation = useNavigation();
+  return (
+    <Screen title="Medication">
+      <EmptyState
+        title="This medication was deleted"
+        message="Doses that were logged for it stay in the agenda."
+      >
+        <AppButton label="Go back" onPress={navigation.goBack} />
+      </EmptyState>
+    </Screen>
+  );
+}

@@ -1,0 +1,122 @@
+import max from 'lodash/max';
+import { useWatch } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
+import { formatDate } from '../../../domain/dateFormats';
+import { formatDose } from '../../../domain/doseFormats';
+import { formatNumber } from '../../../domain/numbers';
+import { DOSE_UNITS, getDoseParseOptions } from '../../../schemas/schedule';
+import { AppText } from '../../common/AppText';
+import { DateField } from '../../forms/DateField';
+import { Field } from '../../forms/Field';
+import { FieldRow } from '../../forms/FieldRow';
+import { NumberField } from '../../forms/NumberField';
+import { SegmentedField } from '../../forms/SegmentedField';
+import { SelectField } from '../../forms/SelectField';
+import { TimesField } from './TimesField';
+import { WeekdaysField } from './WeekdaysField';
+
+const UNIT_DESCRIPTIONS = {
+  mg: 'Milligrams',
+  mcg: 'Micrograms',
+  mL: 'Milliliters',
+};
+const UNIT_OPTIONS = DOSE_UNITS.map(value => ({
+  value,
+  label: value === 'tablet' ? 'tablets' : value,
+  description: UNIT_DESCRIPTIONS[value],
+}));
+const FREQUENCY_OPTIONS = [
+  { value: 'daily', label: 'Daily' },
+  { value: 'weekly', label: 'Some days' },
+  { value: 'cycle', label: 'Cycle' },
+  { value: 'asNeeded', label: 'As needed' },
+];
+
+function CycleFields({ name }) {
+  return (
+    <>
+      <FieldRow>
+        <NumberField
+          name={`${name}.activeDayCount`}
+          nextName={`${name}.cycleDayCount`}
+          label="Given for"
+          unit="days"
+          isWholeNumber
+        />
+        <NumberField
+          name={`${name}.cycleDayCount`}
+          label="In every"
+          unit="days"
+          isWholeNumber
+        />
+      </FieldRow>
+      <DateField
+        name={`${name}.anchorDate`}
+        label="Day 1 of the cycle"
+        hint="The first day of doses in the current or the next cycle."
+      />
+    </>
+  );
+}
+
+/** The fields of the schedule draft `name`. `routeField` joins the row of the dose. */
+export function ScheduleFields({ name, minimumDate, routeField }) {
+  const [doseUnit, frequency, startDate, hasStarted] = useWatch({
+    name: ['doseUnit', 'frequency', 'startDate', 'hasStarted'].map(
+      fieldName => `${name}.${fieldName}`,
+    ),
+  });
+
+  return (
+    <>
+      <FieldRow minimumWidth={108}>
+        <NumberField
+          name={`${name}.doseAmount`}
+          label="Dose"
+          formatCandidate={amount =>
+            doseUnit ? formatDose(amount, doseUnit) : formatNumber(amount)
+          }
+          {...getDoseParseOptions(doseUnit)}
+        />
+        <SelectField
+          name={`${name}.doseUnit`}
+          label="Unit"
+          options={UNIT_OPTIONS}
+        />
+        {routeField}
+      </FieldRow>
+      <SegmentedField
+        name={`${name}.frequency`}
+        label="How often"
+        options={FREQUENCY_OPTIONS}
+      />
+      {frequency === 'weekly' && <WeekdaysField name={`${name}.weekdays`} />}
+      {frequency === 'cycle' && <CycleFields name={name} />}
+      {frequency !== 'asNeeded' && <TimesField name={`${name}.times`} />}
+      <FieldRow>
+        {hasStarted ? (
+          <Field label="Started">
+            <AppText style={styles.startDate}>{formatDate(startDate)}</AppText>
+          </Field>
+        ) : (
+          <DateField
+            name={`${name}.startDate`}
+            label="Starts"
+            minimumDate={minimumDate}
+          />
+        )}
+        <DateField
+          name={`${name}.endDate`}
+          label="Last day"
+          placeholder="No end date"
+          minimumDate={max([startDate, minimumDate])}
+          isClearable
+        />
+      </FieldRow>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  startDate: { paddingVertical: 15 },
+});

@@ -1,0 +1,95 @@
+import { useFieldArray, useFormContext } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
+import { SPACING } from '../../../config/theme';
+import { useAppTheme } from '../../../hooks/useAppTheme';
+import { AppButton } from '../../common/AppButton';
+import { AppText } from '../../common/AppText';
+import { IconButton } from '../../common/IconButton';
+import { DraftSentence } from './FormSummary';
+import { RouteField } from './RouteField';
+import { ScheduleFields } from './ScheduleFields';
+import { useScheduleAddition } from './useScheduleAddition';
+
+function ScheduleGroup({ index, onRemove, children }) {
+  const { colors } = useAppTheme();
+  const title = `Schedule ${index + 1}`;
+  return (
+    <View
+      role="group"
+      aria-label={title}
+      style={[styles.group, { borderColor: colors.outlineVariant }]}
+    >
+      <View style={styles.header}>
+        <AppText variant="sectionTitle" style={styles.title}>
+          {title}
+        </AppText>
+        <IconButton
+          icon="trash-can-outline"
+          label={`Remove schedule ${index + 1}`}
+          onPress={onRemove}
+        />
+      </View>
+      {children}
+    </View>
+  );
+}
+
+/** The route and the form's `schedules`: one without a heading, or several, each with its sentence. */
+export function ScheduleListField({ medication, minimumDate }) {
+  const { getValues } = useFormContext();
+  const { fields, replace, remove } = useFieldArray({ name: 'schedules' });
+  const askForAddition = useScheduleAddition();
+
+  async function addSchedule() {
+    const drafts = await askForAddition(getValues('schedules'));
+    if (drafts) {
+      replace(drafts);
+    }
+  }
+
+  return (
+    <>
+      {fields.length === 1 ? (
+        <ScheduleFields
+          key={fields[0].id}
+          name="schedules.0"
+          minimumDate={minimumDate}
+          routeField={<RouteField />}
+        />
+      ) : (
+        <>
+          <RouteField />
+          {fields.map(({ id }, index) => (
+            <ScheduleGroup
+              key={id}
+              index={index}
+              onRemove={() => remove(index)}
+            >
+              <ScheduleFields
+                name={`schedules.${index}`}
+                minimumDate={minimumDate}
+              />
+              <DraftSentence index={index} medication={medication} />
+            </ScheduleGroup>
+          ))}
+        </>
+      )}
+      <AppButton
+        label="Add a different amount"
+        icon="plus"
+        variant="tonal"
+        onPress={addSchedule}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  group: { gap: SPACING.lg, paddingTop: SPACING.sm, borderTopWidth: 1 },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    marginBottom: -SPACING.md,
+  },
+  title: { flex: 1 },
+});

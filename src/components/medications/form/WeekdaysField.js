@@ -1,0 +1,42 @@
+import xor from 'lodash/xor';
+import { useController } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
+import { RADII, SPACING } from '../../../config/theme';
+import { WEEKDAY_NAMES } from '../../../domain/doseFormats';
+import { ChoiceChip } from '../../common/ChoiceChip';
+import { Field } from '../../forms/Field';
+
+const WEEKDAYS_FROM_SUNDAY = [7, 1, 2, 3, 4, 5, 6];
+
+/** Picks the ISO weekdays of the form value `name`. */
+export function WeekdaysField({ name }) {
+  const { field, fieldState } = useController({ name });
+  return (
+    <Field error={fieldState.error?.message}>
+      <View role="group" aria-label="Days of the week" style={styles.days}>
+        {WEEKDAYS_FROM_SUNDAY.map(weekday => (
+          <ChoiceChip
+            key={weekday}
+            role="checkbox"
+            label={WEEKDAY_NAMES[weekday].slice(0, 3)}
+            aria-label={WEEKDAY_NAMES[weekday]}
+            isSelected={field.value.includes(weekday)}
+            onPress={() => field.onChange(xor(field.value, [weekday]))}
+            style={styles.day}
+            contentStyle={styles.dayContent}
+          />
+        ))}
+      </View>
+    </Field>
+  );
+}
+
+const styles = StyleSheet.create({
+  days: { flexDirection: 'row', flexWrap: 'wrap', gap: 3 },
+  day: { borderRadius: RADII.pill },
+  dayContent: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: SPACING.xs,
+  },
+});

@@ -1,0 +1,62 @@
+import groupBy from 'lodash/groupBy';
+import min from 'lodash/min';
+import { useMemo, useState } from 'react';
+import { addDays, getIsoWeekday } from '../../domain/dates';
+import { generateDoses } from '../../domain/doses';
+import { getFinishDate } from '../../domain/medications';
+import { useNow } from '../../hooks/useNow';
+import { usePatient } from '../../hooks/usePatient';
+import { useRecords, useRecordsInRange } from '../../hooks/useRecords';
+import { useToday } from '../../hooks/useToday';
+import { isFinished } from './statuses';
+
+const PAGE_DAY_COUNT = 28;
+
+/** Returns the Sunday on or before `date`. */
+function getWeekStart(date) {
+  return addDays(date, -(getIsoWeekday(date) % 7));
+}
+
+/**
+ * Returns a medication's past and logged doses as `weeks` of `{startDate, doses}`, newest first.
+ * They reach back to `fromDate`; `loadEarlierWeeks()` adds four weeks while `hasEarlierWeeks`.
+ */
+export function useDoseHistory(medication, status) {
+  const { timeZone } = usePatient();
+  const today = useToday();
+  const now = useNow();
+  const [pageCount, setPageCount] = useState(1);
+  const lastDate = isFinished(status)
+    ? min([today, getFinishDate(medication, timeZone)])
+    : today;
+  const fromDate = getWeekStart(addDays(lastDate, -pageCount * PAGE_DAY_COUNT));
+  const medicationHolds = useRecords('medicationHold');
+  const doseLogs = useRecordsInRange('doseLog', fromDate, today);
+
+  const weeks = useMemo(() => {
+    const doses = generateDoses({
+      medications: [medication],
+      medicationHolds,
+      doseLogs: doseLogs.filter(log => log.medicationId === medication.id),
+      timeZone,
+      fromDate,
+      toDate: today,
+      now,
+    })
+      .filter(dose => dose.scheduledAt <= now || dose.doseLogs.length > 0)
+      .reverse();
+    return Object.entries(
+      groupBy(doses, dose => getWeekStart(dose.scheduledDate)),
+    ).map(([startDate, weekDoses]) => ({ startDate, doses: weekDoses }));
+  }, [medication, medicationHolds, doseLogs, timeZone, fromDate, today, now]);
+
+  const hasEarlierWeeks = medication.schedules.some(
+    schedule => schedule.startDate < fromDate,
+  );
+  return {
+    weeks,
+    fromDate,
+    hasEarlierWeeks,
+    loadEarlierWeeks: () => hasEarlierWeeks && setPageCount(pageCount + 1),
+  };
+}

@@ -1,0 +1,72 @@
+import { Banner } from '../../components/common/Banner';
+import { Screen } from '../../components/common/Screen';
+import { DoseHistoryList } from '../../components/medications/DoseHistoryList';
+import { HoldBanners } from '../../components/medications/HoldBanners';
+import {
+  MedicationActions,
+  MedicationMenu,
+} from '../../components/medications/MedicationActions';
+import { MedicationMissing } from '../../components/medications/MedicationMissing';
+import { MedicationOverview } from '../../components/medications/MedicationOverview';
+import {
+  MEDICATION_STATUSES,
+  isFinished,
+} from '../../components/medications/statuses';
+import { useHoldActions } from '../../components/medications/useHoldActions';
+import { useMedicationStatus } from '../../components/medications/useMedicationStatus';
+import { PhotoSection } from '../../components/photos/PhotoSection';
+import { ConflictNotice } from '../../components/sync/ConflictNotice';
+import { getFinishDate } from '../../domain/medications';
+import { useFormatters } from '../../hooks/useFormatters';
+import { useRecord } from '../../hooks/useRecords';
+
+function FinishBanner({ medication, status }) {
+  const { timeZone, formatDay, formatDayAndTime } = useFormatters();
+  return (
+    <Banner
+      tone="neutral"
+      icon={MEDICATION_STATUSES[status].icon}
+      title="No doses are due"
+      message={
+        medication.stoppedAt
+          ? `Stopped: ${formatDayAndTime(medication.stoppedAt)}`
+          : `Last day: ${formatDay(getFinishDate(medication, timeZone))}`
+      }
+    />
+  );
+}
+
+function MedicationDetail({ medication }) {
+  const status = useMedicationStatus()(medication);
+  const { cancelHold } = useHoldActions(medication);
+  return (
+    <Screen
+      title="Medication"
+      isScrollable={false}
+      action={<MedicationMenu medication={medication} status={status} />}
+    >
+      <DoseHistoryList medication={medication} status={status}>
+        <MedicationOverview medication={medication} status={status}>
+          <ConflictNotice entityType="medication" entityId={medication.id} />
+          {isFinished(status) ? (
+            <FinishBanner medication={medication} status={status} />
+          ) : (
+            <HoldBanners medicationId={medication.id} onCancel={cancelHold} />
+          )}
+        </MedicationOverview>
+        <MedicationActions medication={medication} status={status} />
+        <PhotoSection medication={medication} />
+      </DoseHistoryList>
+    </Screen>
+  );
+}
+
+/** One medication with its holds, actions, photos and dose history. Params: `{medicationId}`. */
+export function MedicationDetailScreen({ route }) {
+  const medication = useRecord('medication', route.params.medicationId);
+  return medication ? (
+    <MedicationDetail medication={medication} />
+  ) : (
+    <MedicationMissing />
+  );
+}

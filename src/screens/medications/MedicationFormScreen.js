@@ -1,0 +1,140 @@
+import { useState } from 'react';
+import { v4 as createUuid } from 'uuid';
+import { Banner } from '../../components/common/Banner';
+import { FormScreen } from '../../components/forms/FormScreen';
+import { TextField } from '../../components/forms/TextField';
+import { FormSummary } from '../../components/medications/form/FormSummary';
+import { NameField } from '../../components/medications/form/NameField';
+import { RouteField } from '../../components/medications/form/RouteField';
+import { ScheduleListField } from '../../components/medications/form/ScheduleListField';
+import { useSaveConfirmation } from '../../components/medications/form/useSaveConfirmation';
+import { MedicationMissing } from '../../components/medications/MedicationMissing';
+import { isFinished } from '../../components/medications/statuses';
+import { useMedicationStatus } from '../../components/medications/useMedicationStatus';
+import { PhotosField } from '../../components/photos/PhotosField';
+import { UserFacingError, getErrorMessage } from '../../domain/errors';
+import { useAction } from '../../hooks/useAction';
+import { useFormatters } from '../../hooks/useFormatters';
+import { useMedicationPhotos } from '../../hooks/useMedicationPhotos';
+import { usePatient } from '../../hooks/usePatient';
+import { useRecord } from '../../hooks/useRecords';
+import { useSchemaForm } from '../../hooks/useSchemaForm';
+import { useServices } from '../../hooks/useServices';
+import { useSnackbar } from '../../hooks/useSnackbar';
+import {
+  createMedicationFormSchema,
+  getMinimumDate,
+  toMedicationFormValues,
+} from '../../schemas/medication';
+
+const SAVE_LABELS = { submitLabel: 'Save medication' };
+const MODE_LABELS = {
+  create: { ...SAVE_LABELS, title: 'Add medication' },
+  edit: { ...SAVE_LABELS, title: 'Edit medication' },
+  details: { ...SAVE_LABELS, title: 'Edit medication' },
+  restart: { title: 'Restart medication', submitLabel: 'Restart medication' },
+};
+
+function MedicationForm({ medication, medicationId, mode }) {
+  const { id: patientId } = usePatient();
+  const services = useServices();
+  const { showSnackbar } = useSnackbar();
+  const { today, uses24HourClock } = useFormatters();
+  const [runAction] = useAction();
+  const confirmSave = useSaveConfirmation(medication);
+  const storedPhotos = useMedicationPhotos(medicationId);
+  const [initialPhotos] = useState(storedPhotos);
+  const context = { mode, today, uses24HourClock, photos: initialPhotos };
+  const form = useSchemaForm(
+    createMedicationFormSchema(context),
+    toMedicationFormValues(medication, context),
+  );
+
+  async function savePhotos(photos) {
+    const keptIds = photos.map(photo => photo.id);
+    try {
+      for (const photo of initialPhotos.filter(
+        ({ id }) => !keptIds.includes(id),
+      )) {
+        await services.photos.deletePhoto(photo);
+      }
+      for (const photo of photos.filter(({ uri }) => uri)) {
+        await services.photos.addPhoto({ ...photo, patientId, medicationId });
+      }
+    } catch (error) {
+      throw new UserFacingError(
+        `The medication was saved, but not all of its photos. ${getErrorMessage(error)}`,
+        { cause: error },
+      );
+    }
+  }
+
+  async function saveMedication({ photos, ...fields }) {
+    if (!(await confirmSave(fields))) {
+      return false;
+    }
+    await (medication
+      ? services.medications.updateMedication({ medication, fields })
+      : services.medications.createMedication({
+          patientId,
+          id: medicationId,
+          fields,
+        }));
+    // The medication is saved, so the form closes even if a photo fails.
+    await runAction(() => savePhotos(photos));
+    showSnackbar(`${fields.name} saved`);
+  }
+
+  const hasSchedules = mode !== 'details';
+  return (
+    <FormScreen
+      {...MODE_LABELS[mode]}
+      form={form}
+      onSubmit={saveMedication}
+      summary={<FormSummary medication={medication} />}
+    >
+      {mode === 'restart' && (
+        <Banner message="This is filled in from last time. Check the dose and dates against the label." />
+      )}
+      <NameField nextName={hasSchedules && 'schedules.0.doseAmount'} />
+      {hasSchedules ? (
+        <ScheduleListField
+          medication={medication}
+          minimumDate={getMinimumDate(context)}
+        />
+      ) : (
+        <RouteField />
+      )}
+      <TextField
+        name="instructions"
+        label="Instructions (optional)"
+        placeholder="Strength, with or without food, gloves"
+        multiline
+      />
+      <PhotosField name="photos" storedPhotos={storedPhotos} />
+    </FormScreen>
+  );
+}
+
+function getMode(status, isRestart) {
+  if (!isFinished(status)) {
+    return 'edit';
+  }
+  return isRestart ? 'restart' : 'details';
+}
+
+/** Adds, edits or restarts a medication. Params: `{medicationId?, isRestart?}`. */
+export function MedicationFormScreen({ route }) {
+  const { medicationId, isRestart } = route.params ?? {};
+  const medication = useRecord('medication', medicationId);
+  const getStatus = useMedicationStatus();
+  // The form keeps the record as it was when it opened, so that only the user's changes are sent.
+  const [formProps] = useState(() => {
+    if (!medicationId) {
+      return { medicationId: createUuid(), mode: 'create' };
+    }
+    const mode = medication && getMode(getStatus(medication), isRestart);
+    return medication && { medication, medicationId, mode };
+  });
+  return formProps ? <MedicationForm {...formProps} /> : <MedicationMissing />;
+}

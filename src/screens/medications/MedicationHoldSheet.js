@@ -1,0 +1,93 @@
+import { useState } from 'react';
+import { useWatch } from 'react-hook-form';
+import { AppText } from '../../components/common/AppText';
+import { DateTimeField } from '../../components/forms/DateTimeField';
+import { FormSheet } from '../../components/forms/FormSheet';
+import { SwitchField } from '../../components/forms/SwitchField';
+import { TextField } from '../../components/forms/TextField';
+import { formatList } from '../../domain/text';
+import { useAdapters } from '../../hooks/useAdapters';
+import { useEarlierUnloggedDoses } from '../../hooks/useEarlierUnloggedDoses';
+import { useFormatters } from '../../hooks/useFormatters';
+import { usePatient } from '../../hooks/usePatient';
+import { useRecord } from '../../hooks/useRecords';
+import { useSchemaForm } from '../../hooks/useSchemaForm';
+import { useServices } from '../../hooks/useServices';
+import { useSnackbar } from '../../hooks/useSnackbar';
+import {
+  createMedicationHoldFormSchema,
+  toMedicationHoldFormValues,
+} from '../../schemas/medicationHold';
+
+/** Puts a medication on hold. Params: `{medicationId}`. */
+export function MedicationHoldSheet({ route }) {
+  const { medicationId } = route.params;
+  const { id: patientId } = usePatient();
+  const { clock } = useAdapters();
+  const { medications } = useServices();
+  const { showSnackbar } = useSnackbar();
+  const { formatTime } = useFormatters();
+  const name = useRecord('medication', medicationId)?.name ?? 'medication';
+  const [openedAt] = useState(() => clock.getNow());
+  const form = useSchemaForm(
+    createMedicationHoldFormSchema(),
+    toMedicationHoldFormValues(undefined, { now: openedAt }),
+  );
+  const [startsAt, hasEnd] = useWatch({
+    control: form.control,
+    name: ['startsAt', 'hasEnd'],
+  });
+  // A hold that is planned for later leaves today's earlier doses alone.
+  const coverableDoses = useEarlierUnloggedDoses(medicationId).filter(
+    dose => dose.scheduledAt < startsAt && startsAt <= openedAt,
+  );
+
+  async function saveHold({ coversEarlierDoses, ...fields }) {
+    const [firstDose] = coversEarlierDoses ? coverableDoses : [];
+    await medications.holdMedication({
+      patientId,
+      medicationId,
+      fields: { ...fields, startsAt: firstDose?.scheduledAt ?? startsAt },
+    });
+    showSnackbar('Hold saved');
+  }
+
+  return (
+    <FormSheet
+      title={`Hold ${name}`}
+      submitLabel="Save hold"
+      form={form}
+      onSubmit={saveHold}
+    >
+      <AppText color="onSurfaceVariant">
+        For when your care team pauses it. No dose is due and nobody is reminded
+        during a hold.
+      </AppText>
+      <DateTimeField name="startsAt" label="From" />
+      {coverableDoses.length > 0 && (
+        <SwitchField
+          name="coversEarlierDoses"
+          title="Include earlier today"
+          subtitle={`Not logged yet: ${formatList(
+            coverableDoses.map(dose => formatTime(dose.scheduledAt)),
+          )}`}
+        />
+      )}
+      <SwitchField
+        name="hasEnd"
+        title="Set an end"
+        subtitle={
+          hasEnd
+            ? 'Doses are due again from then'
+            : 'Without one, it lasts until someone resumes'
+        }
+      />
+      {hasEnd && <DateTimeField name="endsAt" label="Until" />}
+      <TextField
+        name="note"
+        label="Note (optional)"
+        placeholder="Who asked for it, and why"
+      />
+    </FormSheet>
+  );
+}
