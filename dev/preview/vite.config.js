@@ -50,6 +50,7 @@ export default defineConfig(({ mode }) => ({
     extensions: EXTENSIONS,
   },
   optimizeDeps: {
+    include: ['react/jsx-runtime'],
     rolldownOptions: {
       resolve: { extensions: EXTENSIONS },
       moduleTypes: MODULE_TYPES,
