@@ -80,8 +80,13 @@ async function runSimulation(commands) {
     server,
     family,
   );
-  await runCommand({ name: 'create', phoneIndex: 0, ageInDays: 0 });
+  // Each run starts with shared records, and with old months that two phones have not loaded.
+  for (const ageInDays of [0, 200, 400]) {
+    await runCommand({ name: 'create', phoneIndex: 0, ageInDays });
+  }
   await syncAll(phones);
+  await runCommand({ name: 'restartInBackground', phoneIndex: 1 });
+  await runCommand({ name: 'restartInBackground', phoneIndex: 2 });
   for (const command of commands) {
     await runCommand(command);
   }

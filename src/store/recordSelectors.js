@@ -145,3 +145,8 @@ export function selectLatestRecords(state, patientId, entityType, count) {
   const shards = selectVisibleShards(state, patientId, entityType);
   return listLatestRecords(shards, entityType, count);
 }
+
+/** Selects the loaded months (`YYYY-MM`, UTC) that may hold records of a dated type, ascending. */
+export function selectRecordMonths(state, patientId, entityType) {
+  return listShardNames(selectVisibleShards(state, patientId, entityType));
+}

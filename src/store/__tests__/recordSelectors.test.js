@@ -5,6 +5,7 @@ import { shardsChanged } from '../recordsReducer';
 import {
   selectLatestRecords,
   selectRecord,
+  selectRecordMonths,
   selectRecords,
   selectRecordsInRange,
 } from '../selectors';
@@ -144,4 +145,19 @@ test('an unknown patient has no records', () => {
   expect(
     selectRecordsInRange(state, undefined, entityType, '2027-01-01', null),
   ).toEqual([]);
+});
+
+test('selectRecordMonths includes the month of a pending record, ascending', () => {
+  const { select, queueMutation } = createMoodStore();
+  queueMutation({
+    operation: 'create',
+    entityId: 'added',
+    fields: { at: '2026-12-01T12:00:00.000Z' },
+  });
+  expect(select(selectRecordMonths)).toEqual([
+    '2026-12',
+    '2027-01',
+    '2027-02',
+    '2027-03',
+  ]);
 });
