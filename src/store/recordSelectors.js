@@ -70,8 +70,9 @@ const takeLatest = weakMapMemoize((records, count) =>
   records.slice(Math.max(0, records.length - count)).reverse(),
 );
 
+// Not `concatenateLists`, whose cache would keep one copy for each month that the history loads.
 const listAllRecords = weakMapMemoize(shards =>
-  concatenateLists(
+  NO_RECORDS.concat(
     ...Object.values(shards).map(shard => listLiveRecords(shard)),
   ),
 );
