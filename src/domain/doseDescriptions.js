@@ -1,4 +1,9 @@
-import { formatClockTime, formatDay, formatTime } from './dateFormats';
+import {
+  formatClockTime,
+  formatDay,
+  formatDuration,
+  formatTime,
+} from './dateFormats';
 import { formatDose } from './doseFormats';
 import { getLogTime } from './doseLogs';
 import { toLocalDate } from './timeZones';
@@ -21,6 +26,11 @@ export const ADMINISTRATION_OUTCOME_LABELS = {
 /** Returns "Dexamethasone 3 mg" for a dose or a log. */
 export function formatNameAndAmount({ medicationName, doseAmount, doseUnit }) {
   return `${medicationName} ${formatDose(doseAmount, doseUnit)}`;
+}
+
+/** Returns "twice" or "3 times" for a `count` above 1. */
+export function formatRepetitionCount(count) {
+  return count === 2 ? 'twice' : `${count} times`;
 }
 
 /** Returns the dose's clock time; for an as-needed dose, when it was given. */
@@ -68,4 +78,55 @@ export function describeDoseLog(doseLog, caregiverName, context) {
     ? time
     : `${formatDay(date, context.today)}, ${time}`;
   return `Given ${when} by ${caregiverName}`;
+}
+
+function describeDoseWarning(warning, dose, context) {
+  const name = dose.medicationName;
+  switch (warning.type) {
+    case 'recentDose': {
+      const { doseLog } = warning;
+      const caregiverName = context.getCaregiverName(doseLog.loggedBy);
+      const when = formatTimePhrase(doseLog.givenAt, context);
+      return {
+        title: `${name} was given recently`,
+        message: `${caregiverName} gave ${formatNameAndAmount(doseLog)} ${when}.`,
+      };
+    }
+    case 'held': {
+      const { by, startsAt, note } = warning.hold;
+      const when = formatTimePhrase(startsAt, context);
+      const noteText = note ? ` Note: “${note}”` : '';
+      return {
+        title: `${name} is on hold`,
+        message: `${context.getCaregiverName(by)} set a hold that began ${when}.${noteText}`,
+      };
+    }
+    case 'stopped':
+      return {
+        title: `${name} was stopped`,
+        message: `It was stopped ${formatTimePhrase(warning.stoppedAt, context)}.`,
+      };
+    default:
+      return {
+        title: `This dose is ${formatDuration(warning.minuteCount)} early`,
+        message: `${formatNameAndAmount(dose)} is due ${formatTimePhrase(dose.scheduledAt, context)}.`,
+      };
+  }
+}
+
+/**
+ * Returns the `{title, message}` of the question for a result of `listDoseWarnings`. `context` also
+ * holds `getCaregiverName(userId)`.
+ */
+export function describeDoseWarnings(warnings, dose, context) {
+  const descriptions = warnings.map(warning =>
+    describeDoseWarning(warning, dose, context),
+  );
+  return {
+    title: descriptions[0].title,
+    message: [
+      ...descriptions.map(({ message }) => message),
+      'If you are unsure, ask your care team.',
+    ].join('\n\n'),
+  };
 }

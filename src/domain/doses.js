@@ -42,6 +42,11 @@ export function getDoseReference(dose) {
   return { medicationId, scheduledDate, scheduledTime, doseLogId };
 }
 
+/** Returns the route parameters of the dose that `doseLog` belongs to. */
+export function getLogReference(doseLog, timeZone) {
+  return getDoseReference(createLoggedDose({ doseLogs: [doseLog], timeZone }));
+}
+
 /** Returns the zero-based day of `date` in a cycle, which repeats in both directions. */
 export function getCycleDayIndex({ anchorDate, cycleDayCount }, date) {
   const remainder = countDaysBetween(anchorDate, date) % cycleDayCount;

@@ -1,7 +1,10 @@
 import uniq from 'lodash/uniq';
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../config/theme';
-import { ADMINISTRATION_OUTCOME_LABELS } from '../../domain/doseDescriptions';
+import {
+  ADMINISTRATION_OUTCOME_LABELS,
+  formatRepetitionCount,
+} from '../../domain/doseDescriptions';
 import {
   findUnansweredDuplicate,
   listAdministrations,
@@ -15,7 +18,7 @@ function getRepetitionLabel(doseLogs) {
     return null;
   }
   const verb = findUnansweredDuplicate(doseLogs) ? 'Logged' : 'Given';
-  return `${verb} ${count === 2 ? 'twice' : `${count} times`}`;
+  return `${verb} ${formatRepetitionCount(count)}`;
 }
 
 /** What is unusual about `doseLogs`: a repetition, an incomplete dose, or an unsent change. */

@@ -1,5 +1,77 @@
-import { TabScreen } from '../../components/common/TabScreen';
+import { RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { FLOATING_BUTTON_CLEARANCE } from '../../components/common/FloatingButton';
+import { LightStatusBar } from '../../components/common/LightStatusBar';
+import { contentStyles } from '../../components/common/ScrollContent';
+import { DoseSections } from '../../components/home/DoseSections';
+import { DuplicateDoseAlerts } from '../../components/home/DuplicateDoseAlerts';
+import { HomeHeader } from '../../components/home/HomeHeader';
+import { NextAppointmentSection } from '../../components/home/NextAppointmentSection';
+import { ReminderPermissionBanner } from '../../components/reminders/ReminderPermissionBanner';
+import { EmptySchedule } from '../../components/schedule/EmptySchedule';
+import { NoticeList } from '../../components/sync/NoticeList';
+import { FeverBanner } from '../../components/track/FeverBanner';
+import { LastMoodSection } from '../../components/track/LastMoodSection';
+import { LatestCountsSection } from '../../components/track/LatestCountsSection';
+import { LogShortcutButton } from '../../components/track/LogShortcutButton';
+import { SPACING } from '../../config/theme';
+import { useAppTheme } from '../../hooks/useAppTheme';
+import { useIsScheduleEmpty } from '../../hooks/useIsScheduleEmpty';
+import { useRefresh } from '../../hooks/useRefresh';
 
-export function HomeScreen() {
-  return <TabScreen title="Home" />;
+function PlanSections() {
+  return useIsScheduleEmpty() ? (
+    <EmptySchedule title="Start with the plan" />
+  ) : (
+    <>
+      <DoseSections />
+      <NextAppointmentSection />
+    </>
+  );
 }
+
+/** The Home tab: alerts first, then today's doses, the next appointment and the latest entries. */
+export function HomeScreen() {
+  const { colors } = useAppTheme();
+  const insets = useSafeAreaInsets();
+  const refreshProps = useRefresh();
+
+  return (
+    <View style={[styles.screen, { paddingTop: insets.top }]}>
+      <LightStatusBar />
+      {/* Shows behind the status bar, and above the header when the content is pulled down. */}
+      <View style={[styles.backdrop, { backgroundColor: colors.header }]} />
+      <ScrollView
+        refreshControl={
+          <RefreshControl {...refreshProps} tintColor={colors.onHeader} />
+        }
+        contentContainerStyle={[
+          styles.scrollContent,
+          { backgroundColor: colors.background },
+        ]}
+      >
+        <HomeHeader />
+        <View style={[contentStyles.content, styles.sections]}>
+          <FeverBanner />
+          <DuplicateDoseAlerts />
+          <NoticeList />
+          <ReminderPermissionBanner />
+          <PlanSections />
+          <LatestCountsSection />
+          <LastMoodSection />
+        </View>
+      </ScrollView>
+      <LogShortcutButton />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1 },
+  backdrop: { position: 'absolute', top: 0, left: 0, right: 0, height: '50%' },
+  scrollContent: { flexGrow: 1 },
+  sections: {
+    paddingTop: SPACING.md,
+    paddingBottom: FLOATING_BUTTON_CLEARANCE,
+  },
+});

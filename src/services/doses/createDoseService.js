@@ -1,3 +1,140 @@
-export function createDoseService() {
-  return {};
+import { Mutex } from 'async-mutex';
+import { listAdministrations } from '../../domain/doseLogs';
+import { listDoseWarnings } from '../../domain/doseWarnings';
+import { getDoseKey } from '../../domain/doses';
+import {
+  selectRecord,
+  selectRecords,
+  selectRecordsInRange,
+  selectUser,
+} from '../../store/selectors';
+
+const entityType = 'doseLog';
+
+/** Creates the service that writes dose logs. No write is refused for the medication's state. */
+export function createDoseService({ adapters: { clock }, store, records }) {
+  const mutex = new Mutex();
+
+  function createLog({ patientId, dose, fields }) {
+    const { medicationId, medicationName, doseAmount, doseUnit } = dose;
+    const { scheduledDate, scheduledTime, scheduledAt } = dose;
+    return records.createRecord({
+      patientId,
+      entityType,
+      fields: {
+        medicationId,
+        medicationName,
+        doseAmount,
+        doseUnit,
+        ...(scheduledTime && { scheduledDate, scheduledTime, scheduledAt }),
+        ...fields,
+      },
+    });
+  }
+
+  function findOwnLog({ patientId, dose, status }) {
+    const state = store.getState();
+    const date = dose.scheduledDate;
+    return selectRecordsInRange(state, patientId, entityType, date, date).find(
+      log =>
+        getDoseKey(log) === dose.key &&
+        log.status === status &&
+        log.loggedBy === selectUser(state).id,
+    );
+  }
+
+  /** Lists the reasons to ask before `dose` is logged as given at `givenAt`. */
+  function listWarnings({ patientId, dose, givenAt = clock.getNow() }) {
+    const state = store.getState();
+    return listDoseWarnings({
+      dose,
+      givenAt,
+      medication: selectRecord(
+        state,
+        patientId,
+        'medication',
+        dose.medicationId,
+      ),
+      medicationHolds: selectRecords(state, patientId, 'medicationHold'),
+      doseLogs: selectRecords(state, patientId, entityType),
+    });
+  }
+
+  /**
+   * Logs `dose` as given or skipped and resolves to the log's id. A repeated call for a timed dose
+   * resolves to the user's existing log. `fields` may set `givenAt`, the outcome and the note.
+   */
+  function logDose({ patientId, dose, status, fields }) {
+    const givenAt = status === 'given' ? clock.getNow() : undefined;
+    return mutex.runExclusive(() => {
+      const ownLog = dose.scheduledTime
+        ? findOwnLog({ patientId, dose, status })
+        : undefined;
+      return (
+        ownLog?.id ??
+        createLog({ patientId, dose, fields: { status, givenAt, ...fields } })
+      );
+    });
+  }
+
+  /**
+   * Logs a further administration of a given dose and resolves to the log's id. Unless the care
+   * team ordered it (`isOrdered`), it raises the duplicate alert.
+   */
+  function logRepeat({ patientId, dose, isOrdered, fields }) {
+    const repeatFields = isOrdered && {
+      isDuplicateConfirmed: true,
+      duplicateOfLogId: listAdministrations(dose.doseLogs).at(-1)?.id,
+    };
+    return createLog({
+      patientId,
+      dose,
+      fields: { status: 'given', ...fields, ...repeatFields },
+    });
+  }
+
+  /** Saves corrected `fields` of `doseLog`. */
+  function updateLog({ doseLog, fields }) {
+    return records.updateRecord({ entityType, record: doseLog, fields });
+  }
+
+  /** Deletes a log, unless it is already gone. */
+  async function removeLog({ patientId, doseLogId }) {
+    const state = store.getState();
+    const record = selectRecord(state, patientId, entityType, doseLogId);
+    if (record) {
+      await records.deleteRecord({ entityType, record });
+    }
+  }
+
+  /** Records the answer to a result of `findUnansweredDuplicate`. It deletes nothing. */
+  function answerDuplicate({ doseLog, earlierLog, wasGivenTwice }) {
+    // A first "twice" sets only the flag, so that it outranks a concurrent "once".
+    const isFirstConfirmation = wasGivenTwice && !doseLog.isDuplicateConfirmed;
+    const fields = isFirstConfirmation
+      ? { isDuplicateConfirmed: true }
+      : {
+          duplicateOfLogId: earlierLog.id,
+          ...(doseLog.isDuplicateConfirmed && {
+            isDuplicateConfirmed: wasGivenTwice,
+          }),
+        };
+    return updateLog({ doseLog, fields });
+  }
+
+  /** Withdraws the answer on `doseLog`, which raises the duplicate alert again. */
+  function reopenDuplicate({ doseLog }) {
+    const fields = { duplicateOfLogId: null, isDuplicateConfirmed: null };
+    return updateLog({ doseLog, fields });
+  }
+
+  return {
+    listWarnings,
+    logDose,
+    logRepeat,
+    updateLog,
+    removeLog,
+    answerDuplicate,
+    reopenDuplicate,
+  };
 }

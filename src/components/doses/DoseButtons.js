@@ -1,0 +1,30 @@
+import { describeDose } from '../../domain/doseDescriptions';
+import { isEarly } from '../../domain/doseWarnings';
+import { useFormatters } from '../../hooks/useFormatters';
+import { useNow } from '../../hooks/useNow';
+import { AppButton } from '../common/AppButton';
+import { FieldRow } from '../forms/FieldRow';
+
+/** Skipped and Given for an unlogged dose. Given is filled once its time is near. */
+export function DoseButtons({ dose, onLog, isDisabled }) {
+  const now = useNow();
+  const description = describeDose(dose, useFormatters());
+  return (
+    <FieldRow minimumWidth={112}>
+      <AppButton
+        label="Skipped"
+        accessibilityLabel={`Skipped: ${description}`}
+        variant="outlined"
+        isDisabled={isDisabled}
+        onPress={() => onLog('skipped')}
+      />
+      <AppButton
+        label="Given"
+        accessibilityLabel={`Given: ${description}`}
+        variant={isEarly(dose, now) ? 'outlined' : 'filled'}
+        isDisabled={isDisabled}
+        onPress={() => onLog('given')}
+      />
+    </FieldRow>
+  );
+}

@@ -1,0 +1,18 @@
+import { formatTimePhrase } from '../../domain/doseDescriptions';
+import { useFormatters } from '../../hooks/useFormatters';
+import { useStaleSyncTime } from '../../hooks/useStaleSyncTime';
+import { InlineNote } from './InlineNote';
+
+/** Warns that this phone may not know about another caregiver's log. */
+export function StaleSyncNote() {
+  const formatters = useFormatters();
+  const syncedAt = useStaleSyncTime();
+  if (!syncedAt) {
+    return null;
+  }
+  return (
+    <InlineNote icon="cloud-off-outline" color="onWarningContainer">
+      {`Last updated ${formatTimePhrase(syncedAt, formatters)}. Someone else may have given this dose.`}
+    </InlineNote>
+  );
+}

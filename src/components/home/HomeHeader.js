@@ -1,0 +1,98 @@
+import { StyleSheet, View } from 'react-native';
+import { RADII, SPACING, TOUCH_TARGET_SIZE } from '../../config/theme';
+import { formatAge } from '../../domain/people';
+import { joinDetails } from '../../domain/text';
+import { useAppTheme } from '../../hooks/useAppTheme';
+import { usePatient } from '../../hooks/usePatient';
+import { usePatientSwitcher } from '../../hooks/usePatientSwitcher';
+import { useToday } from '../../hooks/useToday';
+import { AppText } from '../common/AppText';
+import { Avatar } from '../common/Avatar';
+import { Icon } from '../common/Icon';
+import { StatusChip } from '../common/StatusChip';
+import { Touchable } from '../common/Touchable';
+import { SyncIndicator } from '../sync/SyncIndicator';
+import { LowAncChip } from '../track/LowAncChip';
+
+/** Home's green header: the child, the sync state, every allergy and a low ANC. */
+export function HomeHeader() {
+  const { colors } = useAppTheme();
+  const { name, dateOfBirth, diagnosis, allergies } = usePatient();
+  const switchPatient = usePatientSwitcher();
+  const details = joinDetails([formatAge(dateOfBirth, useToday()), diagnosis]);
+
+  return (
+    <View style={[styles.header, { backgroundColor: colors.header }]}>
+      <View style={styles.topRow}>
+        <Touchable
+          aria-label={`${name}, ${details}. Switch child`}
+          onPress={switchPatient}
+          style={styles.patient}
+          contentStyle={styles.patientContent}
+        >
+          <Avatar name={name} tone="accent" size={52} />
+          <View style={styles.text}>
+            <View style={styles.nameRow}>
+              <AppText
+                variant="screenTitle"
+                color="onHeader"
+                style={styles.name}
+              >
+                {name}
+              </AppText>
+              <Icon name="chevron-down" color="onHeader" />
+            </View>
+            <AppText variant="secondary" color="onHeaderVariant">
+              {details}
+            </AppText>
+          </View>
+        </Touchable>
+        <SyncIndicator />
+      </View>
+      <View style={styles.chips}>
+        {allergies.map(allergy => (
+          <StatusChip
+            key={allergy}
+            label={`Allergy: ${allergy}`}
+            icon="alert-octagon"
+            tone="error"
+          />
+        ))}
+        <LowAncChip />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.lg,
+    paddingTop: SPACING.sm,
+    paddingBottom: SPACING.lg,
+    borderBottomLeftRadius: RADII.sheet,
+    borderBottomRightRadius: RADII.sheet,
+  },
+  topRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: SPACING.xs,
+  },
+  patient: {
+    flexGrow: 1,
+    flexBasis: 176,
+    minHeight: TOUCH_TARGET_SIZE,
+    borderRadius: RADII.control,
+  },
+  patientContent: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+  },
+  text: { flex: 1 },
+  nameRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+  name: { flexShrink: 1 },
+  chips: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+});

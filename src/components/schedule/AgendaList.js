@@ -1,0 +1,58 @@
+import { useCallback, useMemo, useState } from 'react';
+import { FlatList, RefreshControl, StyleSheet } from 'react-native';
+import { SPACING } from '../../config/theme';
+import { addDays, listDates } from '../../domain/dates';
+import { useRefresh } from '../../hooks/useRefresh';
+import { FLOATING_BUTTON_CLEARANCE } from '../common/FloatingButton';
+import { AgendaDay } from './AgendaDay';
+
+const PAGE_DAY_COUNT = 28;
+// A day counts as visible once it is whole or fills a fifth of the list.
+const VIEWABILITY_CONFIG = { viewAreaCoveragePercentThreshold: 20 };
+
+const getDateKey = date => date;
+const renderDay = ({ item }) => <AgendaDay date={item} />;
+
+/**
+ * The days from `firstDate` on, without an end. `onTopDateChange(date)` follows scrolling and must
+ * not change between renders.
+ */
+export function AgendaList({ firstDate, onTopDateChange }) {
+  const refreshProps = useRefresh();
+  const [dayCount, setDayCount] = useState(PAGE_DAY_COUNT);
+  const dates = useMemo(
+    () => listDates(firstDate, addDays(firstDate, dayCount - 1)),
+    [firstDate, dayCount],
+  );
+  const handleViewableItemsChanged = useCallback(
+    ({ viewableItems: [firstItem] }) => {
+      if (firstItem) {
+        onTopDateChange(firstItem.item);
+      }
+    },
+    [onTopDateChange],
+  );
+
+  return (
+    <FlatList
+      data={dates}
+      keyExtractor={getDateKey}
+      renderItem={renderDay}
+      initialNumToRender={3}
+      maxToRenderPerBatch={3}
+      windowSize={5}
+      onEndReached={() => setDayCount(count => count + PAGE_DAY_COUNT)}
+      viewabilityConfig={VIEWABILITY_CONFIG}
+      onViewableItemsChanged={handleViewableItemsChanged}
+      refreshControl={<RefreshControl {...refreshProps} />}
+      contentContainerStyle={styles.content}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {
+    paddingHorizontal: SPACING.lg,
+    paddingBottom: FLOATING_BUTTON_CLEARANCE,
+  },
+});

@@ -1,0 +1,27 @@
+import { useNavigation } from '@react-navigation/native';
+import { APPOINTMENT_TYPES } from '../../config/labels';
+import { joinDetails } from '../../domain/text';
+import { ListRow } from '../common/ListRow';
+import { PendingBadge } from '../common/PendingBadge';
+
+/** An appointment with `details` below its title; a press opens it. Other props go to the `ListRow`. */
+export function AppointmentRow({ appointment, details, ...props }) {
+  const navigation = useNavigation();
+  return (
+    <ListRow
+      icon={APPOINTMENT_TYPES[appointment.type].icon}
+      tone="info"
+      title={appointment.title}
+      subtitle={joinDetails(details)}
+      accessibilityHint="Opens this appointment"
+      onPress={() =>
+        navigation.navigate('AppointmentForm', {
+          appointmentId: appointment.id,
+        })
+      }
+      {...props}
+    >
+      {appointment.isPending && <PendingBadge />}
+    </ListRow>
+  );
+}

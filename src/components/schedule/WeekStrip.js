@@ -1,0 +1,140 @@
+import { StyleSheet, View, useWindowDimensions } from 'react-native';
+import { CalendarProvider, WeekCalendar } from 'react-native-calendars';
+import { LIMITS } from '../../config/limits';
+import { RADII, SPACING, TOUCH_TARGET_SIZE } from '../../config/theme';
+import { formatDate } from '../../domain/dateFormats';
+import { addDays, countDaysBetween } from '../../domain/dates';
+import { useAppTheme } from '../../hooks/useAppTheme';
+import { useDialogs } from '../../hooks/useDialogs';
+import { useToday } from '../../hooks/useToday';
+import { AppButton } from '../common/AppButton';
+import { AppText } from '../common/AppText';
+import { Icon } from '../common/Icon';
+import { IconButton } from '../common/IconButton';
+import { Touchable } from '../common/Touchable';
+import { WEEK_STRIP_HEIGHT, WeekStripDay } from './WeekStripDay';
+
+// `WeekCalendar` holds 50 weeks on either side of its first date and reads its width and theme
+// once, so it is remounted for each period of this length, and for a new width or theme.
+const PERIOD_DAY_COUNT = 26 * 7;
+
+function WeekControls({ selectedDate, onSelect }) {
+  const { pickDate } = useDialogs();
+  const today = useToday();
+  const month = formatDate(selectedDate, 'MMM YYYY');
+
+  async function goToDate() {
+    const date = await pickDate({
+      title: 'Go to a date',
+      value: selectedDate,
+      minimumDate: LIMITS.minimumDate,
+      maximumDate: LIMITS.maximumDate,
+    });
+    if (date) {
+      onSelect(date);
+    }
+  }
+
+  return (
+    <View style={styles.controls}>
+      <Touchable
+        aria-label={`${month}. Go to a date`}
+        onPress={goToDate}
+        style={styles.month}
+        contentStyle={styles.monthContent}
+      >
+        <AppText variant="rowTitle" maxFontSizeMultiplier={1.3}>
+          {month}
+        </AppText>
+        <Icon name="chevron-down" size={20} />
+      </Touchable>
+      {selectedDate !== today && (
+        <AppButton
+          label="Today"
+          accessibilityLabel="Go to today"
+          variant="text"
+          onPress={() => onSelect(today)}
+        />
+      )}
+      <IconButton
+        icon="chevron-left"
+        label="Previous week"
+        onPress={() => onSelect(addDays(selectedDate, -7))}
+      />
+      <IconButton
+        icon="chevron-right"
+        label="Next week"
+        onPress={() => onSelect(addDays(selectedDate, 7))}
+      />
+    </View>
+  );
+}
+
+/** The week of `selectedDate`. A press, a swipe, an arrow, Today or the date picker calls `onSelect`. */
+export function WeekStrip({ selectedDate, onSelect }) {
+  const { colors, dark } = useAppTheme();
+  const { width } = useWindowDimensions();
+  const today = useToday();
+  const period = Math.round(
+    countDaysBetween(today, selectedDate) / PERIOD_DAY_COUNT,
+  );
+  // The margins shrink before a day becomes narrower than a touch target.
+  const margin = Math.min(
+    SPACING.lg,
+    Math.max(0, (width - 7 * TOUCH_TARGET_SIZE) / 2),
+  );
+
+  function handleDateChange(date, updateSource) {
+    if (updateSource !== 'propUpdate') {
+      onSelect(date);
+    }
+  }
+
+  return (
+    <View>
+      <WeekControls selectedDate={selectedDate} onSelect={onSelect} />
+      <CalendarProvider
+        key={`${period} ${width} ${dark}`}
+        date={selectedDate}
+        onDateChanged={handleDateChange}
+        style={styles.calendar}
+      >
+        <WeekCalendar
+          hideDayNames
+          allowShadow={false}
+          calendarWidth={width}
+          calendarHeight={WEEK_STRIP_HEIGHT}
+          dayComponent={WeekStripDay}
+          theme={{ calendarBackground: colors.background }}
+          style={[styles.week, { paddingLeft: margin, paddingRight: margin }]}
+        />
+      </CalendarProvider>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  controls: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    marginTop: -SPACING.xs,
+    paddingLeft: SPACING.md,
+    paddingRight: SPACING.xs,
+  },
+  month: {
+    height: TOUCH_TARGET_SIZE,
+    marginRight: 'auto',
+    borderRadius: RADII.control,
+  },
+  monthContent: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: SPACING.sm,
+  },
+  calendar: {
+    flex: 0,
+    flexBasis: WEEK_STRIP_HEIGHT,
+    marginBottom: SPACING.xs,
+  },
+  week: { marginTop: 0, marginBottom: 0 },
+});

@@ -1,0 +1,73 @@
+import { useContext } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { CalendarContext } from 'react-native-calendars';
+import { RADII } from '../../config/theme';
+import { getWeekStart, listAppointmentsOnDate } from '../../domain/agenda';
+import { formatDate } from '../../domain/dateFormats';
+import { formatCount } from '../../domain/text';
+import { useAppTheme } from '../../hooks/useAppTheme';
+import { useFormatters } from '../../hooks/useFormatters';
+import { useRecords } from '../../hooks/useRecords';
+import { AppText } from '../common/AppText';
+import { Touchable } from '../common/Touchable';
+
+export const WEEK_STRIP_HEIGHT = 68;
+const MAXIMUM_TEXT_SCALE = 1.2;
+
+/** The `dayComponent` of the week strip. A dot marks a day with an appointment. */
+export function WeekStripDay({ date: dateData, onPress }) {
+  const date = dateData.dateString;
+  const { date: selectedDate } = useContext(CalendarContext);
+  const { colors } = useAppTheme();
+  const { today, timeZone } = useFormatters();
+  const appointments = useRecords('appointment');
+  const count = listAppointmentsOnDate(appointments, date, timeZone).length;
+  const isSelected = date === selectedDate;
+  const isToday = date === today;
+  const label = [
+    isToday && 'Today',
+    formatDate(date, 'dddd, MMMM D'),
+    count > 0 && formatCount(count, 'appointment'),
+    isSelected && 'selected',
+  ];
+  const accentColor = isToday ? 'onPrimaryContainer' : undefined;
+  const textProps = {
+    color: isSelected ? 'onPrimary' : accentColor,
+    maxFontSizeMultiplier: MAXIMUM_TEXT_SCALE,
+  };
+
+  return (
+    <Touchable
+      aria-label={label.filter(Boolean).join(', ')}
+      // The library also renders the weeks on either side of the visible one.
+      aria-hidden={getWeekStart(date) !== getWeekStart(selectedDate)}
+      onPress={() => onPress(dateData)}
+      style={[
+        styles.day,
+        isToday && { backgroundColor: colors.primaryContainer },
+        isSelected && { backgroundColor: colors.primary },
+      ]}
+      contentStyle={styles.content}
+    >
+      <AppText variant="secondary" {...textProps}>
+        {formatDate(date, 'ddd')}
+      </AppText>
+      <AppText variant="rowTitle" {...textProps}>
+        {formatDate(date, 'D')}
+      </AppText>
+      <View
+        style={[styles.dot, count > 0 && { backgroundColor: colors.accent }]}
+      />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  day: {
+    alignSelf: 'stretch',
+    height: WEEK_STRIP_HEIGHT,
+    borderRadius: RADII.card,
+  },
+  content: { alignItems: 'center', justifyContent: 'center', paddingTop: 4 },
+  dot: { width: 6, height: 6, marginTop: 2, borderRadius: RADII.pill },
+});

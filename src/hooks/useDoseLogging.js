@@ -1,0 +1,67 @@
+import {
+  describeDoseWarnings,
+  formatNameAndAmount,
+} from '../domain/doseDescriptions';
+import { useAction } from './useAction';
+import { useAdapters } from './useAdapters';
+import { useCaregiverName } from './useCaregiverName';
+import { useDialogs } from './useDialogs';
+import { useFormatters } from './useFormatters';
+import { usePatient } from './usePatient';
+import { useServices } from './useServices';
+import { useSnackbar } from './useSnackbar';
+
+/**
+ * Returns the steps of logging a dose:
+ * - `confirmGiven(dose, givenAt?)` asks if a rule says so, and resolves to whether to go on.
+ * - `announceLog({dose, status, doseLogId})` gives the haptic and the snackbar with Undo.
+ * - `logDose(dose, status, onLogged?)` is the one-tap path through both.
+ */
+export function useDoseLogging() {
+  const { id: patientId } = usePatient();
+  const { doses } = useServices();
+  const { hapticFeedback } = useAdapters();
+  const { confirm } = useDialogs();
+  const { showSnackbar } = useSnackbar();
+  const formatters = useFormatters();
+  const getCaregiverName = useCaregiverName();
+  const [runLogging] = useAction();
+  const [runUndo] = useAction();
+
+  async function confirmGiven(dose, givenAt) {
+    const warnings = doses.listWarnings({ patientId, dose, givenAt });
+    if (warnings.length === 0) {
+      return true;
+    }
+    hapticFeedback.notifyWarning();
+    return confirm({
+      ...describeDoseWarnings(warnings, dose, {
+        ...formatters,
+        getCaregiverName,
+      }),
+      icon: 'alert-outline',
+      confirmLabel: 'Log as given',
+      cancelLabel: 'Don’t log it',
+    });
+  }
+
+  function announceLog({ dose, status, doseLogId }) {
+    hapticFeedback.notifySuccess();
+    showSnackbar(`${formatNameAndAmount(dose)} logged as ${status}`, {
+      label: 'Undo',
+      onPress: () => runUndo(() => doses.removeLog({ patientId, doseLogId })),
+    });
+  }
+
+  function logDose(dose, status, onLogged) {
+    return runLogging(async () => {
+      if (status === 'skipped' || (await confirmGiven(dose))) {
+        const doseLogId = await doses.logDose({ patientId, dose, status });
+        announceLog({ dose, status, doseLogId });
+        onLogged?.();
+      }
+    });
+  }
+
+  return { confirmGiven, announceLog, logDose };
+}

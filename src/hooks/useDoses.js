@@ -1,0 +1,32 @@
+import { useState } from 'react';
+import { useSelector } from 'react-redux';
+import { getLogTime } from '../domain/doseLogs';
+import { getDoseKey } from '../domain/doses';
+import { toLocalDate } from '../domain/timeZones';
+import { createDosesSelector } from '../store/doseSelectors';
+import { useNow } from './useNow';
+import { usePatient } from './usePatient';
+import { useRecord } from './useRecords';
+
+/** Returns the patient's doses from `fromDate` to `toDate`, inclusive, in time order. */
+export function useDoses(fromDate, toDate) {
+  const patient = usePatient();
+  const now = useNow();
+  const [selectDoses] = useState(() => createDosesSelector());
+  return useSelector(state =>
+    selectDoses(state, patient.id, fromDate, toDate, now),
+  );
+}
+
+/** Returns the dose that a result of `getDoseReference` names, or undefined once it is gone. */
+export function useDose(reference) {
+  const { timeZone } = usePatient();
+  const doseLog = useRecord('doseLog', reference.doseLogId);
+  // A corrected time can move an as-needed dose to another day.
+  const date =
+    doseLog && !reference.scheduledTime
+      ? toLocalDate(getLogTime(doseLog), timeZone)
+      : reference.scheduledDate;
+  const key = getDoseKey({ ...reference, id: reference.doseLogId });
+  return useDoses(date, date).find(dose => dose.key === key);
+}

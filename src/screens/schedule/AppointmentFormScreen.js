@@ -1,0 +1,151 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { AppButton } from '../../components/common/AppButton';
+import { Banner } from '../../components/common/Banner';
+import { ChipField } from '../../components/forms/ChipField';
+import { DateTimeField } from '../../components/forms/DateTimeField';
+import { FormScreen } from '../../components/forms/FormScreen';
+import { SelectField } from '../../components/forms/SelectField';
+import { TextField } from '../../components/forms/TextField';
+import { APPOINTMENT_TYPES } from '../../config/labels';
+import { addMinutes, countMinutesBetween } from '../../domain/dates';
+import { useAction } from '../../hooks/useAction';
+import { useDialogs } from '../../hooks/useDialogs';
+import { useFormatters } from '../../hooks/useFormatters';
+import { useNow } from '../../hooks/useNow';
+import { usePatient } from '../../hooks/usePatient';
+import { useRecord, useRecords } from '../../hooks/useRecords';
+import { useSchemaForm } from '../../hooks/useSchemaForm';
+import { useServices } from '../../hooks/useServices';
+import { useSnackbar } from '../../hooks/useSnackbar';
+import {
+  createAppointmentFormSchema,
+  toAppointmentFormValues,
+} from '../../schemas/appointment';
+
+const entityType = 'appointment';
+const FORM_SCHEMA = createAppointmentFormSchema();
+const TYPE_OPTIONS = Object.entries(APPOINTMENT_TYPES).map(([value, type]) => ({
+  value,
+  ...type,
+}));
+
+function ProviderField() {
+  const navigation = useNavigation();
+  const options = useRecords('provider')
+    .map(({ id, name, specialty }) => ({
+      value: id,
+      label: name,
+      description: specialty,
+    }))
+    .sort((first, second) => first.label.localeCompare(second.label));
+  return options.length > 0 ? (
+    <SelectField
+      name="providerId"
+      label="Provider (optional)"
+      placeholder="Choose a provider"
+      options={options}
+      isClearable
+    />
+  ) : (
+    <AppButton
+      label="Add a provider"
+      icon="doctor"
+      variant="tonal"
+      onPress={() => navigation.navigate('ProviderForm')}
+    />
+  );
+}
+
+/** The `AppointmentForm` route: adds an appointment on `date`, or edits `appointmentId`. */
+export function AppointmentFormScreen({ route }) {
+  const { appointmentId, date } = route.params ?? {};
+  const navigation = useNavigation();
+  const { id: patientId, timeZone } = usePatient();
+  const { records } = useServices();
+  const { confirm } = useDialogs();
+  const { showSnackbar } = useSnackbar();
+  const { formatDayAndTime } = useFormatters();
+  const [runAction] = useAction();
+  const now = useNow();
+  const storedAppointment = useRecord(entityType, appointmentId);
+  const [appointment] = useState(storedAppointment);
+  const [isDeleting, setIsDeleting] = useState(false);
+  const form = useSchemaForm(
+    FORM_SCHEMA,
+    toAppointmentFormValues(appointment, { date, now, timeZone }),
+  );
+
+  function moveEnd(start, previousStart) {
+    const minuteCount = countMinutesBetween(previousStart, start);
+    form.setValue('end', addMinutes(form.getValues('end'), minuteCount), {
+      shouldDirty: true,
+      shouldValidate: true,
+    });
+  }
+
+  async function saveAppointment(fields) {
+    if (storedAppointment) {
+      await records.updateRecord({ entityType, record: appointment, fields });
+    } else {
+      await records.createRecord({ patientId, entityType, fields });
+    }
+    showSnackbar(`Saved: ${formatDayAndTime(fields.start)}`);
+  }
+
+  async function deleteAppointment() {
+    const isConfirmed = await confirm({
+      title: 'Delete this appointment?',
+      message: `${appointment.title} (${formatDayAndTime(appointment.start)}) will be deleted for everyone on the team.`,
+      confirmLabel: 'Delete',
+      isDestructive: true,
+    });
+    if (isConfirmed) {
+      form.reset();
+      setIsDeleting(true);
+      await records.deleteRecord({ entityType, record: appointment });
+      showSnackbar('Appointment deleted');
+      navigation.goBack();
+    }
+  }
+
+  return (
+    <FormScreen
+      title={appointment ? 'Edit appointment' : 'Add appointment'}
+      form={form}
+      onSubmit={saveAppointment}
+      submitLabel="Save appointment"
+    >
+      {appointment && !storedAppointment && !isDeleting && (
+        <Banner
+          tone="warning"
+          message="Another caregiver deleted this appointment. Saving adds it again."
+          isAnnounced
+        />
+      )}
+      <TextField
+        name="title"
+        label="Title"
+        placeholder="Clinic visit and labs"
+      />
+      <ChipField name="type" label="Type" options={TYPE_OPTIONS} />
+      <DateTimeField name="start" label="Starts" onChange={moveEnd} />
+      <DateTimeField name="end" label="Ends" />
+      <TextField
+        name="location"
+        label="Location (optional)"
+        icon="map-marker-outline"
+      />
+      <ProviderField />
+      <TextField name="notes" label="Notes (optional)" multiline />
+      {storedAppointment && (
+        <AppButton
+          label="Delete appointment"
+          icon="trash-can-outline"
+          variant="destructiveText"
+          onPress={() => runAction(deleteAppointment)}
+        />
+      )}
+    </FormScreen>
+  );
+}
