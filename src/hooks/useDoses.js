@@ -1,12 +1,15 @@
 import { useState } from 'react';
 import { useSelector } from 'react-redux';
+import { addDays } from '../domain/dates';
 import { getLogTime } from '../domain/doseLogs';
 import { getDoseKey } from '../domain/doses';
+import { listHomeDoses } from '../domain/homeDoses';
 import { toLocalDate } from '../domain/timeZones';
 import { createDosesSelector } from '../store/doseSelectors';
 import { useNow } from './useNow';
 import { usePatient } from './usePatient';
 import { useRecord } from './useRecords';
+import { useToday } from './useToday';
 
 /** Returns the patient's doses from `fromDate` to `toDate`, inclusive, in time order. */
 export function useDoses(fromDate, toDate) {
@@ -16,6 +19,13 @@ export function useDoses(fromDate, toDate) {
   return useSelector(state =>
     selectDoses(state, patient.id, fromDate, toDate, now),
   );
+}
+
+/** Returns today's timed doses, and yesterday's for 12 hours after their time. */
+export function useHomeDoses() {
+  const today = useToday();
+  const now = useNow();
+  return listHomeDoses(useDoses(addDays(today, -1), today), { today, now });
 }
 
 /** Returns the dose that a result of `getDoseReference` names, or undefined once it is gone. */

@@ -1,15 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import partition from 'lodash/partition';
-import { addDays } from '../../domain/dates';
 import { isAwaitingLog } from '../../domain/doses';
-import {
-  getDoseProgress,
-  listAsNeededDoses,
-  listHomeDoses,
-} from '../../domain/homeDoses';
+import { getDoseProgress, listAsNeededDoses } from '../../domain/homeDoses';
 import { useDoseLogging } from '../../hooks/useDoseLogging';
-import { useDoses } from '../../hooks/useDoses';
-import { useNow } from '../../hooks/useNow';
+import { useHomeDoses } from '../../hooks/useDoses';
 import { usePressGuard } from '../../hooks/usePressGuard';
 import { useRecords } from '../../hooks/useRecords';
 import { useStaleSyncTime } from '../../hooks/useStaleSyncTime';
@@ -46,13 +40,9 @@ function NoDosesRow({ hasMedications }) {
 /** "Today’s doses", late and due first, and "As needed". */
 export function DoseSections() {
   const today = useToday();
-  const now = useNow();
   const medications = useRecords('medication');
   const { logDose } = useDoseLogging();
-  const doses = listHomeDoses(useDoses(addDays(today, -1), today), {
-    today,
-    now,
-  });
+  const doses = useHomeDoses();
   const [awaitingDoses, otherDoses] = partition(doses, isAwaitingLog);
   const asNeededDoses = listAsNeededDoses(medications, today);
   const progress = getDoseProgress(doses, today);

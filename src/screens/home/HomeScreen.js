@@ -1,3 +1,4 @@
+import { useRef } from 'react';
 import { RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FLOATING_BUTTON_CLEARANCE } from '../../components/common/FloatingButton';
@@ -35,6 +36,8 @@ export function HomeScreen() {
   const { colors } = useAppTheme();
   const insets = useSafeAreaInsets();
   const refreshProps = useRefresh();
+  const scrollViewRef = useRef(null);
+  const scrollToTop = () => scrollViewRef.current?.scrollTo({ y: 0 });
 
   return (
     <View style={[styles.screen, { paddingTop: insets.top }]}>
@@ -42,6 +45,7 @@ export function HomeScreen() {
       {/* Shows behind the status bar, and above the header when the content is pulled down. */}
       <View style={[styles.backdrop, { backgroundColor: colors.header }]} />
       <ScrollView
+        ref={scrollViewRef}
         refreshControl={
           <RefreshControl {...refreshProps} tintColor={colors.onHeader} />
         }
@@ -52,7 +56,7 @@ export function HomeScreen() {
       >
         <HomeHeader />
         <View style={[contentStyles.content, styles.sections]}>
-          <FeverBanner />
+          <FeverBanner onNewFever={scrollToTop} />
           <DuplicateDoseAlerts />
           <NoticeList />
           <ReminderPermissionBanner />
