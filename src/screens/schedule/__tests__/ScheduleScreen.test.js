@@ -1,0 +1,204 @@
+import { screen } from '@testing-library/react-native';
+import {
+  buildMedication,
+  parseLocalTime,
+} from '../../../../dev/testing/doseFixtures';
+import {
+  advanceTime,
+  createTestFamily,
+  fill,
+  press,
+  renderApp,
+} from '../../../../dev/testing/renderApp';
+
+const POLL_MILLISECONDS = 5000;
+const VISIT = {
+  id: 'visit',
+  title: 'Vincristine',
+  type: 'chemo',
+  start: parseLocalTime('2027-01-11 09:30'),
+  end: parseLocalTime('2027-01-11 11:00'),
+  location: 'Clinic 4B',
+};
+
+async function openSchedule(records = {}) {
+  const family = createTestFamily();
+  Object.entries(records).forEach(entry => family.addRecord(...entry));
+  await renderApp(family);
+  await press('Schedule', 'tab');
+  return family;
+}
+
+async function pickValue(fieldName, label, value) {
+  await press(fieldName);
+  await fill(label, value);
+  await press('Done');
+}
+
+const listRecords = (family, entityType) =>
+  family.api.getRecords(family.patientId, entityType);
+
+describe('agenda', () => {
+  const singleDose = buildMedication('Methotrexate', {
+    startDate: '2027-01-03',
+    endDate: '2027-01-03',
+  });
+
+  test('is the empty state for a patient without a plan', async () => {
+    await openSchedule();
+
+    expect(screen.getByText('Nothing scheduled yet')).toBeOnTheScreen();
+  });
+
+  test('merges doses and appointments in time order', async () => {
+    await openSchedule({
+      appointment: VISIT,
+      medication: buildMedication('Dexamethasone', {
+        times: ['08:00', '20:00'],
+        startDate: '2027-01-11',
+        endDate: '2027-01-11',
+      }),
+    });
+
+    expect(
+      screen
+        .getAllByText(/^(Dexamethasone|Vincristine)$/)
+        .map(title => title.props.children),
+    ).toEqual(['Dexamethasone', 'Vincristine', 'Dexamethasone']);
+  });
+
+  test('names the day of a cycle', async () => {
+    const recurrence = {
+      type: 'cycle',
+      anchorDate: '2027-01-07',
+      activeDayCount: 5,
+      cycleDayCount: 28,
+    };
+    await openSchedule({
+      medication: buildMedication('Dexamethasone', { recurrence }),
+    });
+
+    expect(screen.getByText('3 mg · Day 4 of 5')).toBeOnTheScreen();
+  });
+
+  test('lists an overnight appointment on both of its days', async () => {
+    const end = parseLocalTime('2027-01-12 10:00');
+    await openSchedule({ appointment: { ...VISIT, end } });
+
+    expect(screen.getAllByText('Vincristine')).toHaveLength(2);
+  });
+
+  test('starts at the date chosen in the picker', async () => {
+    await openSchedule({ appointment: VISIT });
+
+    await pickValue(/Go to a date/, 'Go to a date', '2029-06-15');
+
+    expect(screen.getByText('Jun 15, 2029')).toBeOnTheScreen();
+  });
+
+  test('returns to today from the next week', async () => {
+    await openSchedule({ appointment: VISIT });
+    await press('Next week');
+    expect(screen.queryByText('Sunday, Jan 10')).not.toBeOnTheScreen();
+
+    await press('Go to today');
+
+    expect(screen.getByText('Sunday, Jan 10')).toBeOnTheScreen();
+  });
+
+  test("Given on last week's dose logs it at the time entered", async () => {
+    const family = await openSchedule({ medication: singleDose });
+    await press('Previous week');
+    await press(/^Methotrexate$/);
+
+    await press(/^Given: /);
+    await pickValue(/^Given at, time/, 'Given at', '08:20');
+    await press('Log as given');
+
+    expect(listRecords(family, 'doseLog')).toMatchObject([
+      {
+        scheduledDate: '2027-01-03',
+        givenAt: parseLocalTime('2027-01-03 08:20'),
+      },
+    ]);
+    expect(screen.getByText('Given 8:20 AM by Dana')).toBeOnTheScreen();
+  });
+});
+
+describe('appointment form', () => {
+  async function openVisit() {
+    const family = await openSchedule({ appointment: VISIT });
+    await press(/^Vincristine$/);
+    return family;
+  }
+
+  test('saves every field', async () => {
+    const family = await openSchedule({ provider: { name: 'Dr. Okafor' } });
+    await press('Add an appointment');
+
+    await fill('Title', 'MRI');
+    await press('Scan', 'radio');
+    await pickValue(/^Ends, time/, 'Ends', '11:45');
+    await fill('Location (optional)', 'Radiology');
+    await press(/^Provider/);
+    await press(/Dr. Okafor/);
+    await fill('Notes (optional)', 'No breakfast');
+    await press('Save appointment');
+
+    expect(listRecords(family, 'appointment')).toMatchObject([
+      {
+        title: 'MRI',
+        type: 'scan',
+        start: parseLocalTime('2027-01-10 10:00'),
+        end: parseLocalTime('2027-01-10 11:45'),
+        location: 'Radiology',
+        providerId: listRecords(family, 'provider')[0].id,
+        notes: 'No breakfast',
+      },
+    ]);
+    expect(screen.getByText('Scan · Radiology · Dr. Okafor')).toBeOnTheScreen();
+  });
+
+  test('moving the start keeps the duration', async () => {
+    const family = await openVisit();
+
+    await pickValue(/^Starts, date/, 'Starts', '2027-01-13');
+    await press('Save appointment');
+
+    expect(listRecords(family, 'appointment')).toMatchObject([
+      { end: parseLocalTime('2027-01-13 11:00') },
+    ]);
+  });
+
+  test('an end before the start is refused beside its field', async () => {
+    const family = await openVisit();
+
+    await pickValue(/^Ends, time/, 'Ends', '09:00');
+    await press('Save appointment');
+
+    expect(screen.getByText('End must come after start.')).toBeOnTheScreen();
+    expect(listRecords(family, 'appointment')).toMatchObject([VISIT]);
+  });
+
+  test('deleting an edited appointment asks once and leaves the form', async () => {
+    const family = await openVisit();
+    await fill('Title', 'Changed');
+
+    await press('Delete appointment');
+    await press('Delete');
+
+    expect(listRecords(family, 'appointment')).toEqual([]);
+    expect(screen.getByText('Nothing scheduled yet')).toBeOnTheScreen();
+  });
+
+  test('a deletion by another caregiver is announced and keeps the input', async () => {
+    const { api, patientId } = await openVisit();
+    await fill('Title', 'Changed');
+
+    api.deleteRecord({ patientId, entityType: 'appointment', id: VISIT.id });
+    await advanceTime(POLL_MILLISECONDS);
+
+    expect(screen.getByText(/Another caregiver deleted/)).toBeOnTheScreen();
+    expect(screen.getByDisplayValue('Changed')).toBeOnTheScreen();
+  });
+});
