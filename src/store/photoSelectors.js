@@ -39,9 +39,12 @@ export function selectPhotoStatus(state, photo) {
   return hasFile ? transferStatus : 'awaitingUpload';
 }
 
-/** Selects the number of photos, of all patients, whose bytes exist only on this phone. */
-export function selectUnsentPhotoCount(state) {
+/** Selects the number of photos whose bytes exist only on this phone, of one patient or of all. */
+export function selectUnsentPhotoCount(state, patientId) {
   return selectAllPhotos(state).filter(
-    photo => !photo.isUploaded && photo.id in state.photos.patientIdsByPhotoId,
+    photo =>
+      (!patientId || photo.patientId === patientId) &&
+      !photo.isUploaded &&
+      photo.id in state.photos.patientIdsByPhotoId,
   ).length;
 }

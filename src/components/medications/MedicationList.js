@@ -7,7 +7,10 @@ import { useRecords } from '../../hooks/useRecords';
 import { useRefresh } from '../../hooks/useRefresh';
 import { AppButton } from '../common/AppButton';
 import { EmptyState } from '../common/EmptyState';
-import { FLOATING_BUTTON_CLEARANCE } from '../common/FloatingButton';
+import {
+  FLOATING_BUTTON_CLEARANCE,
+  FloatingButton,
+} from '../common/FloatingButton';
 import { ScrollContent, contentStyles } from '../common/ScrollContent';
 import { SectionHeader } from '../common/SectionHeader';
 import { MedicationCard } from './MedicationCard';
@@ -19,8 +22,7 @@ const SECTIONS = [
   { title: 'Stopped or ended', statuses: ['stopped', 'ended'] },
 ];
 
-function NoMedications() {
-  const navigation = useNavigation();
+function NoMedications({ onAdd }) {
   const firstName = getFirstName(usePatient().name);
   return (
     <ScrollContent>
@@ -28,23 +30,21 @@ function NoMedications() {
         title="No medications yet"
         message={`Add what ${firstName} takes, and everyone on the team sees each dose when it is due.`}
       >
-        <AppButton
-          label="Add a medication"
-          icon="pill"
-          onPress={() => navigation.navigate('MedicationForm')}
-        />
+        <AppButton label="Add a medication" icon="pill" onPress={onAdd} />
       </EmptyState>
     </ScrollContent>
   );
 }
 
-/** The patient's medications by status and name, with its own scrolling. */
+/** The patient's medications by status and name, with its own scrolling and floating button. */
 export function MedicationList() {
+  const navigation = useNavigation();
   const getStatus = useMedicationStatus();
   const refreshProps = useRefresh();
   const medications = useRecords('medication');
+  const openForm = () => navigation.navigate('MedicationForm');
   if (medications.length === 0) {
-    return <NoMedications />;
+    return <NoMedications onAdd={openForm} />;
   }
 
   const items = sortBy(medications, ({ name }) => name.toLowerCase(), 'id').map(
@@ -57,18 +57,25 @@ export function MedicationList() {
   })).filter(section => section.data.length > 0);
 
   return (
-    <SectionList
-      sections={sections}
-      keyExtractor={item => item.medication.id}
-      renderItem={({ item }) => <MedicationCard {...item} />}
-      renderSectionHeader={({ section }) => (
-        <SectionHeader title={section.title} />
-      )}
-      initialNumToRender={16}
-      stickySectionHeadersEnabled={false}
-      refreshControl={<RefreshControl {...refreshProps} />}
-      contentContainerStyle={[contentStyles.content, styles.content]}
-    />
+    <>
+      <SectionList
+        sections={sections}
+        keyExtractor={item => item.medication.id}
+        renderItem={({ item }) => <MedicationCard {...item} />}
+        renderSectionHeader={({ section }) => (
+          <SectionHeader title={section.title} />
+        )}
+        initialNumToRender={16}
+        stickySectionHeadersEnabled={false}
+        refreshControl={<RefreshControl {...refreshProps} />}
+        contentContainerStyle={[contentStyles.content, styles.content]}
+      />
+      <FloatingButton
+        label="Add"
+        accessibilityLabel="Add a medication"
+        onPress={openForm}
+      />
+    </>
   );
 }
 
