@@ -1,0 +1,95 @@
+import { createFakeKeyValueStorage } from '../../../../dev/fakes/keyValueStorage';
+import { createFakeSecureStorage } from '../../../../dev/fakes/secureStorage';
+import { createFamilyPhone } from '../../../../dev/testing/createSyncScenario';
+import { createTestFamily } from '../../../../dev/testing/createTestPhone';
+import {
+  selectCurrentPatient,
+  selectSessionStatus,
+  selectSettings,
+} from '../../../store/selectors';
+// The storage of a phone that synced with the real server and then made two writes offline.
+import initialEntries from './storageVersion1.json';
+
+jest.useFakeTimers();
+
+const EXPECTED_RECORD_COUNTS = {
+  patient: 1,
+  membership: 2,
+  invitation: 2,
+  provider: 1,
+  appointment: 1,
+  medication: 1,
+  medicationHold: 1,
+  medicationPhoto: 1,
+  doseLog: 2,
+  moodEntry: 2,
+  sideEffect: 1,
+  bloodCount: 1,
+};
+
+async function openFixture() {
+  const family = createTestFamily();
+  family.api.setOnline(false);
+  const phone = createFamilyPhone(family, {
+    keyValueStorage: createFakeKeyValueStorage({ initialEntries }),
+    secureStorage: createFakeSecureStorage({ token: 'token' }),
+  });
+  await phone.services.lifecycle.launch();
+  await jest.advanceTimersByTimeAsync(100);
+  const patient = phone.select(selectCurrentPatient);
+  return {
+    phone,
+    patient,
+    getRecords: entityType => phone.getRecords(patient.id, entityType),
+  };
+}
+
+test('opens signed in, with the current patient', async () => {
+  const { phone, patient } = await openFixture();
+  expect(phone.select(selectSessionStatus)).toBe('signedIn');
+  expect(patient).toMatchObject({
+    name: 'Sam',
+    allergies: ['penicillin'],
+    role: 'owner',
+  });
+});
+
+test('opens every record of every entity type', async () => {
+  const { getRecords } = await openFixture();
+  const counts = Object.keys(EXPECTED_RECORD_COUNTS).map(entityType => [
+    entityType,
+    getRecords(entityType).length,
+  ]);
+  expect(Object.fromEntries(counts)).toEqual(EXPECTED_RECORD_COUNTS);
+});
+
+test('opens the queue and applies it to the records', async () => {
+  const { phone, getRecords } = await openFixture();
+  expect(phone.getQueue()).toMatchObject([
+    {
+      operation: 'create',
+      entityType: 'doseLog',
+      fields: { givenAt: '2027-01-10T13:05:00.000Z' },
+    },
+    { operation: 'update', entityType: 'moodEntry', baseRevision: 14 },
+  ]);
+  expect(getRecords('moodEntry')).toContainEqual(
+    expect.objectContaining({ score: 4, note: 'Played outside' }),
+  );
+});
+
+test('opens the stored notice and adds no storage notice', async () => {
+  const { phone } = await openFixture();
+  expect(phone.getNotices()).toMatchObject([
+    { type: 'conflict', conflicts: [{ lostValue: 'Ward 1' }] },
+  ]);
+});
+
+test('opens the settings', async () => {
+  const { phone } = await openFixture();
+  expect(phone.select(selectSettings)).toMatchObject({
+    calendarSync: true,
+    temperatureUnit: 'F',
+    updatesOn: false,
+  });
+});
