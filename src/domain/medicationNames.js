@@ -11,10 +11,11 @@ import MEDICATION_NAMES from '../config/medicationNames.json';
 const MINIMUM_QUERY_LENGTH = 2;
 const SUGGESTION_COUNT = 4;
 
-/** Returns lowercase words separated by single spaces, without accents or punctuation. */
+/** Returns lowercase words and numbers separated by single spaces, without accents or punctuation. */
 function normalizeName(name) {
   return deburr(name)
     .toLowerCase()
+    .replace(/\d+/g, ' $& ')
     .replace(/[\s!-/:-@[-`{-~®™]+/g, ' ')
     .trim();
 }

@@ -1,0 +1,195 @@
+import { addFakePubchem } from '../../../../dev/fakes/pubchem';
+import {
+  TEST_NOW,
+  createTestFamily,
+  createTestPhone,
+} from '../../../../dev/testing/createTestPhone';
+import {
+  buildMedication,
+  buildSchedule,
+} from '../../../../dev/testing/doseFixtures';
+import { addMinutes } from '../../../domain/dates';
+import {
+  selectPendingMutations,
+  selectRecord,
+  selectRecords,
+} from '../../../store/selectors';
+
+jest.useFakeTimers();
+
+const FIELDS = {
+  name: 'Aspirin',
+  route: 'oral',
+  instructions: null,
+  schedules: [buildSchedule()],
+};
+
+/** Returns a phone whose PubChem responses wait for `releasePubchem()`. Senna is already stored. */
+async function createScenario() {
+  const family = createTestFamily();
+  const { patientId, api } = family;
+  family.addRecord('medication', {
+    ...buildMedication('Senna'),
+    pubchemCid: 5199,
+  });
+  const pubchemRequests = [];
+  let releaseResponses;
+  const release = new Promise(resolve => {
+    releaseResponses = resolve;
+  });
+  const adapter = addFakePubchem(api.httpAdapter);
+  async function httpAdapter(config) {
+    if (config.url.includes('pubchem')) {
+      pubchemRequests.push(config);
+      await release;
+    }
+    return adapter(config);
+  }
+  const { store, services } = await createTestPhone(family, {
+    adapters: { httpAdapter },
+  });
+  const getMedication = id =>
+    selectRecord(store.getState(), patientId, 'medication', id);
+
+  return {
+    ...family,
+    ...services.medications,
+    pubchemRequests,
+    getMedication,
+    syncNow: services.sync.syncNow,
+    createAspirin: () =>
+      services.medications.createMedication({
+        patientId,
+        id: 'aspirin',
+        fields: FIELDS,
+      }),
+    editMedication: (id, changes) =>
+      services.medications.updateMedication({
+        medication: getMedication(id),
+        fields: { ...FIELDS, name: getMedication(id).name, ...changes },
+      }),
+    getRecords: type => selectRecords(store.getState(), patientId, type),
+    getQueuedFields: () =>
+      selectPendingMutations(store.getState()).map(({ fields }) => fields),
+    async releasePubchem() {
+      releaseResponses();
+      await jest.advanceTimersByTimeAsync(1000);
+    },
+  };
+}
+
+describe('the PubChem lookup', () => {
+  test('does not delay the save', async () => {
+    const scenario = await createScenario();
+    await scenario.createAspirin();
+    expect(scenario.getMedication('aspirin').pubchemCid).toBeNull();
+  });
+
+  test('stores the CID after the save', async () => {
+    const scenario = await createScenario();
+    await scenario.createAspirin();
+    await scenario.releasePubchem();
+    expect(scenario.getMedication('aspirin').pubchemCid).toBe(2244);
+  });
+
+  test('sends no Authorization header', async () => {
+    const scenario = await createScenario();
+    await scenario.createAspirin();
+    await scenario.releasePubchem();
+    expect(scenario.pubchemRequests[0].headers.Authorization).toBeUndefined();
+  });
+
+  test('discards a CID that arrives after a rename', async () => {
+    const scenario = await createScenario();
+    await scenario.createAspirin();
+    await scenario.editMedication('aspirin', { name: 'Magic mouthwash' });
+    await scenario.releasePubchem();
+    expect(scenario.getMedication('aspirin')).toMatchObject({
+      name: 'Magic mouthwash',
+      pubchemCid: null,
+    });
+  });
+
+  test('clears the old CID on a rename', async () => {
+    const scenario = await createScenario();
+    await scenario.editMedication('senna', { name: 'Lactulose' });
+    expect(scenario.getMedication('senna').pubchemCid).toBeNull();
+  });
+});
+
+test('an edit of only the instructions sends no other field', async () => {
+  const scenario = await createScenario();
+  scenario.api.setOnline(false);
+  await scenario.editMedication('senna', { instructions: 'With food' });
+  expect(scenario.getQueuedFields()).toEqual([{ instructions: 'With food' }]);
+});
+
+test('an edit that began before a stop leaves the medication stopped', async () => {
+  const scenario = await createScenario();
+  const medication = scenario.getMedication('senna');
+  await scenario.stopMedication({ medication });
+  await scenario.updateMedication({
+    medication,
+    fields: {
+      ...FIELDS,
+      name: 'Senna',
+      schedules: [buildSchedule({ doseAmount: 1 })],
+    },
+  });
+  expect(scenario.getMedication('senna').active).toBe(false);
+});
+
+test('an edit of a deleted medication is rejected with a message', async () => {
+  const scenario = await createScenario();
+  const medication = scenario.getMedication('senna');
+  await scenario.deleteMedication(medication);
+  await expect(
+    scenario.updateMedication({ medication, fields: FIELDS }),
+  ).rejects.toThrow(/deleted this medication/);
+});
+
+test('stopMedication sets stoppedAt and clears active', async () => {
+  const scenario = await createScenario();
+  await scenario.stopMedication({
+    medication: scenario.getMedication('senna'),
+  });
+  expect(scenario.getMedication('senna')).toMatchObject({
+    active: false,
+    stoppedAt: TEST_NOW,
+  });
+});
+
+test('resumeMedication ends every current hold and keeps a planned one', async () => {
+  const scenario = await createScenario();
+  const { patientId } = scenario;
+  [-120, -60, 60].forEach(minuteCount =>
+    scenario.addRecord('medicationHold', {
+      id: String(minuteCount),
+      medicationId: 'senna',
+      startsAt: addMinutes(TEST_NOW, minuteCount),
+      endsAt: null,
+    }),
+  );
+  await scenario.syncNow();
+  await scenario.resumeMedication({ patientId, medicationId: 'senna' });
+  const holds = scenario.getRecords('medicationHold');
+  expect(Object.fromEntries(holds.map(hold => [hold.id, hold.endsAt]))).toEqual(
+    { '-120': TEST_NOW, '-60': TEST_NOW, 60: null },
+  );
+});
+
+test('deleteMedication deletes its holds and photos and keeps its logs', async () => {
+  const scenario = await createScenario();
+  const entityTypes = ['medicationHold', 'medicationPhoto', 'doseLog'];
+  entityTypes.forEach(entityType =>
+    scenario.addRecord(entityType, {
+      medicationId: 'senna',
+      loggedAt: TEST_NOW,
+    }),
+  );
+  await scenario.syncNow();
+  await scenario.deleteMedication(scenario.getMedication('senna'));
+  expect(entityTypes.map(type => scenario.getRecords(type).length)).toEqual([
+    0, 0, 1,
+  ]);
+});
