@@ -105,6 +105,12 @@ const listRecordsInRange = weakMapMemoize(
   },
 );
 
+const listRecordsByMonth = weakMapMemoize((shards, entityType) =>
+  listShardNames(shards).map(month =>
+    listSortedRecords(shards[month], entityType),
+  ),
+);
+
 const listLatestRecords = weakMapMemoize((shards, entityType, count) => {
   const months = [...listShardNames(shards)];
   const lists = [];
@@ -150,4 +156,13 @@ export function selectLatestRecords(state, patientId, entityType, count) {
 /** Selects the loaded months (`YYYY-MM`, UTC) that may hold records of a dated type, ascending. */
 export function selectRecordMonths(state, patientId, entityType) {
   return listShardNames(selectVisibleShards(state, patientId, entityType));
+}
+
+/**
+ * Selects the loaded records of a dated type as one ascending list per UTC month. A list keeps its
+ * identity until its month changes, so a scan of all history can be memoized month by month.
+ */
+export function selectRecordsByMonth(state, patientId, entityType) {
+  const shards = selectVisibleShards(state, patientId, entityType);
+  return listRecordsByMonth(shards, entityType);
 }

@@ -7,6 +7,7 @@ import {
   selectRecord,
   selectRecordMonths,
   selectRecords,
+  selectRecordsByMonth,
   selectRecordsInRange,
 } from '../selectors';
 
@@ -160,4 +161,13 @@ test('selectRecordMonths includes the month of a pending record, ascending', () 
     '2027-02',
     '2027-03',
   ]);
+});
+
+test('selectRecordsByMonth replaces only the list of the month that changed', () => {
+  const { select, queueMutation } = createMoodStore();
+  const before = select(selectRecordsByMonth);
+  queueMutation({ operation: 'delete', entityId: 'march' });
+  expect(
+    select(selectRecordsByMonth).map((list, index) => list === before[index]),
+  ).toEqual([true, true, false]);
 });
