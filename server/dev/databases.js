@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { existsSync, readFileSync } from 'node:fs';
 import { parseEnv } from 'node:util';
 import pg from 'pg';
@@ -21,6 +22,11 @@ export function loadEnvironment() {
     ...readEnvironmentFile('.env'),
     ...process.env,
   };
+}
+
+/** Returns a database name that no other test uses. */
+export function createTestDatabaseName() {
+  return `goldcrest_test_${randomUUID().replaceAll('-', '')}`;
 }
 
 /** Returns the URL of `databaseName` on the PostgreSQL server of `DATABASE_URL`. */

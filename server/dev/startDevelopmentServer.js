@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import { createApp } from '../src/app.js';
 import { RATE_LIMITS } from '../src/config/limits.js';
 import { createLogger } from '../src/config/logger.js';
@@ -7,7 +6,7 @@ import { createDependencies } from '../src/createDependencies.js';
 import { migrateDatabase } from '../src/models/migrations.js';
 import { startServer } from '../src/startServer.js';
 import { createAdjustableClock } from './adjustableClock.js';
-import { createDatabase } from './databases.js';
+import { createDatabase, createTestDatabaseName } from './databases.js';
 import { DEMO_LOGINS, seedDemoFamily } from './demo/seedDemoFamily.js';
 import { startMailCatcher } from './mailCatcher.js';
 
@@ -27,7 +26,7 @@ const HIGH_RATE_LIMITS = Object.fromEntries(
  * @param {object} [options.adapters] Overrides of the dependencies, such as a fake `pushGateway`.
  */
 export async function startDevelopmentServer({
-  databaseName = `goldcrest_test_${randomUUID().replaceAll('-', '')}`,
+  databaseName = createTestDatabaseName(),
   port = 0,
   host = '127.0.0.1',
   publicUrl = 'http://localhost:5173',

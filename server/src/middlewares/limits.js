@@ -29,10 +29,21 @@ export async function limitSignInRate(context, next) {
 
 /** Returns middleware that refuses a body of more than `maxSize` bytes. */
 export function limitBodySize(maxSize) {
-  return bodyLimit({
+  // Hono's middleware opens the body as a web stream. That is slow, and Node can no longer discard
+  // the rest of a refused body, so it serves only requests of unknown length and ends their connection.
+  const limitStreamedBody = bodyLimit({
     maxSize,
     onError() {
-      throw new ApiError('payload_too_large');
+      throw new ApiError('payload_too_large', {
+        headers: { Connection: 'close' },
+      });
     },
   });
+  return (context, next) => {
+    const contentLength = context.req.header('Content-Length');
+    if (Number(contentLength) > maxSize) {
+      throw new ApiError('payload_too_large');
+    }
+    return contentLength ? next() : limitStreamedBody(context, next);
+  };
 }

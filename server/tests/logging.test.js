@@ -1,0 +1,76 @@
+import { PassThrough } from 'node:stream';
+import { beforeEach, expect, onTestFinished, test, vi } from 'vitest';
+import { createLogger } from '../src/config/logger.js';
+import { buildCreate } from './support/apiClient.js';
+import { createRouteSample, ROUTE_NAMES } from './support/routeSamples.js';
+import { createEmailAddress, setUpTestServer } from './support/testServer.js';
+
+const entries = [];
+const stream = new PassThrough().on('data', line =>
+  entries.push(JSON.parse(line)),
+);
+const server = setUpTestServer({
+  logger: createLogger({ level: 'http', stream }),
+});
+
+beforeEach(() => {
+  entries.length = 0;
+});
+
+test('each request is logged with only its route pattern, status, duration and time', async () => {
+  for (const routeName of ROUTE_NAMES) {
+    const sample = await createRouteSample(
+      routeName,
+      server,
+      await server.createTeam(),
+    );
+    await sample.send();
+  }
+
+  expect(new Set(entries.map(entry => entry.message))).toEqual(
+    new Set(ROUTE_NAMES.map(routeName => routeName.replace(/{(\w+)}/g, ':$1'))),
+  );
+  expect(new Set(entries.flatMap(Object.keys))).toEqual(
+    new Set(['level', 'message', 'status', 'durationMs', 'timestamp']),
+  );
+});
+
+test('the path of an unknown route is not logged', async () => {
+  await server.anonymous.request('GET', '/dana@example.com');
+
+  expect(entries).toMatchObject([{ message: 'GET /*', status: 404 }]);
+});
+
+test('a database error is logged with its code and without the row’s values', async () => {
+  const { owner, patientId } = await server.createTeam();
+  await server.database.sequelize.query(
+    'ALTER TABLE providers ADD CHECK (notes::integer > 0) NOT VALID',
+  );
+
+  const { status, body } = await owner.send(
+    patientId,
+    buildCreate('provider', { notes: 'Secret\n    at Secret' }),
+  );
+
+  expect(status).toBe(500);
+  expect(entries).toContainEqual(
+    expect.objectContaining({ level: 'error', errorCode: '22P02' }),
+  );
+  expect(JSON.stringify([entries, body])).not.toContain('Secret');
+});
+
+test('an SMTP rejection is logged with its status and without the address', async () => {
+  const email = createEmailAddress();
+  const rejection = Object.assign(new Error(`550 No such user: ${email}`), {
+    responseCode: 550,
+  });
+  vi.spyOn(server.dependencies.mailer, 'send').mockRejectedValue(rejection);
+  onTestFinished(() => vi.restoreAllMocks());
+
+  await server.anonymous.request('POST', '/auth/code', { email });
+
+  expect(entries).toContainEqual(
+    expect.objectContaining({ level: 'error', smtpStatus: 550 }),
+  );
+  expect(JSON.stringify(entries)).not.toContain(email);
+});
