@@ -41,9 +41,7 @@ export function previewTimeZoneChange({ nextTimeZone, ...plan }) {
       return { before, after, shiftMinutes };
     });
   const nextDoses = uniqBy(
-    changes.filter(({ before, after }) =>
-      [before.status, after.status].includes('due'),
-    ),
+    changes.filter(({ before }) => before.status === 'due'),
     'before.medicationId',
   );
   return {

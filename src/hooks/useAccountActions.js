@@ -36,7 +36,7 @@ export function useAccountActions() {
         'Signing out clears this phone, with its reminders, alerts and calendar events.',
       ]),
       icon: unsentLoss ? 'cloud-alert-outline' : 'logout',
-      confirmLabel: unsentLoss ? 'Sign out anyway' : 'Sign out',
+      confirmLabel: unsentLoss ? 'Sign out anyway' : 'Sign out of this phone',
       cancelLabel: 'Stay signed in',
       isDestructive: Boolean(unsentLoss),
     });

@@ -1,37 +1,105 @@
 import { StyleSheet, View } from 'react-native';
-import { ROLE_LABELS } from '../../config/labels';
-import { SPACING } from '../../config/theme';
+import { APPOINTMENT_TYPES, ROLE_LABELS } from '../../config/labels';
+import { RADII, SPACING } from '../../config/theme';
+import { formatDayAndTime, formatTimeZone } from '../../domain/dateFormats';
+import { DOSE_STATUSES } from '../../domain/doseDescriptions';
 import { formatAge } from '../../domain/people';
-import { joinDetails } from '../../domain/text';
+import { formatCount, joinDetails } from '../../domain/text';
+import { hasSameOffset } from '../../domain/timeZones';
+import { useAdapters } from '../../hooks/useAdapters';
+import { useAppTheme } from '../../hooks/useAppTheme';
+import { useFormatters } from '../../hooks/useFormatters';
 import { usePatient } from '../../hooks/usePatient';
-import { useToday } from '../../hooks/useToday';
+import { usePatientOverview } from '../../hooks/usePatientOverview';
 import { AppText } from '../common/AppText';
-import { Avatar } from '../common/Avatar';
 import { Card } from '../common/Card';
 import { Icon } from '../common/Icon';
+import { PatientHeading } from './PatientHeading';
+import { StatusChipList } from './StatusChipList';
 
-/** The provided patient as one button: name, age and the user's role. */
-export function PatientCard({ onPress }) {
-  const { name, dateOfBirth, role } = usePatient();
+function listAttentionChips({
+  hasFever,
+  duplicateDoseCount,
+  lateDoseCount,
+  noticeCount,
+}) {
+  return [
+    hasFever && { label: 'Fever', icon: 'thermometer-alert', tone: 'alert' },
+    duplicateDoseCount > 0 && {
+      label: `${formatCount(duplicateDoseCount, 'dose')} logged twice`,
+      icon: 'alert-outline',
+      tone: 'error',
+    },
+    lateDoseCount > 0 && {
+      ...DOSE_STATUSES.late,
+      label: formatCount(lateDoseCount, 'late dose'),
+    },
+    noticeCount > 0 && {
+      label: `${formatCount(noticeCount, 'change')} to check`,
+      icon: 'account-edit-outline',
+      tone: 'info',
+    },
+  ].filter(Boolean);
+}
+
+function describeNextEntry(entry, context, phoneTimeZone) {
+  if (!entry) {
+    return { icon: 'calendar-blank-outline', text: 'Nothing coming up' };
+  }
+  const { at, dose, appointment } = entry;
   const details = joinDetails([
-    formatAge(dateOfBirth, useToday()),
+    dose?.medicationName ?? appointment.title,
+    formatDayAndTime(at, context),
+    !hasSameOffset(at, context.timeZone, phoneTimeZone) &&
+      formatTimeZone(context.timeZone),
+  ]);
+  return {
+    icon: dose ? 'pill' : APPOINTMENT_TYPES[appointment.type].icon,
+    text: `Next: ${details}`,
+  };
+}
+
+/** The provided patient as one button: age, the user's role, what needs attention and what is next. */
+export function PatientCard({ onPress }) {
+  const { colors } = useAppTheme();
+  const { clock } = useAdapters();
+  const context = useFormatters();
+  const { name, dateOfBirth, role } = usePatient();
+  const overview = usePatientOverview();
+  const details = joinDetails([
+    formatAge(dateOfBirth, context.today),
     ROLE_LABELS[role],
   ]);
+  const chips = listAttentionChips(overview);
+  const next = describeNextEntry(
+    overview.nextEntry,
+    context,
+    clock.getTimeZone(),
+  );
+  const label = [name, details, ...chips.map(chip => chip.label), next.text];
   return (
-    <Card onPress={onPress} aria-label={`${name}, ${details}`}>
-      <View style={styles.row}>
-        <Avatar name={name} tone="accent" size={56} />
-        <View style={styles.text}>
-          <AppText variant="sectionTitle">{name}</AppText>
-          <AppText variant="secondary">{details}</AppText>
-        </View>
+    <Card onPress={onPress} aria-label={label.join(', ')}>
+      <PatientHeading details={details}>
         <Icon name="chevron-right" />
+      </PatientHeading>
+      <StatusChipList chips={chips} />
+      <View style={[styles.next, { backgroundColor: colors.background }]}>
+        <Icon name={next.icon} size={18} />
+        <AppText variant="secondary" style={styles.nextText}>
+          {next.text}
+        </AppText>
       </View>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
-  text: { flex: 1 },
+  next: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    padding: SPACING.md,
+    borderRadius: RADII.control,
+  },
+  nextText: { flex: 1 },
 });

@@ -1,0 +1,129 @@
+import { createEmail, expect, test } from './support/fixtures.js';
+import {
+  inviteCaregiver,
+  openFromMore,
+  openPatients,
+  pressRow,
+  signInByCode,
+} from './support/teamScreens.js';
+
+async function addSam(phone) {
+  await phone.press('Add a child');
+  await phone.fill('Child’s name', 'Sam');
+  await phone.pickDate('Date of birth', '2016-03-02');
+  await phone.fill('Allergies (optional)', 'penicillin');
+  await phone.press('Save');
+}
+
+async function removeLuis(ownerPhone) {
+  await openFromMore(ownerPhone, 'Care Team');
+  await pressRow(ownerPhone, 'Options for Luis');
+  await ownerPhone.press('Remove from the team');
+  await ownerPhone.press('Remove');
+  await ownerPhone.getText('was removed').waitFor();
+}
+
+async function editDiagnosis(phone, diagnosis) {
+  await openFromMore(phone, 'Edit details');
+  await phone.fill('Diagnosis (optional)', diagnosis);
+  await phone.press('Save');
+  await phone.getText('Details saved').waitFor();
+}
+
+const getPatientCard = ({ page }, name) =>
+  page.getByRole('button', { name: new RegExp(`^${name}`) });
+
+test('acceptance check 1: a new patient has an allergy chip and an empty schedule', async ({
+  openPhone,
+}) => {
+  const phone = await openPhone();
+  await signInByCode(phone, createEmail('dana'), 'Dana');
+  await expect(
+    phone.getText('Add your child or accept an invitation.'),
+  ).toBeVisible();
+
+  await addSam(phone);
+
+  await expect(phone.getText('Allergy: penicillin')).toBeVisible();
+  await expect(phone.getText(/^Sam$/)).toBeVisible();
+  await phone.openTab('Schedule');
+  await expect(phone.getText('Nothing scheduled yet')).toBeVisible();
+});
+
+test('acceptance check 9: a caregiver of one patient accepts an invitation to another', async ({
+  openPhone,
+  openDemoPhone,
+}) => {
+  const luis = await openDemoPhone('Luis');
+  await openPatients(luis);
+  const owner = await openPhone();
+  await owner.signIn(createEmail('amina'), 'Amina');
+  await owner.createPatient({ name: 'Noor' });
+  await owner.openPatient('Noor');
+
+  await inviteCaregiver(owner, ' Luis@Example.com ');
+  await luis.press('Accept the invitation for Noor');
+
+  await expect(getPatientCard(luis, 'Noor')).toContainText('Caregiver');
+  await expect(getPatientCard(luis, 'Sam')).toBeVisible();
+});
+
+test('acceptance check 12: a removed caregiver loses the patient and is refused', async ({
+  openDemoPhone,
+  demoFamily,
+  server,
+}) => {
+  const dana = await openDemoPhone('Dana');
+  const luis = await openDemoPhone('Luis');
+  const patientId = demoFamily.patientIds.sam;
+  const token = await luis.call('adapters.secureStorage.getToken');
+  const readAsLuis = () =>
+    fetch(`${server.url}/patients/${patientId}/sync?since=0`, {
+      headers: { Authorization: `Bearer ${token}` },
+    });
+  expect((await readAsLuis()).status).toBe(200);
+
+  await removeLuis(dana);
+
+  expect((await readAsLuis()).status).toBe(403);
+  await expect(luis.getText('You’re no longer on a care team')).toBeVisible();
+  await expect(luis.getText('Sam')).toHaveCount(0);
+  const storageKeys = await luis.call('adapters.keyValueStorage.getAllKeys');
+  expect(storageKeys.filter(key => key.includes(patientId))).toEqual([]);
+});
+
+for (const arrivalOrder of [
+  ['Dana', 'Luis'],
+  ['Luis', 'Dana'],
+]) {
+  test(`the earlier offline edit shows a conflict when ${arrivalOrder[0]} reconnects first`, async ({
+    openDemoPhone,
+  }) => {
+    const phones = {
+      Dana: await openDemoPhone('Dana'),
+      Luis: await openDemoPhone('Luis'),
+    };
+    const { Dana: dana, Luis: luis } = phones;
+    await dana.setOnline(false);
+    await luis.setOnline(false);
+    await editDiagnosis(dana, 'B-cell ALL');
+    await editDiagnosis(luis, 'Pre-B ALL');
+
+    for (const name of arrivalOrder) {
+      await phones[name].setOnline(true);
+      await phones[name].syncNow();
+    }
+
+    await dana.openTab('Home');
+    await expect(
+      dana.getText('Updated by another caregiver.').first(),
+    ).toBeVisible();
+    await expect(
+      dana.getText(/^Kept, from Luis.*Pre-B ALL$/).first(),
+    ).toBeVisible();
+    await expect(
+      dana.getText(/^Yours, not kept.*B-cell ALL$/).first(),
+    ).toBeVisible();
+    await expect(luis.getText('Updated by another caregiver.')).toHaveCount(0);
+  });
+}

@@ -1,0 +1,114 @@
+import { screen } from '@testing-library/react-native';
+import { createFakePasskeyAuthenticator } from '../../../../dev/fakes/passkeyAuthenticator';
+import {
+  advanceTime,
+  createTestFamily,
+  fill,
+  press,
+  renderApp,
+} from '../../../../dev/testing/renderApp';
+
+let family;
+
+beforeEach(() => {
+  family = createTestFamily();
+});
+
+async function requestCode(email) {
+  await renderApp(family, { user: null });
+  await fill('E-mail address', email);
+  await press('E-mail me a code');
+}
+
+async function enterCode(code) {
+  await fill('6-digit code', code);
+  await advanceTime();
+}
+
+test('a pasted code with spaces signs in without a button press', async () => {
+  await requestCode(' Dana@Example.com ');
+  const code = family.api.getLastCode('dana@example.com');
+  await enterCode(`${code.slice(0, 3)} ${code.slice(3)} `);
+  expect(screen.getByRole('button', { name: /^Sam/ })).toBeOnTheScreen();
+});
+
+test('an invalid address shows a field error and sends no request', async () => {
+  await requestCode('dana@');
+  expect(
+    screen.getByText('Enter an address like name@example.com.'),
+  ).toBeOnTheScreen();
+  expect(family.api.getRequests()).toEqual([]);
+});
+
+test('a network failure shows an error and keeps the address', async () => {
+  family.api.setOnline(false);
+  await requestCode('dana@example.com');
+  expect(screen.getByText(/Check your connection/)).toBeOnTheScreen();
+  expect(screen.getByLabelText('E-mail address')).toHaveDisplayValue(
+    'dana@example.com',
+  );
+});
+
+test('a wrong code shows the server error and can be corrected', async () => {
+  await requestCode('dana@example.com');
+  await enterCode('000000');
+  expect(screen.getByText(/isn't right/)).toBeOnTheScreen();
+  await enterCode(family.api.getLastCode('dana@example.com'));
+  expect(screen.getByRole('heading', { name: 'Patients' })).toBeOnTheScreen();
+});
+
+test('resending requests a second code', async () => {
+  await requestCode('dana@example.com');
+  await press('Send a new code');
+  expect(family.api.getRequests()).toEqual([
+    'POST /auth/code',
+    'POST /auth/code',
+  ]);
+  expect(screen.getByText(/We sent a new code/)).toBeOnTheScreen();
+});
+
+test('the address can be corrected after going back', async () => {
+  await requestCode('dana@example.org');
+  await fill('6-digit code', '12');
+  await press('Back');
+  await fill('E-mail address', 'dana@example.com');
+  await press('E-mail me a code');
+  expect(
+    screen.getByText('We sent a code to dana@example.com.'),
+  ).toBeOnTheScreen();
+});
+
+test('a new user enters a display name and reaches the empty state', async () => {
+  await requestCode('rose@example.com');
+  await enterCode(family.api.getLastCode('rose@example.com'));
+  await fill('Your name', 'Rose');
+  await press('Continue');
+  expect(
+    screen.getByText('Add your child or accept an invitation.'),
+  ).toBeOnTheScreen();
+});
+
+test('an expired session shows a note and prefills the address', async () => {
+  await renderApp(family);
+  family.api.expireSessions();
+  await advanceTime(6000);
+  expect(screen.getByText('Please sign in again')).toBeOnTheScreen();
+  expect(screen.getByLabelText('E-mail address')).toHaveDisplayValue(
+    'dana@example.com',
+  );
+});
+
+test('a phone without passkey support has no passkey button', async () => {
+  const passkeyAuthenticator = createFakePasskeyAuthenticator({
+    isSupported: false,
+  });
+  await renderApp(family, { user: null, adapters: { passkeyAuthenticator } });
+  expect(screen.queryByText('Sign in with a passkey')).toBeNull();
+});
+
+test('declining the passkey offer removes it', async () => {
+  await requestCode('dana@example.com');
+  await enterCode(family.api.getLastCode('dana@example.com'));
+  await press('Not now');
+  expect(screen.queryByText('Skip the code next time')).toBeNull();
+});

@@ -1,0 +1,108 @@
+import { screen } from '@testing-library/react-native';
+import {
+  advanceTime,
+  createTestFamily,
+  fill,
+  press,
+  renderApp,
+  TEST_NOW,
+} from '../../../../dev/testing/renderApp';
+import {
+  selectPendingMutations,
+  selectSettings,
+  selectUser,
+} from '../../../store/selectors';
+
+let family;
+
+beforeEach(() => {
+  family = createTestFamily();
+});
+
+async function openSettings(options) {
+  const phone = await renderApp(family, options);
+  await press('More', 'tab');
+  await press(/^Settings/);
+  return phone;
+}
+
+test('choosing a temperature unit stores it', async () => {
+  const { store } = await openSettings();
+  await press('°C', 'radio');
+  expect(selectSettings(store.getState()).temperatureUnit).toBe('C');
+});
+
+test('a changed display name is shown', async () => {
+  await openSettings();
+  await press(/^Change your name/);
+  await fill('Your name', 'Mom');
+  await press('Save name');
+  expect(
+    screen.getByRole('button', { name: /^Change your name, Mom/ }),
+  ).toBeOnTheScreen();
+});
+
+describe('signing out', () => {
+  test('returns to an empty sign-in form', async () => {
+    await openSettings();
+    await press('Sign out');
+    await press('Sign out of this phone');
+    expect(screen.getByLabelText('E-mail address')).toHaveDisplayValue('');
+  });
+
+  test('warns of an unsent entry, which a cancellation keeps', async () => {
+    const { services, store } = await openSettings();
+    family.api.setOnline(false);
+    services.records.createRecord({
+      patientId: family.patientId,
+      entityType: 'moodEntry',
+      fields: { score: 4, at: TEST_NOW },
+    });
+    await advanceTime();
+    await press('Sign out');
+    expect(screen.getByText(/^1 entry has not reached/)).toBeOnTheScreen();
+    await press('Stay signed in');
+    expect(selectPendingMutations(store.getState())).toHaveLength(1);
+  });
+});
+
+describe('deleting the account', () => {
+  test('leads an owner with other caregivers to Care Team', async () => {
+    await openSettings();
+    await press('Delete account');
+    await press('Open Care Team');
+    expect(
+      screen.getByRole('button', { name: 'Options for Luis' }),
+    ).toBeOnTheScreen();
+  });
+
+  test('names the patient that is deleted with it', async () => {
+    family.api.removeMember({
+      patientId: family.patientId,
+      userId: family.luis.id,
+    });
+    await openSettings();
+    await press('Delete account');
+    expect(screen.getByText(/only caregiver of Sam/)).toBeOnTheScreen();
+  });
+
+  test.each([
+    [true, undefined],
+    [false, 'Luis'],
+  ])('with isOnline %s leaves the user %s', async (isOnline, expectedName) => {
+    const { store } = await openSettings({ user: family.luis });
+    family.api.setOnline(isOnline);
+    await press('Delete account');
+    await press('Delete my account');
+    expect(selectUser(store.getState())?.displayName).toBe(expectedName);
+  });
+});
+
+test('a failed passkey list can be retried', async () => {
+  await openSettings();
+  family.api.setOnline(false);
+  await press(/^Passkeys/);
+  family.api.setOnline(true);
+  await press('Try again');
+  expect(screen.getByText('No passkeys yet')).toBeOnTheScreen();
+});
