@@ -10,10 +10,11 @@ import { createFakeServiceAdapters } from '../fakes/createFakeServiceAdapters';
 import { createFakeDeviceCalendar } from '../fakes/deviceCalendar';
 import { createFakeLocalNotifications } from '../fakes/localNotifications';
 import { createFakeNetworkMonitor } from '../fakes/networkMonitor';
+import { addFakePubchem } from '../fakes/pubchem';
 
-/** Sends real requests, except while the simulated phone is offline. */
+/** Sends real requests to the API, except while the simulated phone is offline. */
 function createSwitchableHttpAdapter(networkMonitor) {
-  const sendRequest = getAdapter('xhr');
+  const sendRequest = addFakePubchem(getAdapter('xhr'));
   return async config => {
     if (!networkMonitor.isOnline()) {
       throw new AxiosError('Network Error', AxiosError.ERR_NETWORK, config);

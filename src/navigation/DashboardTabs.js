@@ -1,5 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useSelector } from 'react-redux';
+import { DuplicateDoseWatcher } from '../components/doses/DuplicateDoseWatcher';
 import { PatientProvider } from '../components/providers/PatientProvider';
 import { HomeScreen } from '../screens/home/HomeScreen';
 import { ReportsScreen } from '../screens/reports/ReportsScreen';
@@ -35,19 +36,22 @@ function renderTabBar(props) {
 /** The current patient's five tabs. Switching patient keeps the selected tab. */
 export function DashboardTabs() {
   return (
-    <Tabs.Navigator
-      tabBar={renderTabBar}
-      screenLayout={renderPatientLayout}
-      screenOptions={{ headerShown: false, freezeOnBlur: true }}
-    >
-      {TAB_ROUTES.map(({ name, component, icon }) => (
-        <Tabs.Screen
-          key={name}
-          name={name}
-          component={component}
-          options={{ icon }}
-        />
-      ))}
-    </Tabs.Navigator>
+    <>
+      <DuplicateDoseWatcher />
+      <Tabs.Navigator
+        tabBar={renderTabBar}
+        screenLayout={renderPatientLayout}
+        screenOptions={{ headerShown: false, freezeOnBlur: true }}
+      >
+        {TAB_ROUTES.map(({ name, component, icon }) => (
+          <Tabs.Screen
+            key={name}
+            name={name}
+            component={component}
+            options={{ icon }}
+          />
+        ))}
+      </Tabs.Navigator>
+    </>
   );
 }
