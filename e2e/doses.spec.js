@@ -117,7 +117,7 @@ test.describe('week strip', () => {
     const dana = await openDemoPhone('Dana');
     await dana.openTab('Schedule');
 
-    await dana.press(/^Tuesday, January 12/);
+    await dana.press(/^Tue 12 January/);
 
     await expect(
       dana.page.getByRole('heading', { name: 'Tuesday' }).first(),
@@ -132,7 +132,7 @@ test.describe('week strip', () => {
       .getByRole('heading', { name: 'Tomorrow' })
       .evaluate(heading => heading.scrollIntoView());
 
-    await expect(getSelectedDay(dana)).toHaveAccessibleName(/January 11/);
+    await expect(getSelectedDay(dana)).toHaveAccessibleName(/11 January/);
   });
 
   test('shows the week of a date more than a year away', async ({
@@ -143,7 +143,7 @@ test.describe('week strip', () => {
 
     await dana.pickDate('Go to a date', '2028-06-15');
 
-    await expect(getSelectedDay(dana)).toHaveAccessibleName(/June 15/);
+    await expect(getSelectedDay(dana)).toHaveAccessibleName(/15 June/);
     await expect(getSelectedDay(dana)).toBeInViewport();
   });
 });

@@ -119,7 +119,7 @@ test('schedule', async ({ openDemoPhone }) => {
   const phone = await openDemoPhone();
   await phone.openTab('Schedule');
   await capture(phone, 'schedule-today');
-  await phone.press(/^Monday, January 11/);
+  await phone.press(/^Mon 11 January/);
   await capture(phone, 'schedule', VARIANTS);
   await phone.press('Add to the schedule');
   await capture(phone, 'schedule-add');

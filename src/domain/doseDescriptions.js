@@ -109,7 +109,7 @@ function describeDoseWarning(warning, dose, context) {
     default:
       return {
         title: `This dose is ${formatDuration(warning.minuteCount)} early`,
-        message: `${formatNameAndAmount(dose)} is due ${formatTimePhrase(dose.scheduledAt, context)}.`,
+        message: `This ${formatDose(dose.doseAmount, dose.doseUnit)} dose of ${name} is due ${formatTimePhrase(dose.scheduledAt, context)}.`,
       };
   }
 }
@@ -127,6 +127,6 @@ export function describeDoseWarnings(warnings, dose, context) {
     message: [
       ...descriptions.map(({ message }) => message),
       'If you are unsure, ask your care team.',
-    ].join('\n\n'),
+    ].join(' '),
   };
 }

@@ -1,4 +1,5 @@
 import {
+  DOSE_STATUSES,
   describeDoseWarnings,
   formatNameAndAmount,
 } from '../domain/doseDescriptions';
@@ -40,6 +41,7 @@ export function useDoseLogging() {
         getCaregiverName,
       }),
       icon: 'alert-outline',
+      isCautionary: true,
       confirmLabel: 'Log as given',
       cancelLabel: 'Don’t log it',
     });
@@ -47,10 +49,13 @@ export function useDoseLogging() {
 
   function announceLog({ dose, status, doseLogId }) {
     hapticFeedback.notifySuccess();
-    showSnackbar(`${formatNameAndAmount(dose)} logged as ${status}`, {
-      label: 'Undo',
-      onPress: () => runUndo(() => doses.removeLog({ patientId, doseLogId })),
-    });
+    showSnackbar(
+      `${DOSE_STATUSES[status].label}: ${formatNameAndAmount(dose)}`,
+      {
+        label: 'Undo',
+        onPress: () => runUndo(() => doses.removeLog({ patientId, doseLogId })),
+      },
+    );
   }
 
   function logDose(dose, status, onLogged) {

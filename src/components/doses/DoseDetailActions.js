@@ -1,24 +1,63 @@
 import { useNavigation } from '@react-navigation/native';
 import { describeDose } from '../../domain/doseDescriptions';
 import { findPrimaryLog } from '../../domain/doseLogs';
-import { getDoseReference } from '../../domain/doses';
+import { getDoseReference, isAwaitingLog } from '../../domain/doses';
 import { isCurrentDose } from '../../domain/homeDoses';
 import { useDoseLogging } from '../../hooks/useDoseLogging';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useNow } from '../../hooks/useNow';
-import { AppButton } from '../common/AppButton';
+import { usePressGuard } from '../../hooks/usePressGuard';
+import { useRecord } from '../../hooks/useRecords';
+import { ListCard } from '../common/ListCard';
+import { ListRow } from '../common/ListRow';
 import { DoseButtons } from './DoseButtons';
 import { DoseNotes } from './DoseNotes';
 
-/** The buttons of the dose detail, which depend on the dose's status. A held dose has none. */
+/** Lists the rows that open the log form, each with the form's `params`. */
+function listFormRows(dose, { isOutdated }) {
+  const isGiven = dose.status === 'given';
+  return [
+    isAwaitingLog(dose) &&
+      !isOutdated && {
+        icon: 'clock-edit-outline',
+        title: 'Given at another time',
+        subtitle: 'Enter the real time or a note',
+      },
+    dose.status === 'skipped' && {
+      icon: 'check-bold',
+      title: 'It was given after all',
+      subtitle: 'Enter when',
+    },
+    isGiven && {
+      icon: 'pencil-outline',
+      title: 'Edit the details',
+      subtitle: 'Time, vomited, only part, or a note',
+      params: { editedLogId: findPrimaryLog(dose.doseLogs).id },
+    },
+    isGiven &&
+      dose.scheduledTime && {
+        icon: 'repeat',
+        title: 'It was given again',
+        subtitle: 'Log a repeat of this dose',
+        params: { isRepeat: true },
+      },
+  ].filter(Boolean);
+}
+
+/** What can be done from the dose detail. A held dose cannot be logged. */
 export function DoseDetailActions({ dose }) {
+  const { medicationId } = dose;
   const navigation = useNavigation();
   const formatters = useFormatters();
   const now = useNow();
+  const medication = useRecord('medication', medicationId);
   const { logDose } = useDoseLogging();
+  // A double tap on the row that opens this sheet must not log the dose.
+  const isGuarded = usePressGuard(dose.key, { isInitiallyGuarded: true });
   const { today } = formatters;
   const isOutdated =
     dose.scheduledDate < today && !isCurrentDose(dose, { today, now });
+  const formRows = listFormRows(dose, { isOutdated });
 
   function openForm(params) {
     navigation.navigate('DoseLogForm', {
@@ -36,55 +75,41 @@ export function DoseDetailActions({ dose }) {
     }
   }
 
-  function renderFormButton({ label, icon, variant = 'tonal', params }) {
-    return (
-      <AppButton
-        label={label}
-        accessibilityLabel={`${label}: ${describeDose(dose, formatters)}`}
-        icon={icon}
-        variant={variant}
-        onPress={() => openForm(params)}
-      />
-    );
+  function openMedication() {
+    navigation.goBack();
+    navigation.navigate('MedicationDetail', { medicationId }, { pop: true });
   }
 
-  switch (dose.status) {
-    case 'held':
-      return null;
-    case 'skipped':
-      return renderFormButton({
-        label: 'It was given after all',
-        icon: 'check',
-      });
-    case 'given':
-      return (
+  return (
+    <>
+      {isAwaitingLog(dose) && (
         <>
-          {renderFormButton({
-            label: 'Edit time, vomited or note',
-            icon: 'pencil-outline',
-            params: { editedLogId: findPrimaryLog(dose.doseLogs).id },
-          })}
-          {dose.scheduledTime &&
-            renderFormButton({
-              label: 'It was given again',
-              icon: 'repeat',
-              variant: 'outlined',
-              params: { isRepeat: true },
-            })}
+          <DoseNotes medicationId={medicationId} />
+          <DoseButtons dose={dose} onLog={handleLog} isDisabled={isGuarded} />
         </>
-      );
-    default:
-      return (
-        <>
-          <DoseNotes medicationId={dose.medicationId} />
-          <DoseButtons dose={dose} onLog={handleLog} />
-          {!isOutdated &&
-            renderFormButton({
-              label: 'Given at another time',
-              icon: 'clock-edit-outline',
-              variant: 'text',
-            })}
-        </>
-      );
-  }
+      )}
+      {(formRows.length > 0 || medication) && (
+        <ListCard>
+          {formRows.map(({ params, ...row }) => (
+            <ListRow
+              key={row.title}
+              {...row}
+              tone="primary"
+              accessibilityHint={describeDose(dose, formatters)}
+              onPress={() => openForm(params)}
+            />
+          ))}
+          {medication && (
+            <ListRow
+              icon="pill"
+              title="See the medication"
+              subtitle="Schedule, holds and history"
+              accessibilityHint={medication.name}
+              onPress={openMedication}
+            />
+          )}
+        </ListCard>
+      )}
+    </>
+  );
 }

@@ -1,13 +1,19 @@
 import { useNavigation } from '@react-navigation/native';
 import partition from 'lodash/partition';
+import { StyleSheet } from 'react-native';
+import { SPACING } from '../../config/theme';
+import { isEarly } from '../../domain/doseWarnings';
 import { isAwaitingLog } from '../../domain/doses';
 import { getDoseProgress, listAsNeededDoses } from '../../domain/homeDoses';
 import { useDoseLogging } from '../../hooks/useDoseLogging';
 import { useHomeDoses } from '../../hooks/useDoses';
+import { useNow } from '../../hooks/useNow';
+import { usePatientNotices } from '../../hooks/usePatientNotices';
 import { usePressGuard } from '../../hooks/usePressGuard';
 import { useRecords } from '../../hooks/useRecords';
 import { useStaleSyncTime } from '../../hooks/useStaleSyncTime';
 import { useToday } from '../../hooks/useToday';
+import { AppText } from '../common/AppText';
 import { ListCard } from '../common/ListCard';
 import { ListRow } from '../common/ListRow';
 import { SectionHeader } from '../common/SectionHeader';
@@ -16,6 +22,14 @@ import { DoseCard } from '../doses/DoseCard';
 import { DoseProgress } from '../doses/DoseProgress';
 import { DoseRow } from '../doses/DoseRow';
 import { TimeZoneNote } from '../doses/TimeZoneNote';
+
+function GroupLabel({ label }) {
+  return (
+    <AppText variant="label" role="heading" style={styles.groupLabel}>
+      {label}
+    </AppText>
+  );
+}
 
 function NoDosesRow({ hasMedications }) {
   const navigation = useNavigation();
@@ -40,16 +54,35 @@ function NoDosesRow({ hasMedications }) {
 /** "Today’s doses", late and due first, and "As needed". */
 export function DoseSections() {
   const today = useToday();
+  const now = useNow();
   const medications = useRecords('medication');
   const { logDose } = useDoseLogging();
   const doses = useHomeDoses();
   const [awaitingDoses, otherDoses] = partition(doses, isAwaitingLog);
   const asNeededDoses = listAsNeededDoses(medications, today);
   const progress = getDoseProgress(doses, today);
-  // The stale-sync note changes the cards' heights, which also moves their buttons.
-  const isGuarded = usePressGuard(
-    [useStaleSyncTime(), ...awaitingDoses.map(dose => dose.key)].join(),
+  const [laterDoses, currentDoses] = partition(awaitingDoses, dose =>
+    isEarly(dose, now),
   );
+  // Everything that moves the cards' buttons.
+  const layoutKey = [
+    useStaleSyncTime(),
+    usePatientNotices().length,
+    laterDoses.length,
+    ...awaitingDoses.map(dose => dose.key),
+  ].join();
+  const isGuarded = usePressGuard(layoutKey);
+
+  function renderDoseCard(dose) {
+    return (
+      <DoseCard
+        key={dose.key}
+        dose={dose}
+        isDisabled={isGuarded}
+        onLog={status => logDose(dose, status)}
+      />
+    );
+  }
 
   return (
     <>
@@ -57,14 +90,18 @@ export function DoseSections() {
         {progress.totalCount > 0 && <DoseProgress {...progress} />}
       </SectionHeader>
       <TimeZoneNote />
-      {awaitingDoses.map(dose => (
-        <DoseCard
-          key={dose.key}
-          dose={dose}
-          isDisabled={isGuarded}
-          onLog={status => logDose(dose, status)}
+      {currentDoses.map(renderDoseCard)}
+      {laterDoses.length > 0 && <GroupLabel label="Later today" />}
+      {laterDoses.map(renderDoseCard)}
+      {awaitingDoses.length > 0 && otherDoses.length > 0 && (
+        <GroupLabel
+          label={
+            otherDoses.some(dose => dose.status === 'held')
+              ? 'Logged or on hold'
+              : 'Logged'
+          }
         />
-      ))}
+      )}
       {otherDoses.length > 0 && (
         <ListCard>
           {otherDoses.map(dose => (
@@ -89,3 +126,11 @@ export function DoseSections() {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  groupLabel: {
+    marginBottom: -SPACING.xs,
+    paddingHorizontal: SPACING.xs,
+    paddingTop: SPACING.xs,
+  },
+});

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { RADII, SPACING, TOUCH_TARGET_SIZE } from '../../config/theme';
-import { formatAge } from '../../domain/people';
+import { formatAge, getFirstName } from '../../domain/people';
 import { joinDetails } from '../../domain/text';
 import { useAppTheme } from '../../hooks/useAppTheme';
 import { usePatient } from '../../hooks/usePatient';
@@ -23,31 +23,36 @@ export function HomeHeader() {
 
   return (
     <View style={[styles.header, { backgroundColor: colors.header }]}>
-      <View style={styles.topRow}>
-        <Touchable
-          aria-label={`${name}, ${details}. Switch child`}
-          onPress={switchPatient}
-          style={styles.patient}
-          contentStyle={styles.patientContent}
-        >
-          <Avatar name={name} tone="accent" size={52} />
-          <View style={styles.text}>
-            <View style={styles.nameRow}>
+      <View style={styles.patient}>
+        <Avatar name={name} tone="accent" size={52} />
+        <View style={styles.text}>
+          <View style={styles.nameRow}>
+            <Touchable
+              aria-label={`${name}. Switch child`}
+              onPress={switchPatient}
+              style={styles.switcher}
+              contentStyle={styles.switcherContent}
+            >
               <AppText
                 variant="screenTitle"
                 color="onHeader"
+                numberOfLines={1}
                 style={styles.name}
               >
-                {name}
+                {getFirstName(name)}
               </AppText>
               <Icon name="chevron-down" color="onHeader" />
-            </View>
-            <AppText variant="secondary" color="onHeaderVariant">
-              {details}
-            </AppText>
+            </Touchable>
+            <SyncIndicator />
           </View>
-        </Touchable>
-        <SyncIndicator />
+          <AppText
+            variant="secondary"
+            color="onHeaderVariant"
+            style={styles.details}
+          >
+            {details}
+          </AppText>
+        </View>
       </View>
       <View style={styles.chips}>
         {allergies.map(allergy => (
@@ -66,33 +71,32 @@ export function HomeHeader() {
 
 const styles = StyleSheet.create({
   header: {
-    gap: SPACING.sm,
+    gap: SPACING.xs,
     paddingHorizontal: SPACING.lg,
-    paddingTop: SPACING.sm,
     paddingBottom: SPACING.lg,
     borderBottomLeftRadius: RADII.sheet,
     borderBottomRightRadius: RADII.sheet,
   },
-  topRow: {
+  patient: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  text: { flex: 1 },
+  nameRow: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
-    columnGap: SPACING.xs,
   },
-  patient: {
-    flexGrow: 1,
-    flexBasis: 176,
+  switcher: {
+    maxWidth: '100%',
+    minWidth: TOUCH_TARGET_SIZE,
     minHeight: TOUCH_TARGET_SIZE,
     borderRadius: RADII.control,
   },
-  patientContent: {
+  switcherContent: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: SPACING.md,
+    gap: SPACING.xs,
   },
-  text: { flex: 1 },
-  nameRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
   name: { flexShrink: 1 },
+  details: { marginTop: -SPACING.sm, paddingBottom: SPACING.sm },
   chips: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
 });

@@ -31,7 +31,8 @@ export function AgendaDose({ dose }) {
   const formatters = useFormatters();
   const medication = useRecord('medication', dose.medicationId);
   const layout = useTimeLayout(formatDoseTime(dose, formatters), [
-    describeDosePattern(dose, medication),
+    (dose.doseLogs.length === 0 || dose.isUnscheduled) &&
+      describeDosePattern(dose, medication),
   ]);
   return (
     <DoseRow
@@ -57,7 +58,9 @@ export function AgendaAppointment({ appointment, date }) {
     provider?.name,
     !isSingleDay && `Ends: ${formatDayAndTime(end)}`,
   ]);
-  return <AppointmentRow appointment={appointment} {...layout} />;
+  return (
+    <AppointmentRow appointment={appointment} hasChevron={false} {...layout} />
+  );
 }
 
 const styles = StyleSheet.create({

@@ -7,7 +7,6 @@ import { addDays, countDaysBetween } from '../../domain/dates';
 import { useAppTheme } from '../../hooks/useAppTheme';
 import { useDialogs } from '../../hooks/useDialogs';
 import { useToday } from '../../hooks/useToday';
-import { AppButton } from '../common/AppButton';
 import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
 import { IconButton } from '../common/IconButton';
@@ -17,6 +16,7 @@ import { WEEK_STRIP_HEIGHT, WeekStripDay } from './WeekStripDay';
 // `WeekCalendar` holds 50 weeks on either side of its first date and reads its width and theme
 // once, so it is remounted for each period of this length, and for a new width or theme.
 const PERIOD_DAY_COUNT = 26 * 7;
+const MAXIMUM_TEXT_SCALE = 1.3;
 
 function WeekControls({ selectedDate, onSelect }) {
   const { pickDate } = useDialogs();
@@ -40,21 +40,29 @@ function WeekControls({ selectedDate, onSelect }) {
       <Touchable
         aria-label={`${month}. Go to a date`}
         onPress={goToDate}
-        style={styles.month}
-        contentStyle={styles.monthContent}
+        style={[styles.textButton, styles.month]}
+        contentStyle={styles.textButtonContent}
       >
-        <AppText variant="rowTitle" maxFontSizeMultiplier={1.3}>
+        <AppText variant="rowTitle" maxFontSizeMultiplier={MAXIMUM_TEXT_SCALE}>
           {month}
         </AppText>
         <Icon name="chevron-down" size={20} />
       </Touchable>
       {selectedDate !== today && (
-        <AppButton
-          label="Today"
-          accessibilityLabel="Go to today"
-          variant="text"
+        <Touchable
+          aria-label="Go to today"
           onPress={() => onSelect(today)}
-        />
+          style={styles.textButton}
+          contentStyle={styles.textButtonContent}
+        >
+          <AppText
+            variant="button"
+            color="primary"
+            maxFontSizeMultiplier={MAXIMUM_TEXT_SCALE}
+          >
+            Today
+          </AppText>
+        </Touchable>
       )}
       <IconButton
         icon="chevron-left"
@@ -121,15 +129,12 @@ const styles = StyleSheet.create({
     paddingLeft: SPACING.md,
     paddingRight: SPACING.xs,
   },
-  month: {
-    height: TOUCH_TARGET_SIZE,
-    marginRight: 'auto',
-    borderRadius: RADII.control,
-  },
-  monthContent: {
+  month: { marginRight: 'auto' },
+  textButton: { height: TOUCH_TARGET_SIZE, borderRadius: RADII.control },
+  textButtonContent: {
     flexDirection: 'row',
     alignItems: 'center',
-    paddingLeft: SPACING.sm,
+    paddingHorizontal: SPACING.sm,
   },
   calendar: {
     flex: 0,

@@ -25,8 +25,8 @@ export function WeekStripDay({ date: dateData, onPress }) {
   const isSelected = date === selectedDate;
   const isToday = date === today;
   const label = [
-    isToday && 'Today',
-    formatDate(date, 'dddd, MMMM D'),
+    formatDate(date, 'ddd D MMMM'),
+    isToday && 'today',
     count > 0 && formatCount(count, 'appointment'),
     isSelected && 'selected',
   ];
@@ -42,12 +42,12 @@ export function WeekStripDay({ date: dateData, onPress }) {
       // The library also renders the weeks on either side of the visible one.
       aria-hidden={getWeekStart(date) !== getWeekStart(selectedDate)}
       onPress={() => onPress(dateData)}
-      style={[
-        styles.day,
+      style={styles.day}
+      contentStyle={[
+        styles.content,
         isToday && { backgroundColor: colors.primaryContainer },
         isSelected && { backgroundColor: colors.primary },
       ]}
-      contentStyle={styles.content}
     >
       <AppText variant="secondary" {...textProps}>
         {formatDate(date, 'ddd')}
@@ -68,6 +68,13 @@ const styles = StyleSheet.create({
     height: WEEK_STRIP_HEIGHT,
     borderRadius: RADII.card,
   },
-  content: { alignItems: 'center', justifyContent: 'center', paddingTop: 4 },
+  content: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    marginHorizontal: 2,
+    paddingTop: 4,
+    borderRadius: RADII.card,
+    overflow: 'hidden',
+  },
   dot: { width: 6, height: 6, marginTop: 2, borderRadius: RADII.pill },
 });

@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
-import { AppButton } from '../../components/common/AppButton';
 import { AppText } from '../../components/common/AppText';
 import { Banner } from '../../components/common/Banner';
 import { ListCard } from '../../components/common/ListCard';
@@ -40,7 +39,7 @@ function HoldBanner({ dose }) {
       message={[
         `From: ${formatDayAndTime(hold.startsAt)}`,
         `Until: ${hold.endsAt ? formatDayAndTime(hold.endsAt) : 'someone resumes it'}`,
-        hold.note,
+        hold.note && `“${hold.note}”`,
       ]
         .filter(Boolean)
         .join('\n')}
@@ -57,7 +56,7 @@ export function DoseDetailSheet({ route }) {
   if (!dose) {
     return <MissingDoseSheet />;
   }
-  const { doseLogs, medicationId } = dose;
+  const { doseLogs } = dose;
   const duplicate = findUnansweredDuplicate(doseLogs);
 
   function closeIfDoseIsGone() {
@@ -106,22 +105,6 @@ export function DoseDetailSheet({ route }) {
         </ListCard>
       )}
       <DoseDetailActions dose={dose} />
-      {medication && (
-        <AppButton
-          label="See the medication"
-          accessibilityLabel={`See the medication: ${medication.name}`}
-          icon="pill"
-          variant="text"
-          onPress={() => {
-            navigation.goBack();
-            navigation.navigate(
-              'MedicationDetail',
-              { medicationId },
-              { pop: true },
-            );
-          }}
-        />
-      )}
     </Sheet>
   );
 }

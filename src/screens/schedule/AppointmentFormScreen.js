@@ -7,10 +7,10 @@ import { DateTimeField } from '../../components/forms/DateTimeField';
 import { FormScreen } from '../../components/forms/FormScreen';
 import { SelectField } from '../../components/forms/SelectField';
 import { TextField } from '../../components/forms/TextField';
+import { ConflictNotice } from '../../components/sync/ConflictNotice';
 import { APPOINTMENT_TYPES } from '../../config/labels';
 import { addMinutes, countMinutesBetween } from '../../domain/dates';
-import { useAction } from '../../hooks/useAction';
-import { useDialogs } from '../../hooks/useDialogs';
+import { useFormDeletion } from '../../hooks/useFormDeletion';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useNow } from '../../hooks/useNow';
 import { usePatient } from '../../hooks/usePatient';
@@ -60,17 +60,19 @@ function ProviderField() {
 /** The `AppointmentForm` route: adds an appointment on `date`, or edits `appointmentId`. */
 export function AppointmentFormScreen({ route }) {
   const { appointmentId, date } = route.params ?? {};
-  const navigation = useNavigation();
   const { id: patientId, timeZone } = usePatient();
   const { records } = useServices();
-  const { confirm } = useDialogs();
   const { showSnackbar } = useSnackbar();
   const { formatDayAndTime } = useFormatters();
-  const [runAction] = useAction();
   const now = useNow();
   const storedAppointment = useRecord(entityType, appointmentId);
   const [appointment] = useState(storedAppointment);
-  const [isDeleting, setIsDeleting] = useState(false);
+  const { deleteRecord, isDeleting, isDeleted } = useFormDeletion(
+    entityType,
+    appointment,
+  );
+  const isDeletedElsewhere =
+    appointment && !storedAppointment && !isDeleting && !isDeleted;
   const form = useSchemaForm(
     FORM_SCHEMA,
     toAppointmentFormValues(appointment, { date, now, timeZone }),
@@ -90,23 +92,15 @@ export function AppointmentFormScreen({ route }) {
     } else {
       await records.createRecord({ patientId, entityType, fields });
     }
-    showSnackbar(`Saved: ${formatDayAndTime(fields.start)}`);
+    showSnackbar(`Appointment saved: ${formatDayAndTime(fields.start)}`);
   }
 
-  async function deleteAppointment() {
-    const isConfirmed = await confirm({
+  function deleteAppointment() {
+    deleteRecord({
       title: 'Delete this appointment?',
       message: `${appointment.title} (${formatDayAndTime(appointment.start)}) will be deleted for everyone on the team.`,
-      confirmLabel: 'Delete',
-      isDestructive: true,
+      snackbarMessage: 'Appointment deleted',
     });
-    if (isConfirmed) {
-      form.reset();
-      setIsDeleting(true);
-      await records.deleteRecord({ entityType, record: appointment });
-      showSnackbar('Appointment deleted');
-      navigation.goBack();
-    }
   }
 
   return (
@@ -114,20 +108,18 @@ export function AppointmentFormScreen({ route }) {
       title={appointment ? 'Edit appointment' : 'Add appointment'}
       form={form}
       onSubmit={saveAppointment}
+      shouldConfirmDiscard={!isDeleted}
       submitLabel="Save appointment"
     >
-      {appointment && !storedAppointment && !isDeleting && (
+      <ConflictNotice entityType={entityType} entityId={appointmentId} />
+      {isDeletedElsewhere && (
         <Banner
           tone="warning"
           message="Another caregiver deleted this appointment. Saving adds it again."
           isAnnounced
         />
       )}
-      <TextField
-        name="title"
-        label="Title"
-        placeholder="Clinic visit and labs"
-      />
+      <TextField name="title" label="Title" placeholder="What is it for?" />
       <ChipField name="type" label="Type" options={TYPE_OPTIONS} />
       <DateTimeField name="start" label="Starts" onChange={moveEnd} />
       <DateTimeField name="end" label="Ends" />
@@ -143,7 +135,7 @@ export function AppointmentFormScreen({ route }) {
           label="Delete appointment"
           icon="trash-can-outline"
           variant="destructiveText"
-          onPress={() => runAction(deleteAppointment)}
+          onPress={deleteAppointment}
         />
       )}
     </FormScreen>

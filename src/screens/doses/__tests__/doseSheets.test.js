@@ -63,7 +63,7 @@ describe('dose detail', () => {
   test('saves a corrected time', async () => {
     const family = await openGivenDose();
 
-    await press(/^Edit time/);
+    await press(/^Edit the details/);
     await pickValue(/^Given at, time/, '07:45');
     await press('Save changes');
 
@@ -75,7 +75,7 @@ describe('dose detail', () => {
   test('refuses a time in the future beside its field', async () => {
     await openGivenDose();
 
-    await press(/^Edit time/);
+    await press(/^Edit the details/);
     await pickValue(/^Given at, time/, '20:02');
     await press('Save changes');
 
@@ -85,7 +85,7 @@ describe('dose detail', () => {
   test('a vomited dose stays given, with its note', async () => {
     const family = await openGivenDose();
 
-    await press(/^Edit time/);
+    await press(/^Edit the details/);
     await press('Vomited', 'radio');
     await fill('Note (optional)', 'After ten minutes');
     await press('Save changes');
@@ -129,7 +129,7 @@ describe('dose detail', () => {
     await renderApp(family);
 
     await press(/^Ondansetron$/);
-    await press(/^Edit time/);
+    await press(/^Edit the details/);
     await pickValue(/^Given at, date/, '2027-01-07');
     await press('Save changes');
 

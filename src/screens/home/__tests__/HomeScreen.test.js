@@ -93,7 +93,7 @@ describe('logging', () => {
     await press(MORNING_GIVEN);
 
     expect(screen.getAllByText(/storage|space/i)).not.toHaveLength(0);
-    expect(screen.queryByText(/logged as given/)).not.toBeOnTheScreen();
+    expect(screen.queryByText('Undo')).not.toBeOnTheScreen();
     expect(
       screen.getByLabelText(MORNING_GIVEN, { includeHiddenElements: true }),
     ).toBeOnTheScreen();
