@@ -1,6 +1,7 @@
 import { beforeEach, expect, test, vi } from 'vitest';
 import { createEmailOutbox } from '../src/services/emailOutbox.js';
-import { createEmailAddress, setUpTestServer } from './support/testServer.js';
+import { createEmailAddress } from './support/scenarios.js';
+import { setUpTestServer } from './support/testServer.js';
 
 const MESSAGE = { subject: 'Subject', text: 'Text', html: '<p>Text</p>' };
 

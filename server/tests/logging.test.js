@@ -3,7 +3,8 @@ import { beforeEach, expect, onTestFinished, test, vi } from 'vitest';
 import { createLogger } from '../src/config/logger.js';
 import { buildCreate } from './support/apiClient.js';
 import { createRouteSample, ROUTE_NAMES } from './support/routeSamples.js';
-import { createEmailAddress, setUpTestServer } from './support/testServer.js';
+import { createEmailAddress } from './support/scenarios.js';
+import { setUpTestServer } from './support/testServer.js';
 
 const entries = [];
 const stream = new PassThrough().on('data', line =>

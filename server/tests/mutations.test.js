@@ -323,6 +323,19 @@ describe('mutation time', () => {
     },
   );
 
+  test('does not affect createdAt, which is the arrival time', async () => {
+    const now = server.clock.getNow();
+
+    const { body } = await owner.send(
+      patientId,
+      buildCreate('doseLog', {}, { updatedAt: addMinutes(now, -180) }),
+    );
+
+    expect(Date.parse(body.record.createdAt)).toBeGreaterThanOrEqual(
+      Date.parse(now),
+    );
+  });
+
   test('is capped at the present', async () => {
     expect(
       await getLoggedMinutesAgo({

@@ -198,6 +198,25 @@ describe('duplicate dose alert', () => {
     expect(await countAlerts()).toEqual([0, 0]);
   });
 
+  test('is sent when two caregivers log the same ordered repeat', async () => {
+    const { id } = await owner.createRecord(patientId, 'doseLog', {
+      administrationOutcome: 'vomited',
+    });
+    const repeat = {
+      ...LATER_TIME,
+      isDuplicateConfirmed: true,
+      duplicateOfLogId: id,
+    };
+
+    await Promise.all(
+      [owner, caregiver].map(client =>
+        client.createRecord(patientId, 'doseLog', repeat),
+      ),
+    );
+
+    expect(await countAlerts()).toEqual([1, 1]);
+  });
+
   test('is not sent for two as-needed logs', async () => {
     const fields = {
       scheduledDate: null,

@@ -1,6 +1,7 @@
 import { beforeEach, expect, test } from 'vitest';
 import { purgeExpiredData } from '../src/jobs/purgeExpiredData.js';
-import { createEmailAddress, setUpTestServer } from './support/testServer.js';
+import { createEmailAddress } from './support/scenarios.js';
+import { setUpTestServer } from './support/testServer.js';
 
 const server = setUpTestServer();
 let owner;

@@ -1,7 +1,8 @@
 import { expect, test } from 'vitest';
 import { RATE_LIMITS } from '../src/config/limits.js';
 import { getOutcome } from './support/apiClient.js';
-import { createEmailAddress, setUpTestServer } from './support/testServer.js';
+import { createEmailAddress } from './support/scenarios.js';
+import { setUpTestServer } from './support/testServer.js';
 
 const IP_LIMIT = 10;
 

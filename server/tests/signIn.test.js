@@ -6,7 +6,8 @@ import {
   getOutcome,
   requireSuccess,
 } from './support/apiClient.js';
-import { createEmailAddress, setUpTestServer } from './support/testServer.js';
+import { createEmailAddress } from './support/scenarios.js';
+import { setUpTestServer } from './support/testServer.js';
 
 const server = setUpTestServer({
   logger: Object.assign(createLogger({ level: 'error' }), { silent: true }),

@@ -2,7 +2,8 @@ import { randomUUID } from 'node:crypto';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { buildCreate, getOutcome } from './support/apiClient.js';
 import { listTablesContaining } from './support/databaseSearch.js';
-import { createEmailAddress, setUpTestServer } from './support/testServer.js';
+import { createEmailAddress } from './support/scenarios.js';
+import { setUpTestServer } from './support/testServer.js';
 import { JPEG_BYTES, validRecords } from './support/validationCases.js';
 
 const server = setUpTestServer();

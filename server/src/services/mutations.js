@@ -68,7 +68,6 @@ async function applyCreate(
     by: scope.userId,
     loggedBy: scope.userId,
     loggedAt: version.updatedAt,
-    createdAt: version.updatedAt,
     updatedAt: version.updatedAt,
     fieldVersions: createFieldVersions(version),
   });

@@ -61,6 +61,7 @@ async function readBody(response) {
 export function createApiClient(baseUrl, { token, user } = {}) {
   /** Sends `body` as JSON, or unchanged if it is a Buffer. */
   async function request(method, path, body, headers) {
+    const startTime = performance.now();
     const response = await fetch(baseUrl + path, {
       method,
       headers: {
@@ -78,6 +79,7 @@ export function createApiClient(baseUrl, { token, user } = {}) {
       status: response.status,
       headers: response.headers,
       body: await readBody(response),
+      durationMs: performance.now() - startTime,
     };
     assertDocumentedResponse(method, path, result);
     return result;

@@ -6,7 +6,7 @@ import {
   buildRegistration,
   createSoftwareAuthenticator,
 } from './softwareAuthenticator.js';
-import { createEmailAddress } from './testServer.js';
+import { createEmailAddress } from './scenarios.js';
 import { JPEG_BYTES, validRecords } from './validationCases.js';
 
 export const openApiDocument = JSON.parse(
