@@ -1,3 +1,5 @@
+import { Dimensions } from 'react-native';
+
 const TEXT_SELECTOR = '[dir="auto"], input, textarea';
 
 /**
@@ -36,9 +38,15 @@ export function simulateTextScale() {
     }
   }
 
+  // Registered before the app's listeners, which then read the changed `fontScale`.
+  Dimensions.addEventListener('change', dimensions => {
+    dimensions.window.fontScale = textScale;
+  });
+
   const observer = new MutationObserver(applyTextScale);
   return function setTextScale(scale) {
     textScale = scale;
+    window.visualViewport.dispatchEvent(new Event('resize'));
     applyTextScale();
     observer.disconnect();
     if (scale !== 1) {

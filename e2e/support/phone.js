@@ -4,6 +4,13 @@ import { expect } from '@playwright/test';
 export const PHONE_VIEWPORT = { width: 390, height: 844 };
 const SAFE_AREA_INSETS = { top: 47, bottom: 28 };
 
+// Playwright normalizes white space for a string, but not for a pattern.
+function allowNoBreakSpaces(text) {
+  return text instanceof RegExp
+    ? new RegExp(text.source.replaceAll(' ', '\\s'), text.flags)
+    : text;
+}
+
 /**
  * Opens the preview as one simulated phone with storage of its own. `deviceState` may hold
  * `platform`, `isOnline`, `uses24HourClock`, and the initial `calendar` and `notifications` states.
@@ -90,7 +97,8 @@ export async function createPhone({
     select,
     receiveCode,
     getButton,
-    getText: text => page.getByText(text).filter({ visible: true }),
+    getText: text =>
+      page.getByText(allowNoBreakSpaces(text)).filter({ visible: true }),
     press: name => getButton(name).click(),
     fill: (name, text) =>
       page.getByRole('textbox', { name, exact: true }).fill(text),

@@ -10,9 +10,21 @@ const HEADING_VARIANTS = [
   'sectionTitle',
 ];
 const MAXIMUM_HEADING_SCALE = 1.5;
+const UNIT_SPACE_PATTERN = /(\d) (AM|PM|mg|mcg|mL|°C|°F)\b/g;
+
+/** Keeps a number on the same line as its unit, so that "8:00" is never read without "PM". */
+function bindUnits(text) {
+  return text.replace(UNIT_SPACE_PATTERN, '$1\u00A0$2');
+}
 
 /** Text in a `TYPOGRAPHY` variant. `color` is a theme color token. */
-export function AppText({ variant = 'body', color, style, ...props }) {
+export function AppText({
+  variant = 'body',
+  color,
+  style,
+  children,
+  ...props
+}) {
   const { colors } = useAppTheme();
   const defaultColor = MUTED_VARIANTS.includes(variant)
     ? 'onSurfaceVariant'
@@ -28,6 +40,8 @@ export function AppText({ variant = 'body', color, style, ...props }) {
         style,
       ]}
       {...props}
-    />
+    >
+      {typeof children === 'string' ? bindUnits(children) : children}
+    </Text>
   );
 }

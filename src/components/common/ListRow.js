@@ -1,14 +1,18 @@
 import { StyleSheet, View } from 'react-native';
 import { SPACING, TOUCH_TARGET_SIZE } from '../../config/theme';
+import { useFontScale } from '../../hooks/useFontScale';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { IconTile } from './IconTile';
 import { Touchable } from './Touchable';
 
+const MINIMUM_TEXT_WIDTH = 120;
+
 /**
  * A row: `leading` or an `icon` tile, then `title`, `subtitle` and `children`. `badge` sits beside
  * the text and drops below it when space is short. `trailing` is decoration inside the pressable
- * area (by default a chevron); `action` is a button of its own outside that area.
+ * area (by default a chevron); `action` is a button of its own outside that area. Large text
+ * takes the space of the icon tile.
  */
 export function ListRow({
   title,
@@ -25,12 +29,17 @@ export function ListRow({
   children,
   ...props
 }) {
+  const { fontScale, isLargeText } = useFontScale();
   const content = (
     <>
       {leading}
-      {icon && <IconTile icon={icon} tone={isDestructive ? 'error' : tone} />}
+      {icon && !isLargeText && (
+        <IconTile icon={icon} tone={isDestructive ? 'error' : tone} />
+      )}
       <View style={styles.middle}>
-        <View style={styles.text}>
+        <View
+          style={[styles.text, { flexBasis: MINIMUM_TEXT_WIDTH * fontScale }]}
+        >
           <AppText
             variant="rowTitle"
             color={isDestructive ? 'error' : undefined}
@@ -89,6 +98,6 @@ const styles = StyleSheet.create({
     columnGap: SPACING.sm,
     rowGap: SPACING.xs,
   },
-  text: { flexGrow: 1, flexShrink: 1, flexBasis: 120, gap: 2 },
+  text: { flexGrow: 1, flexShrink: 1, gap: 2 },
   action: { marginRight: SPACING.sm, marginLeft: SPACING.xs },
 });

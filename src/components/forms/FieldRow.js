@@ -1,19 +1,20 @@
 import { Children } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../config/theme';
+import { useFontScale } from '../../hooks/useFontScale';
 
-/** Fields of equal width side by side. They stack when one would be narrower than `minimumWidth`. */
+/**
+ * Fields of equal width side by side. They stack when one would be narrower than `minimumWidth`,
+ * which grows with the text size.
+ */
 export function FieldRow({ minimumWidth = 136, children }) {
+  const flexBasis = minimumWidth * useFontScale().fontScale;
   return (
     <View style={styles.row}>
       {Children.map(
         children,
         child =>
-          child && (
-            <View style={[styles.item, { flexBasis: minimumWidth }]}>
-              {child}
-            </View>
-          ),
+          child && <View style={[styles.item, { flexBasis }]}>{child}</View>,
       )}
     </View>
   );
@@ -26,5 +27,5 @@ const styles = StyleSheet.create({
     columnGap: SPACING.sm,
     rowGap: SPACING.lg,
   },
-  item: { flexGrow: 1 },
+  item: { flexGrow: 1, flexShrink: 1 },
 });
