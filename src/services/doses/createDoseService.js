@@ -61,15 +61,17 @@ export function createDoseService({ adapters: { clock }, store, records }) {
   }
 
   /**
-   * Logs `dose` as given or skipped and resolves to the log's id. A repeated call for a timed dose
-   * resolves to the user's existing log. `fields` may set `givenAt`, the outcome and the note.
+   * Logs `dose` as given or skipped and resolves to the log's id. `fields` may set `givenAt`, the
+   * outcome and the note. Without them, a repeated call for a timed dose resolves to the user's
+   * existing log.
    */
   function logDose({ patientId, dose, status, fields }) {
     const givenAt = status === 'given' ? clock.getNow() : undefined;
     return mutex.runExclusive(() => {
-      const ownLog = dose.scheduledTime
-        ? findOwnLog({ patientId, dose, status })
-        : undefined;
+      const ownLog =
+        dose.scheduledTime && !fields
+          ? findOwnLog({ patientId, dose, status })
+          : undefined;
       return (
         ownLog?.id ??
         createLog({ patientId, dose, fields: { status, givenAt, ...fields } })

@@ -121,6 +121,15 @@ describe('dose detail', () => {
     expect(listLogs(family)).toEqual([]);
   });
 
+  test('gives way to the medication detail', async () => {
+    await openGivenDose();
+
+    await press('See the medication');
+
+    expect(screen.getByText(/3 mg every day at 8:00 AM/)).toBeOnTheScreen();
+    expect(screen.queryByText('See the medication')).not.toBeOnTheScreen();
+  });
+
   test('follows an as-needed dose whose time is corrected to another day', async () => {
     const family = createTestFamily();
     const antiemetic = buildAsNeededMedication('Ondansetron');

@@ -3,6 +3,7 @@ import {
   buildAsNeededMedication,
   buildDoseLog,
   buildMedication,
+  buildSchedule,
   parseLocalTime,
 } from '../../../../dev/testing/doseFixtures';
 import {
@@ -184,6 +185,31 @@ describe('confirmation', () => {
     ).toBeOnTheScreen();
     expect(listLogs(family)).toHaveLength(1);
   });
+});
+
+test('a lost schedule edit is shown on the dose card as well as in the notices', async () => {
+  const medication = buildMedication('Famotidine');
+  const family = createFamily('2027-01-10 08:00', [medication]);
+  const conflict = {
+    field: 'schedules',
+    storedValue: medication.schedules,
+    lostValue: [buildSchedule({ doseAmount: 6 })],
+    updatedBy: family.luis.id,
+  };
+  family.api.addNotification({
+    userId: family.dana.id,
+    patientId: family.patientId,
+    type: 'editConflict',
+    data: {
+      entityType: 'medication',
+      entityId: medication.id,
+      conflicts: [conflict],
+    },
+  });
+
+  await renderApp(family);
+
+  expect(screen.getAllByText('Updated by another caregiver.')).toHaveLength(2);
 });
 
 describe('holds', () => {
