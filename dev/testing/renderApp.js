@@ -1,5 +1,7 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { Platform, TextInput } from 'react-native';
 import { App } from '../../src/App';
+import { FakeDateTimePicker } from '../fakes/DateTimePicker';
 import { createTestPhone } from './createTestPhone';
 
 export { TEST_NOW, createTestFamily } from './createTestPhone';
@@ -34,4 +36,17 @@ export async function press(name, role = 'button') {
 export async function fill(label, text) {
   fireEvent.changeText(screen.getByLabelText(label), text);
   await advanceTime(0);
+}
+
+/** Opens the date or time picker of the button with this name and picks `value`. */
+export async function pickValue(name, value) {
+  await press(name);
+  fireEvent.changeText(
+    screen.UNSAFE_getByType(FakeDateTimePicker).findByType(TextInput),
+    value,
+  );
+  await advanceTime();
+  if (Platform.OS === 'ios') {
+    await press('Done');
+  }
 }

@@ -3,7 +3,8 @@ import { DialogContext } from '../context/contexts';
 
 /**
  * Returns dialogs that resolve to the answer after they have closed.
- * - `confirm({title, message?, confirmLabel, cancelLabel?, isDestructive?, icon?, content?})`: a boolean.
+ * - `confirm({title, message?, confirmLabel, cancelLabel?, isDestructive?, isCautionary?, icon?,
+ *   content?})`: a boolean.
  * - `chooseOption({title, message?, selectedValue?, options})`: an option's `value`, or null. An
  *   option is `{value, label, description?, icon?, tone?, avatarName?, leading?, isDestructive?}`.
  * - `pickDate({title, value, minimumDate?, maximumDate?})`: `YYYY-MM-DD`, or null.

@@ -6,7 +6,7 @@ import { Icon } from './Icon';
 import { IconTile } from './IconTile';
 import { Touchable } from './Touchable';
 
-const MINIMUM_TEXT_WIDTH = 120;
+const MINIMUM_TEXT_WIDTH = 136;
 
 /**
  * A row: `leading` or an `icon` tile, then `title`, `subtitle` and `children`. `badge` sits beside

@@ -1,9 +1,13 @@
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../config/theme';
+import { usePressGuard } from '../../hooks/usePressGuard';
 import { AppButton } from '../common/AppButton';
 import { SheetContent } from '../common/SheetContent';
 
-/** A question with one confirming and one cancelling button. */
+/**
+ * A question with one confirming and one cancelling button. `isCautionary` makes cancelling the
+ * main action, and keeps the second tap of a double tap from confirming.
+ */
 export function ConfirmDialog({
   title,
   message,
@@ -12,8 +16,11 @@ export function ConfirmDialog({
   confirmLabel,
   cancelLabel = 'Cancel',
   isDestructive = false,
+  isCautionary = false,
   onAnswer,
 }) {
+  const isGuarded = usePressGuard(null, { isInitiallyGuarded: isCautionary });
+  const confirmVariant = isDestructive ? 'destructive' : 'filled';
   return (
     <SheetContent
       icon={icon}
@@ -25,12 +32,13 @@ export function ConfirmDialog({
       <View style={styles.buttons}>
         <AppButton
           label={confirmLabel}
-          variant={isDestructive ? 'destructive' : 'filled'}
+          variant={isCautionary ? 'outlined' : confirmVariant}
+          isDisabled={isGuarded}
           onPress={() => onAnswer(true)}
         />
         <AppButton
           label={cancelLabel}
-          variant="outlined"
+          variant={isCautionary ? 'filled' : 'outlined'}
           onPress={() => onAnswer(false)}
         />
       </View>

@@ -43,9 +43,7 @@ function buildCountRow(bloodCount, name, { countUnits, drawnAtNote }) {
     notes: [
       joinDetails([
         drawnAtNote,
-        isAnc &&
-          bloodCount.isAncCalculated &&
-          'Calculated from WBC and neutrophils',
+        isAnc && bloodCount.isAncCalculated && 'Calculated',
       ]),
     ],
   };

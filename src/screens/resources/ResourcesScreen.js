@@ -2,6 +2,7 @@ import groupBy from 'lodash/groupBy';
 import { Fragment, useEffect } from 'react';
 import { useSelector } from 'react-redux';
 import { AppButton } from '../../components/common/AppButton';
+import { AppText } from '../../components/common/AppText';
 import { Banner } from '../../components/common/Banner';
 import { EmptyState } from '../../components/common/EmptyState';
 import { Icon } from '../../components/common/Icon';
@@ -16,16 +17,7 @@ import { useAdapters } from '../../hooks/useAdapters';
 import { useServices } from '../../hooks/useServices';
 import { selectResources } from '../../store/resourcesSlice';
 
-const CATEGORY_TILES = {
-  'Learn about childhood cancer': {
-    icon: 'book-open-page-variant-outline',
-    tone: 'primary',
-  },
-  'Medicines and side effects': { icon: 'pill', tone: 'info' },
-  'Support for your family': { icon: 'hand-heart-outline', tone: 'primary' },
-  'Travel, housing and money': { icon: 'home-heart', tone: 'info' },
-};
-const DEFAULT_TILE = { icon: 'earth', tone: 'neutral' };
+const getSiteName = url => url.split('/')[2].replace(/^www\./, '');
 
 function ResourceGroups({ resources }) {
   const { inAppBrowser } = useAdapters();
@@ -48,12 +40,16 @@ function ResourceGroups({ resources }) {
             <ListRow
               key={id}
               role="link"
-              {...(CATEGORY_TILES[category] ?? DEFAULT_TILE)}
+
               title={title}
               subtitle={summary}
               trailing={<Icon name="open-in-new" size={18} />}
               onPress={() => runAction(() => openResource(url))}
-            />
+            >
+              <AppText variant="chip" color="primary">
+                {getSiteName(url)}
+              </AppText>
+            </ListRow>
           ))}
         </ListCard>
       </Fragment>
