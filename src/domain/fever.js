@@ -1,20 +1,20 @@
 import isNil from 'lodash/isNil';
 import orderBy from 'lodash/orderBy';
+import round from 'lodash/round';
 import { LIMITS } from '../config/limits';
 import { addMinutes } from './dates';
-import { convertTemperature } from './temperature';
 
 export const FEVER_MESSAGE = "Fever: follow your care team's instructions";
 
 const FEVER_ALERT_MINUTES = 24 * 60;
 
-/** The fever rule, which the server repeats. `temperatureC` is compared after rounding to 0.1. */
+/** The fever rule, which the server repeats. Both temperatures are rounded to 0.1 °C first. */
 export function isFever({ kind, temperatureC }, feverThresholdC) {
   if (isNil(temperatureC)) {
     return kind === 'fever';
   }
   const thresholdC = feverThresholdC ?? LIMITS.maximumFeverThresholdC;
-  return convertTemperature(temperatureC, 'C') >= thresholdC;
+  return round(temperatureC, 1) >= round(thresholdC, 1);
 }
 
 /** Returns whether `sideEffect` is a fever now, or was reported as one under a lower threshold. */

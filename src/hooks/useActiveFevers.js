@@ -1,5 +1,5 @@
 import { useMemo } from 'react';
-import { listActiveFevers } from '../domain/fever';
+import { isFeverEntry, listActiveFevers } from '../domain/fever';
 import { useNow } from './useNow';
 import { usePatient } from './usePatient';
 import { useRecords } from './useRecords';
@@ -7,10 +7,15 @@ import { useRecords } from './useRecords';
 /** Returns the patient's fevers that the banner shows, the latest measurement first. */
 export function useActiveFevers() {
   const { feverThresholdC } = usePatient();
-  const sideEffects = useRecords('sideEffect');
   const now = useNow();
+  // No date range applies: a fever that has just arrived counts, however long ago its `at` is.
+  const sideEffects = useRecords('sideEffect');
+  const fevers = useMemo(
+    () => sideEffects.filter(entry => isFeverEntry(entry, feverThresholdC)),
+    [sideEffects, feverThresholdC],
+  );
   return useMemo(
-    () => listActiveFevers({ sideEffects, feverThresholdC, now }),
-    [sideEffects, feverThresholdC, now],
+    () => listActiveFevers({ sideEffects: fevers, feverThresholdC, now }),
+    [fevers, feverThresholdC, now],
   );
 }
