@@ -20,6 +20,9 @@ import { createDateSchema } from './fields';
 
 // The form value of a count is `{text, unit}`. `context` is `{today, countUnits, record?}`.
 
+/** The form's first number field, which shows the error of a form without any count. */
+export const NO_COUNT_ERROR_FIELD = 'wbc.text';
+
 /** Returns the `parseDecimal` options of a count that is typed in `unit`. */
 export function getCountParseOptions(unit) {
   return { isWholeNumber: unit === 'perMicroliter' };
@@ -127,11 +130,10 @@ export function createBloodCountFormSchema(context) {
       neutrophilPct: neutrophilPctSchema,
       ...mapValues(COUNT_FIELDS, (_, name) => createCountSchema(name, context)),
     })
-    .refine(
-      entered =>
-        [...COUNT_NAMES, 'neutrophilPct'].some(name => entered[name] !== null),
-      { message: 'Enter at least one count.', path: ['wbc', 'text'] },
-    )
+    .refine(entered => COUNT_NAMES.some(name => entered[name] !== null), {
+      message: 'Enter at least one count.',
+      path: NO_COUNT_ERROR_FIELD.split('.'),
+    })
     .transform(entered => ({
       ...entered,
       ...resolveFormAnc(entered, context),

@@ -11,6 +11,7 @@ import {
 } from '../../domain/bloodCounts';
 import { formatNumber } from '../../domain/numbers';
 import {
+  NO_COUNT_ERROR_FIELD,
   getCountParseOptions,
   neutrophilPctSchema,
   resolveFormAnc,
@@ -25,17 +26,24 @@ import { NumberField } from '../forms/NumberField';
  */
 export function CountField({ name, context, emptyHint, ...props }) {
   const { label, units } = COUNT_FIELDS[name];
-  const text = useWatch({ name: `${name}.text` });
+  const { field: textField } = useController({
+    name: `${name}.text`,
+    rules: { deps: [NO_COUNT_ERROR_FIELD] },
+  });
   const { field: unitField } = useController({
     name: `${name}.unit`,
-    rules: { deps: [`${name}.text`] },
+    rules: { deps: [textField.name] },
   });
   const unit = unitField.value;
-  const { value } = validateCount(name, { text, unit }, context);
+  const { value } = validateCount(
+    name,
+    { text: textField.value, unit },
+    context,
+  );
 
   return (
     <NumberField
-      name={`${name}.text`}
+      name={textField.name}
       label={label}
       hint={
         isNil(value)

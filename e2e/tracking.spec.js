@@ -1,0 +1,175 @@
+import { START_TIME, expect, test } from './support/fixtures.js';
+
+const FEVER_TITLE = "Fever: follow your care team's instructions";
+const NOTIFICATIONS_ON = { notifications: { permission: 'granted' } };
+
+async function openSegment(phone, name) {
+  await phone.openTab('Track');
+  await phone.choose(name);
+}
+
+async function logSideEffect(phone, { kind, temperature = '', note = '' }) {
+  await openSegment(phone, 'Side effects');
+  await phone.press('Add side effect');
+  await phone.choose(kind);
+  await phone.choose('Moderate');
+  await phone.fill('Temperature (optional)', temperature);
+  await phone.fill('Note (optional)', note);
+  await phone.press('Save side effect');
+}
+
+async function listRecords(phone, entityType) {
+  const { id } = await phone.select('selectCurrentPatient');
+  return phone.select('selectRecords', id, entityType);
+}
+
+async function waitUntilSynced(phone) {
+  await expect.poll(() => phone.select('selectPendingMutations')).toEqual([]);
+}
+
+async function countFeverNotifications(phone) {
+  const displayed = await phone.call(
+    'adapters.localNotifications.getDisplayed',
+  );
+  return displayed.filter(({ title }) => /fever/i.test(title)).length;
+}
+
+/** Returns a function that lists the recipients of the fever e-mails sent from now on. */
+function watchFeverEmails({ mailCatcher }) {
+  const earlierMessages = new Set(mailCatcher.getMessages());
+  return () =>
+    mailCatcher
+      .getMessages()
+      .filter(message => !earlierMessages.has(message))
+      .filter(({ subject }) => /fever/i.test(subject))
+      .flatMap(({ to }) => to);
+}
+
+test('acceptance 4: a side effect reaches the other phone within 10 s, with its author', async ({
+  openDemoPhone,
+}) => {
+  const dana = await openDemoPhone('Dana');
+  const luis = await openDemoPhone('Luis');
+  await openSegment(luis, 'Side effects');
+
+  await logSideEffect(dana, { kind: 'Nausea', note: 'After the car ride' });
+
+  await expect(
+    luis.page.getByRole('button', { name: /After the car ride/ }),
+  ).toHaveText(/Nausea · Moderate.*Dana/, { timeout: 10000 });
+});
+
+test('acceptance 5: 38.4 °C shows the banner and alerts the other caregiver once', async ({
+  openDemoPhone,
+  server,
+}) => {
+  const dana = await openDemoPhone('Dana');
+  const luis = await openDemoPhone('Luis', { deviceState: NOTIFICATIONS_ON });
+  const listEmailRecipients = watchFeverEmails(server);
+
+  await logSideEffect(dana, { kind: 'Fever', temperature: '38.4' });
+
+  await expect(dana.getText(FEVER_TITLE).last()).toBeInViewport();
+  await expect(dana.getText(/^Alert sent/).last()).toBeVisible();
+  await expect(luis.getText(FEVER_TITLE)).toBeVisible();
+  await expect.poll(() => countFeverNotifications(luis)).toBe(1);
+  await expect.poll(listEmailRecipients).toEqual(['luis@example.com']);
+});
+
+test('acceptance 6: WBC 1.2 and 30% neutrophils store an ANC of 0.36, which is low', async ({
+  openDemoPhone,
+}) => {
+  const dana = await openDemoPhone('Dana');
+  await openSegment(dana, 'Blood counts');
+  await dana.press('Add counts');
+  await dana.fill('WBC', '1.2');
+  await dana.fill('Neutrophils', '30');
+  await dana.press('Save counts');
+
+  await expect(
+    dana.page.getByRole('button', { name: /^Today Added by Dana/ }),
+  ).toContainText('Low ANC');
+  await waitUntilSynced(dana);
+  const luis = await openDemoPhone('Luis');
+  expect(await listRecords(luis, 'bloodCount')).toContainEqual(
+    expect.objectContaining({
+      drawnAt: '2027-01-10',
+      anc: 0.36,
+      isAncCalculated: true,
+    }),
+  );
+});
+
+test('acceptance 10: a mood logged offline survives a restart and syncs once', async ({
+  openDemoPhone,
+}) => {
+  const note = 'Logged in airplane mode';
+  const dana = await openDemoPhone('Dana');
+  await dana.setOnline(false);
+  await openSegment(dana, 'Mood');
+  await dana.press('Add mood');
+  await dana.choose('Good');
+  await dana.fill('Note (optional)', note);
+  await dana.press('Save mood');
+  await expect(dana.getText('Waiting to send').last()).toBeVisible();
+
+  await dana.restart();
+  await dana.setOnline(true);
+  await dana.syncNow();
+  await waitUntilSynced(dana);
+
+  for (const phone of [dana, await openDemoPhone('Luis')]) {
+    const moods = await listRecords(phone, 'moodEntry');
+    expect(moods.filter(mood => mood.note === note)).toMatchObject([
+      { score: 4 },
+    ]);
+  }
+});
+
+test('a fever logged offline shows at once, and its alert status follows the sync', async ({
+  openDemoPhone,
+}) => {
+  const dana = await openDemoPhone('Dana');
+  await dana.setOnline(false);
+  await logSideEffect(dana, { kind: 'Fever', temperature: '101' });
+  await expect(dana.getText(/has not left this phone/).last()).toBeVisible();
+
+  await dana.setOnline(true);
+  await expect(dana.getText(/^Alert sent/).last()).toBeVisible();
+});
+
+for (const tabName of ['Home', 'Track']) {
+  test(`a new fever scrolls ${tabName} back to the banner`, async ({
+    openDemoPhone,
+  }) => {
+    const dana = await openDemoPhone('Dana');
+    await dana.openTab(tabName);
+    await dana.page.mouse.move(195, 500);
+    await dana.page.mouse.wheel(0, 1500);
+    await dana.createRecord('sideEffect', {
+      kind: 'fever',
+      severity: 2,
+      at: START_TIME,
+    });
+    await expect(dana.getText(FEVER_TITLE).last()).toBeInViewport();
+  });
+}
+
+test('a fever saves while the mail server is down, and its e-mail goes once afterwards', async ({
+  openDemoPhone,
+  server,
+}) => {
+  const dana = await openDemoPhone('Dana');
+  const listEmailRecipients = watchFeverEmails(server);
+  await server.mailCatcher.stop();
+  try {
+    await logSideEffect(dana, { kind: 'Fever', temperature: '38.4' });
+    await expect(dana.getText(/^Alert sent/).last()).toBeVisible();
+  } finally {
+    await server.mailCatcher.start();
+  }
+
+  await expect
+    .poll(listEmailRecipients, { timeout: 60000 })
+    .toEqual(['luis@example.com']);
+});
