@@ -1,7 +1,6 @@
 import { START_TIME, expect, test } from './support/fixtures.js';
 
 const FEVER_TITLE = "Fever: follow your care team's instructions";
-const NOTIFICATIONS_ON = { notifications: { permission: 'granted' } };
 
 async function openSegment(phone, name) {
   await phone.openTab('Track');
@@ -64,7 +63,7 @@ test('acceptance 5: 38.4 °C shows the banner and alerts the other caregiver onc
   server,
 }) => {
   const dana = await openDemoPhone('Dana');
-  const luis = await openDemoPhone('Luis', { deviceState: NOTIFICATIONS_ON });
+  const luis = await openDemoPhone('Luis');
   const listEmailRecipients = watchFeverEmails(server);
 
   await logSideEffect(dana, { kind: 'Fever', temperature: '38.4' });

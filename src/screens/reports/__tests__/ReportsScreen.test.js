@@ -37,7 +37,7 @@ test("a count's chart has a text alternative", async () => {
   expect(
     screen.getByRole('image', { name: /^ANC chart/ }),
   ).toHaveAccessibleName(
-    'ANC chart. From 0.82 ×10³/µL on Dec 28 to 0 ×10³/µL on Jan 8. Lowest 0 ×10³/µL on Jan 8. Highest 0.82 ×10³/µL on Dec 28',
+    'ANC chart. From 0.82 ×10³/µL on Dec 28, 2026 to 0 ×10³/µL on Jan 8. Lowest 0 ×10³/µL on Jan 8. Highest 0.82 ×10³/µL on Dec 28, 2026',
   );
 });
 
