@@ -2,17 +2,23 @@ import { readBody } from './createApiClient';
 
 /** @typedef {import('./schema').components['schemas']} Schemas */
 
-// A full page is large for a hospital's guest network.
-const PAGE_TIMEOUT_MILLISECONDS = 60000;
+// A large page needs longer on a hospital's guest network. A small one keeps the default timeout,
+// since a stalled request delays the other caregivers' entries.
+const LARGE_PAGE_CHANGE_COUNT = 100;
+const LARGE_PAGE_TIMEOUT_MILLISECONDS = 60000;
 
 /**
  * Fetches the next page of changes after revision `since`.
  * @returns {Promise<Schemas['SyncPage']>}
  */
-export async function fetchChanges(apiClient, patientId, since) {
+export async function fetchChanges(
+  apiClient,
+  { patientId, since, headRevision },
+) {
+  const isLargePage = headRevision - since > LARGE_PAGE_CHANGE_COUNT;
   const response = await apiClient.get(`/patients/${patientId}/sync`, {
     params: { since },
-    timeout: PAGE_TIMEOUT_MILLISECONDS,
+    ...(isLargePage && { timeout: LARGE_PAGE_TIMEOUT_MILLISECONDS }),
   });
   return readBody(
     response,

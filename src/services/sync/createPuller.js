@@ -21,11 +21,14 @@ export function createPuller({
 
   /** Resolves to whether the pull is finished. */
   async function pullPage(patientId) {
-    const since = getCursor(patientId);
+    const { cursor: since, headRevision } = selectPatientSyncState(
+      store.getState(),
+      patientId,
+    );
     const applyResponse = requestGuard.beginRequest();
     let page;
     try {
-      page = await fetchChanges(apiClient, patientId, since);
+      page = await fetchChanges(apiClient, { patientId, since, headRevision });
     } catch (error) {
       if (!isMembershipError(error)) {
         throw error;

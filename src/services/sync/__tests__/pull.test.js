@@ -11,6 +11,7 @@ import {
 import { TEST_NOW } from '../../../../dev/testing/createTestPhone';
 import {
   selectLoadingPatients,
+  selectPatientSyncState,
   selectPatients,
   selectSyncStatus,
 } from '../../../store/selectors';
@@ -169,4 +170,26 @@ test('a head revision below the cursor counts as a restore', async () => {
   });
   await phone.syncNow();
   expect(phone.getNotices()).toMatchObject([{ id: 'serverRestored' }]);
+});
+
+test.each([
+  [1, 15000],
+  [500, 60000],
+])('a pull of %i changes has a timeout of %i ms', async (count, timeout) => {
+  const { phone, addRecord } = await createSyncScenario();
+  times(count, () => addRecord('moodEntry', MOOD));
+  const handler = jest.fn(({ forward }) => forward());
+  phone.intercept(SYNC_REQUEST, handler);
+  await phone.syncNow();
+  expect(handler.mock.calls[0][0].config.timeout).toBe(timeout);
+});
+
+test('a page that ends before the cursor does not move it back', async () => {
+  const { phone, patientId, addRecord } = await createSyncScenario();
+  const { cursor } = phone.select(selectPatientSyncState, patientId);
+  addRecord('moodEntry', MOOD);
+  const data = { changes: [], cursor: 1, hasMore: false };
+  phone.replaceResponses(SYNC_REQUEST, { status: 200, data });
+  await phone.syncNow();
+  expect(phone.select(selectPatientSyncState, patientId).cursor).toBe(cursor);
 });
