@@ -21,8 +21,10 @@ export async function chooseOption({ page }, label) {
   const option = page
     .getByRole('dialog')
     .getByRole('button', { name: new RegExp(`^${label}(,|$)`) });
+  const element = await option.elementHandle();
   await option.click();
-  await expect(option).toBeHidden();
+  // The element, because the next dialog may have an option that matches too.
+  await element.waitForElementState('hidden');
 }
 
 /** Fills the given fields of the medication form's only schedule, as labeled on the screen. */

@@ -1,3 +1,4 @@
+import maxBy from 'lodash/maxBy';
 import sortBy from 'lodash/sortBy';
 import uniq from 'lodash/uniq';
 import { addDays, countDaysBetween } from './dates';
@@ -45,7 +46,7 @@ export function findSameNameMedication({ medication, medications, today }) {
 
 /**
  * Returns why `medication`, as it would be saved, needs a confirmation as oral methotrexate:
- * `{type: 'asNeeded'}`, `{type: 'closeDays', dates}` with two days less than a week apart, or null.
+ * `{type: 'asNeeded'}`, `{type: 'closeDays', dates}` with the dose days of its fullest week, or null.
  * It counts the schedules of other active entries and the `doseLogs` of the past week.
  */
 export function findMethotrexateWarning(context) {
@@ -66,14 +67,19 @@ export function findMethotrexateWarning(context) {
       ...listPatternDays(schedules, fromDate).map(day => day.date),
     ]),
   );
-  const index = dates.findIndex(
-    (date, dateIndex) =>
-      dateIndex > 0 &&
-      date >= today &&
-      countDaysBetween(dates[dateIndex - 1], date) <
-        METHOTREXATE_INTERVAL_DAY_COUNT,
+  const weeks = dates.map((firstDate, index) =>
+    dates
+      .slice(index, index + METHOTREXATE_INTERVAL_DAY_COUNT)
+      .filter(
+        date =>
+          countDaysBetween(firstDate, date) < METHOTREXATE_INTERVAL_DAY_COUNT,
+      ),
   );
-  return index === -1
-    ? null
-    : { type: 'closeDays', dates: dates.slice(index - 1, index + 1) };
+  const fullestWeek = maxBy(
+    weeks.filter(week => week.at(-1) >= today),
+    'length',
+  );
+  return fullestWeek?.length > 1
+    ? { type: 'closeDays', dates: fullestWeek }
+    : null;
 }

@@ -1,7 +1,11 @@
 import max from 'lodash/max';
 import sortBy from 'lodash/sortBy';
-import { listLastSchedules } from './schedules';
+import { generateDoses } from './doses';
+import { clipSchedules, listLastSchedules, listNextDates } from './schedules';
 import { toLocalDate } from './timeZones';
+
+/** How many days with doses are searched for one that is neither held nor logged. */
+const NEXT_DOSE_DAY_COUNT = 14;
 
 /** Lists the schedules that are in force on `date` or later, by start date. */
 export function listCurrentSchedules(medication, date) {
@@ -59,10 +63,34 @@ export function getFinishDate(medication, timeZone) {
     : max(medication.schedules.map(schedule => schedule.endDate));
 }
 
-/** Lists the schedules that describe a medication: the current ones, or else those that ended last. */
-export function listShownSchedules(medication, today) {
+/**
+ * Lists the schedules that describe a medication: the current ones, or else those that ended last.
+ * A stop ends them on its day, so a medication that was stopped before it began has none.
+ */
+export function listShownSchedules(medication, { today, timeZone }) {
+  if (medication.stoppedAt) {
+    const stopDate = getFinishDate(medication, timeZone);
+    const schedules = clipSchedules(medication.schedules, null, stopDate);
+    return listLastSchedules(schedules);
+  }
   const schedules = listCurrentSchedules(medication, today);
   return schedules.length > 0
     ? schedules
     : listLastSchedules(medication.schedules);
+}
+
+/** Returns a medication's first dose after `now` that is due, or undefined if none is near. */
+export function findNextDose({ medication, ...context }) {
+  const today = toLocalDate(context.now, context.timeZone);
+  const dates = listNextDates(medication.schedules, today, NEXT_DOSE_DAY_COUNT);
+  return dates
+    .flatMap(date =>
+      generateDoses({
+        ...context,
+        medications: [medication],
+        fromDate: date,
+        toDate: date,
+      }),
+    )
+    .find(dose => dose.status === 'due' && dose.scheduledAt > context.now);
 }

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { parseDecimal } from '../domain/numbers';
 
 const PARSE_ERROR_MESSAGES = {
-  ambiguous: 'This can be read two ways. Which do you mean?',
+  ambiguous: 'Which do you mean?',
   negative: 'Enter the number without a minus sign.',
   has_text: 'Enter only the number, without letters or a unit.',
   not_a_number: 'Enter a number in digits.',

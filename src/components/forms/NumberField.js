@@ -1,11 +1,7 @@
 import { useController } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import { SPACING } from '../../config/theme';
-import {
-  formatNumber,
-  formatNumberInput,
-  parseDecimal,
-} from '../../domain/numbers';
+import { formatNumberInput, parseDecimal } from '../../domain/numbers';
 import { AppButton } from '../common/AppButton';
 import { AppText } from '../common/AppText';
 import { ButtonRow } from '../common/ButtonRow';
@@ -14,14 +10,15 @@ import { TextField } from './TextField';
 /**
  * A number as the text form value `name`, for a schema from `schemas/decimal.js`. `isWholeNumber`
  * and `isDotGroupingLikely` must match that schema's. An ambiguous number that fails validation
- * shows both readings as buttons, labeled by `formatCandidate`. Other props go to the `TextField`.
+ * shows both readings as buttons, labeled by `formatCandidate`, by default without the separators
+ * that caused the ambiguity. Other props go to the `TextField`.
  */
 export function NumberField({
   name,
   unit,
   isWholeNumber = false,
   isDotGroupingLikely = false,
-  formatCandidate = value => [formatNumber(value), unit].join(' ').trim(),
+  formatCandidate = value => [value, unit].join(' ').trim(),
   footer,
   ...props
 }) {

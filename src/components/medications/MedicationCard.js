@@ -1,14 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { MEDICATION_ROUTES } from '../../config/labels';
 import { SPACING } from '../../config/theme';
 import {
-  describeSchedule,
+  formatDose,
+  formatTiming,
   formatScheduleDates,
 } from '../../domain/doseFormats';
-import { getFinishDate, listShownSchedules } from '../../domain/medications';
+import { getFinishDate, listCurrentSchedules } from '../../domain/medications';
 import { formatCount, joinDetails } from '../../domain/text';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useToday } from '../../hooks/useToday';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
 import { ListRow } from '../common/ListRow';
@@ -18,36 +20,45 @@ import { MEDICATION_STATUSES, isFinished } from './statuses';
 
 const VISIBLE_SCHEDULE_COUNT = 3;
 
-function listScheduleLines(medication, formatters) {
+function ScheduleLine({ schedule }) {
+  const formatters = useFormatters();
   const { today } = formatters;
-  const schedules = listShownSchedules(medication, today);
-  const lines = schedules
-    .slice(0, VISIBLE_SCHEDULE_COUNT)
-    .map(schedule =>
-      joinDetails([
-        describeSchedule(schedule, formatters),
-        (schedule.endDate || schedule.startDate > today) &&
-          formatScheduleDates(schedule, today),
-      ]),
-    );
-  const hiddenCount = schedules.length - lines.length;
-  return hiddenCount > 0
-    ? [...lines, `and ${formatCount(hiddenCount, 'more schedule')}`]
-    : lines;
+  const hasNotableDates = schedule.endDate || schedule.startDate > today;
+  return (
+    <AppText variant="secondary">
+      <AppText variant="label" color="onSurface">
+        {formatDose(schedule.doseAmount, schedule.doseUnit)}
+      </AppText>{' '}
+      {joinDetails([
+        formatTiming(schedule, formatters),
+        hasNotableDates && formatScheduleDates(schedule, today),
+      ])}
+    </AppText>
+  );
+}
+
+function ScheduleLines({ medication }) {
+  const schedules = listCurrentSchedules(medication, useToday());
+  const hiddenCount = schedules.length - VISIBLE_SCHEDULE_COUNT;
+  return (
+    <View style={styles.lines}>
+      {schedules.slice(0, VISIBLE_SCHEDULE_COUNT).map((schedule, index) => (
+        <ScheduleLine key={index} schedule={schedule} />
+      ))}
+      {hiddenCount > 0 && (
+        <AppText variant="secondary">
+          {`and ${formatCount(hiddenCount, 'more schedule')}`}
+        </AppText>
+      )}
+    </View>
+  );
 }
 
 /** A medication in the list; a press opens its detail. */
 export function MedicationCard({ medication, status }) {
   const navigation = useNavigation();
-  const formatters = useFormatters();
+  const { timeZone, formatShortDate } = useFormatters();
   const { label, icon, tone } = MEDICATION_STATUSES[status];
-  const lines = isFinished(status)
-    ? [
-        `${label} ${formatters.formatShortDate(
-          getFinishDate(medication, formatters.timeZone),
-        )}`,
-      ]
-    : listScheduleLines(medication, formatters);
 
   return (
     <Card isPadded={false}>
@@ -62,11 +73,11 @@ export function MedicationCard({ medication, status }) {
           })
         }
       >
-        {lines.map((line, index) => (
-          <AppText key={index} variant="secondary">
-            {line}
-          </AppText>
-        ))}
+        {isFinished(status) ? (
+          <AppText variant="secondary">{`${label} ${formatShortDate(getFinishDate(medication, timeZone))}`}</AppText>
+        ) : (
+          <ScheduleLines medication={medication} />
+        )}
         {status === 'held' && (
           <StatusChip
             label={label}
@@ -82,5 +93,6 @@ export function MedicationCard({ medication, status }) {
 }
 
 const styles = StyleSheet.create({
+  lines: { gap: SPACING.xs },
   chip: { alignSelf: 'flex-start', marginTop: SPACING.xs },
 });

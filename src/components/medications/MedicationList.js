@@ -18,7 +18,7 @@ import { useMedicationStatus } from './useMedicationStatus';
 
 const SECTIONS = [
   { title: 'On hold', statuses: ['held'] },
-  { title: 'Taking now', statuses: ['active'] },
+  { title: 'Active', statuses: ['active'] },
   { title: 'Stopped or ended', statuses: ['stopped', 'ended'] },
 ];
 

@@ -14,6 +14,8 @@ import { IconTile } from '../common/IconTile';
 import { ListCard } from '../common/ListCard';
 import { PendingBadge } from '../common/PendingBadge';
 import { StatusChip } from '../common/StatusChip';
+import { TimeZoneNote } from '../doses/TimeZoneNote';
+import { NextDoseBanner } from './NextDoseBanner';
 import { MEDICATION_STATUSES, isFinished } from './statuses';
 
 function ScheduleBlock({ schedule, isCurrent }) {
@@ -36,7 +38,8 @@ function ScheduleBlock({ schedule, isCurrent }) {
 
 /** A medication's name, route and status, then `children`, then its schedules and instructions. */
 export function MedicationOverview({ medication, status, children }) {
-  const { today } = useFormatters();
+  const { today, timeZone } = useFormatters();
+  const schedules = listShownSchedules(medication, { today, timeZone });
   const route = MEDICATION_ROUTES[medication.route];
   const statusProps = MEDICATION_STATUSES[status];
   return (
@@ -55,21 +58,25 @@ export function MedicationOverview({ medication, status, children }) {
         </View>
       </View>
       {children}
-      <ListCard>
-        {listShownSchedules(medication, today).map((schedule, index) => (
-          <ScheduleBlock
-            key={index}
-            schedule={schedule}
-            isCurrent={!isFinished(status) && schedule.startDate <= today}
-          />
-        ))}
-        {medication.instructions ? (
-          <View accessible style={styles.block}>
-            <AppText variant="label">Instructions</AppText>
-            <AppText>{medication.instructions}</AppText>
-          </View>
-        ) : null}
-      </ListCard>
+      {status === 'active' && <NextDoseBanner medication={medication} />}
+      {(schedules.length > 0 || Boolean(medication.instructions)) && (
+        <ListCard>
+          {schedules.map((schedule, index) => (
+            <ScheduleBlock
+              key={index}
+              schedule={schedule}
+              isCurrent={!isFinished(status) && schedule.startDate <= today}
+            />
+          ))}
+          {medication.instructions ? (
+            <View accessible style={styles.block}>
+              <AppText variant="label">Instructions</AppText>
+              <AppText>{medication.instructions}</AppText>
+            </View>
+          ) : null}
+        </ListCard>
+      )}
+      <TimeZoneNote />
     </>
   );
 }

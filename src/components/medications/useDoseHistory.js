@@ -1,7 +1,8 @@
 import groupBy from 'lodash/groupBy';
 import min from 'lodash/min';
 import { useMemo, useState } from 'react';
-import { addDays, getIsoWeekday } from '../../domain/dates';
+import { getWeekStart } from '../../domain/agenda';
+import { addDays } from '../../domain/dates';
 import { generateDoses } from '../../domain/doses';
 import { getFinishDate } from '../../domain/medications';
 import { useNow } from '../../hooks/useNow';
@@ -11,11 +12,6 @@ import { useToday } from '../../hooks/useToday';
 import { isFinished } from './statuses';
 
 const PAGE_DAY_COUNT = 28;
-
-/** Returns the Sunday on or before `date`. */
-function getWeekStart(date) {
-  return addDays(date, -(getIsoWeekday(date) % 7));
-}
 
 /**
  * Returns a medication's past and logged doses as `weeks` of `{startDate, doses}`, newest first.

@@ -1,7 +1,7 @@
+import { UserFacingError } from '../../domain/errors';
 import { formatHoldPeriod, getDayPeriod, isDayHeld } from '../../domain/holds';
 import { listOpenHolds } from '../../domain/medications';
 import { hasDosesOn, listNextDates } from '../../domain/schedules';
-import { UserFacingError } from '../../domain/errors';
 import { useAction } from '../../hooks/useAction';
 import { useDialogs } from '../../hooks/useDialogs';
 import { useFormatters } from '../../hooks/useFormatters';
@@ -9,6 +9,7 @@ import { useNow } from '../../hooks/useNow';
 import { useRecords } from '../../hooks/useRecords';
 import { useServices } from '../../hooks/useServices';
 import { useSnackbar } from '../../hooks/useSnackbar';
+import { useHoldCreation } from './useHoldCreation';
 
 const OFFERED_DAY_COUNT = 4;
 
@@ -16,6 +17,7 @@ const OFFERED_DAY_COUNT = 4;
 export function useHoldActions(medication) {
   const { patientId, id: medicationId, name, schedules } = medication;
   const { medications } = useServices();
+  const createHold = useHoldCreation(medicationId);
   const { chooseOption, confirm, pickDate } = useDialogs();
   const { showSnackbar } = useSnackbar();
   const [runAction] = useAction();
@@ -58,16 +60,10 @@ export function useHoldActions(medication) {
         `${name} has no dose on that day (${formatDay(date)}), so nothing was skipped.`,
       );
     }
-    const holdId = await medications.holdMedication({
-      patientId,
-      medicationId,
-      fields: getDayPeriod(date, timeZone),
-    });
-    showSnackbar(`Day skipped: ${formatDay(date)}`, {
-      label: 'Undo',
-      onPress: () =>
-        runAction(() => medications.cancelHold({ patientId, holdId })),
-    });
+    await createHold(
+      getDayPeriod(date, timeZone),
+      `Day skipped: ${formatDay(date)}`,
+    );
   }
 
   async function cancelHold(hold) {

@@ -7,7 +7,7 @@ import { IconTile } from '../common/IconTile';
 import { Touchable } from '../common/Touchable';
 import { usePhotoFile } from './usePhotoFile';
 
-const TILE_SIZE = 96;
+const TILE_SIZE = 82;
 
 /** A row of tiles that wraps. */
 export function PhotoGrid({ children }) {
@@ -48,12 +48,16 @@ export function PhotoTile({ uri, status = {}, label, cornerIcon, onPress }) {
         )}
         {uri && status.icon && (
           <View style={styles.bottomCorner}>
-            <IconTile icon={status.icon} tone={status.tone} size={32} isRound />
+            <IconTile icon={status.icon} tone={status.tone} size={28} isRound />
           </View>
         )}
       </View>
       {status.label && (
-        <AppText variant="caption" style={styles.caption}>
+        <AppText
+          variant="caption"
+          maxFontSizeMultiplier={1.4}
+          style={styles.caption}
+        >
           {status.label}
         </AppText>
       )}

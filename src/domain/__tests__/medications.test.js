@@ -4,7 +4,7 @@ import {
   parseLocalTime,
 } from '../../../dev/testing/doseFixtures';
 import { formatHoldPeriod, getDayPeriod } from '../holds';
-import { getMedicationStatus } from '../medications';
+import { findNextDose, getMedicationStatus } from '../medications';
 
 const NOW = parseLocalTime('2027-01-10 23:30');
 const MEDICATION = buildMedication('Senna');
@@ -79,4 +79,17 @@ test.each([
     uses24HourClock: true,
   };
   expect(formatHoldPeriod(hold, context)).toBe(text);
+});
+
+test('findNextDose passes over a held day', () => {
+  const dose = findNextDose({
+    medication: MEDICATION,
+    medicationHolds: [
+      { medicationId: MEDICATION.id, ...getDayPeriod('2027-01-11', TIME_ZONE) },
+    ],
+    doseLogs: [],
+    timeZone: TIME_ZONE,
+    now: NOW,
+  });
+  expect(dose.scheduledDate).toBe('2027-01-12');
 });

@@ -5,15 +5,13 @@ import { DateTimeField } from '../../components/forms/DateTimeField';
 import { FormSheet } from '../../components/forms/FormSheet';
 import { SwitchField } from '../../components/forms/SwitchField';
 import { TextField } from '../../components/forms/TextField';
+import { useHoldCreation } from '../../components/medications/useHoldCreation';
 import { formatList } from '../../domain/text';
 import { useAdapters } from '../../hooks/useAdapters';
 import { useEarlierUnloggedDoses } from '../../hooks/useEarlierUnloggedDoses';
 import { useFormatters } from '../../hooks/useFormatters';
-import { usePatient } from '../../hooks/usePatient';
 import { useRecord } from '../../hooks/useRecords';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
-import { useServices } from '../../hooks/useServices';
-import { useSnackbar } from '../../hooks/useSnackbar';
 import {
   createMedicationHoldFormSchema,
   toMedicationHoldFormValues,
@@ -22,10 +20,8 @@ import {
 /** Puts a medication on hold. Params: `{medicationId}`. */
 export function MedicationHoldSheet({ route }) {
   const { medicationId } = route.params;
-  const { id: patientId } = usePatient();
   const { clock } = useAdapters();
-  const { medications } = useServices();
-  const { showSnackbar } = useSnackbar();
+  const createHold = useHoldCreation(medicationId);
   const { formatTime } = useFormatters();
   const name = useRecord('medication', medicationId)?.name ?? 'medication';
   const [openedAt] = useState(() => clock.getNow());
@@ -44,12 +40,10 @@ export function MedicationHoldSheet({ route }) {
 
   async function saveHold({ coversEarlierDoses, ...fields }) {
     const [firstDose] = coversEarlierDoses ? coverableDoses : [];
-    await medications.holdMedication({
-      patientId,
-      medicationId,
-      fields: { ...fields, startsAt: firstDose?.scheduledAt ?? startsAt },
-    });
-    showSnackbar('Hold saved');
+    await createHold(
+      { ...fields, startsAt: firstDose?.scheduledAt ?? startsAt },
+      'Hold saved',
+    );
   }
 
   return (

@@ -30,6 +30,13 @@ function describeEdit({ plan, remainingSchedules }, { formatClockTime }) {
   return `A dose is already logged today, so new times start tomorrow. ${remainder}`;
 }
 
+function formatSentence(schedule, formatters) {
+  const ending = schedule.endDate
+    ? `, through ${formatters.formatShortDate(schedule.endDate)}`
+    : '';
+  return `${describeSchedule(schedule, formatters)}${ending}.`;
+}
+
 function SummaryLines({ sentence, nextDates, note, ...textProps }) {
   const { today } = useFormatters();
   return (
@@ -62,7 +69,7 @@ export function DraftSentence({ index, medication }) {
   return (
     <Card>
       <SummaryLines
-        sentence={`${describeSchedule(schedule, formatters)}.`}
+        sentence={formatSentence(schedule, formatters)}
         nextDates={listNextDoseDates([schedule])}
       />
     </Card>
@@ -81,7 +88,7 @@ export function FormSummary({ medication }) {
     <SummaryLines
       sentence={
         schedules.length === 1
-          ? `${describeSchedule(schedules[0], formatters)}.`
+          ? formatSentence(schedules[0], formatters)
           : `${schedules.length} schedules, as shown above.`
       }
       nextDates={listNextDoseDates(plan?.schedules ?? schedules)}

@@ -2,8 +2,6 @@ import max from 'lodash/max';
 import { useWatch } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import { formatDate } from '../../../domain/dateFormats';
-import { formatDose } from '../../../domain/doseFormats';
-import { formatNumber } from '../../../domain/numbers';
 import { DOSE_UNITS, getDoseParseOptions } from '../../../schemas/schedule';
 import { AppText } from '../../common/AppText';
 import { DateField } from '../../forms/DateField';
@@ -53,7 +51,7 @@ function CycleFields({ name }) {
       <DateField
         name={`${name}.anchorDate`}
         label="Day 1 of the cycle"
-        hint="The first day of doses in the current or the next cycle."
+        hint="The first day of doses in an earlier cycle, or in the next one."
       />
     </>
   );
@@ -73,9 +71,6 @@ export function ScheduleFields({ name, minimumDate, routeField }) {
         <NumberField
           name={`${name}.doseAmount`}
           label="Dose"
-          formatCandidate={amount =>
-            doseUnit ? formatDose(amount, doseUnit) : formatNumber(amount)
-          }
           {...getDoseParseOptions(doseUnit)}
         />
         <SelectField

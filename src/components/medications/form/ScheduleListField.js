@@ -1,4 +1,5 @@
-import { useFieldArray, useFormContext } from 'react-hook-form';
+import { useEffect } from 'react';
+import { useFieldArray, useFormContext, useFormState } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../../config/theme';
 import { useAppTheme } from '../../../hooks/useAppTheme';
@@ -36,9 +37,21 @@ function ScheduleGroup({ index, onRemove, children }) {
 
 /** The route and the form's `schedules`: one without a heading, or several, each with its sentence. */
 export function ScheduleListField({ medication, minimumDate }) {
-  const { getValues } = useFormContext();
+  const { getValues, subscribe, trigger } = useFormContext();
+  const { isSubmitted } = useFormState();
   const { fields, replace, remove } = useFieldArray({ name: 'schedules' });
   const askForAddition = useScheduleAddition();
+
+  // A change to one field can resolve an error that is shown at another, such as an overlap.
+  useEffect(() => {
+    if (isSubmitted) {
+      return subscribe({
+        name: 'schedules',
+        formState: { values: true },
+        callback: () => trigger('schedules'),
+      });
+    }
+  }, [isSubmitted, subscribe, trigger]);
 
   async function addSchedule() {
     const drafts = await askForAddition(getValues('schedules'));

@@ -3,13 +3,11 @@ import { useController, useFormContext } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { LIMITS } from '../../../config/limits';
 import { SPACING } from '../../../config/theme';
-import { formatTimeZone } from '../../../domain/dateFormats';
-import { hasSameOffset } from '../../../domain/timeZones';
-import { useAdapters } from '../../../hooks/useAdapters';
 import { useDialogs } from '../../../hooks/useDialogs';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { AppButton } from '../../common/AppButton';
 import { RemovableChip } from '../../common/RemovableChip';
+import { TimeZoneNote } from '../../doses/TimeZoneNote';
 import { Field } from '../../forms/Field';
 
 /** The picker opens on the first of these that is not yet in the list. */
@@ -17,17 +15,11 @@ const INITIAL_TIMES = ['08:00', '20:00', '14:00', '12:00', '16:00', '22:00'];
 
 /** Picks the one to six distinct `HH:mm` times of the form value `name`. */
 export function TimesField({ name }) {
-  const { clock } = useAdapters();
   const { pickTime } = useDialogs();
-  const { timeZone, formatClockTime } = useFormatters();
+  const { formatClockTime } = useFormatters();
   const { setError, clearErrors } = useFormContext();
   const { field, fieldState } = useController({ name });
   const times = field.value;
-  const isPatientZone = hasSameOffset(
-    clock.getNow(),
-    timeZone,
-    clock.getTimeZone(),
-  );
 
   function changeTimes(nextTimes) {
     clearErrors(name);
@@ -52,7 +44,7 @@ export function TimesField({ name }) {
   return (
     <Field
       label="Times"
-      hint={isPatientZone ? null : formatTimeZone(timeZone)}
+      footer={<TimeZoneNote />}
       error={fieldState.error?.message}
     >
       <View style={styles.times}>

@@ -1,7 +1,7 @@
 import xor from 'lodash/xor';
 import { useController } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
-import { RADII, SPACING } from '../../../config/theme';
+import { StyleSheet, View, useWindowDimensions } from 'react-native';
+import { RADII, SPACING, TOUCH_TARGET_SIZE } from '../../../config/theme';
 import { WEEKDAY_NAMES } from '../../../domain/doseFormats';
 import { ChoiceChip } from '../../common/ChoiceChip';
 import { Field } from '../../forms/Field';
@@ -11,9 +11,17 @@ const WEEKDAYS_FROM_SUNDAY = [7, 1, 2, 3, 4, 5, 6];
 /** Picks the ISO weekdays of the form value `name`. */
 export function WeekdaysField({ name }) {
   const { field, fieldState } = useController({ name });
+  const { width, fontScale } = useWindowDimensions();
+  const fitsOneRow =
+    width - 2 * SPACING.lg >=
+    WEEKDAYS_FROM_SUNDAY.length * TOUCH_TARGET_SIZE * Math.max(1, fontScale);
   return (
     <Field error={fieldState.error?.message}>
-      <View role="group" aria-label="Days of the week" style={styles.days}>
+      <View
+        role="group"
+        aria-label="Days of the week"
+        style={fitsOneRow ? styles.row : styles.grid}
+      >
         {WEEKDAYS_FROM_SUNDAY.map(weekday => (
           <ChoiceChip
             key={weekday}
@@ -22,7 +30,7 @@ export function WeekdaysField({ name }) {
             aria-label={WEEKDAY_NAMES[weekday]}
             isSelected={field.value.includes(weekday)}
             onPress={() => field.onChange(xor(field.value, [weekday]))}
-            style={styles.day}
+            style={[styles.day, !fitsOneRow && styles.gridDay]}
             contentStyle={styles.dayContent}
           />
         ))}
@@ -32,7 +40,9 @@ export function WeekdaysField({ name }) {
 }
 
 const styles = StyleSheet.create({
-  days: { flexDirection: 'row', flexWrap: 'wrap', gap: 3 },
+  row: { flexDirection: 'row', justifyContent: 'space-between' },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+  gridDay: { minWidth: '22%' },
   day: { borderRadius: RADII.pill },
   dayContent: {
     alignItems: 'center',

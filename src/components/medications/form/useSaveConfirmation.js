@@ -7,6 +7,7 @@ import {
   findMethotrexateWarning,
   findSameNameMedication,
 } from '../../../domain/medicationWarnings';
+import { formatList } from '../../../domain/text';
 import { useAdapters } from '../../../hooks/useAdapters';
 import { useDialogs } from '../../../hooks/useDialogs';
 import { useFormatters } from '../../../hooks/useFormatters';
@@ -14,7 +15,7 @@ import { useRecords, useRecordsInRange } from '../../../hooks/useRecords';
 
 const CHECK_REQUEST = 'Check the label or ask your care team before saving.';
 
-function describeMethotrexateWarning({ type, dates }, { formatDay }) {
+function describeMethotrexateWarning({ type, dates }, { formatShortDate }) {
   return type === 'asNeeded'
     ? {
         title: 'Methotrexate as needed?',
@@ -22,9 +23,7 @@ function describeMethotrexateWarning({ type, dates }, { formatDay }) {
       }
     : {
         title: 'Methotrexate on more than one day a week?',
-        message: `It would be given by mouth on two days less than a week apart: ${dates
-          .map(formatDay)
-          .join(' and ')}.`,
+        message: `It would be given by mouth on ${dates.length} days in one week: ${formatList(dates.map(formatShortDate))}.`,
       };
 }
 
