@@ -146,13 +146,9 @@ export function createCalendarEventsClient(library) {
     );
   }
 
-  /** Resolves once the event does not exist, also if it was already deleted. */
+  /** Rejects also for an unknown `id`: the event may still exist under a new one. */
   async function removeEvent(id) {
-    // A missing event and a failed removal give the same result on both platforms.
-    const isRemoved = await callLibrary(() => library.removeEvent(id)).catch(
-      () => false,
-    );
-    if (!isRemoved && (await findEvent(id))) {
+    if (!(await callLibrary(() => library.removeEvent(id)))) {
       throw new Error(`Could not remove event id: ${id}`);
     }
   }

@@ -13,9 +13,7 @@ import { hasSameOffset, toInstant, toLocalDate } from './timeZones';
 // can also fire before the phone learns of another caregiver's log, so it never says "give".
 
 /** iOS keeps 64 scheduled notifications, and Android is reliable up to 50. */
-export const SCHEDULED_REMINDER_LIMIT = 50;
-export const REFILL_REMINDER_ID = 'refill';
-
+const SCHEDULED_REMINDER_LIMIT = 50;
 const APPOINTMENT_LEAD_MINUTES = 60;
 const REFILL_TIME = '18:00';
 
@@ -97,11 +95,11 @@ function getWindowEndRefillTime({ carePlans, reminders, now }) {
   return candidates.sort().at(-1);
 }
 
-function appendRefillReminder({ carePlans, reminders, limit, now }) {
-  const keptReminders = reminders.slice(0, limit - 1);
+function appendRefillReminder({ carePlans, reminders, now }) {
+  const keptReminders = reminders.slice(0, SCHEDULED_REMINDER_LIMIT - 1);
   // Past the limit, the refill reminder takes the time of the first reminder that does not fit.
   const at =
-    reminders[limit - 1]?.at ??
+    reminders[SCHEDULED_REMINDER_LIMIT - 1]?.at ??
     getWindowEndRefillTime({ carePlans, reminders, now });
   if (!at) {
     return keptReminders;
@@ -109,7 +107,7 @@ function appendRefillReminder({ carePlans, reminders, limit, now }) {
   return [
     ...keptReminders,
     {
-      id: REFILL_REMINDER_ID,
+      id: 'refill',
       patientId: null,
       at,
       title: 'Open Goldcrest to keep your reminders',
@@ -125,14 +123,9 @@ function appendRefillReminder({ carePlans, reminders, limit, now }) {
  * @param {object} options
  * @param {{timeZone: string, uses24HourClock: boolean}} options.phone
  * @returns {{upcoming: object[], elapsed: object[]}} `upcoming` is in time order and has at most
- *   `limit` entries. `elapsed` are the reminders whose time has come and that still apply.
+ *   50 entries. `elapsed` are the reminders whose time has come and that still apply.
  */
-export function planReminders({
-  carePlans,
-  phone,
-  now,
-  limit = SCHEDULED_REMINDER_LIMIT,
-}) {
+export function planReminders({ carePlans, phone, now }) {
   const allReminders = carePlans.flatMap(carePlan =>
     [
       ...buildDoseReminders(carePlan, phone),
@@ -144,7 +137,7 @@ export function planReminders({
     reminder => reminder.at > now,
   );
   return {
-    upcoming: appendRefillReminder({ carePlans, reminders, limit, now }),
+    upcoming: appendRefillReminder({ carePlans, reminders, now }),
     elapsed,
   };
 }

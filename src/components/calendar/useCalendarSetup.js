@@ -11,7 +11,8 @@ import { CalendarColorTile } from './CalendarColorTile';
  */
 export function useCalendarSetup() {
   const { calendar } = useServices();
-  const { calendarSync, calendarId } = useSelector(selectSettings);
+  const { calendarSync, calendarId, showMedicationNames } =
+    useSelector(selectSettings);
   const { chooseOption } = useDialogs();
   const [runAction, isChoosing] = useAction();
 
@@ -22,8 +23,7 @@ export function useCalendarSetup() {
     }
     const chosenId = await chooseOption({
       title: 'Save to which calendar?',
-      message:
-        'Anyone who can see that calendar will see your child’s first name, visits and dose times.',
+      message: `Anyone who can see that calendar will see your child’s first name, visits and ${showMedicationNames ? 'medications' : 'dose times'}.`,
       selectedValue: calendarSync ? calendarId : undefined,
       options: calendars.map(({ id, title, accountName, color }) => ({
         value: id,

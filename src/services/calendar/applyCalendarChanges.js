@@ -1,5 +1,13 @@
 import { buildLink } from '../../domain/calendarLinks';
 
+/** Returns where the event of a change can be while the change is unconfirmed. */
+function listUnconfirmedLinks({ link, event }) {
+  const isMove = event && event.start !== link.start;
+  return isMove
+    ? [link, { ...link, deviceEventId: null, start: event.start }]
+    : [link];
+}
+
 /**
  * Applies the result of `planCalendarChanges` to the device. A change that fails keeps its link, so
  * the next run retries it, and does not stop the others.
@@ -39,7 +47,7 @@ export async function applyCalendarChanges({
   // The links are stored first, so that no event is without one if the app is terminated below.
   await saveLinks([
     ...unchangedLinks,
-    ...operations.map(({ change }) => change.link),
+    ...operations.flatMap(({ change }) => listUnconfirmedLinks(change)),
   ]);
 
   const links = [...unchangedLinks];
@@ -49,7 +57,7 @@ export async function applyCalendarChanges({
     try {
       links.push(...(await apply(change)));
     } catch {
-      links.push(change.link);
+      links.push(...listUnconfirmedLinks(change));
       failureCount += 1;
     }
   }

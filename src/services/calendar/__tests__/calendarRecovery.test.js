@@ -182,6 +182,25 @@ describe('interruptions', () => {
     expect(getProblem()).toBe('syncFailed');
   });
 
+  test('a move whose link was not stored causes no duplicate after the ids change', async () => {
+    const record = family.addRecord(
+      'appointment',
+      buildAppointment({ date: '2027-04-01' }),
+    );
+    await pullChanges(phone);
+    await enableCalendarSync(phone);
+    const { keyValueStorage } = phone.adapters;
+    const fields = buildAppointment({ date: '2027-01-02' });
+    keyValueStorage.setFailure(() => getEvents()[0].start === fields.start);
+    family.api.updateRecord({ ...record, fields });
+    await pullChanges(phone);
+
+    keyValueStorage.setFailure(null);
+    deviceCalendar.replaceEventIds();
+    await syncCalendar();
+    expect(getEvents()).toHaveLength(EVENT_COUNT + 1);
+  });
+
   test('a new installation adopts the events of the previous one', async () => {
     await enableCalendarSync(phone);
     await phone.services.lifecycle.dispose();

@@ -98,6 +98,19 @@ test('a failed removal is reported and retried', async () => {
   expect(getEvents()).toEqual(foreignEvents);
 });
 
+test('ids that change during the removal leave no event behind', async () => {
+  const { removeEvent } = deviceCalendar.library;
+  jest
+    .spyOn(deviceCalendar.library, 'removeEvent')
+    .mockImplementationOnce(id => {
+      deviceCalendar.replaceEventIds();
+      return removeEvent(id);
+    });
+  await phone.services.calendar.disableSync();
+  await phone.services.calendar.syncCalendar();
+  expect(getEvents()).toHaveLength(foreignEvents.length);
+});
+
 describe('after a sign-out without calendar permission', () => {
   beforeEach(async () => {
     deviceCalendar.setPermissionAnswer('denied');

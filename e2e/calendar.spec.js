@@ -1,0 +1,95 @@
+import { createEmail, expect, test } from './support/fixtures.js';
+
+const APPOINTMENT = {
+  title: 'Clinic visit',
+  type: 'clinic',
+  start: '2027-01-12T15:00:00.000Z',
+  end: '2027-01-12T16:00:00.000Z',
+};
+
+const getToggle = ({ page }) =>
+  page.getByRole('switch', { name: 'Save to my calendar' });
+const getEvents = phone => phone.call('adapters.deviceCalendar.getEvents');
+
+async function openNewFamilyPhone(openPhone, deviceState) {
+  const phone = await openPhone({ deviceState });
+  await phone.signIn(createEmail('dana'), 'Dana');
+  await phone.createPatient();
+  await phone.openPatient('Sam');
+  return phone;
+}
+
+async function openSettings(phone) {
+  await phone.openTab('More');
+  await phone.page.getByRole('button', { name: /^Settings/ }).click();
+}
+
+async function turnSyncOn(phone) {
+  await openSettings(phone);
+  await getToggle(phone).click();
+  await phone.page.getByRole('button', { name: /^Family/ }).click();
+  await expect(phone.getText(/^Last synced/).first()).toBeVisible();
+}
+
+for (const platform of ['ios', 'android']) {
+  test(`acceptance check 7 on ${platform}: an appointment's event appears, and goes when sync is turned off`, async ({
+    openPhone,
+  }) => {
+    const phone = await openNewFamilyPhone(openPhone, { platform });
+    await turnSyncOn(phone);
+    await phone.press('Back');
+
+    await phone.openTab('Schedule');
+    await phone.page.getByRole('button', { name: /^Add/ }).first().click();
+    await phone.page.getByRole('button', { name: /^Appointment/ }).click();
+    await phone.fill('Title', 'Clinic visit');
+    await phone.page.getByRole('button', { name: /^Save/ }).click();
+    await expect
+      .poll(() => getEvents(phone))
+      .toMatchObject([{ calendarId: '2', title: 'Sam: Clinic visit' }]);
+
+    await openSettings(phone);
+    await getToggle(phone).click();
+    await expect.poll(() => getEvents(phone)).toEqual([]);
+  });
+
+  test(`acceptance check 8 on ${platform}: a denied permission returns the toggle to off with a note`, async ({
+    openPhone,
+  }) => {
+    const phone = await openNewFamilyPhone(openPhone, {
+      platform,
+      calendar: { permissionAnswer: 'denied' },
+    });
+    await openSettings(phone);
+    await getToggle(phone).click();
+    await expect(
+      phone.getText('Goldcrest can’t use your calendar'),
+    ).toBeVisible();
+    await expect(phone.getButton('Open device settings')).toBeVisible();
+    await expect(getToggle(phone)).not.toBeChecked();
+  });
+}
+
+test("another caregiver's appointment reaches the calendar by polling", async ({
+  openDemoPhone,
+}) => {
+  const dana = await openDemoPhone('Dana');
+  const luis = await openDemoPhone('Luis');
+  await turnSyncOn(dana);
+  await luis.createRecord('appointment', { ...APPOINTMENT, title: 'Echo' });
+  await expect
+    .poll(() => getEvents(dana))
+    .toContainEqual(
+      expect.objectContaining({ title: 'Sam: Echo', start: APPOINTMENT.start }),
+    );
+});
+
+test('a restart keeps the same events', async ({ openDemoPhone }) => {
+  const phone = await openDemoPhone('Dana');
+  await turnSyncOn(phone);
+  const eventsBefore = await getEvents(phone);
+  await phone.restart();
+  await phone.call('services.lifecycle.runBackgroundTask');
+  expect(eventsBefore.length).toBeGreaterThan(0);
+  expect(await getEvents(phone)).toEqual(eventsBefore);
+});
