@@ -1,3 +1,8 @@
+import {
+  fillSchedule,
+  openMedicationList,
+  saveMedication,
+} from './medicationSteps.js';
 import { createEmail, expect, test } from './support/fixtures.js';
 import {
   inviteCaregiver,
@@ -32,6 +37,38 @@ async function editDiagnosis(phone, diagnosis) {
 
 const getPatientCard = ({ page }, name) =>
   page.getByRole('button', { name: new RegExp(`^${name}`) });
+
+test('a dose logged by the owner shows on an invited device within 10 s', async ({
+  openPhone,
+}) => {
+  const dana = await openPhone();
+  const luis = await openPhone();
+  const luisEmail = createEmail('luis');
+  await signInByCode(dana, createEmail('dana'), 'Dana');
+  await addSam(dana);
+  await inviteCaregiver(dana, luisEmail);
+  await dana.press('Back');
+  await signInByCode(luis, luisEmail, 'Luis');
+  await luis.press('Accept the invitation for Sam');
+  await luis.openPatient('Sam');
+  await openMedicationList(dana);
+  await dana.press('Add a medication');
+  await dana.fill('Name', 'Dexamethasone');
+  await fillSchedule(dana, {
+    dose: '3',
+    unit: 'mg',
+    frequency: 'Daily',
+    times: ['10:00'],
+  });
+  await saveMedication(dana);
+  await dana.openTab('Home');
+
+  await pressRow(dana, 'Given: Dexamethasone');
+
+  await expect(luis.getText(/Given 9:\d\d AM by Dana/)).toBeVisible({
+    timeout: 10000,
+  });
+});
 
 test('acceptance check 1: a new patient has an allergy chip and an empty schedule', async ({
   openPhone,

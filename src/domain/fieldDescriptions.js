@@ -1,6 +1,3 @@
-import differenceWith from 'lodash/differenceWith';
-import intersectionWith from 'lodash/intersectionWith';
-import isEqual from 'lodash/isEqual';
 import sortBy from 'lodash/sortBy';
 import {
   APPOINTMENT_TYPES,
@@ -69,22 +66,8 @@ function formatSchedules(schedules, context) {
     .join('\n');
 }
 
-/** Drops the schedules that ended before `today` and are in both lists, so the difference stands out. */
-function omitSharedHistory({ lostValue, storedValue, ...conflict }, today) {
-  const sharedHistory = intersectionWith(
-    lostValue,
-    storedValue,
-    isEqual,
-  ).filter(({ endDate }) => endDate && endDate < today);
-  return {
-    ...conflict,
-    lostValue: differenceWith(lostValue, sharedHistory, isEqual),
-    storedValue: differenceWith(storedValue, sharedHistory, isEqual),
-  };
-}
-
 /** The shown fields of each entity type. The others are identifiers or follow from a shown field. */
-const FIELDS = {
+export const FIELDS = {
   patient: {
     name: defineField('Name'),
     dateOfBirth: defineField('Date of birth', formatDateValue),
@@ -174,7 +157,13 @@ function isBlank(value) {
   return value === null || value === undefined || value.length === 0;
 }
 
-function formatFieldValue({ format, emptyText }, value, record, context) {
+/** Returns the text of `value` for an entry of `FIELDS`. */
+export function formatFieldValue(
+  { format, emptyText },
+  value,
+  record,
+  context,
+) {
   return isBlank(value) ? emptyText : format(value, context, record);
 }
 
@@ -192,25 +181,4 @@ export function describeFields(
       label: field.label,
       text: formatFieldValue(field, fields[name], record, context),
     }));
-}
-
-/** Returns `{label, lostText, storedText, updatedBy}` for each conflict whose values read differently. */
-export function describeConflicts({ entityType, conflicts }, record, context) {
-  return conflicts
-    .filter(conflict => conflict.field in FIELDS[entityType])
-    .map(conflict =>
-      conflict.field === 'schedules'
-        ? omitSharedHistory(conflict, context.today)
-        : conflict,
-    )
-    .map(({ field: name, lostValue, storedValue, updatedBy }) => {
-      const field = FIELDS[entityType][name];
-      return {
-        label: field.label,
-        lostText: formatFieldValue(field, lostValue, record, context),
-        storedText: formatFieldValue(field, storedValue, record, context),
-        updatedBy,
-      };
-    })
-    .filter(({ lostText, storedText }) => lostText !== storedText);
 }

@@ -78,7 +78,7 @@ export function useMembershipActions() {
         unsentLoss,
         `${childName}’s information and reminders are removed from this phone, and you would need a new invitation to return. Entries you have sent stay.`,
       ]),
-      icon: 'exit-run',
+      icon: 'account-arrow-right-outline',
       confirmLabel: 'Leave',
       isDestructive: true,
     });

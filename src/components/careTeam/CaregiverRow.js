@@ -1,5 +1,6 @@
 import { useSelector } from 'react-redux';
 import { ROLE_LABELS } from '../../config/labels';
+import { useFontScale } from '../../hooks/useFontScale';
 import { useMembershipActions } from '../../hooks/useMembershipActions';
 import { usePatient } from '../../hooks/usePatient';
 import { selectUser } from '../../store/selectors';
@@ -14,6 +15,7 @@ export function CaregiverRow({ membership }) {
   const isUser = useSelector(state => selectUser(state)?.id === userId);
   const canManage = usePatient().role === 'owner' && !isUser;
   const { removeCaregiver, transferOwnership } = useMembershipActions();
+  const { isLargeText } = useFontScale();
   const options = [
     {
       value: () => transferOwnership(membership),
@@ -30,7 +32,11 @@ export function CaregiverRow({ membership }) {
   return (
     <ListRow
       accessible
-      leading={<Avatar name={displayName} tone={isUser ? 'primary' : 'info'} />}
+      leading={
+        !isLargeText && (
+          <Avatar name={displayName} tone={isUser ? 'primary' : 'info'} />
+        )
+      }
       title={isUser ? `${displayName} (you)` : displayName}
       subtitle={email}
       badge={

@@ -20,7 +20,7 @@ export function DepartureSection() {
     <ListCard>
       {hasOtherCaregivers && (
         <ListRow
-          icon="exit-run"
+          icon="account-arrow-right-outline"
           title="Leave this team"
           hasChevron={false}
           aria-busy={isLeaving}

@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { findOnCallProvider } from '../../domain/careTeam';
 import { sortProviders } from '../../domain/providers';
-import { joinDetails } from '../../domain/text';
 import { usePhoneCall } from '../../hooks/usePhoneCall';
 import { useRecords } from '../../hooks/useRecords';
 import { AppButton } from '../common/AppButton';
@@ -21,7 +20,7 @@ function ProviderRow({ provider, isOnCall }) {
       icon={isOnCall ? 'phone-alert-outline' : 'stethoscope'}
       tone={isOnCall ? 'error' : 'info'}
       title={name}
-      subtitle={joinDetails([specialty, phone])}
+      subtitle={specialty}
       accessibilityHint="Edits this provider"
       onPress={() => navigation.navigate('ProviderForm', { providerId })}
       action={
@@ -35,6 +34,7 @@ function ProviderRow({ provider, isOnCall }) {
         )
       }
     >
+      {phone && <AppText variant="secondary">{phone}</AppText>}
       {isOnCall && (
         <AppText variant="chip" color="error">
           Shown with fever alerts
@@ -60,7 +60,7 @@ export function ProviderSection() {
             icon="phone-plus-outline"
             tone="warning"
             title="Add the on-call number"
-            subtitle="It’s shown with fever alerts, one tap from a call"
+            subtitle="So that a fever alert has someone to call"
             onPress={() =>
               navigation.navigate('ProviderForm', { isOnCall: true })
             }

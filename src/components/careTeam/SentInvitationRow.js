@@ -1,6 +1,7 @@
 import { describeExpiry } from '../../domain/invitations';
 import { joinDetails } from '../../domain/text';
 import { useDialogs } from '../../hooks/useDialogs';
+import { useFontScale } from '../../hooks/useFontScale';
 import { useNow } from '../../hooks/useNow';
 import { usePatient } from '../../hooks/usePatient';
 import { useServices } from '../../hooks/useServices';
@@ -15,6 +16,7 @@ export function SentInvitationRow({ invitation }) {
   const { team } = useServices();
   const { confirm } = useDialogs();
   const { showSnackbar } = useSnackbar();
+  const { isLargeText } = useFontScale();
   const isOwner = usePatient().role === 'owner';
 
   async function resendInvitation() {
@@ -51,7 +53,7 @@ export function SentInvitationRow({ invitation }) {
   return (
     <ListRow
       accessible
-      leading={<IconTile icon="email-outline" isRound />}
+      leading={!isLargeText && <IconTile icon="email-outline" isRound />}
       title={email}
       subtitle={joinDetails(['Invited', describeExpiry(invitation, useNow())])}
       action={isOwner && <RowMenuButton title={email} options={options} />}

@@ -1,8 +1,7 @@
 import { useController, useFormContext, useWatch } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
 import { LIMITS } from '../../config/limits';
-import { SPACING } from '../../config/theme';
 import { addAllergy } from '../../schemas/patient';
+import { ChipRow } from '../common/ChipRow';
 import { IconButton } from '../common/IconButton';
 import { RemovableChip } from '../common/RemovableChip';
 import { TextField } from '../forms/TextField';
@@ -39,30 +38,19 @@ export function AllergyField() {
         />
       }
       footer={
-        field.value.length > 0 && (
-          <View style={styles.chips}>
-            {field.value.map(allergy => (
-              <RemovableChip
-                key={allergy}
-                label={allergy}
-                tone="error"
-                onRemove={() =>
-                  field.onChange(field.value.filter(other => other !== allergy))
-                }
-              />
-            ))}
-          </View>
-        )
+        <ChipRow>
+          {field.value.map(allergy => (
+            <RemovableChip
+              key={allergy}
+              label={allergy}
+              tone="error"
+              onRemove={() =>
+                field.onChange(field.value.filter(other => other !== allergy))
+              }
+            />
+          ))}
+        </ChipRow>
       }
     />
   );
 }
-
-const styles = StyleSheet.create({
-  chips: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    gap: SPACING.sm,
-    marginTop: SPACING.xs,
-  },
-});

@@ -13,9 +13,10 @@ import { usePatient } from '../../hooks/usePatient';
 import { usePatientOverview } from '../../hooks/usePatientOverview';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
+import { ChipRow } from '../common/ChipRow';
 import { Icon } from '../common/Icon';
+import { StatusChip } from '../common/StatusChip';
 import { PatientHeading } from './PatientHeading';
-import { StatusChipList } from './StatusChipList';
 
 function listAttentionChips({
   hasFever,
@@ -82,7 +83,11 @@ export function PatientCard({ onPress }) {
       <PatientHeading details={details}>
         <Icon name="chevron-right" />
       </PatientHeading>
-      <StatusChipList chips={chips} />
+      <ChipRow>
+        {chips.map(chip => (
+          <StatusChip key={chip.label} {...chip} />
+        ))}
+      </ChipRow>
       <View style={[styles.next, { backgroundColor: colors.background }]}>
         <Icon name={next.icon} size={18} />
         <AppText variant="secondary" style={styles.nextText}>

@@ -6,10 +6,11 @@ import { usePatient } from '../../hooks/usePatient';
 import { useToday } from '../../hooks/useToday';
 import { AppButton } from '../common/AppButton';
 import { Card } from '../common/Card';
+import { ChipRow } from '../common/ChipRow';
 import { LabeledValue } from '../common/LabeledValue';
 import { PendingBadge } from '../common/PendingBadge';
+import { AllergyChip } from './AllergyChip';
 import { PatientHeading } from './PatientHeading';
-import { StatusChipList } from './StatusChipList';
 
 /** The patient's age, diagnosis and allergies, with a button that edits them. */
 export function PatientDetailsCard() {
@@ -31,13 +32,11 @@ export function PatientDetailsCard() {
       {allergies.length === 0 && (
         <LabeledValue label="Allergies" text="None entered" />
       )}
-      <StatusChipList
-        chips={allergies.map(allergy => ({
-          label: `Allergy: ${allergy}`,
-          icon: 'alert-circle',
-          tone: 'error',
-        }))}
-      />
+      <ChipRow>
+        {allergies.map(allergy => (
+          <AllergyChip key={allergy} allergy={allergy} />
+        ))}
+      </ChipRow>
       {isPending && <PendingBadge />}
       <AppButton
         label="Edit details"

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../config/theme';
+import { useFontScale } from '../../hooks/useFontScale';
 import { usePatient } from '../../hooks/usePatient';
 import { AppText } from '../common/AppText';
 import { Avatar } from '../common/Avatar';
@@ -7,9 +8,10 @@ import { Avatar } from '../common/Avatar';
 /** The patient's avatar and name above `details`. `children` end the row. */
 export function PatientHeading({ details, children }) {
   const { name } = usePatient();
+  const { isLargeText } = useFontScale();
   return (
     <View style={styles.row}>
-      <Avatar name={name} tone="accent" size={56} />
+      {!isLargeText && <Avatar name={name} tone="accent" size={56} />}
       <View style={styles.text}>
         <AppText variant="sectionTitle">{name}</AppText>
         <AppText variant="secondary">{details}</AppText>

@@ -14,7 +14,7 @@ function RemovalCard({ notice: { id, unsentCount } }) {
       tone={unsentCount > 0 ? 'warning' : 'info'}
       icon="account-off-outline"
       title="You’re no longer on a care team"
-      message={`That child’s information was removed from this phone.${unsentText}`}
+      message={`The owner removed you or deleted the child’s information, so it has left this phone.${unsentText}`}
     />
   );
 }

@@ -1,37 +1,28 @@
-import { describeConflicts } from '../../domain/fieldDescriptions';
-import { useCaregiverName } from '../../hooks/useCaregiverName';
+import {
+  CONFLICT_MESSAGE,
+  describeConflicts,
+} from '../../domain/conflictDescriptions';
 import { useRecordDescription } from '../../hooks/useRecordDescription';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
-import { LabeledValue } from '../common/LabeledValue';
+import { ConflictValues } from './ConflictValues';
 import { DismissibleNotice } from './DismissibleNotice';
 
 /** A conflict notice: for each field, the value that stands and the user's value that it replaced. */
 export function ConflictCard({ notice }) {
-  const getCaregiverName = useCaregiverName();
   const { title, record, context } = useRecordDescription(notice);
   return (
     <DismissibleNotice
       noticeId={notice.id}
       tone="warning"
       icon="account-edit-outline"
-      title="Updated by another caregiver."
+      title={CONFLICT_MESSAGE}
       message={title}
     >
       {describeConflicts(notice, record, context).map(conflict => (
-        <Card key={conflict.label}>
+        <Card key={conflict.name}>
           <AppText variant="label">{conflict.label}</AppText>
-          <LabeledValue
-            label={`Kept, from ${getCaregiverName(conflict.updatedBy)}`}
-            text={conflict.storedText}
-            variant="rowTitle"
-          />
-          <LabeledValue
-            label="Yours, not kept"
-            text={conflict.lostText}
-            color="onSurfaceVariant"
-            selectable
-          />
+          <ConflictValues conflict={conflict} />
         </Card>
       ))}
     </DismissibleNotice>

@@ -1,15 +1,52 @@
+import { StyleSheet } from 'react-native';
+import { SPACING } from '../../config/theme';
+import {
+  CONFLICT_MESSAGE,
+  describeConflicts,
+} from '../../domain/conflictDescriptions';
 import { usePatientNotices } from '../../hooks/usePatientNotices';
+import { useRecordDescription } from '../../hooks/useRecordDescription';
+import { Banner } from '../common/Banner';
 import { ConflictCard } from './ConflictCard';
+import { ConflictValues } from './ConflictValues';
 
-/** The conflicts of one record; with `field`, only those that include that field. */
+function FieldConflictNote({ notice, field }) {
+  const { record, context } = useRecordDescription(notice);
+  const conflict = describeConflicts(notice, record, context).find(
+    ({ name }) => name === field,
+  );
+  return (
+    conflict && (
+      <Banner
+        tone="warning"
+        icon="account-edit-outline"
+        message={CONFLICT_MESSAGE}
+        style={styles.note}
+      >
+        <ConflictValues conflict={conflict} />
+      </Banner>
+    )
+  );
+}
+
+/** The conflicts of one record. With `field`, only that field's, as a note that fits inside a card. */
 export function ConflictNotice({ entityType, entityId, field }) {
   return usePatientNotices()
     .filter(
       notice =>
         notice.type === 'conflict' &&
         notice.entityType === entityType &&
-        notice.entityId === entityId &&
-        (!field || notice.conflicts.some(conflict => conflict.field === field)),
+        notice.entityId === entityId,
     )
-    .map(notice => <ConflictCard key={notice.id} notice={notice} />);
+    .map(notice =>
+      field ? (
+        <FieldConflictNote key={notice.id} notice={notice} field={field} />
+      ) : (
+        <ConflictCard key={notice.id} notice={notice} />
+      ),
+    );
 }
+
+const styles = StyleSheet.create({
+  note: { gap: SPACING.sm, padding: SPACING.md },
+});

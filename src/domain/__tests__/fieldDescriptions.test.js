@@ -1,6 +1,7 @@
 import validationCases from '../../../server/tests/validationCases.json';
 import { resolveCountUnits } from '../bloodCounts';
-import { describeConflicts, describeFields } from '../fieldDescriptions';
+import { describeConflicts } from '../conflictDescriptions';
+import { describeFields } from '../fieldDescriptions';
 import { describeRecord } from '../recordDescriptions';
 
 const context = {
@@ -26,7 +27,7 @@ const weeklySchedule = {
 function describeConflict(entityType, field, lostValue, storedValue) {
   const conflicts = [{ field, lostValue, storedValue }];
   return describeConflicts({ entityType, conflicts }, {}, context).map(
-    ({ lostText, storedText }) => [lostText, storedText],
+    ({ lostText, currentText }) => [lostText, currentText],
   );
 }
 
@@ -125,7 +126,7 @@ describe('describeConflicts', () => {
     ]);
   });
 
-  test('omits past schedules that both values share', () => {
+  test('omits past schedules and dates that both values share', () => {
     const pastSchedule = {
       ...weeklySchedule,
       doseAmount: 10,
@@ -139,8 +140,34 @@ describe('describeConflicts', () => {
       [pastSchedule, { ...weeklySchedule, doseAmount: 20 }],
     );
     expect(texts).toEqual([
-      expect.stringMatching(/^15 mg.*Jan 5$/),
-      expect.stringMatching(/^20 mg.*Jan 5$/),
+      '15 mg once a week, on Tuesdays at 8:00 PM',
+      '20 mg once a week, on Tuesdays at 8:00 PM',
+    ]);
+  });
+
+  test('keeps a future startDate that both values share', () => {
+    const futureSchedule = { ...weeklySchedule, startDate: '2027-01-19' };
+    const [[lostText]] = describeConflict(
+      'medication',
+      'schedules',
+      [futureSchedule],
+      [{ ...futureSchedule, doseAmount: 20 }],
+    );
+    expect(lostText).toMatch(/from Jan 19$/);
+  });
+
+  test('shows the value of a later edit without an author', () => {
+    const conflicts = [
+      { field: 'score', lostValue: 2, storedValue: 4, updatedBy: 'luis' },
+    ];
+    expect(
+      describeConflicts(
+        { entityType: 'moodEntry', conflicts },
+        { score: 5 },
+        context,
+      ),
+    ).toMatchObject([
+      { lostText: 'Low', currentText: 'Great', updatedBy: null },
     ]);
   });
 });

@@ -55,7 +55,7 @@ export function SignInCodeScreen({ route }) {
     <AuthStep
       form={form}
       icon="email-fast-outline"
-      title="Check your e-mail"
+      title="Check your inbox"
       message={`We sent a code to ${email}.`}
     >
       <TextField
@@ -65,6 +65,7 @@ export function SignInCodeScreen({ route }) {
         keyboardType="number-pad"
         autoComplete="one-time-code"
         autoFocus
+        selectTextOnFocus
         maxFontSizeMultiplier={1.3}
         onChangeText={changeCode}
         onSubmitEditing={submission.submitForm}

@@ -1,7 +1,7 @@
 import { FormProvider } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useSelector } from 'react-redux';
+import { useSelector, useStore } from 'react-redux';
 import { EmailField } from '../../components/auth/EmailField';
 import { InlineSubmit } from '../../components/auth/InlineSubmit';
 import { SignInHero } from '../../components/auth/SignInHero';
@@ -12,13 +12,16 @@ import { LightStatusBar } from '../../components/common/LightStatusBar';
 import { FieldScrollView } from '../../components/forms/FieldScrollView';
 import { KeyboardPadding } from '../../components/forms/KeyboardPadding';
 import { SPACING } from '../../config/theme';
+import { describeUnsentLoss } from '../../domain/syncStatus';
 import { useAction } from '../../hooks/useAction';
 import { useAppTheme } from '../../hooks/useAppTheme';
+import { useDialogs } from '../../hooks/useDialogs';
 import { useFormSubmission } from '../../hooks/useFormSubmission';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { useServices } from '../../hooks/useServices';
 import { emailFormSchema } from '../../schemas/account';
 import { selectIsSessionExpired, selectUser } from '../../store/selectors';
+import { selectUnsentCounts } from '../../store/unsentSelectors';
 
 function PasskeyButton() {
   const { passkeys } = useServices();
@@ -40,16 +43,36 @@ function PasskeyButton() {
 export function SignInScreen({ navigation }) {
   const { colors } = useAppTheme();
   const insets = useSafeAreaInsets();
+  const store = useStore();
   const { session } = useServices();
+  const { confirm } = useDialogs();
   const isSessionExpired = useSelector(selectIsSessionExpired);
   const previousEmail = useSelector(state => selectUser(state)?.email);
   const form = useSchemaForm(emailFormSchema, { email: previousEmail ?? '' });
+
+  // Another account starts empty, which discards the queue of the expired session.
+  function confirmAccountChange() {
+    const unsentLoss = describeUnsentLoss(selectUnsentCounts(store.getState()));
+    return (
+      !unsentLoss ||
+      confirm({
+        title: 'Use a different account?',
+        message: `${unsentLoss} To keep everything, sign in as ${previousEmail}.`,
+        icon: 'cloud-alert-outline',
+        confirmLabel: 'Use a different account',
+        isDestructive: true,
+      })
+    );
+  }
+
   const submission = useFormSubmission({
     form,
     shouldConfirmDiscard: false,
     onSubmit: async ({ email }) => {
-      await session.requestCode(email);
-      navigation.navigate('SignInCode', { email });
+      if (email === previousEmail || (await confirmAccountChange())) {
+        await session.requestCode(email);
+        navigation.navigate('SignInCode', { email });
+      }
       // The form stays usable, for a user who comes back to correct the address.
       return false;
     },

@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { v4 as createUuid } from 'uuid';
 import { AppButton } from '../../components/common/AppButton';
 import { FormScreen } from '../../components/forms/FormScreen';
@@ -6,8 +6,7 @@ import { SwitchField } from '../../components/forms/SwitchField';
 import { TextField } from '../../components/forms/TextField';
 import { ConflictNotice } from '../../components/sync/ConflictNotice';
 import { findOnCallProvider } from '../../domain/careTeam';
-import { useAction } from '../../hooks/useAction';
-import { useDialogs } from '../../hooks/useDialogs';
+import { useFormDeletion } from '../../hooks/useFormDeletion';
 import { usePatient } from '../../hooks/usePatient';
 import { useRecord, useRecords } from '../../hooks/useRecords';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
@@ -21,13 +20,10 @@ import {
 const entityType = 'provider';
 
 /** Adds a provider, or edits or deletes the provider `providerId`. */
-export function ProviderFormScreen({ navigation, route }) {
+export function ProviderFormScreen({ route }) {
   const { providerId, isOnCall } = route.params ?? {};
   const { records } = useServices();
-  const { confirm } = useDialogs();
   const { showSnackbar } = useSnackbar();
-  const [runAction] = useAction();
-  const [isDeleted, setIsDeleted] = useState(false);
   const patient = usePatient();
   const [id] = useState(() => providerId ?? createUuid());
   const [record] = useState(useRecord(entityType, providerId));
@@ -39,13 +35,7 @@ export function ProviderFormScreen({ navigation, route }) {
     createProviderFormSchema(),
     toProviderFormValues(record, { isOnCall }),
   );
-
-  // Leaves after the render that turns off the question about unsaved changes.
-  useEffect(() => {
-    if (isDeleted) {
-      navigation.goBack();
-    }
-  }, [isDeleted, navigation]);
+  const { deleteRecord, isDeleted } = useFormDeletion(entityType, record);
 
   async function saveProvider(fields) {
     if (record) {
@@ -71,20 +61,14 @@ export function ProviderFormScreen({ navigation, route }) {
     showSnackbar('Provider saved');
   }
 
-  async function deleteProvider() {
-    const isConfirmed = await confirm({
+  function deleteProvider() {
+    deleteRecord({
       title: `Delete ${record.name}?`,
       message: record.isOnCall
         ? 'This is the on-call number. It is removed from fever alerts for every caregiver.'
         : 'The number and notes are removed for every caregiver. Appointments stay.',
-      confirmLabel: 'Delete',
-      isDestructive: true,
+      snackbarMessage: 'Provider deleted',
     });
-    if (isConfirmed) {
-      await records.deleteRecord({ entityType, record });
-      showSnackbar('Provider deleted');
-      setIsDeleted(true);
-    }
   }
 
   return (
@@ -132,7 +116,7 @@ export function ProviderFormScreen({ navigation, route }) {
           label="Delete provider"
           icon="delete-outline"
           variant="destructiveText"
-          onPress={() => runAction(deleteProvider)}
+          onPress={deleteProvider}
         />
       )}
     </FormScreen>

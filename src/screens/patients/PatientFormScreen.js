@@ -2,7 +2,7 @@ import pick from 'lodash/pick';
 import { useState } from 'react';
 import { useStore } from 'react-redux';
 import { v4 as createUuid } from 'uuid';
-import { SectionHeader } from '../../components/common/SectionHeader';
+import { AppText } from '../../components/common/AppText';
 import { FormScreen } from '../../components/forms/FormScreen';
 import { FeverFields } from '../../components/patients/FeverFields';
 import { PatientFields } from '../../components/patients/PatientFields';
@@ -96,9 +96,9 @@ function EditPatientForm() {
       onSubmit={updatePatient}
     >
       <PatientFields />
-      <SectionHeader title="Fever" />
+      <AppText variant="sectionTitle">Fever</AppText>
       <FeverFields />
-      <SectionHeader title="Dose times" />
+      <AppText variant="sectionTitle">Dose times</AppText>
       <TimeZoneField />
     </FormScreen>
   );

@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useSelector } from 'react-redux';
 import { AppButton } from '../../components/common/AppButton';
+import { AppText } from '../../components/common/AppText';
 import { EmptyState } from '../../components/common/EmptyState';
 import {
   FLOATING_BUTTON_CLEARANCE,
@@ -26,6 +27,7 @@ import {
   selectInvitations,
   selectLoadingPatients,
   selectPatients,
+  selectUser,
 } from '../../store/selectors';
 
 function FirstLoad() {
@@ -45,6 +47,28 @@ function FirstLoad() {
         isLoading={isRunning}
         onPress={() => runAction(sync.syncNow)}
       />
+    </EmptyState>
+  );
+}
+
+function NoPatients({ hasInvitations, onAddPress }) {
+  const email = useSelector(state => selectUser(state)?.email);
+  return (
+    <EmptyState
+      title="Welcome to Goldcrest"
+      message="Add your child or accept an invitation."
+    >
+      <AppButton
+        label="Add a child"
+        icon="plus"
+        variant={hasInvitations ? 'tonal' : 'filled'}
+        onPress={onAddPress}
+      />
+      {!hasInvitations && (
+        <AppText variant="secondary" style={styles.hint}>
+          {`Joining a family? Ask them to invite ${email}.`}
+        </AppText>
+      )}
     </EmptyState>
   );
 }
@@ -93,17 +117,10 @@ export function PatientsScreen({ navigation }) {
         ))}
         {!hasPatients && !hasLoaded && <FirstLoad />}
         {!hasPatients && hasLoaded && (
-          <EmptyState
-            title="Welcome to Goldcrest"
-            message="Add your child or accept an invitation."
-          >
-            <AppButton
-              label="Add a child"
-              icon="plus"
-              variant={invitations.length > 0 ? 'tonal' : 'filled'}
-              onPress={openPatientForm}
-            />
-          </EmptyState>
+          <NoPatients
+            hasInvitations={invitations.length > 0}
+            onAddPress={openPatientForm}
+          />
         )}
         {hasLoaded && <PasskeyOffer />}
       </ScrollContent>
@@ -120,4 +137,5 @@ export function PatientsScreen({ navigation }) {
 
 const styles = StyleSheet.create({
   screen: { flex: 1 },
+  hint: { marginTop: SPACING.sm, textAlign: 'center' },
 });

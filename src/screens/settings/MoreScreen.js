@@ -1,7 +1,9 @@
+import { useSelector } from 'react-redux';
 import { ListCard } from '../../components/common/ListCard';
 import { ListRow } from '../../components/common/ListRow';
 import { ScrollContent } from '../../components/common/ScrollContent';
 import { TabScreen } from '../../components/common/TabScreen';
+import { InvitationCard } from '../../components/patients/InvitationCard';
 import { PatientDetailsCard } from '../../components/patients/PatientDetailsCard';
 import { ConflictNotice } from '../../components/sync/ConflictNotice';
 import { listActiveMemberships } from '../../domain/memberships';
@@ -9,17 +11,22 @@ import { formatCount, joinDetails } from '../../domain/text';
 import { usePatient } from '../../hooks/usePatient';
 import { useRecords } from '../../hooks/useRecords';
 import { useSyncSummary } from '../../hooks/useSyncSummary';
+import { selectInvitations } from '../../store/selectors';
 
 /** The child's details, and the way to everything that has no tab. */
 export function MoreScreen({ navigation }) {
   const patient = usePatient();
   const caregiverCount = listActiveMemberships(useRecords('membership')).length;
   const providerCount = useRecords('provider').length;
+  const invitations = useSelector(selectInvitations);
   const syncSummary = useSyncSummary();
   return (
     <TabScreen title="More">
       <ScrollContent>
         <ConflictNotice entityType="patient" entityId={patient.id} />
+        {invitations.map(invitation => (
+          <InvitationCard key={invitation.id} invitation={invitation} />
+        ))}
         <PatientDetailsCard />
         <ListCard>
           <ListRow

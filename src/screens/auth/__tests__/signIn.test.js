@@ -6,6 +6,7 @@ import {
   fill,
   press,
   renderApp,
+  TEST_NOW,
 } from '../../../../dev/testing/renderApp';
 
 let family;
@@ -96,6 +97,22 @@ test('an expired session shows a note and prefills the address', async () => {
   expect(screen.getByLabelText('E-mail address')).toHaveDisplayValue(
     'dana@example.com',
   );
+});
+
+test('another address asks first while an expired session has unsent entries', async () => {
+  const { services } = await renderApp(family);
+  family.api.expireSessions();
+  services.records.createRecord({
+    patientId: family.patientId,
+    entityType: 'moodEntry',
+    fields: { score: 4, at: TEST_NOW },
+  });
+  await advanceTime(6000);
+  await fill('E-mail address', 'luis@example.com');
+  await press('E-mail me a code');
+  expect(screen.getByText(/^1 entry has not reached/)).toBeOnTheScreen();
+  await press('Cancel');
+  expect(family.api.getRequests()).not.toContain('POST /auth/code');
 });
 
 test('a phone without passkey support has no passkey button', async () => {

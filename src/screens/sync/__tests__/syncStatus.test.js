@@ -1,5 +1,8 @@
 import { screen } from '@testing-library/react-native';
-import { buildAppointment } from '../../../../dev/testing/carePlans';
+import {
+  buildAppointment,
+  buildMedication,
+} from '../../../../dev/testing/carePlans';
 import {
   advanceTime,
   createTestFamily,
@@ -25,25 +28,28 @@ async function createMoodEntry({ services }) {
   await advanceTime(POLL_MILLISECONDS);
 }
 
-function addLocationConflict() {
-  const appointment = family.addRecord('appointment', buildAppointment());
+/** Tells Dana that Luis overwrote her `lostValue` with the value in `record`. */
+function addConflict(entityType, record, field, lostValue) {
+  const conflict = {
+    field,
+    lostValue,
+    storedValue: record[field],
+    updatedBy: family.luis.id,
+  };
   family.api.addNotification({
     userId: family.dana.id,
     type: 'editConflict',
     patientId: family.patientId,
-    data: {
-      entityType: 'appointment',
-      entityId: appointment.id,
-      conflicts: [
-        {
-          field: 'location',
-          lostValue: 'Room 1',
-          storedValue: 'Room 2',
-          updatedBy: family.luis.id,
-        },
-      ],
-    },
+    data: { entityType, entityId: record.id, conflicts: [conflict] },
   });
+}
+
+function addLocationConflict() {
+  const appointment = family.addRecord(
+    'appointment',
+    buildAppointment({ location: 'Room 2' }),
+  );
+  addConflict('appointment', appointment, 'location', 'Room 1');
 }
 
 describe('the sync status screen', () => {
@@ -81,6 +87,21 @@ describe('notices', () => {
     expect(screen.getByText('Kept, from Luis')).toBeOnTheScreen();
     expect(screen.getByText('Room 2')).toBeOnTheScreen();
     expect(screen.getByText('Room 1')).toBeOnTheScreen();
+  });
+
+  test('a schedules conflict also shows on the dose card', async () => {
+    const medication = family.addRecord(
+      'medication',
+      buildMedication({ times: ['10:00'] }),
+    );
+    addConflict(
+      'medication',
+      medication,
+      'schedules',
+      buildMedication({ times: ['10:00'], doseAmount: 75 }).schedules,
+    );
+    await renderApp(family);
+    expect(screen.getAllByText('75 mg every day at 10:00 AM')).toHaveLength(2);
   });
 
   test('a dismissed conflict does not return', async () => {
