@@ -1,6 +1,7 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useContext } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { RADII, SPACING } from '../../config/theme';
+import { RADII, SPACING, TAB_BAR_HEIGHT } from '../../config/theme';
 import { SnackbarHeightContext } from '../../context/contexts';
 import { useAppTheme } from '../../hooks/useAppTheme';
 import { AppText } from './AppText';
@@ -20,7 +21,10 @@ export function FloatingButton({
 }) {
   const { colors } = useAppTheme();
   const snackbarHeight = useContext(SnackbarHeightContext);
-  const bottom = SPACING.lg + bottomInset + snackbarHeight;
+  const hasTabBar = useContext(BottomTabBarHeightContext) !== undefined;
+  // The snackbar leaves room for a tab bar on every screen.
+  const snackbarTop = snackbarHeight + (hasTabBar ? 0 : TAB_BAR_HEIGHT);
+  const bottom = SPACING.lg + bottomInset + (snackbarHeight ? snackbarTop : 0);
   return (
     <View
       style={[

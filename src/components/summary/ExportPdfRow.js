@@ -18,7 +18,7 @@ export function ExportPdfRow() {
             : 'A summary to bring to the next visit'
         }
         trailing={isExporting && <ActivityIndicator size={20} aria-hidden />}
-        aria-label="Export PDF"
+
         aria-busy={isExporting}
         onPress={exportPdf}
       />
