@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, within } from '@testing-library/react-native';
 import {
   buildDoseLog,
   buildMedication,
@@ -31,13 +31,10 @@ test('the list marks held, stopped and ended medications', async () => {
     ],
     medicationHold: [OPEN_HOLD],
   });
-  for (const name of [
-    /Senna.*On hold/,
-    /Gabapentin.*Stopped Jan 10/,
-    /Cefalexin.*Ended Jan 7/,
-  ]) {
-    expect(screen.getByRole('button', { name })).toBeOnTheScreen();
-  }
+  const getCard = name => within(screen.getByRole('button', { name }));
+  expect(getCard('Senna').getByText('On hold')).toBeOnTheScreen();
+  expect(getCard('Gabapentin').getByText('Stopped Jan 10')).toBeOnTheScreen();
+  expect(getCard('Cefalexin').getByText('Ended Jan 7')).toBeOnTheScreen();
 });
 
 describe('holds', () => {
@@ -163,8 +160,8 @@ describe('dose history', () => {
       doseLog: [buildDoseLog(SENNA, '2027-01-09 20:00')],
     });
     expect(
-      screen.getByRole('button', { name: /Yesterday, 8:00 PM.*by Dana/ }),
-    ).toBeOnTheScreen();
+      screen.getByRole('button', { name: 'Yesterday, 8:00 PM' }),
+    ).toHaveTextContent(/by Dana/);
   });
 
   test('reaches a dose that is older than the first page on request', async () => {

@@ -8,15 +8,14 @@ import {
   renderMedicationDetail,
   renderMedicationList,
 } from '../../../../dev/testing/medicationScreens';
-import { advanceTime, fill, press } from '../../../../dev/testing/renderApp';
+import {
+  advanceTime,
+  fill,
+  pickValue,
+  press,
+} from '../../../../dev/testing/renderApp';
 
 const TODAY = '2027-01-10';
-
-async function pickValue(buttonName, pickerLabel, value) {
-  await press(buttonName);
-  await fill(pickerLabel, value);
-  await press('Done');
-}
 
 async function openNewForm(records) {
   const context = await renderMedicationList(records);
@@ -31,7 +30,7 @@ async function fillDailyMedication(name) {
   await press(/^Unit/);
   await press('mg, Milligrams');
   await press('Daily', 'radio');
-  await pickValue('Add a time', 'Time', '08:00');
+  await pickValue('Add a time', '08:00');
 }
 
 describe('a new medication', () => {
@@ -80,8 +79,8 @@ describe('a new medication', () => {
 
   test('refuses a time that is already in the list', async () => {
     await openNewForm();
-    await pickValue('Add a time', 'Time', '08:00');
-    await pickValue('Add a time', 'Time', '08:00');
+    await pickValue('Add a time', '08:00');
+    await pickValue('Add a time', '08:00');
     expect(
       screen.getByText('8:00 AM is already in the list.'),
     ).toBeOnTheScreen();
@@ -90,7 +89,7 @@ describe('a new medication', () => {
   test('gets a taper step from one option and one amount', async () => {
     const { getRecords } = await openNewForm();
     await fillDailyMedication('Prednisone');
-    await pickValue(/^Last day/, 'Last day', '2027-01-12');
+    await pickValue(/^Last day/, '2027-01-12');
     await press('Add a different amount');
     await press(/^From a later date/);
     fireEvent.changeText(screen.getAllByLabelText('Dose')[1], '2');
@@ -194,7 +193,7 @@ describe('an edit', () => {
     });
     await press('Edit');
     await fill('Dose', '2');
-    await pickValue('Change 8:00 PM', 'Time', '21:00');
+    await pickValue('Change 8:00 PM', '21:00');
     expect(
       screen.getByText(/start tomorrow\. Left today: 2 mg at 8:00 PM\./),
     ).toBeOnTheScreen();
