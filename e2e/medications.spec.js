@@ -1,5 +1,4 @@
 import countBy from 'lodash/countBy.js';
-import { generateDoses } from '../src/domain/doses.js';
 import {
   addLabelPhoto,
   chooseOption,
@@ -91,20 +90,13 @@ test('the 84-day regimen entered through the screens yields 84, 12, 30 and 48 do
 
   const otherPhone = await openPhone();
   await otherPhone.signIn(email);
-  const [medications, medicationHolds] = await Promise.all(
-    ['medication', 'medicationHold'].map(entityType =>
-      otherPhone.select('selectRecords', patientId, entityType),
-    ),
+  const doses = await otherPhone.select(
+    'selectDoses',
+    patientId,
+    '2027-01-01',
+    '2027-12-31',
+    START_TIME,
   );
-  const doses = generateDoses({
-    medications,
-    medicationHolds,
-    doseLogs: [],
-    timeZone: 'America/New_York',
-    fromDate: '2027-01-01',
-    toDate: '2027-12-31',
-    now: START_TIME,
-  });
   expect(
     countBy(
       doses,
