@@ -1,6 +1,7 @@
 import { AppRegistry } from 'react-native';
 import { App } from '../../src/App';
 import { createServices } from '../../src/createServices';
+import { selectDoses } from '../../src/store/doseSelectors';
 import * as selectors from '../../src/store/selectors';
 import { createPreviewAdapters } from './createPreviewAdapters';
 import { simulateTextScale } from './textScale';
@@ -23,7 +24,7 @@ window.goldcrest = {
   adapters,
   services,
   store,
-  selectors,
+  selectors: { ...selectors, selectDoses },
   setTextScale: simulateTextScale(),
 };
 
