@@ -43,9 +43,12 @@ test("Given on the 08:00 dose stores a log with the user's name and leaves 20:00
   await expect(getDoseRow(phone, /^Dexamethasone.*8:00 PM Due$/)).toBeVisible();
   const { id: patientId } = await phone.select('selectCurrentPatient');
   const { id: userId } = await phone.select('selectUser');
-  await expect
-    .poll(() => phone.select('selectRecords', patientId, 'doseLog'))
-    .toMatchObject([{ status: 'given', loggedBy: userId, revision: 4 }]);
+  await expect.poll(() => phone.select('selectPendingMutations')).toEqual([]);
+  expect(
+    await phone.select('selectRecords', patientId, 'doseLog'),
+  ).toMatchObject([
+    { status: 'given', scheduledTime: '08:00', loggedBy: userId },
+  ]);
 });
 
 test('a due dose reads late after the clock advances 61 minutes', async ({

@@ -49,7 +49,7 @@ export function getUsualIntervalMinutes(schedules, dose) {
 }
 
 /** Returns the exclusive bounds within which another administration is too close to this one. */
-function getRecentRange({ dose, medication, givenAt }) {
+export function getRecentRange({ dose, medication, givenAt }) {
   if (!dose.scheduledTime) {
     return {
       from: addMinutes(givenAt, -AS_NEEDED_REPEAT_MINUTES),

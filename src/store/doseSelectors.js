@@ -1,17 +1,17 @@
 import { createSelector, lruMemoize, weakMapMemoize } from '@reduxjs/toolkit';
 import groupBy from 'lodash/groupBy';
+import isEqual from 'lodash/isEqual';
+import max from 'lodash/max';
 import uniqBy from 'lodash/uniqBy';
-import { addDays } from '../domain/dates';
 import {
   findUnansweredDuplicate,
   listAdministrations,
-  sortDoseLogs,
 } from '../domain/doseLogs';
 import { generateDoses, getDoseKey } from '../domain/doses';
 import {
   selectRecord,
-  selectRecordMonths,
   selectRecords,
+  selectRecordsByMonth,
   selectRecordsInRange,
 } from './selectors';
 
@@ -68,49 +68,62 @@ export const selectDoses = createDosesSelector(SHARED_CACHE_SIZE);
 // The selectors below cover the whole history. They work month by month and memoize each month,
 // so a new log costs one or two months however long the history is.
 
-const getMonthRange = weakMapMemoize(month => {
-  const firstDate = `${month}-01`;
-  return [firstDate, addDays(firstDate, 30)];
-});
+const selectLogsByMonth = (state, patientId) =>
+  selectRecordsByMonth(state, patientId, 'doseLog');
 
-function selectLogsByMonth(state, patientId) {
-  return selectRecordMonths(state, patientId, 'doseLog').map(month =>
-    selectRecordsInRange(state, patientId, 'doseLog', ...getMonthRange(month)),
-  );
-}
-
-const listDuplicateLogs = weakMapMemoize(doseLogs =>
-  Object.values(groupBy(doseLogs, getDoseKey))
+// Two logs of one dose lie in adjacent months if the time zone changed between them.
+const listMonthDuplicates = weakMapMemoize((doseLogs, nextMonthLogs = []) =>
+  Object.values(groupBy([...doseLogs, ...nextMonthLogs], getDoseKey))
     .filter(logs => logs.length > 1)
     .flatMap(logs => findUnansweredDuplicate(logs)?.doseLog ?? []),
 );
 
-const mergeDuplicateLogs = weakMapMemoize((...lists) =>
-  uniqBy(lists.flat(), getDoseKey).reverse(),
-);
+const toStableList = weakMapMemoize((...doseLogs) => doseLogs);
+
+const listDuplicates = weakMapMemoize(logsByMonth => {
+  const duplicates = logsByMonth.flatMap((logs, index) =>
+    listMonthDuplicates(logs, logsByMonth[index + 1]),
+  );
+  return toStableList(...uniqBy(duplicates, getDoseKey).reverse());
+});
 
 /** Selects the log that awaits an answer for each dose that was logged twice, newest first. */
 export function selectUnansweredDuplicates(state, patientId) {
-  return mergeDuplicateLogs(
-    ...selectLogsByMonth(state, patientId).map(logs => listDuplicateLogs(logs)),
-  );
+  return listDuplicates(selectLogsByMonth(state, patientId));
 }
 
-const listMedicationAdministrations = weakMapMemoize((doseLogs, medicationId) =>
-  listAdministrations(
-    doseLogs.filter(log => log.medicationId === medicationId),
-  ),
+const filterByMedication = weakMapMemoize((doseLogs, medicationId) =>
+  doseLogs.filter(log => log.medicationId === medicationId),
 );
 
-const mergeAdministrations = weakMapMemoize((...lists) =>
-  sortDoseLogs(uniqBy(lists.flat(), 'id')),
+// Compared by content, so that another medication's log does not sort these again.
+const listMemoizedAdministrations = lruMemoize(listAdministrations, {
+  equalityCheck: isEqual,
+  maxSize: SHARED_CACHE_SIZE,
+});
+
+const listMedicationAdministrations = weakMapMemoize(
+  (logsByMonth, medicationId) =>
+    listMemoizedAdministrations(
+      logsByMonth.flatMap(logs => filterByMedication(logs, medicationId)),
+    ),
 );
 
 /** Selects the logs of every administration of a medication, in time order. */
 export function selectAdministrations(state, patientId, medicationId) {
-  return mergeAdministrations(
-    ...selectLogsByMonth(state, patientId).map(logs =>
-      listMedicationAdministrations(logs, medicationId),
-    ),
+  return listMedicationAdministrations(
+    selectLogsByMonth(state, patientId),
+    medicationId,
   );
+}
+
+const getLastGivenAt = weakMapMemoize(doseLogs =>
+  max(doseLogs.map(log => log.givenAt)),
+);
+
+/** Selects the logs of each month in which a dose was given after `instant`. */
+export function selectLogsGivenAfter(state, patientId, instant) {
+  return selectLogsByMonth(state, patientId)
+    .filter(logs => getLastGivenAt(logs) > instant)
+    .flat();
 }

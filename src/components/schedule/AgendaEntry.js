@@ -3,6 +3,7 @@ import { APPOINTMENT_TYPES } from '../../config/labels';
 import { describeDosePattern } from '../../domain/agenda';
 import { formatDoseTime } from '../../domain/doseDescriptions';
 import { toLocalDate } from '../../domain/timeZones';
+import { useFontScale } from '../../hooks/useFontScale';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useRecord } from '../../hooks/useRecords';
 import { AppText } from '../common/AppText';
@@ -14,12 +15,13 @@ const TIME_COLUMN_WINDOW_WIDTH = 350;
 
 /** Returns the row props that put `time` in a column of its own, or else before `details`. */
 function useTimeLayout(time, details) {
-  const { width, fontScale } = useWindowDimensions();
+  const { width } = useWindowDimensions();
+  const { fontScale } = useFontScale();
   if (width / fontScale < TIME_COLUMN_WINDOW_WIDTH) {
     return { details: [time, ...details] };
   }
   const leading = (
-    <AppText variant="label" maxFontSizeMultiplier={1} style={styles.time}>
+    <AppText variant="label" style={styles.time}>
       {time?.replace(' ', '\n')}
     </AppText>
   );
@@ -64,5 +66,5 @@ export function AgendaAppointment({ appointment, date }) {
 }
 
 const styles = StyleSheet.create({
-  time: { width: 42, marginLeft: -4, textAlign: 'right' },
+  time: { minWidth: 42, marginLeft: -4, textAlign: 'right' },
 });

@@ -1,7 +1,8 @@
 import { Mutex } from 'async-mutex';
 import { listAdministrations } from '../../domain/doseLogs';
-import { listDoseWarnings } from '../../domain/doseWarnings';
+import { getRecentRange, listDoseWarnings } from '../../domain/doseWarnings';
 import { getDoseKey } from '../../domain/doses';
+import { selectLogsGivenAfter } from '../../store/doseSelectors';
 import {
   selectRecord,
   selectRecords,
@@ -46,17 +47,19 @@ export function createDoseService({ adapters: { clock }, store, records }) {
   /** Lists the reasons to ask before `dose` is logged as given at `givenAt`. */
   function listWarnings({ patientId, dose, givenAt = clock.getNow() }) {
     const state = store.getState();
+    const medication = selectRecord(
+      state,
+      patientId,
+      'medication',
+      dose.medicationId,
+    );
+    const { from } = getRecentRange({ dose, medication, givenAt });
     return listDoseWarnings({
       dose,
       givenAt,
-      medication: selectRecord(
-        state,
-        patientId,
-        'medication',
-        dose.medicationId,
-      ),
+      medication,
       medicationHolds: selectRecords(state, patientId, 'medicationHold'),
-      doseLogs: selectRecords(state, patientId, entityType),
+      doseLogs: selectLogsGivenAfter(state, patientId, from),
     });
   }
 

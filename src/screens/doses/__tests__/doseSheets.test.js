@@ -9,6 +9,7 @@ import {
   advanceTime,
   createTestFamily,
   fill,
+  pickValue,
   press,
   renderApp,
 } from '../../../../dev/testing/renderApp';
@@ -32,12 +33,6 @@ function createFamily() {
 
 const listLogs = family => family.api.getRecords(family.patientId, 'doseLog');
 const openDetail = () => press(/^Dexamethasone$/);
-
-async function pickValue(fieldName, value) {
-  await press(fieldName);
-  await fill('Given at', value);
-  await press('Done');
-}
 
 describe('dose detail', () => {
   async function openGivenDose() {

@@ -7,6 +7,7 @@ import {
   advanceTime,
   createTestFamily,
   fill,
+  pickValue,
   press,
   renderApp,
 } from '../../../../dev/testing/renderApp';
@@ -27,12 +28,6 @@ async function openSchedule(records = {}) {
   await renderApp(family);
   await press('Schedule', 'tab');
   return family;
-}
-
-async function pickValue(fieldName, label, value) {
-  await press(fieldName);
-  await fill(label, value);
-  await press('Done');
 }
 
 const listRecords = (family, entityType) =>
@@ -91,7 +86,7 @@ describe('agenda', () => {
   test('starts at the date chosen in the picker', async () => {
     await openSchedule({ appointment: VISIT });
 
-    await pickValue(/Go to a date/, 'Go to a date', '2029-06-15');
+    await pickValue(/Go to a date/, '2029-06-15');
 
     expect(screen.getByText('Jun 15, 2029')).toBeOnTheScreen();
   });
@@ -112,7 +107,7 @@ describe('agenda', () => {
     await press(/^Methotrexate$/);
 
     await press(/^Given: /);
-    await pickValue(/^Given at, time/, 'Given at', '08:20');
+    await pickValue(/^Given at, time/, '08:20');
     await press('Log as given');
 
     expect(listRecords(family, 'doseLog')).toMatchObject([
@@ -138,7 +133,7 @@ describe('appointment form', () => {
 
     await fill('Title', 'MRI');
     await press('Scan', 'radio');
-    await pickValue(/^Ends, time/, 'Ends', '11:45');
+    await pickValue(/^Ends, time/, '11:45');
     await fill('Location (optional)', 'Radiology');
     await press(/^Provider/);
     await press(/Dr. Okafor/);
@@ -162,7 +157,7 @@ describe('appointment form', () => {
   test('moving the start keeps the duration', async () => {
     const family = await openVisit();
 
-    await pickValue(/^Starts, date/, 'Starts', '2027-01-13');
+    await pickValue(/^Starts, date/, '2027-01-13');
     await press('Save appointment');
 
     expect(listRecords(family, 'appointment')).toMatchObject([
@@ -173,7 +168,7 @@ describe('appointment form', () => {
   test('an end before the start is refused beside its field', async () => {
     const family = await openVisit();
 
-    await pickValue(/^Ends, time/, 'Ends', '09:00');
+    await pickValue(/^Ends, time/, '09:00');
     await press('Save appointment');
 
     expect(screen.getByText('End must come after start.')).toBeOnTheScreen();

@@ -97,6 +97,28 @@ test("logDose is not refused when another caregiver's log has just arrived", asy
   expect(dana.listDuplicates()).toHaveLength(1);
 });
 
+test("listWarnings finds an earlier month's dose that was given only today", async () => {
+  const family = createTestFamily();
+  const { patientId } = family;
+  family.addRecord('medication', steroid);
+  const lateLog = buildDoseLog(steroid, '2026-11-20 08:00', {
+    givenAt: TEST_NOW,
+  });
+  family.addRecord('doseLog', lateLog);
+  const { store, services } = await createTestPhone(family);
+  const [dose] = selectDoses(
+    store.getState(),
+    patientId,
+    TODAY,
+    TODAY,
+    TEST_NOW,
+  );
+
+  expect(services.doses.listWarnings({ patientId, dose })).toMatchObject([
+    { type: 'recentDose', doseLog: lateLog },
+  ]);
+});
+
 test.each(['dana', 'luis'])(
   'the dose stays given when the log of %s is undone during a "given once" answer',
   async undoingName => {
