@@ -122,7 +122,8 @@ export const FIELDS = {
     ),
     duplicateOfLogId: defineField(
       'Logged twice, given once',
-      formatYesOrNo,
+      (_id, _context, { isDuplicateConfirmed }) =>
+        formatYesOrNo(!isDuplicateConfirmed),
       'No',
     ),
     isDuplicateConfirmed: defineField('Given twice', formatYesOrNo, 'No'),

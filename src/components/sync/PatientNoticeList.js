@@ -2,13 +2,15 @@ import { usePatientNotices } from '../../hooks/usePatientNotices';
 import { ConflictCard } from './ConflictCard';
 import { RefusalCard } from './RefusalCard';
 
-/** The patient's conflicts and refusals. */
-export function PatientNoticeList() {
-  return usePatientNotices().map(notice =>
-    notice.type === 'conflict' ? (
-      <ConflictCard key={notice.id} notice={notice} />
-    ) : (
-      <RefusalCard key={notice.id} notice={notice} />
-    ),
-  );
+/** The patient's conflicts and refusals; with `entityType`, only those of that type. */
+export function PatientNoticeList({ entityType }) {
+  return usePatientNotices()
+    .filter(notice => !entityType || notice.entityType === entityType)
+    .map(notice =>
+      notice.type === 'conflict' ? (
+        <ConflictCard key={notice.id} notice={notice} />
+      ) : (
+        <RefusalCard key={notice.id} notice={notice} />
+      ),
+    );
 }

@@ -173,6 +173,20 @@ describe('describeConflicts', () => {
 });
 
 describe('describeFields', () => {
+  test('does not describe a confirmed repeat as given once', () => {
+    const fields = { duplicateOfLogId: 'known', isDuplicateConfirmed: true };
+    expect(
+      describeFields(
+        { entityType: 'doseLog', operation: 'create', fields },
+        fields,
+        context,
+      ),
+    ).toEqual([
+      { label: 'Logged twice, given once', text: 'No' },
+      { label: 'Given twice', text: 'Yes' },
+    ]);
+  });
+
   test.each([
     ['create', []],
     ['update', [{ label: 'Note', text: 'None' }]],
