@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
-import { useWindowDimensions } from 'react-native';
 import { FONTS } from '../config/theme';
 import { useAppTheme } from './useAppTheme';
+import { useFontScale } from './useFontScale';
 
 // SVG text ignores the phone's text size, and beyond this scale the labels crowd out the plot.
 const MAXIMUM_FONT_SCALE = 1.3;
@@ -9,7 +9,7 @@ const MAXIMUM_FONT_SCALE = 1.3;
 /** Returns the chart-kit theme for a chart on a card, with labels of `labelSize` points. */
 export function useChartTheme(labelSize) {
   const { colors } = useAppTheme();
-  const { fontScale } = useWindowDimensions();
+  const { fontScale } = useFontScale();
   const axisLabelSize = labelSize * Math.min(fontScale, MAXIMUM_FONT_SCALE);
   return useMemo(
     () => ({

@@ -2,10 +2,10 @@ import { useState } from 'react';
 import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import { SPACING } from '../../config/theme';
 
-// The screen's margin and the card's border on both sides.
-const ESTIMATED_HORIZONTAL_INSET = 2 * (SPACING.lg + 1);
+// The screen's margin, the card's border and the rest of its padding, on both sides.
+const ESTIMATED_HORIZONTAL_INSET = 2 * (SPACING.lg + 1 + SPACING.sm);
 
-/** Spans a padded card from edge to edge and calls `children(width)`, since a chart needs a width. */
+/** Calls `children(width)` with the width of a chart, whose own padding overlaps its card's. */
 export function ChartFrame({ style, children }) {
   const { width: windowWidth } = useWindowDimensions();
   const [measuredWidth, setMeasuredWidth] = useState(0);
@@ -20,5 +20,5 @@ export function ChartFrame({ style, children }) {
 }
 
 const styles = StyleSheet.create({
-  frame: { marginHorizontal: -SPACING.lg },
+  frame: { marginHorizontal: -SPACING.sm },
 });

@@ -12,7 +12,8 @@ import { ChartFrame } from './ChartFrame';
 const HEIGHT = 176;
 const TICK_COUNT = 4;
 const MAXIMUM_DOT_COUNT = 31;
-const SERIES = [{ yKey: 'value', strokeWidth: 2.5 }];
+const SPARSE_SERIES = [{ yKey: 'value', strokeWidth: 2.5 }];
+const DENSE_SERIES = [{ yKey: 'value', strokeWidth: 1.5, curve: 'monotone' }];
 
 /**
  * A line through `points` on a date axis that spans `period`, with the latest point marked. Values
@@ -25,6 +26,7 @@ export function TrendChart({ points, period, lowLimit, ...props }) {
     () => createTrendRows(points, period, TICK_COUNT),
     [points, period],
   );
+  const isDense = points.length > MAXIMUM_DOT_COUNT;
   const lowRangeProps = lowLimit && {
     referenceBands: [
       { y1: 0, y2: lowLimit, color: colors.warningContainer, opacity: 1 },
@@ -49,7 +51,7 @@ export function TrendChart({ points, period, lowLimit, ...props }) {
         <LineChart
           data={rows}
           xKey="position"
-          series={SERIES}
+          series={isDense ? DENSE_SERIES : SPARSE_SERIES}
           width={width}
           height={HEIGHT}
           theme={theme}
@@ -59,7 +61,7 @@ export function TrendChart({ points, period, lowLimit, ...props }) {
           labelStrategy="show"
           formatXLabel={formatTick}
           dots={{
-            visible: points.length <= MAXIMUM_DOT_COUNT,
+            visible: !isDense,
             radius: 3.5,
             fill: colors.surface,
             stroke: colors.primary,

@@ -1,9 +1,8 @@
 import { StyleSheet, View } from 'react-native';
-import { SPACING } from '../../config/theme';
 import { useAppTheme } from '../../hooks/useAppTheme';
 import { AppText } from '../common/AppText';
 
-/** A color swatch and its meaning. `color` and `borderColor` are theme color tokens. */
+/** A color swatch and its meaning. `color` and its top edge's `borderColor` are theme color tokens. */
 export function LegendItem({ label, color, borderColor = color }) {
   const { colors } = useAppTheme();
   return (
@@ -28,6 +27,6 @@ const styles = StyleSheet.create({
     gap: 6,
     maxWidth: '100%',
   },
-  swatch: { width: 12, height: 12, borderWidth: 1, borderRadius: SPACING.xs },
+  swatch: { width: 12, height: 12, borderTopWidth: 2, borderRadius: 2 },
   label: { flexShrink: 1 },
 });

@@ -12,10 +12,12 @@ import {
 import { formatNumber } from '../../domain/numbers';
 import { joinDetails } from '../../domain/text';
 import { useCountUnits } from '../../hooks/useCountUnits';
+import { useFontScale } from '../../hooks/useFontScale';
 import { AppText } from '../common/AppText';
 
 function CountFigure({ name, value, unit }) {
   const { label, shortLabel } = COUNT_FIELDS[name];
+  const { isLargeText } = useFontScale();
   const isLow = name === 'anc' && isLowAnc(value);
   const reading = isNil(value)
     ? 'not entered'
@@ -25,7 +27,7 @@ function CountFigure({ name, value, unit }) {
       accessible
       role="group"
       aria-label={`${label} ${reading}${isLow ? ', low' : ''}`}
-      style={styles.figure}
+      style={[styles.figure, isLargeText && styles.halfWidth]}
     >
       <AppText variant="label">{shortLabel}</AppText>
       {isNil(value) ? (
@@ -75,5 +77,6 @@ export function BloodCountFigures({ bloodCount }) {
 const styles = StyleSheet.create({
   container: { gap: SPACING.sm },
   figures: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
-  figure: { flexGrow: 1, minWidth: 52, maxWidth: '100%' },
+  figure: { flexGrow: 1, minWidth: 44, maxWidth: '100%' },
+  halfWidth: { minWidth: '45%' },
 });

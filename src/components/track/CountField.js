@@ -10,6 +10,7 @@ import {
   getOtherCountUnit,
 } from '../../domain/bloodCounts';
 import { formatNumber } from '../../domain/numbers';
+import { useFontScale } from '../../hooks/useFontScale';
 import {
   NO_COUNT_ERROR_FIELD,
   getCountParseOptions,
@@ -25,6 +26,7 @@ import { NumberField } from '../forms/NumberField';
  * or `emptyHint`. Changing the unit keeps the typed number. Other props go to the `NumberField`.
  */
 export function CountField({ name, context, emptyHint, ...props }) {
+  const { isLargeText } = useFontScale();
   const { label, units } = COUNT_FIELDS[name];
   const { field: textField } = useController({
     name: `${name}.text`,
@@ -41,6 +43,21 @@ export function CountField({ name, context, emptyHint, ...props }) {
     context,
   );
 
+  const unitControl = (
+    <SegmentedControl
+      label={`${label} unit`}
+      options={units.map(option => ({
+        value: option,
+        label: COUNT_UNITS[option].label,
+      }))}
+      value={unit}
+      onChange={unitField.onChange}
+    />
+  );
+  const unitProps = isLargeText
+    ? { footer: unitControl }
+    : { trailing: <View style={styles.units}>{unitControl}</View> };
+
   return (
     <NumberField
       name={textField.name}
@@ -56,19 +73,7 @@ export function CountField({ name, context, emptyHint, ...props }) {
       formatCandidate={candidate =>
         `${formatNumber(candidate)} ${COUNT_UNITS[unit].label}`
       }
-      trailing={
-        <View style={styles.units}>
-          <SegmentedControl
-            label={`${label} unit`}
-            options={units.map(option => ({
-              value: option,
-              label: COUNT_UNITS[option].label,
-            }))}
-            value={unit}
-            onChange={unitField.onChange}
-          />
-        </View>
-      }
+      {...unitProps}
       {...props}
     />
   );

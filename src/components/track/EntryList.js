@@ -1,9 +1,10 @@
 import { useNavigation, useScrollToTop } from '@react-navigation/native';
 import { useCallback, useEffect, useRef } from 'react';
-import { FlatList, RefreshControl, StyleSheet } from 'react-native';
+import { FlatList, RefreshControl, StyleSheet, View } from 'react-native';
 import { ENTRY_TYPES } from '../../config/entryTypes';
 import { SPACING } from '../../config/theme';
 import { useEntryDays } from '../../hooks/useEntryDays';
+import { useFontScale } from '../../hooks/useFontScale';
 import { useRefresh } from '../../hooks/useRefresh';
 import { AppButton } from '../common/AppButton';
 import { EmptyState } from '../common/EmptyState';
@@ -13,12 +14,14 @@ import {
 } from '../common/FloatingButton';
 import { contentStyles } from '../common/ScrollContent';
 import { Skeleton } from '../common/Skeleton';
+import { PatientNoticeList } from '../sync/PatientNoticeList';
 import { EntryDay } from './EntryDay';
 import { FeverBanner } from './FeverBanner';
 
 /** The entries of `entityType` by day, newest first, below the fever banner, with an add button. */
 export function EntryList({ entityType }) {
   const navigation = useNavigation();
+  const { isLargeText } = useFontScale();
   const refreshProps = useRefresh();
   const { days, isLoading, loadNextPage } = useEntryDays(entityType);
   const { addLabel, emptyTitle, emptyMessage, routeName } =
@@ -50,7 +53,12 @@ export function EntryList({ entityType }) {
         onEndReached={loadNextPage}
         refreshControl={<RefreshControl {...refreshProps} />}
         ListHeaderComponent={
-          <FeverBanner onNewFever={scrollToTop} style={styles.banner} />
+          <View style={styles.header}>
+            <FeverBanner onNewFever={scrollToTop} />
+            <PatientNoticeList entityType={entityType} />
+            {/* Adds the header's gap below its last card, and no space if it has none. */}
+            <View />
+          </View>
         }
         ListFooterComponent={isLoading ? <Skeleton /> : null}
         ListEmptyComponent={
@@ -62,7 +70,13 @@ export function EntryList({ entityType }) {
         }
         contentContainerStyle={[contentStyles.content, styles.content]}
       />
-      {!isEmpty && <FloatingButton label={addLabel} onPress={openForm} />}
+      {!isEmpty && (
+        <FloatingButton
+          label={isLargeText ? 'Add' : addLabel}
+          accessibilityLabel={addLabel}
+          onPress={openForm}
+        />
+      )}
     </>
   );
 }
@@ -70,5 +84,5 @@ export function EntryList({ entityType }) {
 const styles = StyleSheet.create({
   // The list's spacers do not account for a gap, so each day brings its own padding.
   content: { gap: 0, paddingBottom: FLOATING_BUTTON_CLEARANCE },
-  banner: { marginBottom: SPACING.md },
+  header: { gap: SPACING.md },
 });

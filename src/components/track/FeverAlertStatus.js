@@ -15,7 +15,7 @@ const PENDING_STATUS = {
 };
 const SENT_STATUS = {
   icon: 'check-circle-outline',
-  message: 'Alert sent to the other caregivers.',
+  message: 'Alert sent. The other caregivers may not have seen it yet.',
 };
 
 function findAlertStatus(fevers, userId) {

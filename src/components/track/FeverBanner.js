@@ -34,7 +34,7 @@ function FeverInstructions({ text }) {
   );
 }
 
-function ActiveFeverBanner({ fevers, style }) {
+function ActiveFeverBanner({ fevers }) {
   const navigation = useNavigation();
   const { feverInstructions } = usePatient();
   const { formatDayAndTime } = useFormatters();
@@ -42,29 +42,30 @@ function ActiveFeverBanner({ fevers, style }) {
   const unit = useTemperatureUnit();
   const careTeamCall = useCareTeamCall();
 
-  function describeFever({ temperatureC, at, by }) {
+  function describeReading({ temperatureC, at }) {
     return joinDetails([
       !isNil(temperatureC) && formatTemperatureInBothUnits(temperatureC, unit),
       formatDayAndTime(at),
-      `Logged by ${getName(by)}`,
     ]);
   }
 
   const [latestFever] = fevers;
   const highestFever = maxBy(fevers, 'temperatureC') ?? latestFever;
-  const message =
-    highestFever === latestFever
-      ? describeFever(latestFever)
-      : `Latest: ${describeFever(latestFever)}\nHighest: ${describeFever(highestFever)}`;
+  const lines = [
+    describeReading(latestFever),
+    `Logged by ${getName(latestFever.by)}`,
+  ];
+  if (highestFever !== latestFever) {
+    lines.push(`Highest: ${describeReading(highestFever)}`);
+  }
 
   return (
     <Banner
       tone="alert"
       icon="thermometer-alert"
       title={FEVER_MESSAGE}
-      message={message}
+      message={lines.join('\n')}
       isAnnounced
-      style={style}
     >
       <ButtonRow>
         <AppButton variant="filledOnAlert" {...careTeamCall} />
@@ -86,7 +87,7 @@ function ActiveFeverBanner({ fevers, style }) {
  * The fever alert, with the family's instructions, a call button and Summary. `onNewFever()` lets
  * the screen scroll the banner into view.
  */
-export function FeverBanner({ onNewFever, style }) {
+export function FeverBanner({ onNewFever }) {
   const fevers = useActiveFevers();
   const previousCountRef = useRef(fevers.length);
   useEffect(() => {
@@ -96,9 +97,7 @@ export function FeverBanner({ onNewFever, style }) {
     previousCountRef.current = fevers.length;
   }, [fevers.length, onNewFever]);
 
-  return fevers.length > 0 ? (
-    <ActiveFeverBanner fevers={fevers} style={style} />
-  ) : null;
+  return fevers.length > 0 ? <ActiveFeverBanner fevers={fevers} /> : null;
 }
 
 const styles = StyleSheet.create({

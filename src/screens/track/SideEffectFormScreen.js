@@ -66,8 +66,8 @@ export function SideEffectFormScreen() {
         options={SEVERITY_OPTIONS}
       />
       <TemperatureField context={context} />
-      <TextField name="note" label="Note (optional)" multiline />
       <EntryTimeField name="at" />
+      <TextField name="note" label="Note (optional)" multiline />
     </FormScreen>
   );
 }

@@ -114,6 +114,18 @@ test.each([
   expect(phone.listRecords('moodEntry')).toHaveLength(count);
 });
 
+test("shows the server's refusal of an entry above the list", async () => {
+  const family = createTestFamily();
+  await renderTrackTab(family, 'Mood');
+  family.api.failRoute('POST /patients/:patientId/entries', {
+    status: 422,
+    code: 'invalid_input',
+    message: 'Check the time.',
+  });
+  await saveMood('Good');
+  expect(screen.getByText(/Check the time\./)).toBeOnTheScreen();
+});
+
 test('reads a long history one page at a time', async () => {
   const family = createTestFamily();
   for (let index = 0; index < 120; index += 1) {
