@@ -51,10 +51,10 @@ test('acceptance 4: a side effect reaches the other phone within 10 s, with its 
   const luis = await openDemoPhone('Luis');
   await openSegment(luis, 'Side effects');
 
-  await logSideEffect(dana, { kind: 'Nausea', note: 'After the car ride' });
+  await logSideEffect(dana, { kind: 'Nausea', note: 'During breakfast' });
 
   await expect(
-    luis.page.getByRole('button', { name: /After the car ride/ }),
+    luis.page.getByRole('button', { name: /During breakfast/ }),
   ).toHaveText(/Nausea · Moderate.*Dana/, { timeout: 10000 });
 });
 

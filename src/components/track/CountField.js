@@ -1,5 +1,11 @@
 import isNil from 'lodash/isNil';
-import { useController, useWatch } from 'react-hook-form';
+import { useEffect } from 'react';
+import {
+  useController,
+  useFormContext,
+  useFormState,
+  useWatch,
+} from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import {
   COUNT_FIELDS,
@@ -28,20 +34,20 @@ import { NumberField } from '../forms/NumberField';
 export function CountField({ name, context, emptyHint, ...props }) {
   const { isLargeText } = useFontScale();
   const { label, units } = COUNT_FIELDS[name];
-  const { field: textField } = useController({
-    name: `${name}.text`,
-    rules: { deps: [NO_COUNT_ERROR_FIELD] },
-  });
-  const { field: unitField } = useController({
-    name: `${name}.unit`,
-    rules: { deps: [textField.name] },
-  });
+  const textName = `${name}.text`;
+  const text = useWatch({ name: textName });
+  const { field: unitField } = useController({ name: `${name}.unit` });
   const unit = unitField.value;
-  const { value } = validateCount(
-    name,
-    { text: textField.value, unit },
-    context,
-  );
+  const { value } = validateCount(name, { text, unit }, context);
+
+  // The form revalidates only the value that changed, and these two errors depend on others.
+  const { trigger } = useFormContext();
+  const { isSubmitted } = useFormState();
+  useEffect(() => {
+    if (isSubmitted) {
+      trigger([textName, NO_COUNT_ERROR_FIELD]);
+    }
+  }, [isSubmitted, text, textName, trigger, unit]);
 
   const unitControl = (
     <SegmentedControl
@@ -60,7 +66,7 @@ export function CountField({ name, context, emptyHint, ...props }) {
 
   return (
     <NumberField
-      name={textField.name}
+      name={textName}
       label={label}
       hint={
         isNil(value)
