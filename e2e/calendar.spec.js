@@ -40,10 +40,9 @@ for (const platform of ['ios', 'android']) {
     await phone.press('Back');
 
     await phone.openTab('Schedule');
-    await phone.page.getByRole('button', { name: /^Add/ }).first().click();
-    await phone.page.getByRole('button', { name: /^Appointment/ }).click();
+    await phone.press('Add an appointment');
     await phone.fill('Title', 'Clinic visit');
-    await phone.page.getByRole('button', { name: /^Save/ }).click();
+    await phone.press('Save appointment');
     await expect
       .poll(() => getEvents(phone))
       .toMatchObject([{ calendarId: '2', title: 'Sam: Clinic visit' }]);

@@ -139,7 +139,7 @@ test('notification permission', async ({ openDemoPhone }) => {
     hasVariants: true,
   });
 
-  await phone.press('Allow');
+  await phone.press('Turn on');
   await captureState(phone, 'Notifications are off', 'notifications-denied', {
     hasVariants: true,
   });

@@ -1,3 +1,5 @@
+import memoize from 'lodash/memoize';
+
 /**
  * @typedef {import('./calendarMarkers').EventReference & {
  *   calendarId: string, deviceEventId: string | null, start: string, fingerprint: number,
@@ -14,7 +16,7 @@ const HASH_MODULUS = 2 ** 45 - 55;
  * Hashes what the calendar shows of a desired event or a device event. Seconds and the kind of
  * white space are left out, because calendar servers rewrite them.
  */
-export function computeFingerprint(event) {
+function computeFingerprint(event) {
   const text = JSON.stringify([
     ...[event.title, event.location, event.notes].map(value =>
       value.replace(/\s+/g, ' ').trim(),
@@ -30,6 +32,9 @@ export function computeFingerprint(event) {
   return hash;
 }
 
+const getFingerprint = memoize(computeFingerprint);
+getFingerprint.cache = new WeakMap();
+
 /**
  * Builds the link of `reference` to an event with the content of `event`.
  * @returns {CalendarLink}
@@ -42,7 +47,7 @@ export function buildLink({ reference, event, calendarId, deviceEventId }) {
     calendarId,
     deviceEventId,
     start: event.start,
-    fingerprint: computeFingerprint(event),
+    fingerprint: getFingerprint(event),
   };
 }
 
@@ -51,6 +56,6 @@ export function isLinkCurrent(link, desiredEvent, calendarId) {
   return (
     link.deviceEventId !== null &&
     link.calendarId === calendarId &&
-    link.fingerprint === computeFingerprint(desiredEvent)
+    link.fingerprint === getFingerprint(desiredEvent)
   );
 }

@@ -52,10 +52,10 @@ function isAfterLastDate(instant, { patient, lastDate }) {
   return toLocalDate(instant, patient.timeZone) > lastDate;
 }
 
-function buildAppointmentReminders(carePlan, phone, now) {
+function buildAppointmentReminders(carePlan, phone) {
   const { patient, appointments } = carePlan;
   return appointments
-    .filter(({ start, end }) => end > now && !isAfterLastDate(start, carePlan))
+    .filter(({ start }) => !isAfterLastDate(start, carePlan))
     .map(({ id, start }) => ({
       id: `appointment/${id}/${start}`,
       at: addMinutes(start, -APPOINTMENT_LEAD_MINUTES),
@@ -64,7 +64,7 @@ function buildAppointmentReminders(carePlan, phone, now) {
     }));
 }
 
-function continuesAfterLastDate(carePlan, now) {
+function continuesAfterLastDate(carePlan) {
   const nextDate = addDays(carePlan.lastDate, 1);
   const hasLaterDoses = medication =>
     !medication.stoppedAt &&
@@ -73,17 +73,13 @@ function continuesAfterLastDate(carePlan, now) {
     );
   return (
     carePlan.medications.some(hasLaterDoses) ||
-    carePlan.appointments.some(
-      ({ start }) => start > now && isAfterLastDate(start, carePlan),
-    )
+    carePlan.appointments.some(({ start }) => isAfterLastDate(start, carePlan))
   );
 }
 
 /** Returns when to ask for a refill if every reminder in the window fits, or null for never. */
-function getWindowEndRefillTime({ carePlans, reminders, now }) {
-  const openEndedPlan = carePlans.find(carePlan =>
-    continuesAfterLastDate(carePlan, now),
-  );
+function getWindowEndRefillTime({ carePlans, reminders }) {
+  const openEndedPlan = carePlans.find(continuesAfterLastDate);
   if (!openEndedPlan) {
     return null;
   }
@@ -95,12 +91,12 @@ function getWindowEndRefillTime({ carePlans, reminders, now }) {
   return candidates.sort().at(-1);
 }
 
-function appendRefillReminder({ carePlans, reminders, now }) {
+function appendRefillReminder({ carePlans, reminders }) {
   const keptReminders = reminders.slice(0, SCHEDULED_REMINDER_LIMIT - 1);
   // Past the limit, the refill reminder takes the time of the first reminder that does not fit.
   const at =
     reminders[SCHEDULED_REMINDER_LIMIT - 1]?.at ??
-    getWindowEndRefillTime({ carePlans, reminders, now });
+    getWindowEndRefillTime({ carePlans, reminders });
   if (!at) {
     return keptReminders;
   }
@@ -129,7 +125,7 @@ export function planReminders({ carePlans, phone, now }) {
   const allReminders = carePlans.flatMap(carePlan =>
     [
       ...buildDoseReminders(carePlan, phone),
-      ...buildAppointmentReminders(carePlan, phone, now),
+      ...buildAppointmentReminders(carePlan, phone),
     ].map(reminder => ({ ...reminder, patientId: carePlan.patient.id })),
   );
   const [reminders, elapsed] = partition(
@@ -137,7 +133,7 @@ export function planReminders({ carePlans, phone, now }) {
     reminder => reminder.at > now,
   );
   return {
-    upcoming: appendRefillReminder({ carePlans, reminders, now }),
+    upcoming: appendRefillReminder({ carePlans, reminders }),
     elapsed,
   };
 }

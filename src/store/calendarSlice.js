@@ -10,8 +10,10 @@ const initialState = {
   syncProblem: null,
   /** `{completedCount, totalCount}` during a long run. */
   progress: null,
-  /** `{calendar, appointmentCount, doseTimeCount, syncedAt}` of the last run that reached the target. */
+  /** `{calendar, appointmentCount, doseTimeCount}` of the last run that reached the target. */
   summary: null,
+  /** When a run last left the calendar equal to the plan. */
+  syncedAt: null,
 };
 
 /** The state of calendar sync on this device. The links are not in the store. */
@@ -25,11 +27,9 @@ export const calendarSlice = createSlice({
     setProgress(state, { payload: progress }) {
       state.progress = progress;
     },
-    /** A result without `summary` keeps the previous one. */
-    finishRun(state, { payload: { syncProblem, summary = state.summary } }) {
-      state.syncProblem = syncProblem;
-      state.summary = summary;
-      state.progress = null;
+    /** Fields that `result` omits keep their values. */
+    finishRun(state, { payload: result }) {
+      return { ...state, ...result, progress: null };
     },
   },
 });

@@ -25,7 +25,7 @@ export function selectLoadingPatientIds(state) {
 
 /**
  * Selects what the calendar and the reminders are made from, for each patient. `doses` runs from
- * yesterday through `lastDate`, seven days ahead.
+ * yesterday through `lastDate`, seven days ahead; `appointments` are those that have not ended.
  */
 export function selectCarePlans(state, now) {
   return selectPatients(state).map(patient => {
@@ -36,7 +36,9 @@ export function selectCarePlans(state, now) {
       lastDate,
       doses: selectDoses(state, patient.id, addDays(today, -1), lastDate, now),
       medications: selectRecords(state, patient.id, 'medication'),
-      appointments: selectRecords(state, patient.id, 'appointment'),
+      appointments: selectRecords(state, patient.id, 'appointment').filter(
+        ({ end }) => end > now,
+      ),
     };
   });
 }

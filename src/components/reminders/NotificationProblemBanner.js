@@ -12,8 +12,8 @@ const PROBLEMS = {
     icon: 'bell-ring-outline',
     title: 'Get fever alerts and reminders',
     message:
-      'Allow notifications to hear when another caregiver logs a fever, and when a dose or visit is coming up.',
-    label: 'Allow',
+      'Hear when a dose or visit is coming up, and when someone logs a fever.',
+    label: 'Turn on',
     remedy: 'requestPermission',
   },
   denied: {

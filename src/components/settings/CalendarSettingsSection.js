@@ -21,6 +21,10 @@ function describeSavedEvents({ appointmentCount, doseTimeCount }) {
   return formatList(counts) || 'Nothing coming up to save yet';
 }
 
+function describeCalendar({ title, accountName }) {
+  return joinDetails([title, accountName !== title && accountName]);
+}
+
 function describeSync({ calendarSync, summary, syncProblem }) {
   if (!calendarSync) {
     return 'Visits and the next 7 days of dose times';
@@ -35,7 +39,7 @@ function describeSync({ calendarSync, summary, syncProblem }) {
 export function CalendarSettingsSection() {
   const { calendar, settings } = useServices();
   const { calendarSync, showMedicationNames } = useSelector(selectSettings);
-  const { setupProblem, syncProblem, progress, summary } =
+  const { setupProblem, syncProblem, progress, summary, syncedAt } =
     useSelector(selectCalendarState);
   const { chooseCalendar, isChoosing } = useCalendarSetup();
   const [runAction] = useAction();
@@ -57,15 +61,11 @@ export function CalendarSettingsSection() {
             isOn ? chooseCalendar() : runAction(calendar.disableSync)
           }
         />
-        {calendarSync && summary && (
+        {calendarSync && (
           <ListRow
             icon="calendar"
             title="Calendar"
-            subtitle={joinDetails([
-              summary.calendar.title,
-              summary.calendar.accountName !== summary.calendar.title &&
-                summary.calendar.accountName,
-            ])}
+            subtitle={summary ? describeCalendar(summary.calendar) : undefined}
             onPress={chooseCalendar}
           />
         )}
@@ -82,10 +82,10 @@ export function CalendarSettingsSection() {
             }
           />
         )}
-        {(progress || (calendarSync && summary)) && (
+        {(progress || (calendarSync && syncedAt)) && (
           <CalendarStatusRow
             progress={progress}
-            syncedAt={summary?.syncedAt}
+            syncedAt={syncedAt}
             hasProblem={Boolean(problem)}
           />
         )}

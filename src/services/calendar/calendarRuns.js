@@ -32,7 +32,7 @@ function countUpcomingEvents(links, { desired, now }) {
 
 /**
  * Runs a sync while the setting is on.
- * @returns {Promise<{syncProblem: string | null, summary?: object | null}>}
+ * @returns {Promise<{syncProblem: string | null, summary: object | null, syncedAt?: string}>}
  */
 export async function syncEvents({ isFullSearch, ...run }) {
   const { deviceCalendar, desired, now } = run;
@@ -56,10 +56,11 @@ export async function syncEvents({ isFullSearch, ...run }) {
     };
   }
   return {
-    syncProblem: failureCount > 0 ? 'syncFailed' : null,
+    ...(failureCount > 0
+      ? { syncProblem: 'syncFailed' }
+      : { syncProblem: null, syncedAt: now }),
     summary: {
       calendar: target,
-      syncedAt: now,
       ...countUpcomingEvents(links, run),
     },
   };

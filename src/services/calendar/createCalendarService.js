@@ -43,7 +43,8 @@ export function createCalendarService({
       onProgress: reportProgress,
     };
     if (!desired.isEnabled) {
-      return { syncProblem: await removeAllEvents(run), summary: null };
+      const syncProblem = await removeAllEvents(run);
+      return { syncProblem, summary: null, syncedAt: null };
     }
     const isFullSearch = desired.calendarId === unsearchedCalendarId;
     const result = await syncEvents({ ...run, isFullSearch });

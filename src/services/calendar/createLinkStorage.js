@@ -1,51 +1,61 @@
 import groupBy from 'lodash/groupBy';
 import isEqual from 'lodash/isEqual';
+import mapValues from 'lodash/mapValues';
+import pickBy from 'lodash/pickBy';
 import sortBy from 'lodash/sortBy';
 import { formatMarker } from '../../domain/calendarMarkers';
+import { parseStoredJson } from '../storage/parseStoredJson';
 
 const KEY_PREFIX = 'calendar/links/';
 
-function groupByStorageKey(links) {
-  return groupBy(
-    sortBy(links, [formatMarker, 'deviceEventId']),
-    link => KEY_PREFIX + link.start.slice(0, 7),
+const sortLinks = links => sortBy(links, [formatMarker, 'deviceEventId']);
+
+// The first comparison settles the past months, whose links are the same objects in each run.
+function hasSameLinks(links, otherLinks) {
+  return (
+    isEqual(links, otherLinks) ||
+    isEqual(sortLinks(links), sortLinks(otherLinks))
   );
 }
 
 /** Stores the calendar links in one value per month, and writes only the months that changed. */
 export function createLinkStorage(keyValueStorage) {
-  let storedLinks = null;
+  let cachedShards = null;
 
-  async function loadLinks() {
-    if (!storedLinks) {
+  async function loadShards() {
+    if (!cachedShards) {
       const allKeys = await keyValueStorage.getAllKeys();
       const keys = allKeys.filter(key => key.startsWith(KEY_PREFIX));
       const values = keys.length > 0 ? await keyValueStorage.getMany(keys) : {};
-      storedLinks = Object.values(values).flatMap(value => JSON.parse(value));
+      // The events of a corrupt month are adopted again by their markers.
+      cachedShards = mapValues(values, value => parseStoredJson(value, []));
     }
-    return storedLinks;
+    return cachedShards;
+  }
+
+  async function loadLinks() {
+    return Object.values(await loadShards()).flat();
   }
 
   async function saveLinks(links) {
-    const storedShards = groupByStorageKey(await loadLinks());
-    const shards = groupByStorageKey(links);
-    const changedKeys = Object.keys(shards).filter(
-      key => !isEqual(shards[key], storedShards[key]),
+    const storedShards = await loadShards();
+    const shards = groupBy(links, link => KEY_PREFIX + link.start.slice(0, 7));
+    const changedShards = pickBy(
+      shards,
+      (shard, key) => !hasSameLinks(shard, storedShards[key]),
     );
     const emptyKeys = Object.keys(storedShards).filter(key => !shards[key]);
     // If a write below fails, the next load reads what did reach the disk.
-    storedLinks = null;
-    if (changedKeys.length > 0) {
+    cachedShards = null;
+    if (Object.keys(changedShards).length > 0) {
       await keyValueStorage.setMany(
-        Object.fromEntries(
-          changedKeys.map(key => [key, JSON.stringify(shards[key])]),
-        ),
+        mapValues(changedShards, shard => JSON.stringify(shard)),
       );
     }
     if (emptyKeys.length > 0) {
       await keyValueStorage.removeMany(emptyKeys);
     }
-    storedLinks = links;
+    cachedShards = shards;
   }
 
   return { loadLinks, saveLinks };

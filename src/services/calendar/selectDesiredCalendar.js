@@ -1,3 +1,4 @@
+import { weakMapMemoize } from '@reduxjs/toolkit';
 import keyBy from 'lodash/keyBy';
 import {
   buildAppointmentEvent,
@@ -11,12 +12,17 @@ import {
 } from '../../store/carePlanSelectors';
 import {
   selectIsHistoryLoaded,
+  selectRecord,
   selectSettings,
   selectUser,
 } from '../../store/selectors';
 
 // Launch and the background task load at least this many past days.
 const LOADED_DAY_COUNT = 100;
+
+const getAppointmentEvent = weakMapMemoize((userId, patient, appointment) =>
+  buildAppointmentEvent({ userId, patient, appointment }),
+);
 
 /**
  * Selects what the calendar should hold at `now`.
@@ -33,10 +39,15 @@ export function selectDesiredCalendar(state, now) {
   const carePlans = isEnabled ? selectCarePlans(state, now) : [];
   const loadingPatientIds = selectLoadingPatientIds(state);
 
+  const patientsById = keyBy(
+    carePlans.map(({ patient }) => patient),
+    'id',
+  );
+
   const events = carePlans.flatMap(
     ({ patient, doses, medications, appointments }) => [
       ...appointments.map(appointment =>
-        buildAppointmentEvent({ userId, patient, appointment }),
+        getAppointmentEvent(userId, patient, appointment),
       ),
       ...buildDoseEvents({
         userId,
@@ -49,7 +60,20 @@ export function selectDesiredCalendar(state, now) {
     ],
   );
   const eventsByMarker = keyBy(events, formatMarker);
-  const findEvent = reference => eventsByMarker[formatMarker(reference)];
+
+  function findPastAppointmentEvent({ patientId, entityId }) {
+    const patient = patientsById[patientId];
+    const appointment =
+      patient && selectRecord(state, patientId, 'appointment', entityId);
+    return appointment && getAppointmentEvent(userId, patient, appointment);
+  }
+
+  function findEvent(reference) {
+    return reference.userId === userId
+      ? (eventsByMarker[formatMarker(reference)] ??
+          findPastAppointmentEvent(reference))
+      : undefined;
+  }
 
   function isUndecided(link) {
     if (!isEnabled || link.userId !== userId || findEvent(link)) {
@@ -58,7 +82,7 @@ export function selectDesiredCalendar(state, now) {
     const { patientId } = link;
     const isAwaitingHistory =
       link.start < addDays(now.slice(0, 10), -LOADED_DAY_COUNT) &&
-      carePlans.some(({ patient }) => patient.id === patientId) &&
+      patientId in patientsById &&
       !selectIsHistoryLoaded(state, patientId);
     return isAwaitingHistory || loadingPatientIds.includes(patientId);
   }

@@ -1,5 +1,6 @@
 import { Mutex } from 'async-mutex';
 import { selectSettings } from '../../store/selectors';
+import { parseStoredJson } from '../storage/parseStoredJson';
 
 const HANDLED_IDS_KEY = 'notifications/handledIds';
 // The server stops delivering a notification once it is acknowledged, so recent ids are enough.
@@ -35,7 +36,7 @@ export function createNotificationService({
     const storedIds = await keyValueStorage
       .getItem(HANDLED_IDS_KEY)
       .catch(() => null);
-    return JSON.parse(storedIds) ?? [];
+    return parseStoredJson(storedIds, []);
   }
 
   function isEnabled({ type }) {

@@ -7,6 +7,7 @@ import {
 import { reminderActions } from '../../store/remindersSlice';
 import { selectSettings } from '../../store/selectors';
 import { createReconciler } from '../createReconciler';
+import { parseStoredJson } from '../storage/parseStoredJson';
 import { reconcileReminders } from './reconcileReminders';
 
 const BANNER_SNOOZE_KEY = 'reminders/bannerSnooze';
@@ -65,7 +66,9 @@ export function createReminderService({
 
   lifecycle.addListener('launch', async () => {
     const storedSnooze = await keyValueStorage.getItem(BANNER_SNOOZE_KEY);
-    store.dispatch(reminderActions.setBannerSnooze(JSON.parse(storedSnooze)));
+    store.dispatch(
+      reminderActions.setBannerSnooze(parseStoredJson(storedSnooze, null)),
+    );
   });
   lifecycle.addListener('signOut', async () => {
     store.dispatch(reminderActions.setBannerSnooze(null));

@@ -38,7 +38,7 @@ beforeEach(() => {
 describe('Home', () => {
   test('permission is requested also without a medication', async () => {
     await openHome({ permission: 'undetermined' });
-    await press('Allow');
+    await press('Turn on');
     expect(localNotifications.getState().permission).toBe('granted');
     expect(screen.queryByText(REQUEST_TITLE)).toBeNull();
   });
@@ -47,7 +47,7 @@ describe('Home', () => {
     family.addRecord('medication', buildMedication());
     await openHome({ permission: 'undetermined' });
     expect(localNotifications.getScheduled()).toEqual([]);
-    await press('Allow');
+    await press('Turn on');
     expect(localNotifications.getScheduled()[0].title).toBe(
       'Sam: medication time',
     );
@@ -55,7 +55,7 @@ describe('Home', () => {
 
   test("a denial leads to the platform's notification settings", async () => {
     await openHome({ permission: 'undetermined', permissionAnswer: 'denied' });
-    await press('Allow');
+    await press('Turn on');
     expect(screen.getByText(DENIED_TITLE)).toBeOnTheScreen();
     await press('Open settings');
     expect(

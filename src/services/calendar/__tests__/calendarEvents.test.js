@@ -264,10 +264,12 @@ describe('dose times', () => {
   test('the summary counts the upcoming events', async () => {
     family.addRecord('appointment', buildAppointment());
     await startSync();
-    expect(selectCalendarState(phone.store.getState()).summary).toMatchObject({
-      calendar: { title: 'Personal' },
-      appointmentCount: 1,
-      doseTimeCount: 14,
+    expect(selectCalendarState(phone.store.getState())).toMatchObject({
+      summary: {
+        calendar: { title: 'Personal' },
+        appointmentCount: 1,
+        doseTimeCount: 14,
+      },
       syncedAt: TEST_NOW,
     });
   });

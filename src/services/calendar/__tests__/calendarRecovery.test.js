@@ -201,6 +201,18 @@ describe('interruptions', () => {
     expect(getEvents()).toHaveLength(EVENT_COUNT + 1);
   });
 
+  test('corrupt links are rebuilt from the markers', async () => {
+    await enableCalendarSync(phone);
+    const eventsBefore = getEvents();
+    await phone.adapters.keyValueStorage.setItem(
+      'calendar/links/2027-01',
+      '[{',
+    );
+    phone = await restartPhone(family, phone);
+    expect(getProblem()).toBeNull();
+    expect(getEvents()).toEqual(eventsBefore);
+  });
+
   test('a new installation adopts the events of the previous one', async () => {
     await enableCalendarSync(phone);
     await phone.services.lifecycle.dispose();

@@ -75,6 +75,15 @@ describe('display', () => {
     expect(listDisplayedIds()).toEqual(['fever-1']);
   });
 
+  test('a corrupt list of handled ids does not hold back an alert', async () => {
+    await phone.adapters.keyValueStorage.setItem(
+      'notifications/handledIds',
+      '[',
+    );
+    await receiveNotification();
+    expect(listDisplayedIds()).toEqual(['fever-1']);
+  });
+
   test.each([
     ['caregiverUpdate', 0],
     ['fever', 1],
