@@ -9,6 +9,7 @@ import {
 } from '../../config/theme';
 import { SnackbarContext, SnackbarHeightContext } from '../../context/contexts';
 import { useAppTheme } from '../../hooks/useAppTheme';
+import { usePressGuard } from '../../hooks/usePressGuard';
 import { AppText } from '../common/AppText';
 import { Touchable } from '../common/Touchable';
 
@@ -19,6 +20,8 @@ function Snackbar({ snackbar, onHide, onHeightChange }) {
   const { colors } = useAppTheme();
   const insets = useSafeAreaInsets();
   const { message, action } = snackbar;
+  // Undo can appear under the finger, where the second tap of a double tap would hit it.
+  const isGuarded = usePressGuard(snackbar, { isInitiallyGuarded: true });
 
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(snackbar.message);
@@ -47,7 +50,11 @@ function Snackbar({ snackbar, onHide, onHeightChange }) {
         {message}
       </AppText>
       {action && (
-        <Touchable onPress={handleActionPress} contentStyle={styles.action}>
+        <Touchable
+          onPress={handleActionPress}
+          disabled={isGuarded}
+          contentStyle={styles.action}
+        >
           <AppText variant="button" color="inversePrimary">
             {action.label}
           </AppText>
