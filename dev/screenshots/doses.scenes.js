@@ -96,6 +96,26 @@ test('dose sheets', async ({ openDemoPhone }) => {
   await capture(phone, 'dose-log-removal');
 });
 
+test('skipped and as-needed doses', async ({ openDemoPhone }) => {
+  const dana = await openDemoPhone('Dana');
+  await dana.press('Skipped: Dexamethasone 3 mg, 8:00 AM');
+  await dana.press(/^Dexamethasone.*Skipped by/);
+  await capture(dana, 'dose-detail-skipped');
+  await closeSheet(dana);
+  await dana.press(/^Log a dose/);
+  await dana.press(/^Ondansetron.*just now/);
+  await capture(dana, 'dose-detail-as-needed');
+  const { id: patientId } = await dana.select('selectCurrentPatient');
+  const [{ id: doseLogId }] = await dana.select(
+    'selectLatestRecords',
+    patientId,
+    'doseLog',
+    1,
+  );
+  await dana.call('services.doses.removeLog', { patientId, doseLogId });
+  await capture(dana, 'dose-detail-removed');
+});
+
 test('duplicate dose', async ({ openDemoPhone }) => {
   const dana = await openDemoPhone('Dana');
   const luis = await openDemoPhone('Luis');

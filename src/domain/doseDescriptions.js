@@ -109,7 +109,7 @@ function describeDoseWarning(warning, dose, context) {
     default:
       return {
         title: `This dose is ${formatDuration(warning.minuteCount)} early`,
-        message: `This ${formatDose(dose.doseAmount, dose.doseUnit)} dose of ${name} is due ${formatTimePhrase(dose.scheduledAt, context)}.`,
+        message: `This dose of ${name} is due ${formatTimePhrase(dose.scheduledAt, context)}.`,
       };
   }
 }
@@ -126,7 +126,7 @@ export function describeDoseWarnings(warnings, dose, context) {
     title: descriptions[0].title,
     message: [
       ...descriptions.map(({ message }) => message),
-      'If you are unsure, ask your care team.',
+      'If you already gave this one, log it. If you are unsure, ask your care team.',
     ].join(' '),
   };
 }

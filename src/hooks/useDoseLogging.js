@@ -53,7 +53,11 @@ export function useDoseLogging() {
       `${DOSE_STATUSES[status].label}: ${formatNameAndAmount(dose)}`,
       {
         label: 'Undo',
-        onPress: () => runUndo(() => doses.removeLog({ patientId, doseLogId })),
+        onPress: () =>
+          runUndo(async () => {
+            await doses.removeLog({ patientId, doseLogId });
+            showSnackbar(`Log removed: ${formatNameAndAmount(dose)}`);
+          }),
       },
     );
   }

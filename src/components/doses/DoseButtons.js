@@ -10,7 +10,7 @@ export function DoseButtons({ dose, onLog, isDisabled }) {
   const now = useNow();
   const description = describeDose(dose, useFormatters());
   return (
-    <FieldRow minimumWidth={112}>
+    <FieldRow minimumWidth={72}>
       <AppButton
         label="Skipped"
         accessibilityLabel={`Skipped: ${description}`}

@@ -3,14 +3,15 @@ import { RADII, SPACING, TOUCH_TARGET_SIZE } from '../../config/theme';
 import { formatAge, getFirstName } from '../../domain/people';
 import { joinDetails } from '../../domain/text';
 import { useAppTheme } from '../../hooks/useAppTheme';
+import { useFontScale } from '../../hooks/useFontScale';
 import { usePatient } from '../../hooks/usePatient';
 import { usePatientSwitcher } from '../../hooks/usePatientSwitcher';
 import { useToday } from '../../hooks/useToday';
 import { AppText } from '../common/AppText';
 import { Avatar } from '../common/Avatar';
 import { Icon } from '../common/Icon';
-import { StatusChip } from '../common/StatusChip';
 import { Touchable } from '../common/Touchable';
+import { AllergyChip } from '../patients/AllergyChip';
 import { SyncIndicator } from '../sync/SyncIndicator';
 import { LowAncChip } from '../track/LowAncChip';
 
@@ -18,6 +19,7 @@ import { LowAncChip } from '../track/LowAncChip';
 export function HomeHeader() {
   const { colors } = useAppTheme();
   const { name, dateOfBirth, diagnosis, allergies } = usePatient();
+  const { isLargeText } = useFontScale();
   const switchPatient = usePatientSwitcher();
   const details = joinDetails([formatAge(dateOfBirth, useToday()), diagnosis]);
 
@@ -48,7 +50,7 @@ export function HomeHeader() {
           <AppText
             variant="secondary"
             color="onHeaderVariant"
-            style={styles.details}
+            style={!isLargeText && styles.details}
           >
             {details}
           </AppText>
@@ -56,12 +58,7 @@ export function HomeHeader() {
       </View>
       <View style={styles.chips}>
         {allergies.map(allergy => (
-          <StatusChip
-            key={allergy}
-            label={`Allergy: ${allergy}`}
-            icon="alert-octagon"
-            tone="error"
-          />
+          <AllergyChip key={allergy} allergy={allergy} />
         ))}
         <LowAncChip />
       </View>
@@ -97,6 +94,11 @@ const styles = StyleSheet.create({
     gap: SPACING.xs,
   },
   name: { flexShrink: 1 },
-  details: { marginTop: -SPACING.sm, paddingBottom: SPACING.sm },
+  // Moves up into the unused part of the name's touch target.
+  details: {
+    marginTop: -SPACING.sm,
+    paddingBottom: SPACING.sm,
+    pointerEvents: 'none',
+  },
   chips: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
 });
