@@ -153,11 +153,6 @@ export function selectLatestRecords(state, patientId, entityType, count) {
   return listLatestRecords(shards, entityType, count);
 }
 
-/** Selects the loaded months (`YYYY-MM`, UTC) that may hold records of a dated type, ascending. */
-export function selectRecordMonths(state, patientId, entityType) {
-  return listShardNames(selectVisibleShards(state, patientId, entityType));
-}
-
 /**
  * Selects the loaded records of a dated type as one ascending list per UTC month. A list keeps its
  * identity until its month changes, so a scan of all history can be memoized month by month.

@@ -80,6 +80,7 @@ export function createQueueSender({
   async function attemptMutation(mutation) {
     const { mutationId, patientId } = mutation;
     const applyResponse = requestGuard.beginRequest();
+    retrySchedule.recordAttempt(mutationId);
     try {
       const body = toRequestBody(mutation);
       const result = await sendMutation(apiClient, patientId, body);

@@ -11,6 +11,8 @@ export function createRetrySchedule() {
   const failures = new Map();
   let successfulPollCount = 0;
   let tickCount = 0;
+  // Mutations whose current attempt started after the last `skipDelays`.
+  const delayableIds = new Set();
 
   return {
     recordTick() {
@@ -19,6 +21,10 @@ export function createRetrySchedule() {
 
     recordSuccessfulPoll() {
       successfulPollCount += 1;
+    },
+
+    recordAttempt(mutationId) {
+      delayableIds.add(mutationId);
     },
 
     recordFailure(mutationId) {
@@ -32,16 +38,19 @@ export function createRetrySchedule() {
           (previous?.failureCount ?? 0) + (hasPollSucceeded ? 1 : 0),
         failedAtPoll: successfulPollCount,
         delayTickCount,
-        dueAtTick: tickCount + delayTickCount,
+        dueAtTick:
+          tickCount + (delayableIds.has(mutationId) ? delayTickCount : 0),
       });
     },
 
     recordAnswer(mutationId) {
       failures.delete(mutationId);
+      delayableIds.delete(mutationId);
     },
 
-    /** Makes every failed mutation due at once. */
+    /** Makes every failed mutation due at once, and also one whose attempt in flight fails. */
     skipDelays() {
+      delayableIds.clear();
       failures.forEach(failure => {
         failure.dueAtTick = tickCount;
       });

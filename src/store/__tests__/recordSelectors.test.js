@@ -5,7 +5,6 @@ import { shardsChanged } from '../recordsReducer';
 import {
   selectLatestRecords,
   selectRecord,
-  selectRecordMonths,
   selectRecords,
   selectRecordsByMonth,
   selectRecordsInRange,
@@ -146,21 +145,6 @@ test('an unknown patient has no records', () => {
   expect(
     selectRecordsInRange(state, undefined, entityType, '2027-01-01', null),
   ).toEqual([]);
-});
-
-test('selectRecordMonths includes the month of a pending record, ascending', () => {
-  const { select, queueMutation } = createMoodStore();
-  queueMutation({
-    operation: 'create',
-    entityId: 'added',
-    fields: { at: '2026-12-01T12:00:00.000Z' },
-  });
-  expect(select(selectRecordMonths)).toEqual([
-    '2026-12',
-    '2027-01',
-    '2027-02',
-    '2027-03',
-  ]);
 });
 
 test('selectRecordsByMonth replaces only the list of the month that changed', () => {

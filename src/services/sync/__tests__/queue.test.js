@@ -173,3 +173,22 @@ test('a late response does not replace a newer pulled revision', async () => {
   expect(phone.getQueue()).toEqual([]);
   expect(getMoods()).toEqual([]);
 });
+
+test('syncNow retries a mutation whose earlier attempt fails after the call', async () => {
+  const { phone, saveMood, getServerMoods } = await createSyncScenario();
+  let failAttempt;
+  const endInterception = phone.intercept(
+    ENTRIES_REQUEST,
+    () =>
+      new Promise((resolve, reject) => {
+        failAttempt = reject;
+      }),
+  );
+  await saveMood();
+  await flushPromises();
+  endInterception();
+  const sync = phone.syncNow();
+  failAttempt(new Error('Timed out.'));
+  await sync;
+  expect(getServerMoods()).toHaveLength(1);
+});
