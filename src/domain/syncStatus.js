@@ -3,6 +3,11 @@ import { formatCount, formatList } from './text';
 
 const STALE_MINUTE_COUNT = 2;
 
+/** Returns whether the last sync is so old at `now` that another caregiver's entry may be missing. */
+export function isSyncStale(lastSyncedAt, now) {
+  return countMinutesBetween(lastSyncedAt, now) >= STALE_MINUTE_COUNT;
+}
+
 /**
  * Returns `{state, label, icon}` for a sync status. `state` is offline, sending, checking or
  * current; it is current only after a recent sync, so cached data is never called up to date.
@@ -23,10 +28,7 @@ export function describeSyncStatus(
       icon: 'cloud-upload-outline',
     };
   }
-  if (
-    !lastSyncedAt ||
-    countMinutesBetween(lastSyncedAt, now) >= STALE_MINUTE_COUNT
-  ) {
+  if (!lastSyncedAt || isSyncStale(lastSyncedAt, now)) {
     return { state: 'checking', label: 'Checking', icon: 'cloud-sync-outline' };
   }
   return { state: 'current', label: 'Up to date', icon: 'cloud-check-outline' };

@@ -33,7 +33,7 @@ export function useAccountActions() {
       message: joinSentences([
         unsentLoss,
         unsentLoss && 'To keep everything, stay signed in until you’re online.',
-        'Signing out clears this phone, with its reminders, alerts and calendar events.',
+        'Goldcrest’s information, reminders, alerts and calendar events are removed from this phone.',
       ]),
       icon: unsentLoss ? 'cloud-alert-outline' : 'logout',
       confirmLabel: unsentLoss ? 'Sign out anyway' : 'Sign out of this phone',

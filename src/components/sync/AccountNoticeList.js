@@ -14,7 +14,7 @@ function RemovalCard({ notice: { id, unsentCount } }) {
       tone={unsentCount > 0 ? 'warning' : 'info'}
       icon="account-off-outline"
       title="You’re no longer on a care team"
-      message={`The owner removed you or deleted the child’s information, so it has left this phone.${unsentText}`}
+      message={`You were taken off the team, or the owner deleted it. That child’s information is no longer on this phone.${unsentText}`}
     />
   );
 }

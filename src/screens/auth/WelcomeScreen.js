@@ -28,7 +28,7 @@ export function WelcomeScreen() {
     <AuthStep
       form={form}
       icon="hand-wave-outline"
-      title="What does your family call you?"
+      title="What’s your name?"
       message={`You’re signed in as ${email}.`}
     >
       <DisplayNameField

@@ -29,7 +29,7 @@ const TOPICS = [
   {
     icon: 'delete-outline',
     title: 'Deleting',
-    text: 'Signing out clears this phone. A removed caregiver’s phone clears that child the next time it connects. The owner can delete a child’s information for everyone in Care Team. Deleting your account erases your name and e-mail address, and any child who has no other caregiver.',
+    text: 'Signing out removes Goldcrest’s information from this phone. A removed caregiver’s copy is deleted the next time their phone connects. The owner can delete a child’s information for everyone in Care Team. Deleting your account erases your name and e-mail address, and the information of any child who has no other caregiver.',
   },
   {
     icon: 'stethoscope',
