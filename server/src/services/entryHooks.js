@@ -1,6 +1,7 @@
 import { LIMITS } from '../config/limits.js';
 import { countUnansweredDuplicates } from '../domain/duplicateDoses.js';
 import { isFever } from '../domain/fever.js';
+import { queryRows } from '../models/statements.js';
 import { createFieldError } from '../schemas/inputErrors.js';
 import {
   sendCaregiverUpdate,
@@ -8,6 +9,13 @@ import {
   sendFeverAlert,
 } from './notifications.js';
 import { deleteRecord, findRecords } from './records.js';
+
+const SELECT_GIVEN_LOGS = `
+  SELECT id, given_at AS "givenAt", duplicate_of_log_id AS "duplicateOfLogId",
+    is_duplicate_confirmed AS "isDuplicateConfirmed"
+  FROM dose_logs
+  WHERE patient_id = $patientId AND medication_id = $medicationId AND status = 'given'
+    AND scheduled_date = $scheduledDate AND scheduled_time = $scheduledTime`;
 
 function announceChange(scope, { entityType, operation, record }, bodies) {
   return sendCaregiverUpdate(scope, bodies[operation], {
@@ -32,9 +40,9 @@ async function hasAddedDuplicate(scope, { previous, record }) {
     return false;
   }
   const dose = { medicationId, scheduledDate, scheduledTime };
-  const logs = await findRecords(scope, 'doseLog', {
+  const logs = await queryRows(scope, SELECT_GIVEN_LOGS, {
     ...dose,
-    status: 'given',
+    patientId: scope.patient.id,
   });
   const previousLogs = [
     ...logs.filter(log => log.id !== record.id),
@@ -65,7 +73,7 @@ function deletePhotoContent({ models, transaction }, photoId) {
 /**
  * The behavior that is specific to an entity type. `previous` is null for a create.
  *
- * - `prepareWrite(scope, {previous, fields})` runs before a create or update. It may refuse the
+ * - `prepareWrite(scope, {entityId, previous, fields})` runs before a create or update. It may refuse the
  *   write, and returns server fields to store.
  * - `finishWrite(scope, {entityType, operation, previous, record})` runs after a write
  *   that changed what a user entered, in its transaction.
@@ -133,12 +141,15 @@ export const ENTRY_HOOKS = {
   },
 
   medicationPhoto: {
-    async prepareWrite(scope, { previous, fields: { medicationId } }) {
+    async prepareWrite(
+      scope,
+      { entityId, previous, fields: { medicationId } },
+    ) {
       const photos = await findRecords(scope, 'medicationPhoto', {
         medicationId,
       });
       if (
-        photos.filter(photo => photo.id !== previous?.id).length >=
+        photos.filter(photo => photo.id !== entityId).length >=
         LIMITS.photoCount
       ) {
         throw createFieldError(

@@ -22,16 +22,22 @@ import { lockUser } from './sessions.js';
 const INVITATION_LIFETIME_DAYS = 14;
 const UNANSWERED_STATUSES = ['pending', 'expired'];
 
-async function requireInvitation(scope, where) {
-  const [invitation] = scope
-    ? await findRecords(scope, 'invitation', where)
-    : [];
+function requireFound(invitation) {
   if (!invitation) {
     throw new ApiError('not_found', {
       message: 'This invitation no longer exists.',
     });
   }
   return invitation;
+}
+
+/** `scope` is null if the patient was deleted before its lock was granted. */
+async function findInvitation(scope, where) {
+  return scope && (await findRecords(scope, 'invitation', where))[0];
+}
+
+async function requireInvitation(scope, where) {
+  return requireFound(await findInvitation(scope, where));
 }
 
 function requireUnanswered(invitation) {
@@ -130,9 +136,9 @@ function writeAsInvitee(dependencies, { userId, invitationId }, operation) {
   return database.sequelize.transaction(async transaction => {
     const user = await lockUser(database, userId, transaction);
     const where = { id: invitationId, email: user.email };
-    const patientId = (
-      await database.models.invitation.findOne({ where, transaction })
-    )?.patientId;
+    const { patientId } = requireFound(
+      await database.models.invitation.findOne({ where, transaction }),
+    );
     return lockPatient(
       dependencies,
       { patientId, userId, transaction },
@@ -193,9 +199,7 @@ export async function expireInvitations(dependencies) {
         { patientId, userId: inviterId, transaction },
         async scope => {
           // The invitation can be resent or deleted before the lock is granted.
-          const [invitation] = scope
-            ? await findRecords(scope, 'invitation', { ...where, id })
-            : [];
+          const invitation = await findInvitation(scope, { ...where, id });
           if (invitation) {
             await updateRecord(scope, 'invitation', invitation, {
               status: 'expired',

@@ -1,5 +1,5 @@
 import { isDeepStrictEqual } from 'node:util';
-import { Op, UniqueConstraintError } from 'sequelize';
+import { Op } from 'sequelize';
 import { changeAllergies } from '../domain/allergies.js';
 import {
   correctMutationTime,
@@ -7,6 +7,7 @@ import {
   mergeFields,
 } from '../domain/fieldMerge.js';
 import { ApiError } from '../errors.js';
+import { insertUnlessPresent } from '../models/statements.js';
 import { ENTITY_TYPES } from '../schemas/entityTypes.js';
 import { validateRecord } from '../schemas/validateRecord.js';
 import { ENTRY_HOOKS } from './entryHooks.js';
@@ -45,25 +46,28 @@ function requireLiveRow(row) {
   }
 }
 
-async function applyCreate(
-  scope,
-  { entityType, entityId, fields: sentFields, version },
-  row,
-) {
-  if (row) {
-    requireLiveRow(row);
-    if (row.fieldVersions.creation.userId !== scope.userId) {
-      throw new ApiError('id_conflict');
-    }
-    return { record: serializeRecord(entityType, row) };
+/** Answers a create whose id is taken: with the stored record, if the same user created it. */
+async function resolveTakenId(scope, mutation) {
+  const row = await findTargetRow(scope, mutation);
+  requireLiveRow(row);
+  if (row.fieldVersions.creation.userId !== scope.userId) {
+    throw new ApiError('id_conflict');
   }
+  return { record: serializeRecord(mutation.entityType, row) };
+}
 
+async function applyCreate(scope, mutation) {
+  const { entityType, entityId, fields: sentFields, version } = mutation;
   const hooks = ENTRY_HOOKS[entityType];
   const fields = validateRecord(entityType, sentFields, scope.now);
   const newRow = await insertRecord(scope, entityType, {
     id: entityId,
     ...fields,
-    ...(await hooks?.prepareWrite?.(scope, { previous: null, fields })),
+    ...(await hooks?.prepareWrite?.(scope, {
+      entityId,
+      previous: null,
+      fields,
+    })),
     // Each model stores only the author fields that it has.
     by: scope.userId,
     loggedBy: scope.userId,
@@ -71,6 +75,9 @@ async function applyCreate(
     updatedAt: version.updatedAt,
     fieldVersions: createFieldVersions(version),
   });
+  if (!newRow) {
+    return resolveTakenId(scope, mutation);
+  }
   const record = serializeRecord(entityType, newRow);
   await hooks?.finishWrite(scope, {
     entityType,
@@ -81,7 +88,8 @@ async function applyCreate(
   return { record };
 }
 
-async function applyUpdate(scope, mutation, row) {
+async function applyUpdate(scope, mutation) {
+  const row = await findTargetRow(scope, mutation);
   requireLiveRow(row);
   const { entityType, entityId, baseRevision, version } = mutation;
   const { addAllergies, removeAllergies, ...sentFields } = mutation.fields;
@@ -115,7 +123,7 @@ async function applyUpdate(scope, mutation, row) {
   );
   const newRow = await updateRecord(scope, entityType, row, {
     ...appliedFields,
-    ...(await hooks?.prepareWrite?.(scope, { previous, fields })),
+    ...(await hooks?.prepareWrite?.(scope, { entityId, previous, fields })),
     updatedAt: version.updatedAt,
     fieldVersions,
   });
@@ -137,7 +145,8 @@ async function applyUpdate(scope, mutation, row) {
   return { record, conflicts };
 }
 
-async function applyDelete(scope, { entityType, entityId }, row) {
+async function applyDelete(scope, { entityType, entityId }) {
+  const row = await findTargetRow(scope, { entityType, entityId });
   if (row?.deletedAt) {
     return { record: serializeRecord(entityType, row) };
   }
@@ -171,14 +180,20 @@ const OPERATIONS = {
 
 async function applyOnce(scope, mutation, deviceToken) {
   const { models, patient, userId, now, transaction } = scope;
-  const key = { patientId: patient.id, mutationId: mutation.mutationId };
+  const { mutationId, entityType, entityId, operation } = mutation;
+  const where = { patientId: patient.id, mutationId };
 
-  const applied = await models.appliedMutation.findOne({
-    where: key,
-    raw: true,
-    transaction,
+  // A refusal rolls this row back with the rest of the transaction.
+  const isNew = await insertUnlessPresent(scope, models.appliedMutation, {
+    ...where,
+    entityType,
+    entityId,
   });
-  if (applied) {
+  if (!isNew) {
+    const applied = await models.appliedMutation.findOne({
+      where,
+      transaction,
+    });
     const record = serializeRecord(
       applied.entityType,
       await findTargetRow(scope, applied),
@@ -186,28 +201,24 @@ async function applyOnce(scope, mutation, deviceToken) {
     return {
       entityType: applied.entityType,
       record,
-      conflicts: applied.conflicts,
+      conflicts: applied.conflicts ?? [],
     };
   }
 
-  const { entityType, entityId, operation } = mutation;
   const version = {
     revision: getNextRevision(scope),
     userId,
     deviceToken,
     updatedAt: correctMutationTime(mutation, now),
   };
-  const result = await OPERATIONS[operation](
-    scope,
-    { ...mutation, version },
-    await findTargetRow(scope, mutation),
-  );
-  const conflicts = result.conflicts?.length > 0 ? result.conflicts : null;
-  await models.appliedMutation.create(
-    { ...key, entityType, entityId, conflicts },
-    { returning: false, transaction },
-  );
-  return { entityType, record: result.record, conflicts };
+  const { record, conflicts = [] } = await OPERATIONS[operation](scope, {
+    ...mutation,
+    version,
+  });
+  if (conflicts.length > 0) {
+    await models.appliedMutation.update({ conflicts }, { where, transaction });
+  }
+  return { entityType, record, conflicts };
 }
 
 /**
@@ -224,13 +235,8 @@ export async function applyMutation(
     dependencies,
     { patientId, userId },
     scope => applyOnce(scope, mutation, deviceToken),
-  ).catch(error => {
-    // Two patients have separate locks, so they can race for one entity id.
-    throw error instanceof UniqueConstraintError && 'id' in error.fields
-      ? new ApiError('id_conflict')
-      : error;
-  });
-  if (conflicts) {
+  );
+  if (conflicts.length > 0) {
     throw new ApiError('edit_conflict', { details: { ...change, conflicts } });
   }
   return change;

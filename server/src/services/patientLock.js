@@ -1,4 +1,19 @@
 import { ApiError } from '../errors.js';
+import { queryRows } from '../models/statements.js';
+
+// Most operations write exactly one row, so the statement that takes the lock reserves one revision.
+const LOCK_PATIENT = `
+  UPDATE patients SET head_revision = head_revision + 1 WHERE id = $1
+  RETURNING id, name, time_zone AS "timeZone", fever_threshold_c AS "feverThresholdC",
+    head_revision AS "reservedRevision"`;
+
+// This is a separate statement from the lock, so that it sees what committed during the wait.
+const SELECT_MEMBERS = `
+  SELECT id, user_id AS "userId", role, email, display_name AS "displayName"
+  FROM memberships WHERE patient_id = $1 AND removed_at IS NULL`;
+
+const UPDATE_HEAD_REVISION =
+  'UPDATE patients SET head_revision = $2 WHERE id = $1';
 
 /**
  * Locks a patient's row in `transaction` and calls `operation(scope)`. The lock orders all writes
@@ -12,39 +27,34 @@ export async function lockPatient(
   { patientId, userId, transaction },
   operation,
 ) {
-  const { models } = dependencies.database;
-  const patient = await models.patient.findByPk(patientId, {
-    lock: transaction.LOCK.UPDATE,
-    raw: true,
-    transaction,
-  });
+  const { database } = dependencies;
+  const [patient] = await queryRows({ database, transaction }, LOCK_PATIENT, [
+    patientId,
+  ]);
   if (!patient) {
     return operation(null);
   }
-  // A separate statement sees the changes that committed while this one waited for the lock.
-  const members = await models.membership.findAll({
-    where: { patientId, removedAt: null },
-    raw: true,
-    transaction,
-  });
+  const members = await queryRows({ database, transaction }, SELECT_MEMBERS, [
+    patientId,
+  ]);
   const scope = {
     ...dependencies,
-    models,
+    models: database.models,
     transaction,
     patient,
     members,
     member: members.find(member => member.userId === userId),
     userId,
     now: dependencies.clock.getNow(),
-    headRevision: patient.headRevision,
+    headRevision: patient.reservedRevision - 1,
   };
 
   const result = await operation(scope);
-  if (scope.headRevision !== patient.headRevision) {
-    await models.patient.update(
-      { headRevision: scope.headRevision },
-      { where: { id: patientId }, transaction },
-    );
+  if (scope.headRevision !== patient.reservedRevision) {
+    await queryRows(scope, UPDATE_HEAD_REVISION, [
+      patientId,
+      scope.headRevision,
+    ]);
   }
   return result;
 }

@@ -1,3 +1,4 @@
+import { insertUnlessPresent } from '../models/statements.js';
 import { ENTITY_TYPES } from '../schemas/entityTypes.js';
 
 function toJsonValue(value) {
@@ -32,10 +33,9 @@ export function getNextRevision(scope) {
   return scope.headRevision + 1;
 }
 
-function takeRevision(scope) {
-  scope.headRevision = getNextRevision(scope);
+function createRevisionValues(scope) {
   return {
-    revision: scope.headRevision,
+    revision: getNextRevision(scope),
     updatedAt: scope.now,
     updatedBy: scope.userId,
   };
@@ -54,24 +54,25 @@ export function findRecords(
   });
 }
 
-/** Inserts a row with `values` and returns it. */
+/** Inserts a row with `values` and returns it, or null if a row of any patient has its id. */
 export async function insertRecord(scope, entityType, values) {
   const row = {
     patientId: scope.patient.id,
     createdAt: scope.now,
-    ...takeRevision(scope),
+    ...createRevisionValues(scope),
     ...values,
   };
-  await scope.models[entityType].create(row, {
-    returning: false,
-    transaction: scope.transaction,
-  });
+  if (!(await insertUnlessPresent(scope, scope.models[entityType], row))) {
+    return null;
+  }
+  scope.headRevision = row.revision;
   return row;
 }
 
 /** Writes `values` to `row` and returns the new row. */
 export async function updateRecord(scope, entityType, row, values) {
-  const changes = { ...takeRevision(scope), ...values };
+  const changes = { ...createRevisionValues(scope), ...values };
+  scope.headRevision = changes.revision;
   await scope.models[entityType].update(changes, {
     where: { id: row.id },
     transaction: scope.transaction,
