@@ -18,10 +18,10 @@ async function beginMedication(phone, name, schedule) {
   await fillSchedule(phone, { ...CYCLE_DATES, ...schedule });
 }
 
-async function openOnSecondPhone(openDemoPhone, name) {
-  const phone = await openDemoPhone('Luis');
+async function openFamotidine(openDemoPhone, caregiverName) {
+  const phone = await openDemoPhone(caregiverName);
   await openMedicationList(phone);
-  await openMedication(phone, name);
+  await openMedication(phone, 'Famotidine');
   return phone;
 }
 
@@ -115,16 +115,14 @@ test('the 84-day regimen entered through the screens yields 84, 12, 30 and 48 do
 test('a photo added offline survives a restart and reaches a second device at 1600 pixels', async ({
   openDemoPhone,
 }) => {
-  const dana = await openDemoPhone('Dana');
-  await openMedicationList(dana);
-  await openMedication(dana, 'Famotidine');
+  const dana = await openFamotidine(openDemoPhone, 'Dana');
   await dana.setOnline(false);
   await addLabelPhoto(dana, 'FAMOTIDINE');
   await expect(dana.getButton('Open photo 1, Waiting to send')).toBeVisible();
   await dana.restart();
   await dana.setOnline(true);
 
-  const luis = await openOnSecondPhone(openDemoPhone, 'Famotidine');
+  const luis = await openFamotidine(openDemoPhone, 'Luis');
   await expect(luis.getButton('Open photo 1')).toBeVisible(SYNC_TIMEOUT);
   await luis.setOnline(false);
   await luis.press('Open photo 1');
@@ -132,18 +130,26 @@ test('a photo added offline survives a restart and reaches a second device at 16
   await expect(image).toHaveJSProperty('naturalWidth', 1600);
 });
 
+test('a double tap zooms a photo in the viewer', async ({ openDemoPhone }) => {
+  const phone = await openFamotidine(openDemoPhone, 'Dana');
+  await addLabelPhoto(phone, 'FAMOTIDINE');
+  await phone.page.getByRole('button', { name: /^Open photo 1/ }).click();
+  await expect(phone.getButton('Zoom in')).toBeVisible();
+  const { width, height } = phone.page.viewportSize();
+  await phone.page.mouse.dblclick(width / 2, height / 2);
+  await expect(phone.getButton('Zoom out')).toBeVisible();
+});
+
 test('an edit that defers new times is accepted by the server and shown on a second device', async ({
   openDemoPhone,
 }) => {
-  const dana = await openDemoPhone('Dana');
-  await openMedicationList(dana);
-  await openMedication(dana, 'Famotidine');
+  const dana = await openFamotidine(openDemoPhone, 'Dana');
   await dana.press('Edit');
   await dana.fill('Dose', '20');
   await dana.pickTime('Change 7:30 AM', '10:00');
   await saveMedication(dana);
 
-  const luis = await openOnSecondPhone(openDemoPhone, 'Famotidine');
+  const luis = await openFamotidine(openDemoPhone, 'Luis');
   await expect(luis.getText('Every day at 10:00 AM')).toBeVisible(SYNC_TIMEOUT);
   await expect(luis.getText('From Jan 11')).toBeVisible();
 });

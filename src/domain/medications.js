@@ -1,6 +1,6 @@
 import max from 'lodash/max';
 import sortBy from 'lodash/sortBy';
-import { generateDoses } from './doses';
+import { generateDoses, isAwaitingLog } from './doses';
 import { clipSchedules, listLastSchedules, listNextDates } from './schedules';
 import { toLocalDate } from './timeZones';
 
@@ -79,7 +79,7 @@ export function listShownSchedules(medication, { today, timeZone }) {
     : listLastSchedules(medication.schedules);
 }
 
-/** Returns a medication's first dose after `now` that is due, or undefined if none is near. */
+/** Returns a medication's first due or late dose from today on, or undefined if none is near. */
 export function findNextDose({ medication, ...context }) {
   const today = toLocalDate(context.now, context.timeZone);
   const dates = listNextDates(medication.schedules, today, NEXT_DOSE_DAY_COUNT);
@@ -92,5 +92,5 @@ export function findNextDose({ medication, ...context }) {
         toDate: date,
       }),
     )
-    .find(dose => dose.status === 'due' && dose.scheduledAt > context.now);
+    .find(isAwaitingLog);
 }

@@ -3,7 +3,6 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useSelector } from 'react-redux';
 import { SPACING } from '../../config/theme';
 import { addDays } from '../../domain/dates';
-import { formatDoseDayAndTime } from '../../domain/doseDescriptions';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useRefresh } from '../../hooks/useRefresh';
 import { selectIsHistoryLoaded } from '../../store/selectors';
@@ -18,8 +17,7 @@ import { DoseRow } from '../doses/DoseRow';
 import { useDoseHistory } from './useDoseHistory';
 
 function DoseWeek({ startDate, doses }) {
-  const formatters = useFormatters();
-  const { today, formatShortDate } = formatters;
+  const { today, formatShortDate, formatDayAndTime } = useFormatters();
   const endDate = addDays(startDate, 6);
   return (
     <View style={styles.week}>
@@ -33,7 +31,7 @@ function DoseWeek({ startDate, doses }) {
           <DoseRow
             key={dose.key}
             dose={dose}
-            title={formatDoseDayAndTime(dose, formatters)}
+            title={formatDayAndTime(dose.scheduledAt)}
             details={[]}
           />
         ))}

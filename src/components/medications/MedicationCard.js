@@ -29,10 +29,12 @@ function ScheduleLine({ schedule }) {
       <AppText variant="label" color="onSurface">
         {formatDose(schedule.doseAmount, schedule.doseUnit)}
       </AppText>{' '}
-      {joinDetails([
-        formatTiming(schedule, formatters),
-        hasNotableDates && formatScheduleDates(schedule, today),
-      ])}
+      <AppText variant="secondary">
+        {joinDetails([
+          formatTiming(schedule, formatters),
+          hasNotableDates && formatScheduleDates(schedule, today),
+        ])}
+      </AppText>
     </AppText>
   );
 }

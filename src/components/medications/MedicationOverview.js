@@ -8,6 +8,7 @@ import {
   formatTiming,
 } from '../../domain/doseFormats';
 import { listShownSchedules } from '../../domain/medications';
+import { useFontScale } from '../../hooks/useFontScale';
 import { useFormatters } from '../../hooks/useFormatters';
 import { AppText } from '../common/AppText';
 import { IconTile } from '../common/IconTile';
@@ -40,12 +41,15 @@ function ScheduleBlock({ schedule, isCurrent }) {
 export function MedicationOverview({ medication, status, children }) {
   const { today, timeZone } = useFormatters();
   const schedules = listShownSchedules(medication, { today, timeZone });
+  const { isLargeText } = useFontScale();
   const route = MEDICATION_ROUTES[medication.route];
   const statusProps = MEDICATION_STATUSES[status];
   return (
     <>
       <View style={styles.heading}>
-        <IconTile icon={route.icon} tone={statusProps.tone} size={56} />
+        {!isLargeText && (
+          <IconTile icon={route.icon} tone={statusProps.tone} size={56} />
+        )}
         <View style={styles.headingText}>
           <AppText variant="sheetTitle">{medication.name}</AppText>
           <View style={styles.details}>

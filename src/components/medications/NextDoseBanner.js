@@ -1,4 +1,3 @@
-import { formatDoseDayAndTime } from '../../domain/doseDescriptions';
 import { formatDose } from '../../domain/doseFormats';
 import { findNextDose } from '../../domain/medications';
 import { joinDetails } from '../../domain/text';
@@ -7,7 +6,7 @@ import { useNow } from '../../hooks/useNow';
 import { useRecords, useRecordsInRange } from '../../hooks/useRecords';
 import { Banner } from '../common/Banner';
 
-/** When a medication's next scheduled dose is, after holds and early logs. */
+/** A medication's first dose from today on that is neither logged nor held. */
 export function NextDoseBanner({ medication }) {
   const formatters = useFormatters();
   const dose = findNextDose({
@@ -21,10 +20,16 @@ export function NextDoseBanner({ medication }) {
     return null;
   }
   const details = joinDetails([
-    formatDoseDayAndTime(dose, formatters),
+    formatters.formatDayAndTime(dose.scheduledAt),
     formatDose(dose.doseAmount, dose.doseUnit),
   ]);
+  const isLate = dose.status === 'late';
   return (
-    <Banner tone="primary" icon="clock-outline" message={`Next: ${details}`} />
+    <Banner
+      tone={isLate ? 'warning' : 'primary'}
+      icon={isLate ? 'clock-alert-outline' : 'clock-outline'}
+      title={isLate ? 'Not logged yet' : 'Next dose'}
+      message={details}
+    />
   );
 }

@@ -81,15 +81,29 @@ test.each([
   expect(formatHoldPeriod(hold, context)).toBe(text);
 });
 
-test('findNextDose passes over a held day', () => {
-  const dose = findNextDose({
-    medication: MEDICATION,
-    medicationHolds: [
-      { medicationId: MEDICATION.id, ...getDayPeriod('2027-01-11', TIME_ZONE) },
-    ],
-    doseLogs: [],
-    timeZone: TIME_ZONE,
-    now: NOW,
+describe('findNextDose', () => {
+  const findDose = (...heldDates) =>
+    findNextDose({
+      medication: MEDICATION,
+      medicationHolds: heldDates.map(date => ({
+        medicationId: MEDICATION.id,
+        ...getDayPeriod(date, TIME_ZONE),
+      })),
+      doseLogs: [],
+      timeZone: TIME_ZONE,
+      now: NOW,
+    });
+
+  test('returns today’s late dose before a future one', () => {
+    expect(findDose()).toMatchObject({
+      scheduledDate: '2027-01-10',
+      status: 'late',
+    });
   });
-  expect(dose.scheduledDate).toBe('2027-01-12');
+
+  test('passes over held days', () => {
+    expect(findDose('2027-01-10', '2027-01-11').scheduledDate).toBe(
+      '2027-01-12',
+    );
+  });
 });
