@@ -1,4 +1,5 @@
 import { createEmail, expect, test } from './support/fixtures.js';
+import { openFromMore, pressRow } from './support/teamScreens.js';
 
 const APPOINTMENT = {
   title: 'Clinic visit',
@@ -19,15 +20,10 @@ async function openNewFamilyPhone(openPhone, deviceState) {
   return phone;
 }
 
-async function openSettings(phone) {
-  await phone.openTab('More');
-  await phone.page.getByRole('button', { name: /^Settings/ }).click();
-}
-
 async function turnSyncOn(phone) {
-  await openSettings(phone);
+  await openFromMore(phone, 'Settings');
   await getToggle(phone).click();
-  await phone.page.getByRole('button', { name: /^Family/ }).click();
+  await pressRow(phone, 'Family');
   await expect(phone.getText(/^Last synced/).first()).toBeVisible();
 }
 
@@ -47,7 +43,7 @@ for (const platform of ['ios', 'android']) {
       .poll(() => getEvents(phone))
       .toMatchObject([{ calendarId: '2', title: 'Sam: Clinic visit' }]);
 
-    await openSettings(phone);
+    await openFromMore(phone, 'Settings');
     await getToggle(phone).click();
     await expect.poll(() => getEvents(phone)).toEqual([]);
   });
@@ -59,7 +55,7 @@ for (const platform of ['ios', 'android']) {
       platform,
       calendar: { permissionAnswer: 'denied' },
     });
-    await openSettings(phone);
+    await openFromMore(phone, 'Settings');
     await getToggle(phone).click();
     await expect(
       phone.getText('Goldcrest can’t use your calendar'),

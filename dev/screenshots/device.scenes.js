@@ -1,4 +1,5 @@
 import { expect, test } from '../../e2e/support/fixtures.js';
+import { openFromMore, pressRow } from '../../e2e/support/teamScreens.js';
 import { capture } from './capture.js';
 
 const ACCOUNT_NAME = 'dana.rivera.whitfield@students.example-university.edu';
@@ -17,14 +18,7 @@ const LONG_CALENDARS = [
 
 const pressToggle = ({ page }) =>
   page.getByRole('switch', { name: 'Save to my calendar' }).click();
-const chooseFamilyCalendar = ({ page }) =>
-  page.getByRole('button', { name: /^Family/ }).click();
 const returnToApp = phone => phone.call('services.lifecycle.enterForeground');
-
-async function openSettings(phone) {
-  await phone.openTab('More');
-  await phone.page.getByRole('button', { name: /^Settings/ }).click();
-}
 
 async function captureState(phone, text, name, options) {
   await expect(phone.getText(text).first()).toBeVisible();
@@ -43,7 +37,7 @@ function failMethod({ page }, path) {
 
 test('calendar setup', async ({ openDemoPhone }) => {
   const phone = await openDemoPhone();
-  await openSettings(phone);
+  await openFromMore(phone, 'Settings');
   await capture(phone, 'calendar-off');
 
   await pressToggle(phone);
@@ -61,7 +55,7 @@ test('calendar setup', async ({ openDemoPhone }) => {
       return saveEvent(...args);
     };
   });
-  await chooseFamilyCalendar(phone);
+  await pressRow(phone, 'Family');
   await captureState(phone, /^Updating your calendar/, 'calendar-progress');
 
   await phone.page.evaluate(() => window.resumeSaving());
@@ -74,10 +68,10 @@ test('calendar with long names', async ({ openDemoPhone }) => {
   const phone = await openDemoPhone('Dana', {
     deviceState: { calendar: { calendars: LONG_CALENDARS } },
   });
-  await openSettings(phone);
+  await openFromMore(phone, 'Settings');
   await pressToggle(phone);
   await captureState(phone, /^Family/, 'calendar-choice-long');
-  await chooseFamilyCalendar(phone);
+  await pressRow(phone, 'Family');
   await captureState(phone, /^Last synced/, 'calendar-on-long');
 });
 
@@ -85,7 +79,7 @@ test('calendar setup problems', async ({ openDemoPhone }) => {
   const phone = await openDemoPhone('Dana', {
     deviceState: { calendar: { permissionAnswer: 'denied', calendars: [] } },
   });
-  await openSettings(phone);
+  await openFromMore(phone, 'Settings');
   await pressToggle(phone);
   await captureState(phone, /can’t use your calendar/, 'calendar-denied', {
     hasVariants: true,
@@ -100,9 +94,9 @@ test('calendar sync problems', async ({ openDemoPhone }) => {
   const phone = await openDemoPhone();
   const setPermission = answer =>
     phone.call('adapters.deviceCalendar.setPermissionAnswer', answer);
-  await openSettings(phone);
+  await openFromMore(phone, 'Settings');
   await pressToggle(phone);
-  await chooseFamilyCalendar(phone);
+  await pressRow(phone, 'Family');
   await expect(phone.getText(/^Last synced/).first()).toBeVisible();
 
   const { calendars } = await phone.call('adapters.deviceCalendar.getState');
@@ -144,7 +138,7 @@ test('notification permission', async ({ openDemoPhone }) => {
     hasVariants: true,
   });
 
-  await openSettings(phone);
+  await openFromMore(phone, 'Settings');
   await capture(phone, 'notifications-denied-settings');
 });
 

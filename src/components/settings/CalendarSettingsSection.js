@@ -65,7 +65,11 @@ export function CalendarSettingsSection() {
           <ListRow
             icon="calendar"
             title="Calendar"
-            subtitle={summary ? describeCalendar(summary.calendar) : undefined}
+            subtitle={
+              summary
+                ? describeCalendar(summary.calendar)
+                : 'Where events are saved'
+            }
             onPress={chooseCalendar}
           />
         )}
