@@ -1,4 +1,7 @@
-/** Status and default message of each error code. The app shows the messages as they are. */
+/**
+ * The status and default message of each error code, and the input `field` that the message belongs
+ * beside, if any. The app shows the messages as they are.
+ */
 export const API_ERRORS = {
   unauthenticated: { status: 401, message: 'Please sign in again.' },
   not_a_member: { status: 403, message: 'You are not on this care team.' },
@@ -13,7 +16,11 @@ export const API_ERRORS = {
     message: 'This entry was deleted, so your change was not saved.',
   },
   edit_conflict: { status: 409, message: 'Updated by another caregiver.' },
-  already_member: { status: 409, message: 'Already on the team.' },
+  already_member: {
+    status: 409,
+    field: 'email',
+    message: 'Already on the team.',
+  },
   invitation_expired: {
     status: 409,
     message: 'This invitation has expired. Ask for a new one.',
@@ -30,6 +37,7 @@ export const API_ERRORS = {
   invalid_input: { status: 422, message: 'The request could not be read.' },
   invalid_code: {
     status: 422,
+    field: 'code',
     message:
       'That code is wrong or has expired. Check it, or ask for a new one.',
   },
@@ -54,11 +62,14 @@ export const API_ERRORS = {
 /** An error with a documented `code`. `details` adds top-level properties to the response body. */
 export class ApiError extends Error {
   constructor(code, { message, fields, details, headers } = {}) {
-    super(message ?? API_ERRORS[code].message);
+    const definition = API_ERRORS[code];
+    super(message ?? definition.message);
     this.name = 'ApiError';
     this.code = code;
-    this.status = API_ERRORS[code].status;
-    this.fields = fields;
+    this.status = definition.status;
+    this.fields = definition.field
+      ? { [definition.field]: this.message }
+      : fields;
     this.details = details;
     this.headers = headers;
   }

@@ -92,6 +92,7 @@ describe('inviting', () => {
     expect(body.error).toEqual({
       code: 'already_member',
       message: 'Already on the team.',
+      fields: { email: 'Already on the team.' },
     });
   });
 

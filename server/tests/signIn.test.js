@@ -69,6 +69,17 @@ describe('sign-in code', () => {
     expect(responses.map(getOutcome).sort()).toEqual([200, 'invalid_code']);
   });
 
+  test('that is wrong is reported for the code field', async () => {
+    const email = createEmailAddress();
+
+    const { body } = await verifyCode(
+      email,
+      getWrongCode(await server.requestCode(email)),
+    );
+
+    expect(body.error.fields).toEqual({ code: body.error.message });
+  });
+
   test('does not work for another address', async () => {
     const code = await server.requestCode(createEmailAddress());
 

@@ -4,6 +4,9 @@ import { MILLISECONDS_PER_DAY } from './time.js';
 // 1970-01-01, day index 0, was a Thursday.
 const ISO_WEEKDAY_OF_EPOCH = 4;
 
+// Ten years of overlapping schedules. The bound keeps a contrived medication from blocking the process.
+const MAXIMUM_CHECKED_DAY_COUNT = 3660;
+
 /** Returns the number of days from 1970-01-01 to the `YYYY-MM-DD` date `date`. */
 export function toDayIndex(date) {
   return Date.parse(date) / MILLISECONDS_PER_DAY;
@@ -34,10 +37,10 @@ export function compileSchedule({ startDate, endDate, recurrence, times }) {
 }
 
 /**
- * Returns 'repeatedTime' or 'tooManyTimes' if the schedules collide on a day, else null. It checks
- * the longest cycle's length from the first day of each schedule, which bounds its cost.
+ * Yields the clock times of each day on which several schedules are in force, for the longest
+ * cycle's length from the first day of each schedule.
  */
-export function findScheduleCollision(schedules) {
+function* generateOverlappingTimes(schedules) {
   const timedSchedules = schedules
     .filter(schedule => schedule.recurrence)
     .map(compileSchedule)
@@ -59,15 +62,26 @@ export function findScheduleCollision(schedules) {
       currentSchedules.length > 1 && day < endDay;
       day += 1
     ) {
-      const times = currentSchedules
+      yield currentSchedules
         .filter(({ hasDosesOn }) => hasDosesOn(day))
-        .flatMap(currentSchedule => currentSchedule.times);
-      if (new Set(times).size < times.length) {
-        return 'repeatedTime';
-      }
-      if (times.length > LIMITS.dailyTimeCount) {
-        return 'tooManyTimes';
-      }
+        .flatMap(({ times }) => times);
+    }
+  }
+}
+
+/** Returns 'repeatedTime' or 'tooManyTimes' if the schedules collide on a day, else null. */
+export function findScheduleCollision(schedules) {
+  let checkedDayCount = 0;
+  for (const times of generateOverlappingTimes(schedules)) {
+    if (new Set(times).size < times.length) {
+      return 'repeatedTime';
+    }
+    if (times.length > LIMITS.dailyTimeCount) {
+      return 'tooManyTimes';
+    }
+    checkedDayCount += 1;
+    if (checkedDayCount === MAXIMUM_CHECKED_DAY_COUNT) {
+      break;
     }
   }
   return null;

@@ -145,6 +145,18 @@ async function applyUpdate(scope, mutation) {
   return { record, conflicts };
 }
 
+/** Erases the stored and undelivered conflicts of a record, since they quote its content. */
+async function eraseConflicts({ models, patient, transaction }, entityId) {
+  await models.appliedMutation.update(
+    { conflicts: null },
+    { where: { entityId, conflicts: { [Op.not]: null } }, transaction },
+  );
+  await models.notification.destroy({
+    where: { patientId: patient.id, type: 'editConflict', data: { entityId } },
+    transaction,
+  });
+}
+
 async function applyDelete(scope, { entityType, entityId }) {
   const row = await findTargetRow(scope, { entityType, entityId });
   if (row?.deletedAt) {
@@ -155,14 +167,7 @@ async function applyDelete(scope, { entityType, entityId }) {
     entityType,
     await deleteRecord(scope, entityType, row),
   );
-  // Stored conflicts quote the record's content.
-  await scope.models.appliedMutation.update(
-    { conflicts: null },
-    {
-      where: { entityId, conflicts: { [Op.not]: null } },
-      transaction: scope.transaction,
-    },
-  );
+  await eraseConflicts(scope, entityId);
   await ENTRY_HOOKS[entityType]?.finishWrite(scope, {
     entityType,
     operation: 'delete',

@@ -1,4 +1,3 @@
-import { Op } from 'sequelize';
 import { getFirstName } from '../domain/people.js';
 import { createFeverEmail } from '../emails/messages.js';
 
@@ -134,7 +133,7 @@ export async function acknowledgeNotifications(
     { acknowledgedAt: clock.getNow() },
     {
       where: {
-        id: { [Op.in]: ids },
+        id: ids,
         sessionId: session.id,
         acknowledgedAt: null,
       },
