@@ -59,6 +59,7 @@ describe('holds', () => {
     const { getRecords } = await renderMedicationDetail(SENNA);
     await press('Hold');
     await press('Save hold');
+    await advanceTime(1000);
     await press('Undo');
     expect(getRecords('medicationHold')).toEqual([]);
   });
@@ -117,6 +118,7 @@ describe('stop, restart and delete', () => {
 
   test('Undo reverts a stop', async () => {
     const { getRecords } = await stopMedication(/^Stop from now/);
+    await advanceTime(1000);
     await press('Undo');
     expect(getRecords('medication')).toMatchObject([
       { active: true, stoppedAt: null },
