@@ -28,11 +28,21 @@ export function createDoseLogFormSchema({ doseLog, isRepeat, getNow }) {
   });
 }
 
-/** Returns the form's values. A first log starts at the dose's time if that has passed, else now. */
-export function toDoseLogFormValues(doseLog, { dose, isRepeat, getNow }) {
+/**
+ * Returns the form's values. The time starts at the dose's own if that has passed, and at now for
+ * a repeat and for today's dose that was skipped first.
+ */
+export function toDoseLogFormValues(
+  doseLog,
+  { dose, isRepeat, getNow, today },
+) {
   const now = getNow();
+  const isSkippedToday =
+    dose.status === 'skipped' && dose.scheduledDate === today;
   const defaultTime =
-    !isRepeat && dose.scheduledAt < now ? dose.scheduledAt : now;
+    isRepeat || isSkippedToday || dose.scheduledAt > now
+      ? now
+      : dose.scheduledAt;
   return {
     givenAt: doseLog?.givenAt ?? defaultTime,
     administrationOutcome: doseLog?.administrationOutcome ?? 'complete',

@@ -44,7 +44,13 @@ function DoseLogForm({ dose, doseLog, isRepeat }) {
   const { clock } = useAdapters();
   const formatters = useFormatters();
   const { confirmGiven, announceLog } = useDoseLogging();
-  const context = { dose, doseLog, isRepeat, getNow: clock.getNow };
+  const context = {
+    dose,
+    doseLog,
+    isRepeat,
+    getNow: clock.getNow,
+    today: formatters.today,
+  };
   const form = useSchemaForm(
     createDoseLogFormSchema(context),
     toDoseLogFormValues(doseLog, context),

@@ -55,6 +55,18 @@ describe('dose detail', () => {
     expect(screen.getByText(/^Skipped at/)).toBeOnTheScreen();
   });
 
+  test("today's skipped dose is logged as given at the present time", async () => {
+    const family = createFamily();
+    addLog(family, 'luis', { time: '08:00', status: 'skipped', givenAt: null });
+    await renderApp(family);
+    await openDetail();
+
+    await press('It was given after all');
+    await press('Log as given');
+
+    expect(screen.getByText('Given 9:41 AM by Dana')).toBeOnTheScreen();
+  });
+
   test('saves a corrected time', async () => {
     const family = await openGivenDose();
 

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import {
   buildMedication,
   parseLocalTime,
@@ -11,6 +11,7 @@ import {
   press,
   renderApp,
 } from '../../../../dev/testing/renderApp';
+import { historyProgressed } from '../../../store/syncSlice';
 
 const POLL_MILLISECONDS = 5000;
 const VISIT = {
@@ -89,6 +90,27 @@ describe('agenda', () => {
     await pickValue(/Go to a date/, '2029-06-15');
 
     expect(screen.getByText('Jun 15, 2029')).toBeOnTheScreen();
+  });
+
+  test('shows no dose of an old day until the history is loaded', async () => {
+    const family = createTestFamily();
+    family.addRecord(
+      'medication',
+      buildMedication('Famotidine', { startDate: '2026-01-01' }),
+    );
+    const { store } = await renderApp(family);
+    const { patientId } = family;
+    act(() => {
+      store.dispatch(
+        historyProgressed({ patientId, hasUnloadedHistory: true }),
+      );
+    });
+    await press('Schedule', 'tab');
+
+    await pickValue(/Go to a date/, '2026-03-01');
+
+    expect(screen.getAllByLabelText('Loading')).not.toHaveLength(0);
+    expect(screen.queryByText('Late')).not.toBeOnTheScreen();
   });
 
   test('returns to today from the next week', async () => {
