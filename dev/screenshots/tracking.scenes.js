@@ -39,6 +39,12 @@ test('Track lists', async ({ openDemoPhone }) => {
   await phone.press('Delete');
   await expect(phone.getText('Delete these counts?')).toBeVisible();
   await capture(phone, 'track-entry-delete');
+  await phone.press('Cancel');
+  await phone.page
+    .getByRole('button', { name: /Added by/ })
+    .first()
+    .click();
+  await capture(phone, 'blood-count-form-edit');
 });
 
 test('Track and Reports without entries', async ({ openPhone }) => {
@@ -51,6 +57,15 @@ test('Track and Reports without entries', async ({ openPhone }) => {
   await capture(phone, 'track-blood-counts-empty');
   await phone.openTab('Reports');
   await capture(phone, 'reports-empty', { hasVariants: true });
+  for (const [drawnAt, anc] of [
+    ['2027-01-02', 0.9],
+    ['2027-01-09', 0],
+  ]) {
+    await phone.createRecord('bloodCount', { drawnAt, anc });
+  }
+  await capture(phone, 'reports-one-trend');
+  await phone.openTab('Track');
+  await capture(phone, 'track-blood-counts-partial');
 });
 
 test('Log shortcut and mood sheet', async ({ openDemoPhone }) => {

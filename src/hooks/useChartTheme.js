@@ -13,8 +13,8 @@ export function useChartTheme(labelSize) {
   const axisLabelSize = labelSize * Math.min(fontScale, MAXIMUM_FONT_SCALE);
   return useMemo(
     () => ({
-      background: colors.surface,
-      plotBackground: colors.surface,
+      background: 'transparent',
+      plotBackground: 'transparent',
       grid: colors.outlineVariant,
       axis: colors.outlineVariant,
       text: colors.onSurface,

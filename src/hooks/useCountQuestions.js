@@ -1,3 +1,4 @@
+import sortBy from 'lodash/sortBy';
 import {
   COUNT_FIELDS,
   formatCountInBothUnits,
@@ -5,6 +6,7 @@ import {
   getOtherCountUnit,
   toStoredCount,
 } from '../domain/bloodCounts';
+import { isUnitAmbiguous } from '../domain/countChecks';
 import { formatNumber } from '../domain/numbers';
 import { useDialogs } from './useDialogs';
 
@@ -16,11 +18,17 @@ export function useCountQuestions() {
   const { chooseOption, confirm } = useDialogs();
 
   function askCountUnit({ name, typedValue, unit }) {
-    const options = [unit, getOtherCountUnit(name, unit)].map(candidate => {
+    // A unit in which the number raises no doubt comes first.
+    const candidates = sortBy(
+      [unit, getOtherCountUnit(name, unit)],
+      candidate => isUnitAmbiguous({ name, typedValue, unit: candidate }),
+    );
+    const options = candidates.map(candidate => {
       const storedValue = toStoredCount(typedValue, candidate);
       const otherUnit = getOtherCountUnit(name, candidate);
       return {
         value: candidate,
+        icon: 'radiobox-blank',
         label: formatCountReading(storedValue, candidate),
         description: `Same as ${formatCountReading(storedValue, otherUnit)}`,
       };

@@ -41,5 +41,5 @@ export function FrequencyChart({ rows, accessibilityLabel }) {
 }
 
 const styles = StyleSheet.create({
-  frame: { marginTop: -TOP_PADDING, marginBottom: -BOTTOM_PADDING, zIndex: -1 },
+  frame: { marginTop: -TOP_PADDING, marginBottom: -BOTTOM_PADDING },
 });

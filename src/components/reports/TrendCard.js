@@ -51,7 +51,7 @@ export function TrendCard({
 
   return (
     <Card>
-      <View style={[styles.row, styles.header]}>
+      <View style={styles.row}>
         <View style={styles.heading}>
           <AppText variant="label" role="heading">
             {joinDetails([title, formatShortDate(points.at(-1).date)])}
@@ -99,8 +99,6 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: SPACING.md,
   },
-  // The chart's opaque padding reaches under the header.
-  header: { zIndex: 1 },
   heading: { flexShrink: 1 },
   toggle: {
     minHeight: TOUCH_TARGET_SIZE,

@@ -78,5 +78,5 @@ const styles = StyleSheet.create({
   container: { gap: SPACING.sm },
   figures: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
   figure: { flexGrow: 1, minWidth: 44, maxWidth: '100%' },
-  halfWidth: { minWidth: '45%' },
+  halfWidth: { flexGrow: 0, minWidth: '47%' },
 });
