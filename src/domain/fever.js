@@ -1,6 +1,5 @@
 import isNil from 'lodash/isNil';
 import orderBy from 'lodash/orderBy';
-import round from 'lodash/round';
 import { LIMITS } from '../config/limits';
 import { addMinutes } from './dates';
 
@@ -14,7 +13,7 @@ export function isFever({ kind, temperatureC }, feverThresholdC) {
     return kind === 'fever';
   }
   const thresholdC = feverThresholdC ?? LIMITS.maximumFeverThresholdC;
-  return round(temperatureC, 1) >= round(thresholdC, 1);
+  return Math.round(temperatureC * 10) >= Math.round(thresholdC * 10);
 }
 
 /** Returns whether `sideEffect` is a fever now, or was reported as one under a lower threshold. */

@@ -1,4 +1,5 @@
-import { useNavigation, useRoute } from '@react-navigation/native';
+import { useRoute } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
 import { SegmentedControl } from '../../components/common/SegmentedControl';
 import { TabScreen } from '../../components/common/TabScreen';
 import { EntryList } from '../../components/track/EntryList';
@@ -8,10 +9,18 @@ const SEGMENT_OPTIONS = Object.entries(ENTRY_TYPES).map(
   ([value, { listLabel }]) => ({ value, label: listLabel }),
 );
 
-/** The Track tab. The route's `entityType` is the selected segment. */
+/** The Track tab. Navigating here with an `entityType` selects that segment. */
 export function TrackScreen() {
-  const navigation = useNavigation();
-  const entityType = useRoute().params?.entityType ?? 'moodEntry';
+  const { params } = useRoute();
+  const [entityType, setEntityType] = useState(
+    params?.entityType ?? 'moodEntry',
+  );
+  useEffect(() => {
+    if (params?.entityType) {
+      setEntityType(params.entityType);
+    }
+  }, [params]);
+
   return (
     <TabScreen
       title="Track"
@@ -20,7 +29,7 @@ export function TrackScreen() {
           label="What to track"
           options={SEGMENT_OPTIONS}
           value={entityType}
-          onChange={value => navigation.setParams({ entityType: value })}
+          onChange={setEntityType}
         />
       }
     >

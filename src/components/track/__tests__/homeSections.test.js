@@ -34,6 +34,17 @@ test('pressing the latest counts opens their segment of Track', async () => {
   expect(screen.getByRole('radio', { name: 'Blood counts' })).toBeChecked();
 });
 
+test('pressing the latest counts again overrides a segment chosen since', async () => {
+  const family = createTestFamily();
+  family.addRecord('bloodCount', { drawnAt: '2027-01-08', platelets: 40 });
+  await renderApp(family);
+  await press(/Platelets/);
+  await press('Mood', 'radio');
+  await press('Home', 'tab');
+  await press(/Platelets/);
+  expect(screen.getByRole('radio', { name: 'Blood counts' })).toBeChecked();
+});
+
 test('the Log shortcut saves a mood, which becomes the last mood', async () => {
   await renderApp(createTestFamily());
   await press('Log');

@@ -45,6 +45,13 @@ test("lists an entry under its day in the patient's zone, with its author", asyn
   expect(screen.getByText('10:30 PM · Luis')).toBeOnTheScreen();
 });
 
+test('keeps the segment after a visit to another tab', async () => {
+  await renderTrackTab(createTestFamily(), 'Blood counts');
+  await press('Reports', 'tab');
+  await press('Track', 'tab');
+  expect(screen.getByRole('radio', { name: 'Blood counts' })).toBeChecked();
+});
+
 test('saves a mood at the current time, with a haptic', async () => {
   const phone = await renderTrackTab(createTestFamily(), 'Mood');
   await saveMood('Good');
