@@ -1,12 +1,6 @@
 import { START_TIME, createEmail, test } from '../../e2e/support/fixtures.js';
+import { openFromMore } from '../../e2e/support/teamScreens.js';
 import { capture } from './capture.js';
-
-async function openFromMore(phone, name) {
-  await phone.openTab('More');
-  await phone.page
-    .getByRole('button', { name: new RegExp(`^${name}`) })
-    .click();
-}
 
 test('summary', async ({ openDemoPhone }) => {
   const phone = await openDemoPhone();

@@ -23,7 +23,7 @@ import { emailFormSchema } from '../../schemas/account';
 import { selectIsSessionExpired, selectUser } from '../../store/selectors';
 import { selectUnsentCounts } from '../../store/unsentSelectors';
 
-function PasskeyButton() {
+function PasskeyButton({ confirmAccount }) {
   const { passkeys } = useServices();
   const [runAction, isRunning] = useAction();
   return (
@@ -33,7 +33,9 @@ function PasskeyButton() {
         icon="key-variant"
         variant="outlined"
         isLoading={isRunning}
-        onPress={() => runAction(passkeys.signInWithPasskey)}
+        onPress={() =>
+          runAction(() => passkeys.signInWithPasskey(confirmAccount))
+        }
       />
     )
   );
@@ -51,9 +53,10 @@ export function SignInScreen({ navigation }) {
   const form = useSchemaForm(emailFormSchema, { email: previousEmail ?? '' });
 
   // Another account starts empty, which discards the queue of the expired session.
-  function confirmAccountChange() {
+  function confirmAccount(email) {
     const unsentLoss = describeUnsentLoss(selectUnsentCounts(store.getState()));
     return (
+      email === previousEmail ||
       !unsentLoss ||
       confirm({
         title: 'Use a different account?',
@@ -69,7 +72,7 @@ export function SignInScreen({ navigation }) {
     form,
     shouldConfirmDiscard: false,
     onSubmit: async ({ email }) => {
-      if (email === previousEmail || (await confirmAccountChange())) {
+      if (await confirmAccount(email)) {
         await session.requestCode(email);
         navigation.navigate('SignInCode', { email });
       }
@@ -100,7 +103,7 @@ export function SignInScreen({ navigation }) {
               <InlineSubmit label="E-mail me a code" submission={submission} />
             }
           />
-          <PasskeyButton />
+          <PasskeyButton confirmAccount={confirmAccount} />
           <View style={styles.footer}>
             <AppText variant="secondary" style={styles.footerText}>
               Free, with no ads. Only the people you invite can see your child’s

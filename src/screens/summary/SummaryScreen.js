@@ -8,6 +8,7 @@ import { ButtonRow } from '../../components/common/ButtonRow';
 import { Card } from '../../components/common/Card';
 import { Screen } from '../../components/common/Screen';
 import { StatusChip } from '../../components/common/StatusChip';
+import { AllergyChip } from '../../components/patients/AllergyChip';
 import { SummarySection } from '../../components/summary/SummarySection';
 import { SPACING } from '../../config/theme';
 import { useCareTeamCall } from '../../hooks/useCareTeamCall';
@@ -60,12 +61,7 @@ export function SummaryScreen() {
         </View>
         <View style={styles.allergies}>
           {summary.allergies.map(allergy => (
-            <StatusChip
-              key={allergy}
-              label={`Allergy: ${allergy}`}
-              icon="alert-circle"
-              tone="error"
-            />
+            <AllergyChip key={allergy} allergy={allergy} />
           ))}
           {summary.allergies.length === 0 && (
             <StatusChip label="No allergies entered" />

@@ -1,3 +1,4 @@
+import { revokeToken } from '../../api/authApi';
 import {
   deletePasskey,
   fetchPasskeys,
@@ -60,8 +61,11 @@ export function createPasskeyService({
     return passkey;
   }
 
-  /** Resolves to false if the user cancelled the system prompt. */
-  async function signInWithPasskey() {
+  /**
+   * Resolves to false if the user cancelled the system prompt. The account is known only after the
+   * assertion; `confirmAccount(email)` can then decline it, which leaves the phone unchanged.
+   */
+  async function signInWithPasskey(confirmAccount) {
     const { challengeId, options } =
       await requestAuthenticationOptions(apiClient);
     const credential = await passkeyAuthenticator
@@ -71,13 +75,16 @@ export function createPasskeyService({
       return false;
     }
     const deviceToken = await pushGateway.register();
-    await session.completeSignIn(
-      await submitAuthentication(apiClient, {
-        challengeId,
-        credential,
-        deviceToken,
-      }),
-    );
+    const signIn = await submitAuthentication(apiClient, {
+      challengeId,
+      credential,
+      deviceToken,
+    });
+    if (!(await confirmAccount(signIn.user.email))) {
+      await revokeToken(apiClient, signIn.token);
+      return false;
+    }
+    await session.completeSignIn(signIn);
     await dismissOffer();
     return true;
   }

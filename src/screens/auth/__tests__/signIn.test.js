@@ -8,6 +8,7 @@ import {
   renderApp,
   TEST_NOW,
 } from '../../../../dev/testing/renderApp';
+import { selectPendingMutations } from '../../../store/selectors';
 
 let family;
 
@@ -24,6 +25,16 @@ async function requestCode(email) {
 async function enterCode(code) {
   await fill('6-digit code', code);
   await advanceTime();
+}
+
+async function expireSessionWithUnsentEntry(services) {
+  family.api.expireSessions();
+  services.records.createRecord({
+    patientId: family.patientId,
+    entityType: 'moodEntry',
+    fields: { score: 4, at: TEST_NOW },
+  });
+  await advanceTime(6000);
 }
 
 test('a pasted code with spaces signs in without a button press', async () => {
@@ -101,18 +112,32 @@ test('an expired session shows a note and prefills the address', async () => {
 
 test('another address asks first while an expired session has unsent entries', async () => {
   const { services } = await renderApp(family);
-  family.api.expireSessions();
-  services.records.createRecord({
-    patientId: family.patientId,
-    entityType: 'moodEntry',
-    fields: { score: 4, at: TEST_NOW },
-  });
-  await advanceTime(6000);
+  await expireSessionWithUnsentEntry(services);
   await fill('E-mail address', 'luis@example.com');
   await press('E-mail me a code');
   expect(screen.getByText(/^1 entry has not reached/)).toBeOnTheScreen();
   await press('Cancel');
   expect(family.api.getRequests()).not.toContain('POST /auth/code');
+});
+
+test("another account's passkey asks first while an expired session has unsent entries", async () => {
+  family.api.setRoute('POST /auth/passkey/authentication-options', () => ({
+    challengeId: 'challenge-1',
+    options: { challenge: 'abc' },
+  }));
+  family.api.setRoute('POST /auth/passkey/authentication', () =>
+    family.api.createSession(family.luis.id),
+  );
+  const passkeyAuthenticator = createFakePasskeyAuthenticator({
+    credentialIds: ['credential-1'],
+  });
+  const { services, store } = await renderApp(family, {
+    adapters: { passkeyAuthenticator },
+  });
+  await expireSessionWithUnsentEntry(services);
+  await press('Sign in with a passkey');
+  await press('Cancel');
+  expect(selectPendingMutations(store.getState())).toHaveLength(1);
 });
 
 test('a phone without passkey support has no passkey button', async () => {

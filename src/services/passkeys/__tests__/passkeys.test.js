@@ -25,6 +25,7 @@ beforeEach(() => {
   );
 });
 
+const acceptAccount = () => true;
 const createPhone = user =>
   createTestPhone(family, { user, adapters: { passkeyAuthenticator } });
 
@@ -33,7 +34,7 @@ describe('signInWithPasskey', () => {
     const handler = jest.fn(() => family.api.createSession(family.dana.id));
     family.api.setRoute('POST /auth/passkey/authentication', handler);
     const { services, adapters } = await createPhone(null);
-    await services.passkeys.signInWithPasskey();
+    await services.passkeys.signInWithPasskey(acceptAccount);
     expect(handler.mock.calls[0][0].body).toMatchObject({
       challengeId: 'challenge-1',
       credential: { id: 'credential-1' },
@@ -46,7 +47,7 @@ describe('signInWithPasskey', () => {
       family.api.createSession(family.dana.id),
     );
     const { services, store } = await createPhone(null);
-    await services.passkeys.signInWithPasskey();
+    await services.passkeys.signInWithPasskey(acceptAccount);
     expect(selectUser(store.getState()).id).toBe(family.dana.id);
     expect(selectSettings(store.getState()).hasOfferedPasskey).toBe(true);
   });
@@ -54,7 +55,9 @@ describe('signInWithPasskey', () => {
   test('resolves to false after a cancellation', async () => {
     const { services } = await createPhone(null);
     passkeyAuthenticator.setNextOutcome('cancelled');
-    await expect(services.passkeys.signInWithPasskey()).resolves.toBe(false);
+    await expect(
+      services.passkeys.signInWithPasskey(acceptAccount),
+    ).resolves.toBe(false);
   });
 
   test.each(['no_credentials', 'not_supported', 'failed'])(
@@ -62,9 +65,9 @@ describe('signInWithPasskey', () => {
     async errorCode => {
       const { services } = await createPhone(null);
       passkeyAuthenticator.setNextOutcome(errorCode);
-      await expect(services.passkeys.signInWithPasskey()).rejects.toThrow(
-        /e-mailed code/,
-      );
+      await expect(
+        services.passkeys.signInWithPasskey(acceptAccount),
+      ).rejects.toThrow(/e-mailed code/);
     },
   );
 });
