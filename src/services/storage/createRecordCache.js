@@ -1,6 +1,7 @@
 import groupBy from 'lodash/groupBy';
 import keyBy from 'lodash/keyBy';
 import min from 'lodash/min';
+import { RECENT_HISTORY_DAY_COUNT } from '../../config/history';
 import { addDays } from '../../domain/dates';
 import {
   UNDATED_SHARD_NAME,
@@ -19,8 +20,8 @@ import { historyProgressed } from '../../store/syncSlice';
 import { isValidShard, parseShardKeys } from './storageFormat';
 import { CACHE_DAMAGED_NOTICE } from './storageNotices';
 
-// 100 days, plus a margin for time zones.
-const RECENT_DAY_COUNT = 102;
+// The margin covers the difference between UTC dates and the patient's.
+const RECENT_DAY_COUNT = RECENT_HISTORY_DAY_COUNT + 2;
 
 /**
  * Moves the server's records between storage and the store.
