@@ -1,5 +1,5 @@
 import { once } from 'node:events';
-import { serve } from '@hono/node-server';
+import { createAdaptorServer } from '@hono/node-server';
 import { SetupError } from './errors.js';
 import { startJobs } from './jobs/startJobs.js';
 
@@ -9,6 +9,9 @@ const IDLE_CONNECTION_CHECK_MS = 50;
 // Longer than the phones' poll interval and the 60 s idle timeout of common proxies, so that the
 // server does not close a connection just as its peer reuses it.
 const KEEP_ALIVE_TIMEOUT_MS = 65000;
+
+// After a restart all phones reconnect within one poll interval. Node's default is 511.
+const CONNECTION_BACKLOG = 4096;
 
 /** Stops accepting connections and resolves when the requests in progress have been answered. */
 async function drainServer(server) {
@@ -29,23 +32,29 @@ async function drainServer(server) {
   clearTimeout(timeout);
 }
 
-/** Serves `app` and starts the jobs. Returns `{port, stop}`; `stop` also closes the database. */
-export async function startServer(app, dependencies) {
-  const { host, port } = dependencies.config;
-  const server = serve({
+/** Returns an HTTP server for `app` once it listens. */
+export async function startHttpServer(app, { host, port }) {
+  const server = createAdaptorServer({
     fetch: app.fetch,
-    hostname: host,
-    port,
     serverOptions: { keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS },
   });
   try {
-    await once(server, 'listening');
+    await once(
+      server.listen({ host, port, backlog: CONNECTION_BACKLOG }),
+      'listening',
+    );
   } catch (error) {
     throw new SetupError(
       `Cannot listen on ${host}:${port} (${error.code}). Check HOST and PORT.`,
       { cause: error },
     );
   }
+  return server;
+}
+
+/** Serves `app` and starts the jobs. Returns `{port, stop}`; `stop` also closes the database. */
+export async function startServer(app, dependencies) {
+  const server = await startHttpServer(app, dependencies.config);
   const stopJobs = startJobs(dependencies);
 
   return {
