@@ -1,20 +1,13 @@
 import { Mutex } from 'async-mutex';
 import omit from 'lodash/omit';
 import { photoFilesChanged } from '../../store/photosSlice';
+import { parseStoredJson } from '../storage/parseStoredJson';
 
 const INDEX_KEY = 'photos/files';
 const ROOT_DIRECTORY = 'photos';
 
 function getPath({ patientId, id }) {
   return `${ROOT_DIRECTORY}/${patientId}/${id}.jpg`;
-}
-
-function parseIndex(json) {
-  try {
-    return JSON.parse(json) ?? {};
-  } catch {
-    return {};
-  }
 }
 
 /**
@@ -31,7 +24,7 @@ export function createPhotoFiles({ store, fileSystem, keyValueStorage }) {
   }
 
   const readIndex = async () =>
-    parseIndex(await keyValueStorage.getItem(INDEX_KEY));
+    parseStoredJson(await keyValueStorage.getItem(INDEX_KEY), {});
 
   /** Indexes a file that `writeFile(path)` creates. A file that cannot be indexed is removed. */
   async function addFile(photo, writeFile) {
