@@ -1,8 +1,14 @@
 import sortBy from 'lodash/sortBy';
+import { toLocalDate } from './timeZones';
 
 /** Returns when the dose was given, or when it was logged if it was skipped. */
 export function getLogTime(doseLog) {
   return doseLog.givenAt ?? doseLog.loggedAt;
+}
+
+/** Returns the date of the log's dose: for an as-needed log, the day on which it was given. */
+export function getDoseDate(doseLog, timeZone) {
+  return doseLog.scheduledDate ?? toLocalDate(getLogTime(doseLog), timeZone);
 }
 
 /** Sorts logs by `(givenAt, id)`, an order on which all phones agree. */

@@ -7,8 +7,13 @@ import {
   getIsoWeekday,
   listDates,
 } from './dates';
-import { findPrimaryLog, getLogTime, sortDoseLogs } from './doseLogs';
-import { toInstant, toLocalDate } from './timeZones';
+import {
+  findPrimaryLog,
+  getDoseDate,
+  getLogTime,
+  sortDoseLogs,
+} from './doseLogs';
+import { toInstant } from './timeZones';
 
 /** An unlogged dose is late once more than this many minutes have passed. */
 export const LATE_AFTER_MINUTES = 60;
@@ -130,7 +135,7 @@ function createLoggedDose({ key, doseLogs, isUnscheduled, timeZone }) {
     key,
     medicationId: log.medicationId,
     medicationName: log.medicationName,
-    scheduledDate: log.scheduledDate ?? toLocalDate(getLogTime(log), timeZone),
+    scheduledDate: getDoseDate(log, timeZone),
     scheduledTime: log.scheduledTime ?? null,
     scheduledAt: log.scheduledTime
       ? toInstant(log.scheduledDate, log.scheduledTime, timeZone)

@@ -1,5 +1,5 @@
 import { countMinutesBetween } from './dates';
-import { isScheduleInForce } from './doses';
+import { listAsNeededSchedules } from './schedules';
 
 const CARRY_OVER_MINUTES = 12 * 60;
 
@@ -38,18 +38,15 @@ export function listAsNeededDoses(medications, today) {
   return medications
     .filter(medication => medication.active)
     .flatMap(({ id, name, schedules }) =>
-      schedules
-        .filter(
-          schedule =>
-            !schedule.recurrence && isScheduleInForce(schedule, today),
-        )
-        .map(({ doseAmount, doseUnit }, index) => ({
+      listAsNeededSchedules(schedules, today).map(
+        ({ doseAmount, doseUnit }, index) => ({
           key: `${id}/asNeeded/${index}`,
           medicationId: id,
           medicationName: name,
           doseAmount,
           doseUnit,
-        })),
+        }),
+      ),
     )
     .sort((first, second) =>
       first.medicationName.localeCompare(second.medicationName),

@@ -6,13 +6,13 @@ import without from 'lodash/without';
 import xorWith from 'lodash/xorWith';
 import zipObject from 'lodash/zipObject';
 import { addDays, countDaysBetween, countMinutesBetween } from './dates';
-import { getLogTime } from './doseLogs';
-import { isScheduleInForce } from './doses';
+import { getDoseDate } from './doseLogs';
 import { listCurrentSchedules } from './medications';
 import {
   clipSchedules,
   hasDosesOn,
   joinAdjacentSchedules,
+  listAsNeededSchedules,
   listLastSchedules,
   normalizeSchedule,
 } from './schedules';
@@ -48,29 +48,35 @@ function listNearestTimes(times, otherTimes, count) {
  * time and takes its new amount; an extra dose is left out. The day therefore never has more doses
  * than either the old or the new schedules give it.
  */
-function createTransitionSchedules({ schedules, oldSchedules, today }) {
+function createTransitionSchedules({
+  schedules,
+  oldSchedules,
+  addedTimes,
+  today,
+}) {
   const oldTimes = listTimesOn(oldSchedules, today);
   const newTimes = listTimesOn(schedules, today);
-  const addedTimes = without(newTimes, ...oldTimes);
   const removedTimes = without(oldTimes, ...newTimes);
   const oldTimesByNewTime = zipObject(
     listNearestTimes(addedTimes, removedTimes, removedTimes.length),
     listNearestTimes(removedTimes, addedTimes, addedTimes.length),
   );
   const todaySchedules = clipSchedules(schedules, today, today);
-  const isAsNeededToday = schedule =>
-    !schedule.recurrence && isScheduleInForce(schedule, today);
 
   const transitionSchedules = todaySchedules.flatMap(schedule => {
     if (!hasDosesOn(schedule, today)) {
       return schedule;
     }
     const times = schedule.times
-      .map(time => (oldTimes.includes(time) ? time : oldTimesByNewTime[time]))
+      .map(time => (addedTimes.includes(time) ? oldTimesByNewTime[time] : time))
       .filter(Boolean);
     return times.length > 0 ? { ...schedule, times: sortBy(times) } : [];
   });
-  if (oldSchedules.some(isAsNeededToday) && !schedules.some(isAsNeededToday)) {
+  const isAsNeededReplaced =
+    oldTimes.length === 0 &&
+    listAsNeededSchedules(oldSchedules, today).length > 0 &&
+    listAsNeededSchedules(schedules, today).length === 0;
+  if (isAsNeededReplaced) {
     const replacement = todaySchedules.find(item => hasDosesOn(item, today));
     transitionSchedules.push({ ...replacement, times: [], recurrence: null });
   }
@@ -78,9 +84,11 @@ function createTransitionSchedules({ schedules, oldSchedules, today }) {
 }
 
 /** Returns the schedules that were in effect, so that a restart adds no dose to a past day. */
-function removeStoppedDays(schedules, { stoppedAt, timeZone, today }) {
-  const stopDate = toLocalDate(stoppedAt, timeZone);
-  if (stopDate >= today) {
+function listEffectiveSchedules(medication, { timeZone, today }) {
+  const { stoppedAt } = medication;
+  const schedules = medication.schedules.map(normalizeSchedule);
+  const stopDate = stoppedAt && toLocalDate(stoppedAt, timeZone);
+  if (!stopDate || stopDate >= today) {
     return schedules;
   }
   const stopDaySchedules = clipSchedules(schedules, stopDate, stopDate)
@@ -97,13 +105,26 @@ function removeStoppedDays(schedules, { stoppedAt, timeZone, today }) {
   ];
 }
 
-/** Lists the logs of one medication that belong to `date` or were given on it. */
+/** Lists the logs of one medication's doses of `date`. */
 export function listLogsOfDay({ medicationId, doseLogs, date, timeZone }) {
   return doseLogs.filter(
     log =>
-      log.medicationId === medicationId &&
-      (log.scheduledDate ?? toLocalDate(getLogTime(log), timeZone)) === date,
+      log.medicationId === medicationId && getDoseDate(log, timeZone) === date,
   );
+}
+
+/** Returns whether `schedules` differ from those of `medication` on `today` or a later day. */
+export function hasScheduleChanges({ medication, schedules, timeZone, today }) {
+  const storedSchedules = listEffectiveSchedules(medication, {
+    timeZone,
+    today,
+  });
+  const differences = xorWith(
+    clipSchedules(storedSchedules, today, null),
+    clipSchedules(schedules.map(normalizeSchedule), today, null),
+    isEqual,
+  );
+  return differences.length > 0;
 }
 
 /** Returns the value of a medication's `asNeeded` field, which describes its latest schedule. */
@@ -115,39 +136,53 @@ export function isLatestScheduleAsNeeded(schedules) {
  * Replaces a medication's schedules from `today` on with `schedules`, and keeps every earlier day.
  * Returns null if that changes nothing. New times start tomorrow when a dose is logged today.
  *
+ * @param {object} options
+ * @param {object} options.medication The record as it is now, which supplies the earlier days.
+ * @param {object} [options.baseMedication] The record as it was when the form opened. Schedules
+ *   that the user left as they were there do not revert another caregiver's edit.
  * @returns {?{schedules: object[], areNewTimesDeferred: boolean}}
  */
 export function planScheduleEdit({
   medication,
+  baseMedication = medication,
   schedules: enteredSchedules,
   doseLogs,
   timeZone,
   today,
 }) {
-  const { id: medicationId, stoppedAt } = medication;
-  const storedSchedules = medication.schedules.map(normalizeSchedule);
-  const oldSchedules = stoppedAt
-    ? removeStoppedDays(storedSchedules, { stoppedAt, timeZone, today })
-    : storedSchedules;
   const schedules = clipSchedules(
     enteredSchedules.map(normalizeSchedule),
     today,
     null,
   );
-  const isUnchanged =
-    xorWith(clipSchedules(oldSchedules, today, null), schedules, isEqual)
-      .length === 0;
-  if (isUnchanged) {
+  const isChanged = [baseMedication, medication].every(record =>
+    hasScheduleChanges({ medication: record, schedules, timeZone, today }),
+  );
+  if (!isChanged) {
     return null;
   }
 
-  const oldTimes = listTimesOn(oldSchedules, today);
-  const areNewTimesDeferred =
-    listLogsOfDay({ medicationId, doseLogs, date: today, timeZone }).length >
-      0 && listTimesOn(schedules, today).some(time => !oldTimes.includes(time));
+  const oldSchedules = listEffectiveSchedules(medication, { timeZone, today });
+  const todayLogs = listLogsOfDay({
+    medicationId: medication.id,
+    doseLogs,
+    date: today,
+    timeZone,
+  });
+  const addedTimes = without(
+    listTimesOn(schedules, today),
+    ...listTimesOn(oldSchedules, today),
+    ...todayLogs.map(log => log.scheduledTime),
+  );
+  const areNewTimesDeferred = todayLogs.length > 0 && addedTimes.length > 0;
   const newSchedules = areNewTimesDeferred
     ? [
-        ...createTransitionSchedules({ schedules, oldSchedules, today }),
+        ...createTransitionSchedules({
+          schedules,
+          oldSchedules,
+          addedTimes,
+          today,
+        }),
         ...clipSchedules(schedules, addDays(today, 1), null),
       ]
     : schedules;

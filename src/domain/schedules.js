@@ -83,6 +83,13 @@ export function hasDosesOn(schedule, date) {
   return listScheduleDates(schedule, date, date).length > 0;
 }
 
+/** Lists the as-needed ones of `schedules` that are in force on `date`. */
+export function listAsNeededSchedules(schedules, date) {
+  return schedules.filter(
+    schedule => !schedule.recurrence && isScheduleInForce(schedule, date),
+  );
+}
+
 /** Lists the first `count` dates from `fromDate` on which any of `schedules` has doses. */
 export function listNextDates(schedules, fromDate, count) {
   const dates = schedules.flatMap(schedule => {

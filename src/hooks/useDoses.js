@@ -1,10 +1,9 @@
 import { useState } from 'react';
 import { useSelector } from 'react-redux';
 import { addDays } from '../domain/dates';
-import { getLogTime } from '../domain/doseLogs';
+import { getDoseDate } from '../domain/doseLogs';
 import { getDoseKey } from '../domain/doses';
 import { listHomeDoses } from '../domain/homeDoses';
-import { toLocalDate } from '../domain/timeZones';
 import { createDosesSelector } from '../store/doseSelectors';
 import { useNow } from './useNow';
 import { usePatient } from './usePatient';
@@ -33,10 +32,9 @@ export function useDose(reference) {
   const { timeZone } = usePatient();
   const doseLog = useRecord('doseLog', reference.doseLogId);
   // A corrected time can move an as-needed dose to another day.
-  const date =
-    doseLog && !reference.scheduledTime
-      ? toLocalDate(getLogTime(doseLog), timeZone)
-      : reference.scheduledDate;
+  const date = doseLog
+    ? getDoseDate(doseLog, timeZone)
+    : reference.scheduledDate;
   const key = getDoseKey({ ...reference, id: reference.doseLogId });
   return useDoses(date, date).find(dose => dose.key === key);
 }

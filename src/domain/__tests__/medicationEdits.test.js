@@ -9,6 +9,7 @@ import {
   parseLocalTime,
 } from '../../../dev/testing/doseFixtures';
 import { addDays } from '../dates';
+import { listAsNeededDoses } from '../homeDoses';
 import { listRestartSchedules, planScheduleEdit } from '../medicationEdits';
 import { findScheduleConflict } from '../schedules';
 
@@ -126,6 +127,30 @@ describe('planScheduleEdit', () => {
       { recurrence: null, endDate: TUESDAY },
       { times: ['20:00'], startDate: WEDNESDAY },
     ]);
+  });
+
+  test('removes an as-needed schedule today when the timed one beside it moves', () => {
+    const medication = buildMedication(
+      'Morphine',
+      { doseAmount: 1, times: [], recurrence: null },
+      { doseAmount: 5 },
+    );
+    const { plan } = editOnTuesday(
+      medication,
+      { ...medication.schedules[1], times: ['09:00'] },
+      [buildDoseLog(medication, `${TUESDAY} 08:00`)],
+    );
+    expect(listAsNeededDoses([{ ...medication, ...plan }], TUESDAY)).toEqual(
+      [],
+    );
+  });
+
+  test('yields no second dose when a time moves back to that of an unscheduled log', () => {
+    const medication = buildMedication('Famotidine', { times: ['10:00'] });
+    const { listDoses } = editOnTuesday(medication, { times: ['08:00'] }, [
+      buildDoseLog(medication, `${TUESDAY} 08:00`),
+    ]);
+    expect(listDoses(TUESDAY)).toEqual(['08:00 3 given']);
   });
 
   test('keeps a cycle on its days when its amount changes', () => {

@@ -43,8 +43,13 @@ function MedicationForm({ medication, medicationId, mode }) {
   const [runAction] = useAction();
   const confirmSave = useSaveConfirmation(medication);
   const storedPhotos = useMedicationPhotos(medicationId);
-  const [initialPhotos] = useState(storedPhotos);
-  const context = { mode, today, uses24HourClock, photos: initialPhotos };
+  // Fixed when the form opens, so that midnight does not turn a prefilled date into an error.
+  const [context] = useState({
+    mode,
+    today,
+    uses24HourClock,
+    photos: storedPhotos,
+  });
   const form = useSchemaForm(
     createMedicationFormSchema(context),
     toMedicationFormValues(medication, context),
@@ -53,7 +58,7 @@ function MedicationForm({ medication, medicationId, mode }) {
   async function savePhotos(photos) {
     const keptIds = photos.map(photo => photo.id);
     try {
-      for (const photo of initialPhotos.filter(
+      for (const photo of context.photos.filter(
         ({ id }) => !keptIds.includes(id),
       )) {
         await services.photos.deletePhoto(photo);

@@ -43,8 +43,8 @@ export function createMedicationService({ adapters, store, records }) {
     }
   }
 
-  function getEditedScheduleFields(medication, schedules) {
-    const { patientId } = medication;
+  function getEditedScheduleFields(baseMedication, schedules) {
+    const { patientId, id } = baseMedication;
     const { timeZone } = getRecord(patientId, 'patient', patientId);
     const today = toLocalDate(clock.getNow(), timeZone);
     const doseLogs = selectRecordsInRange(
@@ -55,7 +55,8 @@ export function createMedicationService({ adapters, store, records }) {
       today,
     );
     const plan = planScheduleEdit({
-      medication,
+      medication: getRecord(patientId, 'medication', id),
+      baseMedication,
       schedules,
       doseLogs,
       timeZone,

@@ -1,6 +1,9 @@
 import { addDays } from '../../../domain/dates';
 import { describeSchedule } from '../../../domain/doseFormats';
-import { planScheduleEdit } from '../../../domain/medicationEdits';
+import {
+  hasScheduleChanges,
+  planScheduleEdit,
+} from '../../../domain/medicationEdits';
 import { listCurrentSchedules } from '../../../domain/medications';
 import {
   METHOTREXATE_INTERVAL_DAY_COUNT,
@@ -11,8 +14,13 @@ import { formatList } from '../../../domain/text';
 import { useAdapters } from '../../../hooks/useAdapters';
 import { useDialogs } from '../../../hooks/useDialogs';
 import { useFormatters } from '../../../hooks/useFormatters';
-import { useRecords, useRecordsInRange } from '../../../hooks/useRecords';
+import {
+  useRecord,
+  useRecords,
+  useRecordsInRange,
+} from '../../../hooks/useRecords';
 
+const DESCRIBED_SCHEDULE_COUNT = 2;
 const CHECK_REQUEST = 'Check the label or ask your care team before saving.';
 
 function describeMethotrexateWarning({ type, dates }, { formatShortDate }) {
@@ -27,45 +35,66 @@ function describeMethotrexateWarning({ type, dates }, { formatShortDate }) {
       };
 }
 
+function describeCurrentSchedules(medication, formatters) {
+  return listCurrentSchedules(medication, formatters.today)
+    .slice(0, DESCRIBED_SCHEDULE_COUNT)
+    .map(schedule => describeSchedule(schedule, formatters))
+    .join('; ');
+}
+
 function describeSameName(other, formatters) {
-  const sentences = listCurrentSchedules(other, formatters.today)
-    .slice(0, 2)
-    .map(schedule => describeSchedule(schedule, formatters));
   return {
     title: `${other.name} is already on the list`,
-    message: `It is entered as ${sentences.join(
-      '; ',
-    )}. With both entries, the doses of both are shown as due.`,
+    message: `It is entered as ${describeCurrentSchedules(other, formatters)}. With both entries, the doses of both are shown as due.`,
+  };
+}
+
+function describeConcurrentEdit(medication, formatters) {
+  const schedules = describeCurrentSchedules(medication, formatters);
+  return {
+    title: 'The schedule changed while you were editing',
+    message: `It is now ${schedules || 'ended'}. Saving replaces that with what you entered.`,
   };
 }
 
 /**
  * Returns `confirmSave(fields)`, which resolves to whether the user accepts each warning about the
- * form's `fields`. `storedMedication` is the record being edited, if any.
+ * form's `fields`. `baseMedication` is the record being edited, if any, as it was when the form opened.
  */
-export function useSaveConfirmation(storedMedication) {
+export function useSaveConfirmation(baseMedication) {
   const { confirm } = useDialogs();
   const { hapticFeedback } = useAdapters();
   const formatters = useFormatters();
   const { today, timeZone } = formatters;
   const medications = useRecords('medication');
+  const storedMedication = useRecord('medication', baseMedication?.id);
   // Twice the interval, because a log is stored under its scheduled day and may be given later.
   const fromDate = addDays(today, -2 * METHOTREXATE_INTERVAL_DAY_COUNT);
   const doseLogs = useRecordsInRange('doseLog', fromDate, null);
 
   function listWarnings(fields) {
     const context = { medications, doseLogs, timeZone, today };
-    const schedules = storedMedication
-      ? (planScheduleEdit({
-          ...context,
-          medication: storedMedication,
-          schedules: fields.schedules,
-        })?.schedules ?? storedMedication.schedules)
-      : fields.schedules;
+    const plan =
+      storedMedication &&
+      planScheduleEdit({
+        ...context,
+        medication: storedMedication,
+        baseMedication,
+        schedules: fields.schedules,
+      });
+    const replacesOtherEdit =
+      plan &&
+      hasScheduleChanges({
+        ...context,
+        medication: { schedules: baseMedication.schedules },
+        schedules: storedMedication.schedules,
+      });
+    const { schedules } = plan ?? storedMedication ?? fields;
     const medication = { ...fields, id: storedMedication?.id, schedules };
     const sameName = findSameNameMedication({ ...context, medication });
     const methotrexate = findMethotrexateWarning({ ...context, medication });
     return [
+      replacesOtherEdit && describeConcurrentEdit(storedMedication, formatters),
       sameName && describeSameName(sameName, formatters),
       methotrexate && describeMethotrexateWarning(methotrexate, formatters),
     ].filter(Boolean);

@@ -6,7 +6,7 @@ import {
 } from '../../../domain/medicationEdits';
 import { hasDosesOn, listNextDates } from '../../../domain/schedules';
 import { useFormatters } from '../../../hooks/useFormatters';
-import { useRecordsInRange } from '../../../hooks/useRecords';
+import { useRecord, useRecordsInRange } from '../../../hooks/useRecords';
 import { parseScheduleDraft } from '../../../schemas/schedule';
 
 const NEXT_DATE_COUNT = 3;
@@ -14,11 +14,12 @@ const NEXT_DATE_COUNT = 3;
 /**
  * Returns what saving the form would do, as the user types.
  * - `schedules`: those entered, with undefined for an incomplete one.
- * - `plan`: the result of `planScheduleEdit` for a stored `medication`, once all are complete.
+ * - `plan`: the result of `planScheduleEdit` for an edit of `baseMedication`, once all are complete.
  * - `remainingSchedules`: today's schedules after the save, with only their unlogged times.
  * - `listNextDoseDates(schedules)`: their next three dates with a dose left to give.
  */
-export function useSchedulePreview(medication) {
+export function useSchedulePreview(baseMedication) {
+  const medication = useRecord('medication', baseMedication?.id);
   const { today, timeZone } = useFormatters();
   const doseLogs = useRecordsInRange('doseLog', today, today);
   const schedules = useWatch({ name: 'schedules' }).map(
@@ -27,7 +28,14 @@ export function useSchedulePreview(medication) {
   const isComplete = schedules.length > 0 && schedules.every(Boolean);
   const plan =
     medication && isComplete
-      ? planScheduleEdit({ medication, schedules, doseLogs, timeZone, today })
+      ? planScheduleEdit({
+          medication,
+          baseMedication,
+          schedules,
+          doseLogs,
+          timeZone,
+          today,
+        })
       : null;
 
   const loggedTimes = listLogsOfDay({

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import {
   buildDoseLog,
   buildMedication,
@@ -215,6 +215,41 @@ describe('an edit', () => {
     toggleTuesday();
     await advanceTime();
     expect(screen.queryByText(/already has a dose/)).toBeNull();
+  });
+
+  test('of the times asks first when the amount was changed since the form opened', async () => {
+    const { services, getRecords } = await renderMedicationDetail(medication);
+    await press('Edit');
+    await pickValue('Change 8:00 PM', '21:00');
+    await act(() =>
+      services.records.updateRecord({
+        entityType: 'medication',
+        record: getRecords('medication')[0],
+        fields: { schedules: [buildSchedule({ doseAmount: 1 })] },
+      }),
+    );
+    await press('Save medication');
+    expect(
+      screen.getByText(/It is now 1 mg every day at 8:00 AM\./),
+    ).toBeOnTheScreen();
+  });
+
+  test('is saved after midnight although a schedule has ended meanwhile', async () => {
+    const { clock, getRecords } = await renderMedicationDetail(
+      buildMedication(
+        'Prednisone',
+        { endDate: TODAY },
+        { times: ['10:00'], startDate: '2027-01-11' },
+      ),
+    );
+    await press('Edit');
+    fireEvent.changeText(screen.getAllByLabelText('Dose')[1], '2');
+    act(() => clock.advanceMinutes(15 * 60));
+    await press('Save medication');
+    expect(getRecords('medication')[0].schedules).toMatchObject([
+      { doseAmount: 3, endDate: TODAY },
+      { doseAmount: 2, startDate: '2027-01-11' },
+    ]);
   });
 
   test('of a stopped medication leaves it stopped', async () => {

@@ -5,8 +5,10 @@ import {
   createTestPhone,
 } from '../../../../dev/testing/createTestPhone';
 import {
+  buildDoseLog,
   buildMedication,
   buildSchedule,
+  generateTestDoses,
 } from '../../../../dev/testing/doseFixtures';
 import { addMinutes } from '../../../domain/dates';
 import {
@@ -137,6 +139,56 @@ test('an edit that began before a stop leaves the medication stopped', async () 
     },
   });
   expect(scenario.getMedication('senna').active).toBe(false);
+});
+
+describe('an edit that began before another schedule edit', () => {
+  async function createConcurrentEdit(otherChanges) {
+    const scenario = await createScenario();
+    const medication = scenario.getMedication('senna');
+    await scenario.editMedication('senna', {
+      schedules: [buildSchedule(otherChanges)],
+    });
+    return {
+      ...scenario,
+      saveEdit: changes =>
+        scenario.updateMedication({
+          medication,
+          fields: { ...FIELDS, name: 'Senna', ...changes },
+        }),
+      listDoses: fromDate =>
+        generateTestDoses({
+          medications: [scenario.getMedication('senna')],
+          doseLogs: scenario.getRecords('doseLog'),
+          fromDate,
+        }),
+    };
+  }
+
+  test('keeps the other amount on the day that has passed since', async () => {
+    const scenario = await createConcurrentEdit({ doseAmount: 2 });
+    scenario.clock.advanceMinutes(24 * 60);
+    await scenario.saveEdit({ schedules: [buildSchedule({ doseAmount: 1 })] });
+    expect(scenario.listDoses('2027-01-10')).toMatchObject([{ doseAmount: 2 }]);
+  });
+
+  test('yields no second dose after the other time was logged', async () => {
+    const scenario = await createConcurrentEdit({ times: ['09:00'] });
+    scenario.addRecord(
+      'doseLog',
+      buildDoseLog(scenario.getMedication('senna'), '2027-01-10 09:00'),
+    );
+    await scenario.syncNow();
+    await scenario.saveEdit({ schedules: [buildSchedule({ doseAmount: 1 })] });
+    expect(scenario.listDoses('2027-01-10')).toMatchObject([
+      { status: 'given' },
+    ]);
+  });
+
+  test('keeps the other schedule when it changes only the instructions', async () => {
+    const scenario = await createConcurrentEdit({ doseAmount: 2 });
+    await scenario.saveEdit({ instructions: 'With food' });
+    expect(scenario.listDoses('2027-01-11')).toMatchObject([{ doseAmount: 2 }]);
+  });
 });
 
 test('an edit of a deleted medication is rejected with a message', async () => {
