@@ -39,6 +39,20 @@ describe('sync', () => {
     );
   });
 
+  test('sends a small page uncompressed', async () => {
+    const { revision } = await owner.createRecord(patientId, 'moodEntry', {
+      note: '美咲',
+    });
+
+    const { body, headers } = await owner.request(
+      'GET',
+      `/patients/${patientId}/sync?since=${revision - 1}`,
+    );
+
+    expect(body.changes).toMatchObject([{ record: { note: '美咲' } }]);
+    expect(headers.has('Content-Encoding')).toBe(false);
+  });
+
   test('splits a long history into compressed pages', async () => {
     await insertHistory(server.database, { patientId, recordCount: 2500 });
 

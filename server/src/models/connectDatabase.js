@@ -12,7 +12,7 @@ const IDLE_TRANSACTION_TIMEOUT_MS = 30000;
 /**
  * Connects to PostgreSQL and returns `{sequelize, models, statementPool, close}`.
  *
- * `statementPool` runs the statements that precede every request, outside transactions. It exists
+ * `statementPool` runs the most frequent statements that need no transaction. It exists
  * because Sequelize cannot prepare statements, and planning them costs more than running them.
  */
 export async function connectDatabase({ databaseUrl, databasePoolSize = 1 }) {

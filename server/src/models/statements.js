@@ -1,7 +1,7 @@
 import { DataTypes, QueryTypes } from 'sequelize';
 
-// Every entry runs about ten statements, and a model method costs Node twice as much as a raw
-// query. The statements on that path therefore use these functions.
+// A model method costs Node twice as much as a raw query, so the statements that run for every
+// entry and every pull use these functions.
 
 /** Runs `sql` with its `bind` parameters in `transaction`, and returns its rows. */
 export function queryRows({ database, transaction }, sql, bind) {
@@ -10,6 +10,14 @@ export function queryRows({ database, transaction }, sql, bind) {
     transaction,
     type: QueryTypes.SELECT,
   });
+}
+
+/** Returns the select list of the columns of `model`, under their attribute names. */
+export function listColumns(model, excludedAttributes) {
+  return Object.entries(model.getAttributes())
+    .filter(([name]) => !excludedAttributes.includes(name))
+    .map(([name, { field }]) => `"${field}" AS "${name}"`)
+    .join(', ');
 }
 
 /** Inserts the `values` that are attributes of `model`. Returns false if the primary key is taken. */

@@ -87,12 +87,16 @@ syncRoutes.openapi(
   }),
   async context => {
     const { since } = context.req.valid('query');
-    return context.json(
-      await readChanges(context.var.dependencies, {
-        ...getPatientAccess(context),
-        since,
-      }),
-    );
+    const page = await readChanges(context.var.dependencies, {
+      ...getPatientAccess(context),
+      since,
+    });
+    // `compress` skips a small page only if it knows the length.
+    const body = JSON.stringify(page);
+    return context.body(body, 200, {
+      'Content-Type': 'application/json',
+      'Content-Length': String(Buffer.byteLength(body)),
+    });
   },
 );
 

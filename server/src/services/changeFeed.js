@@ -1,10 +1,17 @@
-import { Op, Transaction } from 'sequelize';
+import { Transaction } from 'sequelize';
+import { listColumns, queryRows } from '../models/statements.js';
 import { ENTITY_TYPES } from '../schemas/entityTypes.js';
 import { requireMembership } from './patientLock.js';
 import { serializeRecord } from './records.js';
 
 /** The number of revisions that one page covers. */
 export const PAGE_REVISION_COUNT = 1000;
+
+function createRangeStatement(model) {
+  const patientIdColumn = model.name === 'patient' ? 'id' : 'patient_id';
+  return `SELECT ${listColumns(model, ['fieldVersions'])} FROM ${model.getTableName()}
+    WHERE ${patientIdColumn} = $patientId AND revision > $start AND revision <= $cursor`;
+}
 
 /**
  * Returns the records whose revision follows `since`, one page at a time and from one snapshot.
@@ -15,12 +22,10 @@ export function readChanges({ database }, { patientId, userId, since }) {
   const isolationLevel = Transaction.ISOLATION_LEVELS.REPEATABLE_READ;
 
   return sequelize.transaction({ isolationLevel }, async transaction => {
-    await requireMembership(database, { patientId, userId, transaction });
-    const { headRevision } = await models.patient.findByPk(patientId, {
-      attributes: ['headRevision'],
-      raw: true,
-      transaction,
-    });
+    const headRevision = await requireMembership(
+      { database, transaction },
+      { patientId, userId },
+    );
     const start = since > headRevision ? 0 : since;
     const cursor = Math.min(headRevision, start + PAGE_REVISION_COUNT);
 
@@ -30,15 +35,11 @@ export function readChanges({ database }, { patientId, userId, since }) {
       if (changes.length === cursor - start) {
         break;
       }
-      const rows = await models[entityType].findAll({
-        attributes: { exclude: ['fieldVersions'] },
-        where: {
-          [entityType === 'patient' ? 'id' : 'patientId']: patientId,
-          revision: { [Op.gt]: start, [Op.lte]: cursor },
-        },
-        raw: true,
-        transaction,
-      });
+      const rows = await queryRows(
+        { database, transaction },
+        createRangeStatement(models[entityType]),
+        { patientId, start, cursor },
+      );
       changes.push(
         ...rows.map(row => ({
           entityType,

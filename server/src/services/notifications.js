@@ -1,6 +1,12 @@
 import { getFirstName } from '../domain/people.js';
 import { createFeverEmail } from '../emails/messages.js';
 
+const ACKNOWLEDGE_STATEMENT = {
+  name: 'acknowledge',
+  text: `UPDATE notifications SET acknowledged_at = $3
+    WHERE session_id = $1 AND id = ANY($2) AND acknowledged_at IS NULL`,
+};
+
 // Notifications appear on lock screens, so their text holds the patient's first name at most.
 
 async function notifyUsers(scope, userIds, { title, body, ...options }) {
@@ -129,14 +135,8 @@ export async function acknowledgeNotifications(
   session,
   ids,
 ) {
-  await database.models.notification.update(
-    { acknowledgedAt: clock.getNow() },
-    {
-      where: {
-        id: ids,
-        sessionId: session.id,
-        acknowledgedAt: null,
-      },
-    },
-  );
+  await database.statementPool.query({
+    ...ACKNOWLEDGE_STATEMENT,
+    values: [session.id, ids, clock.getNow()],
+  });
 }

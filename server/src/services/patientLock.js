@@ -12,6 +12,10 @@ const SELECT_MEMBERS = `
   SELECT id, user_id AS "userId", role, email, display_name AS "displayName"
   FROM memberships WHERE patient_id = $1 AND removed_at IS NULL`;
 
+const SELECT_HEAD_AS_MEMBER = `
+  SELECT head_revision AS "headRevision" FROM patients JOIN memberships ON patient_id = patients.id
+  WHERE patients.id = $1 AND user_id = $2 AND removed_at IS NULL`;
+
 const UPDATE_HEAD_REVISION =
   'UPDATE patients SET head_revision = $2 WHERE id = $1';
 
@@ -86,18 +90,18 @@ export function writeAsOwner(dependencies, access, operation) {
   });
 }
 
-/** Throws unless the user is a member. It does not reveal whether the patient exists. */
+/** Returns the patient's `headRevision`. Throws `not_a_member`, whether or not the patient exists. */
 export async function requireMembership(
-  { models },
-  { patientId, userId, transaction },
+  { database, transaction },
+  { patientId, userId },
 ) {
-  const membership = await models.membership.findOne({
-    attributes: ['id'],
-    where: { patientId, userId, removedAt: null },
-    raw: true,
-    transaction,
-  });
-  if (!membership) {
+  const [patient] = await queryRows(
+    { database, transaction },
+    SELECT_HEAD_AS_MEMBER,
+    [patientId, userId],
+  );
+  if (!patient) {
     throw new ApiError('not_a_member');
   }
+  return patient.headRevision;
 }

@@ -34,7 +34,7 @@ export function storePhoto(dependencies, access, { photoId, bytes }) {
 /** Returns the JPEG bytes of a medicationPhoto. */
 export async function readPhoto({ database }, { patientId, userId }, photoId) {
   const { medicationPhoto, photoContent } = database.models;
-  await requireMembership(database, { patientId, userId });
+  await requireMembership({ database }, { patientId, userId });
   const photo = await medicationPhoto.findOne({
     where: { id: photoId, patientId },
     raw: true,
