@@ -123,7 +123,9 @@ test('acceptance check 12: a removed caregiver loses the patient and is refused'
   await removeLuis(dana);
 
   expect((await readAsLuis()).status).toBe(403);
-  await expect(luis.getText('You’re no longer on a care team')).toBeVisible();
+  await expect(
+    luis.getText('You’re no longer on a child’s team'),
+  ).toBeVisible();
   await expect(luis.getText('Sam')).toHaveCount(0);
   const storageKeys = await luis.call('adapters.keyValueStorage.getAllKeys');
   expect(storageKeys.filter(key => key.includes(patientId))).toEqual([]);

@@ -314,7 +314,7 @@ test('notices', async ({ openDemoPhone }) => {
     userId,
   });
   await luis.setOnline(true);
-  await luis.getText('no longer on a care team').waitFor();
+  await luis.getText('no longer on a child’s team').waitFor();
   await capture(luis, 'notice-removal', VARIANTS);
 
   await dana.page.evaluate(() => {

@@ -13,7 +13,7 @@ export class ApiError extends UserFacingError {
 /** Returns the error for a timeout, a lost connection, or a response that is not this API's. */
 export function createNetworkError({ status, cause } = {}) {
   return new ApiError(
-    "Can't reach Goldcrest. Check your connection and try again.",
+    'Can’t reach Goldcrest. Check your connection and try again.',
     { code: NETWORK_ERROR_CODE, status, cause },
   );
 }

@@ -14,8 +14,8 @@ export function SignInHero() {
         Goldcrest
       </AppText>
       <AppText color="onHeaderVariant" style={styles.tagline}>
-        Your child’s medicines, visits and good days, shared with everyone who
-        helps.
+        Your child’s medications, appointments and good days, shared with
+        everyone who helps.
       </AppText>
     </View>
   );

@@ -60,7 +60,7 @@ export function ProviderSection() {
             icon="phone-plus-outline"
             tone="warning"
             title="Add the on-call number"
-            subtitle="So that a fever alert has someone to call"
+            subtitle="Who to call about a fever"
             onPress={() =>
               navigation.navigate('ProviderForm', { isOnCall: true })
             }

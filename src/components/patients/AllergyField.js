@@ -24,7 +24,7 @@ export function AllergyField() {
     <TextField
       name="allergyDraft"
       label="Allergies (optional)"
-      hint="Add one at a time. Every caregiver sees them on Home."
+      hint="Add one at a time, or leave blank if there are none."
       autoCapitalize="none"
       autoCorrect={false}
       submitBehavior={draft ? 'submit' : 'blurAndSubmit'}

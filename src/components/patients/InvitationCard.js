@@ -21,7 +21,7 @@ export function InvitationCard({ invitation }) {
 
   async function acceptInvitation() {
     await team.acceptInvitation(id);
-    showSnackbar(`You joined ${patientName}’s care team`);
+    showSnackbar(`You joined ${patientName}’s team`);
   }
 
   async function declineInvitation() {

@@ -13,8 +13,8 @@ function RemovalCard({ notice: { id, unsentCount } }) {
       noticeId={id}
       tone={unsentCount > 0 ? 'warning' : 'info'}
       icon="account-off-outline"
-      title="You’re no longer on a care team"
-      message={`You were taken off the team, or the owner deleted it. That child’s information is no longer on this phone.${unsentText}`}
+      title="You’re no longer on a child’s team"
+      message={`You were taken off the team, or the owner deleted the child’s information. It is no longer on this phone.${unsentText}`}
     />
   );
 }

@@ -33,7 +33,7 @@ export function InviteCaregiverScreen() {
       </AppText>
       <OfflineBanner message="Sending an invitation needs a connection." />
       <EmailField
-        hint="They sign in with this address, and have 14 days to accept."
+        hint="They have 14 days to sign in with it and accept."
         autoComplete="off"
         autoFocus
         isSubmitField

@@ -38,7 +38,7 @@ export function createRecordService({
     await persistence.runExclusive(async () => {
       if (!selectPatientSyncState(store.getState(), mutation.patientId)) {
         throw new UserFacingError(
-          "This wasn't saved, because you are no longer on this child's care team.",
+          'This wasn’t saved, because you are no longer on this child’s team.',
           { code: 'not_a_member' },
         );
       }

@@ -4,7 +4,7 @@ import { UserFacingError } from '../../domain/errors';
 export class StorageError extends UserFacingError {
   constructor(cause) {
     super(
-      "Couldn't save on this phone. Its storage may be full. Free up some space and try again.",
+      'Couldn’t save on this phone. Its storage may be full. Free up some space and try again.',
       { code: 'storage_failed', cause },
     );
   }

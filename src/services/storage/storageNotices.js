@@ -4,14 +4,14 @@ export const SAVE_FAILED_NOTICE = {
   id: 'saveFailed',
   type: 'storage',
   message:
-    "This phone's storage may be full. Updates from other caregivers still show, but new entries can't be saved until you free up some space.",
+    'This phone’s storage may be full. Updates from other caregivers still show, but new entries can’t be saved until you free up some space.',
 };
 
 export const QUEUE_LOST_NOTICE = {
   id: 'queueLost',
   type: 'storage',
   message:
-    "Entries on this phone that hadn't been sent yet could not be read. Check your latest doses and entries, and add any that are missing.",
+    'Entries on this phone that hadn’t been sent yet could not be read. Check your latest doses and entries, and add any that are missing.',
 };
 
 export const CACHE_DAMAGED_NOTICE = {

@@ -109,7 +109,7 @@ describe('memberships', () => {
     expect(
       screen.getByText('Add your child or accept an invitation.'),
     ).toBeOnTheScreen();
-    expect(screen.queryByText('You’re no longer on a care team')).toBeNull();
+    expect(screen.queryByText('You’re no longer on a child’s team')).toBeNull();
   });
 
   test('the owner transfers ownership before leaving', async () => {
