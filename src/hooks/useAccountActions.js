@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useStore } from 'react-redux';
-import { listActiveMemberships } from '../domain/memberships';
+import { hasOtherCaregivers } from '../domain/careTeam';
 import { getFirstName } from '../domain/people';
 import { describeUnsentLoss } from '../domain/syncStatus';
 import { joinSentences } from '../domain/sentences';
@@ -10,13 +10,6 @@ import { selectUnsentCounts } from '../store/unsentSelectors';
 import { useDialogs } from './useDialogs';
 import { useServices } from './useServices';
 import { useSnackbar } from './useSnackbar';
-
-function hasOtherCaregivers(state, patientId) {
-  return (
-    listActiveMemberships(selectRecords(state, patientId, 'membership'))
-      .length > 1
-  );
-}
 
 /** Returns `signOut` and `deleteAccount`. Each first asks, naming what is lost. */
 export function useAccountActions() {
@@ -64,7 +57,7 @@ export function useAccountActions() {
       ({ role }) => role === 'owner',
     );
     const sharedPatient = ownedPatients.find(({ id }) =>
-      hasOtherCaregivers(state, id),
+      hasOtherCaregivers(selectRecords(state, id, 'membership')),
     );
     if (sharedPatient) {
       await offerOwnershipTransfer(sharedPatient);

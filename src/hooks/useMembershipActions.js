@@ -1,5 +1,5 @@
 import { useStore } from 'react-redux';
-import { listActiveMemberships } from '../domain/memberships';
+import { listActiveMemberships } from '../domain/careTeam';
 import { getFirstName } from '../domain/people';
 import { joinSentences } from '../domain/sentences';
 import { describeUnsentLoss } from '../domain/syncStatus';

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 import { SPACING } from '../../config/theme';
 import { listUnansweredInvitations } from '../../domain/invitations';
-import { listActiveMemberships } from '../../domain/memberships';
+import { listActiveMemberships } from '../../domain/careTeam';
 import { useCaregiverName } from '../../hooks/useCaregiverName';
 import { usePatient } from '../../hooks/usePatient';
 import { useRecords } from '../../hooks/useRecords';

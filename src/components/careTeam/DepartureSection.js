@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { listActiveMemberships } from '../../domain/memberships';
+import { hasOtherCaregivers } from '../../domain/careTeam';
 import { getFirstName } from '../../domain/people';
 import { useAction } from '../../hooks/useAction';
 import { useMembershipActions } from '../../hooks/useMembershipActions';
@@ -14,11 +14,10 @@ export function DepartureSection() {
   const { name, role } = usePatient();
   const { leaveTeam } = useMembershipActions();
   const [runAction, isLeaving] = useAction();
-  const hasOtherCaregivers =
-    listActiveMemberships(useRecords('membership')).length > 1;
+  const memberships = useRecords('membership');
   return (
     <ListCard>
-      {hasOtherCaregivers && (
+      {hasOtherCaregivers(memberships) && (
         <ListRow
           icon="account-arrow-right-outline"
           title="Leave this team"

@@ -1,20 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
-import { findOnCallProvider } from '../../domain/careTeam';
-import { sortProviders } from '../../domain/providers';
-import { usePhoneCall } from '../../hooks/usePhoneCall';
+import { findOnCallProvider, sortProviders } from '../../domain/careTeam';
 import { useRecords } from '../../hooks/useRecords';
 import { AppButton } from '../common/AppButton';
 import { AppText } from '../common/AppText';
-import { IconButton } from '../common/IconButton';
 import { ListCard } from '../common/ListCard';
 import { ListRow } from '../common/ListRow';
 import { PendingBadge } from '../common/PendingBadge';
 import { SectionHeader } from '../common/SectionHeader';
+import { CallButton } from './CallButton';
 
 function ProviderRow({ provider, isOnCall }) {
   const { id: providerId, name, specialty, phone, notes, isPending } = provider;
   const navigation = useNavigation();
-  const callPhoneNumber = usePhoneCall();
   return (
     <ListRow
       icon={isOnCall ? 'phone-alert-outline' : 'stethoscope'}
@@ -23,16 +20,7 @@ function ProviderRow({ provider, isOnCall }) {
       subtitle={specialty}
       accessibilityHint="Edits this provider"
       onPress={() => navigation.navigate('ProviderForm', { providerId })}
-      action={
-        phone && (
-          <IconButton
-            icon="phone"
-            tone="primary"
-            label={`Call ${name}`}
-            onPress={() => callPhoneNumber(phone)}
-          />
-        )
-      }
+      action={phone && <CallButton name={name} phone={phone} />}
     >
       {phone && <AppText variant="secondary">{phone}</AppText>}
       {isOnCall && (

@@ -1,23 +1,10 @@
-import { usePhoneCall } from '../../hooks/usePhoneCall';
+import { CallButton } from '../careTeam/CallButton';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
-import { IconButton } from '../common/IconButton';
 import { ListCard } from '../common/ListCard';
 import { ListRow } from '../common/ListRow';
 import { SectionHeader } from '../common/SectionHeader';
 import { StatusChip } from '../common/StatusChip';
-
-function CallButton({ name, phone }) {
-  const callPhoneNumber = usePhoneCall();
-  return (
-    <IconButton
-      icon="phone"
-      tone="primary"
-      label={`Call ${name}`}
-      onPress={() => callPhoneNumber(phone)}
-    />
-  );
-}
 
 /** One section of `buildSummary`. */
 export function SummarySection({ title, detail, emptyText, rows }) {

@@ -1,7 +1,9 @@
 import { ROLE_LABELS } from '../../config/labels';
-import { findOnCallProvider } from '../careTeam';
-import { listActiveMemberships } from '../memberships';
-import { sortProviders } from '../providers';
+import {
+  findOnCallProvider,
+  listActiveMemberships,
+  sortProviders,
+} from '../careTeam';
 import { joinDetails } from '../text';
 
 const ON_CALL_FLAG = { label: 'On call', tone: 'primary', icon: 'phone' };

@@ -6,7 +6,7 @@ import { TabScreen } from '../../components/common/TabScreen';
 import { InvitationCard } from '../../components/patients/InvitationCard';
 import { PatientDetailsCard } from '../../components/patients/PatientDetailsCard';
 import { ConflictNotice } from '../../components/sync/ConflictNotice';
-import { listActiveMemberships } from '../../domain/memberships';
+import { listActiveMemberships } from '../../domain/careTeam';
 import { formatCount, joinDetails } from '../../domain/text';
 import { usePatient } from '../../hooks/usePatient';
 import { useRecords } from '../../hooks/useRecords';
