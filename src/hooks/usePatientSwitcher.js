@@ -39,7 +39,7 @@ export function usePatientSwitcher() {
         ],
       });
       if (choice === ALL_PATIENTS) {
-        navigation.navigate('Patients', undefined, { pop: true });
+        navigation.navigate('Patients');
       } else if (choice) {
         await patients.openPatient(choice);
       }

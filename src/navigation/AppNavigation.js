@@ -5,17 +5,13 @@ import {
 } from '@react-navigation/native';
 import { useEffect, useMemo, useRef, useState } from 'react';
 import { useSelector, useStore } from 'react-redux';
+import { DASHBOARD_STATE, PATIENTS_STATE } from '../config/navigationStates';
 import { useAppTheme } from '../hooks/useAppTheme';
 import { useServices } from '../hooks/useServices';
 import { useSnackbar } from '../hooks/useSnackbar';
 import { selectAccessLevel } from '../store/navigationSelectors';
 import { selectCurrentPatient, selectPatients } from '../store/selectors';
 import { RootStack } from './RootStack';
-
-const PATIENTS_STATE = { routes: [{ name: 'Patients' }] };
-const DASHBOARD_STATE = {
-  routes: [{ name: 'Patients' }, { name: 'Dashboard' }],
-};
 
 /** Opens Home of the child whose notification was pressed, or Patients if that child is unknown. */
 function useNotificationNavigation(navigationRef, isEnabled) {

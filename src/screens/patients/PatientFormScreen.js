@@ -10,6 +10,7 @@ import { TimeZoneField } from '../../components/patients/TimeZoneField';
 import { useTimeZoneConfirmation } from '../../components/patients/useTimeZoneConfirmation';
 import { PatientProvider } from '../../components/providers/PatientProvider';
 import { OfflineBanner } from '../../components/sync/OfflineBanner';
+import { DASHBOARD_STATE } from '../../config/navigationStates';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useNow } from '../../hooks/useNow';
 import { usePatient } from '../../hooks/usePatient';
@@ -59,7 +60,7 @@ function NewPatientForm({ navigation }) {
       form={form}
       submitLabel="Save"
       onSubmit={createPatient}
-      onSaved={() => navigation.replace('Dashboard')}
+      onSaved={() => navigation.reset(DASHBOARD_STATE)}
     >
       <OfflineBanner message="Adding a child needs a connection." />
       <PatientFields />

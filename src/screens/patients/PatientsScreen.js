@@ -18,6 +18,7 @@ import { PatientsHeader } from '../../components/patients/PatientsHeader';
 import { PatientProvider } from '../../components/providers/PatientProvider';
 import { AccountNoticeList } from '../../components/sync/AccountNoticeList';
 import { OfflineBanner } from '../../components/sync/OfflineBanner';
+import { DASHBOARD_STATE } from '../../config/navigationStates';
 import { SPACING } from '../../config/theme';
 import { useAction } from '../../hooks/useAction';
 import { useIsOnline } from '../../hooks/useIsOnline';
@@ -88,7 +89,7 @@ export function PatientsScreen({ navigation }) {
   function openPatient(patientId) {
     runAction(async () => {
       await services.patients.openPatient(patientId);
-      navigation.navigate('Dashboard');
+      navigation.reset(DASHBOARD_STATE);
     });
   }
 
