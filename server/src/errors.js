@@ -4,7 +4,7 @@
  */
 export const API_ERRORS = {
   unauthenticated: { status: 401, message: 'Please sign in again.' },
-  not_a_member: { status: 403, message: 'You are not on this care team.' },
+  not_a_member: { status: 403, message: 'You are not on this child’s team.' },
   owner_only: { status: 403, message: 'Only the owner can do this.' },
   not_found: { status: 404, message: 'This could not be found.' },
   id_conflict: {
