@@ -113,6 +113,12 @@ test('calendar sync problems', async ({ openDemoPhone }) => {
   await setPermission('denied');
   await returnToApp(phone);
   await captureState(phone, /access was turned off/, 'calendar-revoked');
+  await phone.press('Back');
+  await phone.openTab('Home');
+  await captureState(phone, /calendar is out of date/, 'home-calendar-stale', {
+    hasVariants: true,
+  });
+  await pressRow(phone, 'Your calendar is out of date');
 
   await pressToggle(phone);
   await captureState(phone, /to remove them/, 'calendar-removal-blocked');

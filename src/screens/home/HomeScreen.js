@@ -1,6 +1,7 @@
 import { useRef } from 'react';
 import { RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { StaleCalendarRow } from '../../components/calendar/StaleCalendarRow';
 import { FLOATING_BUTTON_CLEARANCE } from '../../components/common/FloatingButton';
 import { LightStatusBar } from '../../components/common/LightStatusBar';
 import { contentStyles } from '../../components/common/ScrollContent';
@@ -60,6 +61,7 @@ export function HomeScreen() {
           <DuplicateDoseAlerts />
           <NoticeList />
           <ReminderPermissionBanner />
+          <StaleCalendarRow />
           <PlanSections />
           <LatestCountsSection />
           <LastMoodSection />
