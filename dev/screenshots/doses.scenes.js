@@ -6,10 +6,20 @@ const VARIANTS = { hasVariants: true };
 
 const closeSheet = phone => phone.getButton('Close').last().click();
 
-async function findMedicationId(phone, name) {
+async function findMedication(phone, name) {
   const { id } = await phone.select('selectCurrentPatient');
   const medications = await phone.select('selectRecords', id, 'medication');
-  return medications.find(medication => medication.name === name).id;
+  return medications.find(medication => medication.name === name);
+}
+
+function changeAmount(phone, medication, doseAmount) {
+  return phone.call('services.records.updateRecord', {
+    entityType: 'medication',
+    record: medication,
+    fields: {
+      schedules: medication.schedules.map(item => ({ ...item, doseAmount })),
+    },
+  });
 }
 
 test('home', async ({ openDemoPhone }) => {
@@ -30,7 +40,7 @@ test('home offline, on hold and in another time zone', async ({
   await phone.setOnline(false);
   for (const name of ['Mercaptopurine', 'Ondansetron']) {
     await phone.createRecord('medicationHold', {
-      medicationId: await findMedicationId(phone, name),
+      medicationId: (await findMedication(phone, name)).id,
       startsAt: '2027-01-10T14:00:00.000Z',
       note: 'Until the next counts.',
     });
@@ -133,6 +143,52 @@ test('duplicate dose', async ({ openDemoPhone }) => {
   await luis.press('It was given twice');
   await expect(luis.getButton('Done')).toBeEnabled();
   await capture(luis, 'duplicate-dose-answered');
+});
+
+test('close logs', async ({ openDemoPhone }) => {
+  const dana = await openDemoPhone('Dana');
+  const luis = await openDemoPhone('Luis');
+  await luis.setOnline(false);
+  await dana.press(/^Log a dose/);
+  await luis.advanceMinutes(8);
+  await luis.press(/^Log a dose/);
+  await luis.setOnline(true);
+  await expect(luis.getButton(/^We’ve checked/)).toBeEnabled();
+  await luis
+    .getText(/^Two people logged/)
+    .first()
+    .scrollIntoViewIfNeeded();
+  await capture(luis, 'home-close-logs', { ...VARIANTS, height: 1100 });
+});
+
+test('a drug with two entries', async ({ openDemoPhone }) => {
+  const phone = await openDemoPhone();
+  const { schedules } = await findMedication(phone, 'Ondansetron');
+  await phone.press(/^Log a dose/);
+  await phone.createRecord('medication', {
+    name: 'Zofran',
+    route: 'oral',
+    asNeeded: true,
+    active: true,
+    schedules,
+  });
+  await phone.getText(/^Dana gave Ondansetron/).scrollIntoViewIfNeeded();
+  await capture(phone, 'home-other-entry');
+});
+
+test('a lost schedule edit', async ({ openDemoPhone }) => {
+  const dana = await openDemoPhone('Dana');
+  const luis = await openDemoPhone('Luis');
+  const medication = await findMedication(luis, 'Dexamethasone');
+  await luis.setOnline(false);
+  await changeAmount(luis, medication, 2);
+  await changeAmount(dana, medication, 2.5);
+  await dana.syncNow();
+  await luis.setOnline(true);
+  await luis.getText('Updated by another caregiver.').first().waitFor();
+  await capture(luis, 'dose-card-conflict', { ...VARIANTS, height: 1700 });
+  await luis.press(/^Dexamethasone.*Late/);
+  await capture(luis, 'dose-detail-conflict', VARIANTS);
 });
 
 test('schedule', async ({ openDemoPhone }) => {

@@ -80,18 +80,21 @@ export function describeDoseLog(doseLog, caregiverName, context) {
   return `Given ${when} by ${caregiverName}`;
 }
 
+/** Returns "Dana gave Ondansetron 4 mg at 8:04 AM." `context` also holds `getCaregiverName(userId)`. */
+export function describeAdministration(doseLog, context) {
+  const caregiverName = context.getCaregiverName(doseLog.loggedBy);
+  const when = formatTimePhrase(doseLog.givenAt, context);
+  return `${caregiverName} gave ${formatNameAndAmount(doseLog)} ${when}.`;
+}
+
 function describeDoseWarning(warning, dose, context) {
   const name = dose.medicationName;
   switch (warning.type) {
-    case 'recentDose': {
-      const { doseLog } = warning;
-      const caregiverName = context.getCaregiverName(doseLog.loggedBy);
-      const when = formatTimePhrase(doseLog.givenAt, context);
+    case 'recentDose':
       return {
         title: `${name} was given recently`,
-        message: `${caregiverName} gave ${formatNameAndAmount(doseLog)} ${when}.`,
+        message: describeAdministration(warning.doseLog, context),
       };
-    }
     case 'held': {
       const { by, startsAt, note } = warning.hold;
       const when = formatTimePhrase(startsAt, context);

@@ -9,7 +9,7 @@ import {
   isScheduleInForce,
   matchesRecurrence,
 } from './doses';
-import { isSameMedicationName } from './medicationNames';
+import { isSameDrug } from './medicationNames';
 
 const EARLY_AFTER_MINUTES = 120;
 const MINUTES_PER_DAY = 1440;
@@ -73,8 +73,7 @@ function findRecentLog({ dose, medication, doseLogs, givenAt }) {
       from < log.givenAt &&
       log.givenAt < to &&
       getDoseKey(log) !== dose.key &&
-      (log.medicationId === dose.medicationId ||
-        isSameMedicationName(log.medicationName, dose.medicationName)),
+      isSameDrug(log, dose),
   );
   return maxBy(listAdministrations(candidates), 'givenAt');
 }

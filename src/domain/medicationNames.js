@@ -12,13 +12,13 @@ const MINIMUM_QUERY_LENGTH = 2;
 const SUGGESTION_COUNT = 4;
 
 /** Returns lowercase words and numbers separated by single spaces, without accents or punctuation. */
-function normalizeName(name) {
-  return deburr(name)
+const normalizeName = memoize(name =>
+  deburr(name)
     .toLowerCase()
     .replace(/\d+/g, ' $& ')
     .replace(/[\s!-/:-@[-`{-~®™]+/g, ' ')
-    .trim();
-}
+    .trim(),
+);
 
 const TERMS = MEDICATION_NAMES.flatMap(({ name, aliases }) =>
   [name, ...aliases].map(spelling => ({
@@ -50,6 +50,14 @@ export function isSameMedicationName(name, otherName) {
   return (
     normalizeName(name) === normalizeName(otherName) ||
     listGenericNames(name).some(generic => otherGenericNames.includes(generic))
+  );
+}
+
+/** Returns whether two doses or logs are of one medication, or of two entries for the same drug. */
+export function isSameDrug(dose, otherDose) {
+  return (
+    dose.medicationId === otherDose.medicationId ||
+    isSameMedicationName(dose.medicationName, otherDose.medicationName)
   );
 }
 

@@ -3,6 +3,8 @@ import groupBy from 'lodash/groupBy';
 import isEqual from 'lodash/isEqual';
 import max from 'lodash/max';
 import uniqBy from 'lodash/uniqBy';
+import { listCloseLogPairs } from '../domain/closeDoseLogs';
+import { addDays } from '../domain/dates';
 import {
   findUnansweredDuplicate,
   listAdministrations,
@@ -13,9 +15,11 @@ import {
   selectRecords,
   selectRecordsByMonth,
   selectRecordsInRange,
+  selectSettings,
 } from './selectors';
 
 const SHARED_CACHE_SIZE = 32;
+const CLOSE_LOG_DAY_COUNT = 7;
 
 const selectTimeZone = (state, patientId) =>
   selectRecord(state, patientId, 'patient', patientId)?.timeZone;
@@ -64,6 +68,26 @@ export function createDosesSelector(cacheSize = 1) {
 
 /** `selectDoses(state, patientId, fromDate, toDate, now)` selects the doses of those days. */
 export const selectDoses = createDosesSelector(SHARED_CACHE_SIZE);
+
+const listUndismissedPairs = weakMapMemoize(
+  (doses, medications, dismissedKeys) =>
+    listCloseLogPairs({ doses, medications }).filter(
+      ({ key }) => !dismissedKeys.includes(key),
+    ),
+);
+
+/** Selects the results of `listCloseLogPairs` in the past week that this phone has not dismissed. */
+export function selectCloseLogPairs(state, patientId, now) {
+  const utcDate = now.slice(0, 10);
+  const fromDate = addDays(utcDate, -CLOSE_LOG_DAY_COUNT);
+  // Only logged doses matter, so a `now` that changes once a day keeps the result memoized.
+  const dayStart = `${utcDate}T00:00:00.000Z`;
+  return listUndismissedPairs(
+    selectDoses(state, patientId, fromDate, addDays(utcDate, 1), dayStart),
+    selectRecords(state, patientId, 'medication'),
+    selectSettings(state).dismissedLogPairKeys,
+  );
+}
 
 // The selectors below cover the whole history. They work month by month and memoize each month,
 // so a new log costs one or two months however long the history is.
@@ -121,9 +145,9 @@ const getLastGivenAt = weakMapMemoize(doseLogs =>
   max(doseLogs.map(log => log.givenAt)),
 );
 
-/** Selects the logs of each month in which a dose was given after `instant`. */
+/** Selects the logs that were given after `instant`, whichever day their dose belongs to. */
 export function selectLogsGivenAfter(state, patientId, instant) {
   return selectLogsByMonth(state, patientId)
     .filter(logs => getLastGivenAt(logs) > instant)
-    .flat();
+    .flatMap(logs => logs.filter(log => log.givenAt > instant));
 }

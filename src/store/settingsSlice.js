@@ -13,6 +13,7 @@ export const settingsSlice = createSlice({
     temperatureUnit: null,
     countUnits: {},
     hasOfferedPasskey: false,
+    dismissedLogPairKeys: [],
   },
   reducers: {
     settingsUpdated(state, { payload }) {

@@ -22,6 +22,7 @@ import { ListRow } from '../common/ListRow';
 import { StatusChip } from '../common/StatusChip';
 import { DoseCardFrame } from './DoseCardFrame';
 import { DoseFlags } from './DoseFlags';
+import { OtherEntryNote } from './OtherEntryNote';
 
 const COUNTED_MINUTES = 24 * 60;
 
@@ -83,6 +84,7 @@ export function AsNeededCard({ dose, onLog, isDisabled }) {
 
   return (
     <DoseCardFrame medicationId={medicationId} row={row}>
+      <OtherEntryNote dose={dose} givenAfter={countedFrom} />
       <AppButton
         label="Log a dose"
         accessibilityLabel={`Log a dose: ${formatNameAndAmount(dose)}`}

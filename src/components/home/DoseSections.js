@@ -1,12 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import partition from 'lodash/partition';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../config/theme';
 import { isEarly } from '../../domain/doseWarnings';
 import { isAwaitingLog } from '../../domain/doses';
 import { getDoseProgress, listAsNeededDoses } from '../../domain/homeDoses';
 import { useDoseLogging } from '../../hooks/useDoseLogging';
 import { useHomeDoses } from '../../hooks/useDoses';
+import { useMoveCount } from '../../hooks/useMoveCount';
 import { useNow } from '../../hooks/useNow';
 import { usePatientNotices } from '../../hooks/usePatientNotices';
 import { usePressGuard } from '../../hooks/usePressGuard';
@@ -64,12 +65,14 @@ export function DoseSections() {
   const [laterDoses, currentDoses] = partition(awaitingDoses, dose =>
     isEarly(dose, now),
   );
-  // Everything that moves the cards' buttons.
+  const [moveCount, onHeaderLayout] = useMoveCount();
+  // Everything that moves the cards' buttons. `moveCount` covers the alerts above them.
   const layoutKey = [
+    moveCount,
     useStaleSyncTime(),
     usePatientNotices().length,
     laterDoses.length,
-    ...awaitingDoses.map(dose => dose.key),
+    ...[...awaitingDoses, ...asNeededDoses].map(dose => dose.key),
   ].join();
   const isGuarded = usePressGuard(layoutKey);
 
@@ -86,9 +89,11 @@ export function DoseSections() {
 
   return (
     <>
-      <SectionHeader title="Today’s doses">
-        {progress.totalCount > 0 && <DoseProgress {...progress} />}
-      </SectionHeader>
+      <View onLayout={onHeaderLayout}>
+        <SectionHeader title="Today’s doses">
+          {progress.totalCount > 0 && <DoseProgress {...progress} />}
+        </SectionHeader>
+      </View>
       <TimeZoneNote />
       {currentDoses.map(renderDoseCard)}
       {laterDoses.length > 0 && <GroupLabel label="Later today" />}

@@ -1,27 +1,43 @@
 import { useSelector } from 'react-redux';
 import { getFirstName } from '../../domain/people';
 import { useAction } from '../../hooks/useAction';
+import { useNow } from '../../hooks/useNow';
 import { usePatient } from '../../hooks/usePatient';
 import { useServices } from '../../hooks/useServices';
-import { selectUnansweredDuplicates } from '../../store/doseSelectors';
+import {
+  selectCloseLogPairs,
+  selectUnansweredDuplicates,
+} from '../../store/doseSelectors';
 import { selectPatients } from '../../store/selectors';
 import { AppButton } from '../common/AppButton';
 import { Banner } from '../common/Banner';
+import { CloseLogsBanner } from '../doses/CloseLogsBanner';
 import { DuplicateDoseBanner } from '../doses/DuplicateDoseBanner';
 
 function useDuplicates(patientId) {
   return useSelector(state => selectUnansweredDuplicates(state, patientId));
 }
 
+function useCloseLogPairs(patientId) {
+  const now = useNow();
+  return useSelector(state => selectCloseLogPairs(state, patientId, now));
+}
+
 function OtherPatientAlert({ patient }) {
   const { patients } = useServices();
   const [runAction] = useAction();
   const firstName = getFirstName(patient.name);
-  if (useDuplicates(patient.id).length === 0) {
+  const duplicates = useDuplicates(patient.id);
+  const closeLogPairs = useCloseLogPairs(patient.id);
+  if (duplicates.length === 0 && closeLogPairs.length === 0) {
     return null;
   }
+  const title =
+    duplicates.length > 0
+      ? `A dose of ${firstName}’s was logged twice`
+      : `Two people logged a medication of ${firstName}’s`;
   return (
-    <Banner tone="warning" title={`A dose of ${firstName}’s was logged twice`}>
+    <Banner tone="warning" title={title}>
       <AppButton
         label={`Switch to ${firstName}`}
         onPress={() => runAction(() => patients.openPatient(patient.id))}
@@ -30,7 +46,7 @@ function OtherPatientAlert({ patient }) {
   );
 }
 
-/** An alert for each unanswered duplicate dose, of any day and of any of the user's patients. */
+/** An alert for each unanswered duplicate dose and each pair of close logs, of any of the user's patients. */
 export function DuplicateDoseAlerts() {
   const { id: patientId } = usePatient();
   const patients = useSelector(selectPatients);
@@ -38,6 +54,9 @@ export function DuplicateDoseAlerts() {
     <>
       {useDuplicates(patientId).map(doseLog => (
         <DuplicateDoseBanner key={doseLog.id} doseLog={doseLog} />
+      ))}
+      {useCloseLogPairs(patientId).map(pair => (
+        <CloseLogsBanner key={pair.key} pair={pair} />
       ))}
       {patients
         .filter(({ id }) => id !== patientId)

@@ -7,13 +7,20 @@ import {
   selectRecord,
   selectRecords,
   selectRecordsInRange,
+  selectSettings,
   selectUser,
 } from '../../store/selectors';
 
 const entityType = 'doseLog';
+const DISMISSED_KEY_LIMIT = 100;
 
 /** Creates the service that writes dose logs. No write is refused for the medication's state. */
-export function createDoseService({ adapters: { clock }, store, records }) {
+export function createDoseService({
+  adapters: { clock },
+  store,
+  records,
+  settings,
+}) {
   const mutex = new Mutex();
 
   function createLog({ patientId, dose, fields }) {
@@ -133,6 +140,17 @@ export function createDoseService({ adapters: { clock }, store, records }) {
     return updateLog({ doseLog, fields });
   }
 
+  /** Hides the result of `listCloseLogPairs` with `key` on this phone. It changes no log. */
+  function dismissCloseLogPair(key) {
+    const keys = [
+      ...selectSettings(store.getState()).dismissedLogPairKeys,
+      key,
+    ];
+    return settings.updateSettings({
+      dismissedLogPairKeys: keys.slice(-DISMISSED_KEY_LIMIT),
+    });
+  }
+
   return {
     listWarnings,
     logDose,
@@ -141,5 +159,6 @@ export function createDoseService({ adapters: { clock }, store, records }) {
     removeLog,
     answerDuplicate,
     reopenDuplicate,
+    dismissCloseLogPair,
   };
 }
