@@ -20,7 +20,7 @@ export function SearchField({ label, value, onChangeText }) {
         autoCorrect={false}
         returnKeyType="search"
         placeholderTextColor={colors.onSurfaceVariant}
-        selectionColor={colors.primary}
+        cursorColor={colors.primary}
         keyboardAppearance={dark ? 'dark' : 'light'}
         style={[styles.input, { color: colors.onSurface }]}
       />

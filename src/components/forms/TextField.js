@@ -76,7 +76,7 @@ export function TextField({
           accessibilityHint={error ?? hint}
           multiline={multiline}
           placeholderTextColor={colors.onSurfaceVariant}
-          selectionColor={colors.primary}
+          cursorColor={colors.primary}
           keyboardAppearance={dark ? 'dark' : 'light'}
           style={[
             styles.input,
