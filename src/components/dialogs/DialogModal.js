@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Modal from 'react-native-modal';
 import { SCRIM_OPACITY } from '../../config/theme';
 import { useAppTheme } from '../../hooks/useAppTheme';
@@ -18,7 +18,10 @@ export function DialogModal({ label, isVisible, onClose, onHidden, children }) {
       isVisible={isVisible}
       onBackButtonPress={onClose}
       onModalHide={onHidden}
-      backdropColor={colors.scrim}
+      // The default backdrop is an unlabeled button to screen readers.
+      customBackdrop={
+        <View style={[styles.backdrop, { backgroundColor: colors.scrim }]} />
+      }
       backdropOpacity={SCRIM_OPACITY}
       animationInTiming={duration}
       animationOutTiming={duration}
@@ -37,4 +40,5 @@ export function DialogModal({ label, isVisible, onClose, onHidden, children }) {
 
 const styles = StyleSheet.create({
   modal: { margin: 0 },
+  backdrop: { flex: 1 },
 });
