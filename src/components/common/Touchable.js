@@ -13,7 +13,13 @@ export function Touchable({
   ...props
 }) {
   return (
-    <TouchableRipple role={role} style={[styles.area, style]} {...props}>
+    <TouchableRipple
+      // Android then draws the ripple above the children and clips it to the rounded corners.
+      borderless
+      role={role}
+      style={[styles.area, style]}
+      {...props}
+    >
       <View style={[styles.content, contentStyle]}>{children}</View>
     </TouchableRipple>
   );
