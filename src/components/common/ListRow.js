@@ -98,6 +98,7 @@ const styles = StyleSheet.create({
     columnGap: SPACING.sm,
     rowGap: SPACING.xs,
   },
-  text: { flexGrow: 1, flexShrink: 1, gap: 2 },
+  // Yoga ignores the `flexBasis` of a row's only child that both grows and shrinks.
+  text: { flexGrow: 1, maxWidth: '100%', gap: 2 },
   action: { marginRight: SPACING.sm, marginLeft: SPACING.xs },
 });
