@@ -1,8 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { formatDate } from '../../domain/dateFormats';
 import { formatAge } from '../../domain/people';
+import { formatTemperatureInBothUnits } from '../../domain/temperature';
 import { joinDetails } from '../../domain/text';
 import { usePatient } from '../../hooks/usePatient';
+import { useTemperatureUnit } from '../../hooks/useTemperatureUnit';
 import { useToday } from '../../hooks/useToday';
 import { AppButton } from '../common/AppButton';
 import { Card } from '../common/Card';
@@ -12,7 +14,24 @@ import { PendingBadge } from '../common/PendingBadge';
 import { AllergyChip } from './AllergyChip';
 import { PatientHeading } from './PatientHeading';
 
-/** The patient's age, diagnosis and allergies, with a button that edits them. */
+function FeverAlertSetting() {
+  const { feverThresholdC, feverInstructions } = usePatient();
+  const threshold = formatTemperatureInBothUnits(
+    feverThresholdC,
+    useTemperatureUnit(),
+  );
+  const instructions = feverInstructions
+    ? 'with your instructions'
+    : 'no instructions yet';
+  return (
+    <LabeledValue
+      label="Fever alert"
+      text={`From ${threshold}, ${instructions}`}
+    />
+  );
+}
+
+/** The patient's age, diagnosis, allergies and fever alert, with a button that edits them. */
 export function PatientDetailsCard() {
   const navigation = useNavigation();
   const {
@@ -37,6 +56,7 @@ export function PatientDetailsCard() {
           <AllergyChip key={allergy} allergy={allergy} />
         ))}
       </ChipRow>
+      <FeverAlertSetting />
       {isPending && <PendingBadge />}
       <AppButton
         label="Edit details"

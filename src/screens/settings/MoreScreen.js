@@ -13,6 +13,17 @@ import { useRecords } from '../../hooks/useRecords';
 import { useSyncSummary } from '../../hooks/useSyncSummary';
 import { selectInvitations } from '../../store/selectors';
 
+function describeCareTeam(caregiverCount, providerCount) {
+  return joinDetails([
+    caregiverCount > 1
+      ? formatCount(caregiverCount, 'caregiver')
+      : 'Invite a caregiver',
+    providerCount > 0
+      ? formatCount(providerCount, 'provider')
+      : 'Add a provider',
+  ]);
+}
+
 /** The child's details, and the way to everything that has no tab. */
 export function MoreScreen({ navigation }) {
   const patient = usePatient();
@@ -33,10 +44,7 @@ export function MoreScreen({ navigation }) {
             icon="account-heart-outline"
             tone="primary"
             title="Care Team"
-            subtitle={joinDetails([
-              formatCount(caregiverCount, 'caregiver'),
-              providerCount > 0 && formatCount(providerCount, 'provider'),
-            ])}
+            subtitle={describeCareTeam(caregiverCount, providerCount)}
             onPress={() => navigation.navigate('CareTeam')}
           />
           <ListRow

@@ -26,6 +26,20 @@ async function openSettings(options) {
   return phone;
 }
 
+test('the Care Team row prompts for a provider while there is none', async () => {
+  await renderApp(family);
+  await press('More', 'tab');
+  expect(screen.getByText('2 caregivers · Add a provider')).toBeOnTheScreen();
+});
+
+test('More shows the fever threshold and the absence of instructions', async () => {
+  await renderApp(family);
+  await press('More', 'tab');
+  expect(
+    screen.getByText(/^From 100\.4.*no instructions yet$/),
+  ).toBeOnTheScreen();
+});
+
 test('choosing a temperature unit stores it', async () => {
   const { store } = await openSettings();
   await press('°C', 'radio');
