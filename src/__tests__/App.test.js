@@ -37,7 +37,7 @@ describe('navigation', () => {
     await press('Track', 'tab');
 
     await press('Sam, switch child');
-    await press('Mateo, Owner');
+    await press(/^Mateo, \d+ years$/);
 
     expect(
       screen.getByRole('button', { name: 'Mateo, switch child' }),

@@ -27,6 +27,7 @@ export function useAccountActions() {
         unsentLoss,
         unsentLoss && 'To keep everything, stay signed in until you’re online.',
         'Goldcrest’s information, reminders, alerts and calendar events are removed from this phone.',
+        'Everything you have sent will be here when you sign in again.',
       ]),
       icon: unsentLoss ? 'cloud-alert-outline' : 'logout',
       confirmLabel: unsentLoss ? 'Sign out anyway' : 'Sign out of this phone',

@@ -1,11 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useStore } from 'react-redux';
-import { ROLE_LABELS } from '../config/labels';
+import { formatAge } from '../domain/people';
 import { selectPatients } from '../store/selectors';
 import { useAction } from './useAction';
 import { useDialogs } from './useDialogs';
 import { usePatient } from './usePatient';
 import { useServices } from './useServices';
+import { useToday } from './useToday';
 
 const ALL_PATIENTS = 'allPatients';
 
@@ -17,6 +18,7 @@ export function usePatientSwitcher() {
   const { chooseOption } = useDialogs();
   const [runAction] = useAction();
   const patient = usePatient();
+  const today = useToday();
 
   return () =>
     runAction(async () => {
@@ -24,12 +26,14 @@ export function usePatientSwitcher() {
         title: 'Switch child',
         selectedValue: patient.id,
         options: [
-          ...selectPatients(store.getState()).map(({ id, name, role }) => ({
-            value: id,
-            label: name,
-            description: ROLE_LABELS[role],
-            avatarName: name,
-          })),
+          ...selectPatients(store.getState()).map(
+            ({ id, name, dateOfBirth }) => ({
+              value: id,
+              label: name,
+              description: formatAge(dateOfBirth, today),
+              avatarName: name,
+            }),
+          ),
           {
             value: ALL_PATIENTS,
             label: 'All patients',

@@ -1,3 +1,4 @@
+import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 import { ROLE_LABELS } from '../../config/labels';
 import { useFontScale } from '../../hooks/useFontScale';
@@ -39,15 +40,19 @@ export function CaregiverRow({ membership }) {
       }
       title={isUser ? `${displayName} (you)` : displayName}
       subtitle={email}
-      badge={
-        <StatusChip
-          label={ROLE_LABELS[role]}
-          tone={role === 'owner' ? 'primary' : 'neutral'}
-        />
-      }
       action={
         canManage && <RowMenuButton title={displayName} options={options} />
       }
-    />
+    >
+      <StatusChip
+        label={ROLE_LABELS[role]}
+        tone={role === 'owner' ? 'primary' : 'neutral'}
+        style={styles.role}
+      />
+    </ListRow>
   );
 }
+
+const styles = StyleSheet.create({
+  role: { alignSelf: 'flex-start', marginTop: 2 },
+});
