@@ -14,8 +14,8 @@ import {
   formatCountReading,
   formatCountValue,
   getOtherCountUnit,
+  toStoredCount,
 } from '../../domain/bloodCounts';
-import { formatNumber } from '../../domain/numbers';
 import { useFontScale } from '../../hooks/useFontScale';
 import {
   NO_COUNT_ERROR_FIELD,
@@ -77,7 +77,7 @@ export function CountField({ name, context, emptyHint, ...props }) {
       // Without a decimal key, 0.36 typed under the wrong unit would become 36.
       inputMode="decimal"
       formatCandidate={candidate =>
-        `${formatNumber(candidate)} ${COUNT_UNITS[unit].label}`
+        formatCountInBothUnits(toStoredCount(candidate, unit), name, unit)
       }
       {...unitProps}
       {...props}

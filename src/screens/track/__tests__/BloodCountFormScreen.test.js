@@ -66,6 +66,15 @@ test('clears the error for no counts once any count is typed', async () => {
   expect(screen.queryByText('Enter at least one count.')).toBeNull();
 });
 
+test('each reading of platelets "40,000" is offered in both units', async () => {
+  const phone = await openNewForm();
+  await fill('Platelets', '40,000');
+  await press('Save counts');
+  await press('40 ×10³/µL (40,000 per µL)');
+  await press('Save counts');
+  expect(phone.listRecords('bloodCount')).toMatchObject([{ platelets: 40 }]);
+});
+
 describe('ANC 360 in ×10³/µL', () => {
   async function submitAmbiguousAnc() {
     const phone = await openNewForm();
