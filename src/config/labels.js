@@ -40,6 +40,18 @@ export const SEVERITY_LABELS = {
   4: 'Very severe',
 };
 
+export const FEVER_STATUS = {
+  label: 'Fever',
+  icon: 'thermometer-alert',
+  tone: 'error',
+};
+
+export const LOW_ANC_STATUS = {
+  label: 'Low ANC',
+  icon: 'water-alert',
+  tone: 'warning',
+};
+
 export const MOOD_LABELS = {
   1: 'Awful',
   2: 'Low',

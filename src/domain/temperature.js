@@ -31,7 +31,7 @@ export function resolveTemperatureC(typedValue) {
 }
 
 /** Returns "38.4 °C" or "101.1 °F". */
-export function formatTemperature(temperatureC, unit) {
+function formatTemperature(temperatureC, unit) {
   const value = convertTemperature(temperatureC, unit).toFixed(1);
   return `${value} ${TEMPERATURE_UNITS[unit]}`;
 }

@@ -1,11 +1,9 @@
-import isNil from 'lodash/isNil';
-import { useLatestRecords } from './useRecords';
+import { useSelector } from 'react-redux';
+import { selectLatestAncCount } from '../store/bloodCountSelectors';
+import { usePatient } from './usePatient';
 
-const SEARCHED_RECORD_COUNT = 100;
-
-/** Returns the newest blood count that has an ANC. A later set without one does not replace it. */
+/** Returns the patient's newest blood count that has an ANC. */
 export function useLatestAnc() {
-  return useLatestRecords('bloodCount', SEARCHED_RECORD_COUNT).find(
-    bloodCount => !isNil(bloodCount.anc),
-  );
+  const patient = usePatient();
+  return useSelector(state => selectLatestAncCount(state, patient.id));
 }

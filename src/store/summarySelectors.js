@@ -1,5 +1,4 @@
 import { createSelector, lruMemoize } from '@reduxjs/toolkit';
-import isNil from 'lodash/isNil';
 import { resolveCountUnits } from '../domain/bloodCounts';
 import { addDays } from '../domain/dates';
 import { listActiveFevers } from '../domain/fever';
@@ -7,6 +6,7 @@ import { buildSummary } from '../domain/summary/buildSummary';
 import { LAST_DOSE_DAY_COUNT } from '../domain/summary/medicationSections';
 import { MOOD_DAY_COUNT } from '../domain/summary/trackingSections';
 import { toLocalDate } from '../domain/timeZones';
+import { selectLatestAncCount } from './bloodCountSelectors';
 import {
   selectLatestRecords,
   selectRecord,
@@ -14,8 +14,6 @@ import {
   selectRecordsInRange,
   selectSettings,
 } from './selectors';
-
-const SEARCHED_RECORD_COUNT = 100;
 
 function readSummary(
   state,
@@ -32,12 +30,6 @@ function readSummary(
       entityType,
       addDays(today, -dayCount),
     );
-  const bloodCounts = selectLatestRecords(
-    state,
-    patientId,
-    'bloodCount',
-    SEARCHED_RECORD_COUNT,
-  );
 
   return buildSummary({
     patient,
@@ -56,8 +48,8 @@ function readSummary(
       feverThresholdC: patient.feverThresholdC,
       now,
     }),
-    latestBloodCount: bloodCounts[0],
-    latestAncCount: bloodCounts.find(({ anc }) => !isNil(anc)),
+    latestBloodCount: selectLatestRecords(state, patientId, 'bloodCount', 1)[0],
+    latestAncCount: selectLatestAncCount(state, patientId),
   });
 }
 

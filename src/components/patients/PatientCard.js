@@ -1,5 +1,9 @@
 import { StyleSheet, View } from 'react-native';
-import { APPOINTMENT_TYPES, ROLE_LABELS } from '../../config/labels';
+import {
+  APPOINTMENT_TYPES,
+  FEVER_STATUS,
+  ROLE_LABELS,
+} from '../../config/labels';
 import { RADII, SPACING } from '../../config/theme';
 import { formatDayAndTime, formatTimeZone } from '../../domain/dateFormats';
 import { DOSE_STATUSES } from '../../domain/doseDescriptions';
@@ -25,7 +29,7 @@ function listAttentionChips({
   noticeCount,
 }) {
   return [
-    hasFever && { label: 'Fever', icon: 'thermometer-alert', tone: 'alert' },
+    hasFever && { ...FEVER_STATUS, tone: 'alert' },
     duplicateDoseCount > 0 && {
       label: `${formatCount(duplicateDoseCount, 'dose')} logged twice`,
       icon: 'alert-outline',

@@ -17,7 +17,7 @@ import { AncChip } from './LowAncChip';
 /** One set of blood counts of the Track list, with its date, author and menu. */
 export const BloodCountCard = memo(function BloodCountCard({ record }) {
   const { formatDay } = useFormatters();
-  const getName = useCaregiverName();
+  const getCaregiverName = useCaregiverName();
   const units = useCountUnits();
   const day = formatDay(record.drawnAt);
   const { editEntry, openMenu } = useEntryActions({
@@ -29,7 +29,7 @@ export const BloodCountCard = memo(function BloodCountCard({ record }) {
     <Card isPadded={false}>
       <ListRow
         title={day}
-        subtitle={`Added by ${getName(record.by)}`}
+        subtitle={`Added by ${getCaregiverName(record.by)}`}
         badge={<AncChip anc={record.anc} />}
         accessibilityHint="Edits these counts"
         onPress={editEntry}

@@ -10,7 +10,7 @@ import { PendingBadge } from '../common/PendingBadge';
 /** The row of a mood or side effect: its time, author, note and menu. Other props go to `ListRow`. */
 export function EntryRow({ entityType, record, title, children, ...props }) {
   const { formatTime, formatDayAndTime } = useFormatters();
-  const getName = useCaregiverName();
+  const getCaregiverName = useCaregiverName();
   const description = joinDetails([title, formatDayAndTime(record.at)]);
   const { editEntry, openMenu } = useEntryActions({
     entityType,
@@ -20,7 +20,10 @@ export function EntryRow({ entityType, record, title, children, ...props }) {
   return (
     <ListRow
       title={title}
-      subtitle={joinDetails([formatTime(record.at), getName(record.by)])}
+      subtitle={joinDetails([
+        formatTime(record.at),
+        getCaregiverName(record.by),
+      ])}
       accessibilityHint="Edits this entry"
       onPress={editEntry}
       action={

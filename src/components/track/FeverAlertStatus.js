@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { SPACING } from '../../config/theme';
+import { hasOtherCaregivers } from '../../domain/careTeam';
 import { isFeverAlertPending } from '../../domain/fever';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useRecords } from '../../hooks/useRecords';
@@ -31,10 +32,10 @@ function findAlertStatus(fevers, userId) {
 /** Tells the author of `fevers` whether the alert has left the phone, if there is anyone to alert. */
 export function FeverAlertStatus({ fevers }) {
   const userId = useSelector(state => selectUser(state)?.id);
-  const hasOtherCaregivers = useRecords('membership').some(
-    membership => membership.userId !== userId && !membership.removedAt,
-  );
-  const status = hasOtherCaregivers ? findAlertStatus(fevers, userId) : null;
+  const memberships = useRecords('membership');
+  const status = hasOtherCaregivers(memberships)
+    ? findAlertStatus(fevers, userId)
+    : null;
   useAnnouncement(status?.message);
   if (!status) {
     return null;

@@ -38,7 +38,7 @@ function ActiveFeverBanner({ fevers }) {
   const navigation = useNavigation();
   const { feverInstructions } = usePatient();
   const { formatDayAndTime } = useFormatters();
-  const getName = useCaregiverName();
+  const getCaregiverName = useCaregiverName();
   const unit = useTemperatureUnit();
   const careTeamCall = useCareTeamCall();
 
@@ -53,7 +53,7 @@ function ActiveFeverBanner({ fevers }) {
   const highestFever = maxBy(fevers, 'temperatureC') ?? latestFever;
   const lines = [
     describeReading(latestFever),
-    `Logged by ${getName(latestFever.by)}`,
+    `Logged by ${getCaregiverName(latestFever.by)}`,
   ];
   if (highestFever !== latestFever) {
     lines.push(`Highest: ${describeReading(highestFever)}`);

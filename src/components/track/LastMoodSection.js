@@ -15,7 +15,7 @@ import { MoodFace } from './MoodFace';
 export function LastMoodSection() {
   const navigation = useNavigation();
   const { formatDayAndTime } = useFormatters();
-  const getName = useCaregiverName();
+  const getCaregiverName = useCaregiverName();
   const [mood] = useLatestRecords('moodEntry', 1);
   if (!mood) {
     return null;
@@ -27,7 +27,10 @@ export function LastMoodSection() {
         <ListRow
           leading={<MoodFace score={mood.score} />}
           title={MOOD_LABELS[mood.score]}
-          subtitle={joinDetails([formatDayAndTime(mood.at), getName(mood.by)])}
+          subtitle={joinDetails([
+            formatDayAndTime(mood.at),
+            getCaregiverName(mood.by),
+          ])}
           accessibilityHint="Shows all moods"
           onPress={() =>
             navigation.navigate('Track', { entityType: 'moodEntry' })

@@ -1,12 +1,11 @@
+import { LOW_ANC_STATUS } from '../../config/labels';
 import { isLowAnc } from '../../domain/bloodCounts';
 import { useLatestAnc } from '../../hooks/useLatestAnc';
 import { StatusChip } from '../common/StatusChip';
 
 /** The "Low ANC" chip if the stored value `anc` is low, else nothing. */
 export function AncChip({ anc }) {
-  return isLowAnc(anc) ? (
-    <StatusChip label="Low ANC" icon="water-alert" tone="warning" />
-  ) : null;
+  return isLowAnc(anc) ? <StatusChip {...LOW_ANC_STATUS} /> : null;
 }
 
 /** The "Low ANC" chip if the patient's latest ANC is low, else nothing. */

@@ -19,7 +19,7 @@ import {
 /**
  * @typedef {object} SummaryRow
  * @property {string} title
- * @property {?{label: string, tone: string, icon: string}} [flag]
+ * @property {?{label: string, tone: string, icon?: string}} [flag]
  * @property {string[]} lines The row's main text.
  * @property {string[]} notes Its secondary text.
  * @property {string} [phone]
@@ -39,7 +39,7 @@ function createFormat({
     formatDate: date => formatShortDate(date, today),
     formatInstant: instant =>
       `${formatShortDate(toLocalDate(instant, timeZone), today)}, ${formatTime(instant, { timeZone, uses24HourClock })}`,
-    getName: userId => getCaregiverName(memberships, userId),
+    getCaregiverName: userId => getCaregiverName(memberships, userId),
   };
 }
 

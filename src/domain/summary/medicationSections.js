@@ -42,13 +42,13 @@ function describeAdministration(doseLog, format) {
   const outcome = administrationOutcome
     ? ` (${OUTCOME_LABELS[administrationOutcome]})`
     : '';
-  return `${format.formatInstant(givenAt)} by ${format.getName(loggedBy)}${outcome}`;
+  return `${format.formatInstant(givenAt)} by ${format.getCaregiverName(loggedBy)}${outcome}`;
 }
 
 function describeLastDose(doseLog, format) {
   return doseLog
     ? `Last given: ${formatDose(doseLog.doseAmount, doseLog.doseUnit)}, ${describeAdministration(doseLog, format)}`
-    : `No dose logged in the last ${LAST_DOSE_DAY_COUNT} days`;
+    : `Not logged as given in the last ${LAST_DOSE_DAY_COUNT} days`;
 }
 
 function buildCurrentMedicationRows(

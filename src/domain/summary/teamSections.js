@@ -6,7 +6,7 @@ import {
 } from '../careTeam';
 import { joinDetails } from '../text';
 
-const ON_CALL_FLAG = { label: 'On call', tone: 'primary', icon: 'phone' };
+const ON_CALL_FLAG = { label: 'On call', tone: 'primary' };
 
 /** Returns the sections "Medical providers", the on-call number first, and "Caregivers". */
 export function buildTeamSections({ providers, memberships }) {

@@ -1,10 +1,9 @@
 import isNil from 'lodash/isNil';
-import { MOOD_LABELS } from '../../config/labels';
+import { FEVER_STATUS, LOW_ANC_STATUS, MOOD_LABELS } from '../../config/labels';
 import {
   COUNT_FIELDS,
   COUNT_NAMES,
-  formatCountReading,
-  getOtherCountUnit,
+  formatCountInBothUnits,
   isLowAnc,
 } from '../bloodCounts';
 import { addDays } from '../dates';
@@ -16,30 +15,28 @@ import { toLocalDate } from '../timeZones';
 export const MOOD_DAY_COUNT = 14;
 const MAXIMUM_MOOD_COUNT = 20;
 
-const LOW_ANC_FLAG = { label: 'Low ANC', tone: 'warning', icon: 'water-alert' };
-
 /** Returns the section of the fevers that the banner shows, or nothing if there are none. */
 export function buildFeverSections({ fevers, temperatureUnit }, format) {
   const rows = fevers.map(({ temperatureC, at, by, note }) => ({
     title: isNil(temperatureC)
       ? 'No temperature entered'
       : formatTemperatureInBothUnits(temperatureC, temperatureUnit),
-    flag: { label: 'Fever', tone: 'error', icon: 'thermometer-alert' },
-    notes: [`${format.formatInstant(at)} by ${format.getName(by)}`, note],
+    flag: FEVER_STATUS,
+    notes: [
+      `${format.formatInstant(at)} by ${format.getCaregiverName(by)}`,
+      note,
+    ],
   }));
   return rows.length > 0 ? [{ title: 'Recent fever', rows }] : [];
 }
 
 function buildCountRow(bloodCount, name, { countUnits, drawnAtNote }) {
   const value = bloodCount[name];
-  const unit = countUnits[name];
   const isAnc = name === 'anc';
   return {
     title: COUNT_FIELDS[name].label,
-    flag: isAnc && isLowAnc(value) ? LOW_ANC_FLAG : null,
-    lines: [
-      `${formatCountReading(value, unit)} (${formatCountReading(value, getOtherCountUnit(name, unit))})`,
-    ],
+    flag: isAnc && isLowAnc(value) ? LOW_ANC_STATUS : null,
+    lines: [formatCountInBothUnits(value, name, countUnits[name])],
     notes: [
       joinDetails([
         drawnAtNote,
@@ -94,7 +91,7 @@ export function buildMoodSection({ moodEntries, patient }, format) {
     .map(({ score, at, by, note }) => ({
       title: `${MOOD_LABELS[score]} (${score} of 5)`,
       lines: [note],
-      notes: [`${format.formatInstant(at)} by ${format.getName(by)}`],
+      notes: [`${format.formatInstant(at)} by ${format.getCaregiverName(by)}`],
     }));
   return {
     title: 'Recent moods',
