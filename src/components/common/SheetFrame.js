@@ -36,7 +36,12 @@ export function SheetFrame({ onClose, children }) {
   );
 
   return (
-    <View style={styles.container} onAccessibilityEscape={onClose}>
+    <View
+      // A flattened view does not receive VoiceOver's escape gesture.
+      collapsable={false}
+      onAccessibilityEscape={onClose}
+      style={styles.container}
+    >
       <Pressable
         role="button"
         aria-label="Close"
