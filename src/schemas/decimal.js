@@ -4,7 +4,7 @@ import { parseDecimal } from '../domain/numbers';
 const PARSE_ERROR_MESSAGES = {
   ambiguous: 'Which do you mean?',
   negative: 'Enter the number without a minus sign.',
-  has_text: 'Enter only the number, without letters or a unit.',
+  has_text: 'Numbers only, no unit.',
   not_a_number: 'Enter a number in digits.',
   unsupported_fraction: 'Enter this as a decimal number.',
   too_many_digits: 'This number has too many digits.',

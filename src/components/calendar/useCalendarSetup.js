@@ -23,7 +23,7 @@ export function useCalendarSetup() {
     }
     const chosenId = await chooseOption({
       title: 'Save to which calendar?',
-      message: `Anyone who can see that calendar will see your child’s first name, visits and ${showMedicationNames ? 'medications' : 'dose times'}.`,
+      message: `Anyone who can see that calendar will see your child’s first name, appointments and ${showMedicationNames ? 'medications' : 'dose times'}.`,
       selectedValue: calendarSync ? calendarId : undefined,
       options: calendars.map(({ id, title, accountName, color }) => ({
         value: id,

@@ -12,7 +12,7 @@ const PROBLEMS = {
     icon: 'bell-ring-outline',
     title: 'Get fever alerts and reminders',
     message:
-      'Hear when a dose or visit is coming up, and when someone logs a fever.',
+      'Hear when a dose or an appointment is coming up, and when someone logs a fever.',
     label: 'Turn on',
     remedy: 'requestPermission',
   },

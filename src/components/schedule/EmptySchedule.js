@@ -11,7 +11,7 @@ export function EmptySchedule({ title }) {
   return (
     <EmptyState
       title={title}
-      message={`Add ${firstName}’s medicines and visits, and everyone on the team sees the same plan.`}
+      message={`Add ${firstName}’s medications and appointments, and everyone on the team sees the same plan.`}
     >
       <AppButton
         label="Add a medication"

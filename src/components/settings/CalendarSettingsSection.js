@@ -15,7 +15,7 @@ import { SwitchRow } from '../common/SwitchRow';
 
 function describeSavedEvents({ appointmentCount, doseTimeCount }) {
   const counts = [
-    appointmentCount > 0 && formatCount(appointmentCount, 'visit'),
+    appointmentCount > 0 && formatCount(appointmentCount, 'appointment'),
     doseTimeCount > 0 && formatCount(doseTimeCount, 'dose time'),
   ].filter(Boolean);
   return formatList(counts) || 'Nothing coming up to save yet';
@@ -27,7 +27,7 @@ function describeCalendar({ title, accountName }) {
 
 function describeSync({ calendarSync, summary, syncProblem }) {
   if (!calendarSync) {
-    return 'Visits and the next 7 days of dose times';
+    return 'Appointments and the next 7 days of dose times';
   }
   if (summary) {
     return describeSavedEvents(summary);

@@ -23,9 +23,13 @@ import { useRefresh } from '../../hooks/useRefresh';
 
 function PlanSections() {
   return useIsScheduleEmpty() ? (
-    <EmptySchedule title="Start with the plan" />
+    <>
+      <EmptySchedule title="Start with the plan" />
+      <ReminderPermissionBanner />
+    </>
   ) : (
     <>
+      <ReminderPermissionBanner />
       <DoseSections />
       <NextAppointmentSection />
     </>
@@ -60,7 +64,6 @@ export function HomeScreen() {
           <FeverBanner onNewFever={scrollToTop} />
           <DuplicateDoseAlerts />
           <NoticeList />
-          <ReminderPermissionBanner />
           <StaleCalendarRow />
           <PlanSections />
           <LatestCountsSection />

@@ -54,7 +54,9 @@ describe('turning sync on', () => {
     await openSettings();
     await turnSyncOn();
     expect(getToggle()).toBeChecked();
-    expect(screen.getByText('1 visit and 14 dose times')).toBeOnTheScreen();
+    expect(
+      screen.getByText('1 appointment and 14 dose times'),
+    ).toBeOnTheScreen();
     expect(screen.getByText(/^Family · /)).toBeOnTheScreen();
     expect(screen.getByText('Last synced just now')).toBeOnTheScreen();
   });
