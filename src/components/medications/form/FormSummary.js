@@ -5,7 +5,9 @@ import {
   formatNextDates,
 } from '../../../domain/doseFormats';
 import { formatList } from '../../../domain/text';
+import { toInstant } from '../../../domain/timeZones';
 import { useFormatters } from '../../../hooks/useFormatters';
+import { useNow } from '../../../hooks/useNow';
 import { AppText } from '../../common/AppText';
 import { Card } from '../../common/Card';
 import { useSchedulePreview } from './useSchedulePreview';
@@ -28,6 +30,18 @@ function describeEdit({ plan, remainingSchedules }, { formatClockTime }) {
       ? `Left today: ${formatList(doses)}.`
       : 'No more doses today.';
   return `A dose is already logged today, so new times start tomorrow. ${remainder}`;
+}
+
+/** A dose that was given before the medication was entered would otherwise be prompted unannounced. */
+function describePassedTimes({ remainingSchedules }, formatters, now) {
+  const { today, timeZone, formatClockTime } = formatters;
+  const passedTimes = remainingSchedules
+    .flatMap(schedule => schedule.times)
+    .filter(time => toInstant(today, time, timeZone) < now)
+    .sort();
+  return passedTimes.length > 0
+    ? `${formatList(passedTimes.map(formatClockTime))} today will show as due or late. Log what was already given.`
+    : null;
 }
 
 function formatSentence(schedule, formatters) {
@@ -79,11 +93,15 @@ export function DraftSentence({ index, medication }) {
 /** Restates the form's complete schedules, and says when an edit of `medication` applies. */
 export function FormSummary({ medication }) {
   const formatters = useFormatters();
+  const now = useNow();
   const preview = useSchedulePreview(medication);
   const { schedules, isComplete, plan, listNextDoseDates } = preview;
   if (!isComplete) {
     return null;
   }
+  const note = medication
+    ? plan && describeEdit(preview, formatters)
+    : describePassedTimes(preview, formatters, now);
   return (
     <SummaryLines
       sentence={
@@ -92,7 +110,7 @@ export function FormSummary({ medication }) {
           : `${schedules.length} schedules, as shown above.`
       }
       nextDates={listNextDoseDates(plan?.schedules ?? schedules)}
-      note={plan && describeEdit(preview, formatters)}
+      note={note}
       maxFontSizeMultiplier={MAXIMUM_PINNED_TEXT_SCALE}
     />
   );

@@ -67,6 +67,15 @@ describe('a new medication', () => {
     expect(screen.getByText('Next: Jan 12, Jan 19, Jan 26')).toBeOnTheScreen();
   });
 
+  test('says that a time which has passed today will be due', async () => {
+    await openNewForm();
+    await fillDailyMedication('Senna');
+    await pickValue('Add a time', '20:00');
+    expect(
+      screen.getByText(/^8:00 AM today will show as due/),
+    ).toBeOnTheScreen();
+  });
+
   test('is saved with the chosen reading of an ambiguous dose', async () => {
     const { getRecords } = await openNewForm();
     await fillDailyMedication('Senna');
