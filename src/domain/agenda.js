@@ -1,9 +1,11 @@
 import minBy from 'lodash/minBy';
 import sortBy from 'lodash/sortBy';
+import upperFirst from 'lodash/upperFirst';
 import { addDays, getIsoWeekday } from './dates';
 import { formatRecurrence } from './doseFormats';
-import { getCycleDayIndex, listScheduleDates } from './doses';
-import { toInstant } from './timeZones';
+import { getCycleDayIndex } from './doses';
+import { getDayPeriod } from './holds';
+import { hasDosesOn } from './schedules';
 
 /** Returns the Sunday on or before `date`. */
 export function getWeekStart(date) {
@@ -12,10 +14,9 @@ export function getWeekStart(date) {
 
 /** Lists the appointments that cover any part of `date` in `timeZone`. */
 export function listAppointmentsOnDate(appointments, date, timeZone) {
-  const dayStart = toInstant(date, '00:00', timeZone);
-  const dayEnd = toInstant(addDays(date, 1), '00:00', timeZone);
+  const { startsAt, endsAt } = getDayPeriod(date, timeZone);
   return appointments.filter(
-    ({ start, end }) => start < dayEnd && end > dayStart,
+    ({ start, end }) => start < endsAt && end > startsAt,
   );
 }
 
@@ -51,7 +52,7 @@ export function describeDosePattern(dose, medication) {
   const schedule = medication?.schedules.find(
     candidate =>
       candidate.times.includes(scheduledTime) &&
-      listScheduleDates(candidate, scheduledDate, scheduledDate).length > 0,
+      hasDosesOn(candidate, scheduledDate),
   );
   if (!schedule) {
     return null;
@@ -61,6 +62,5 @@ export function describeDosePattern(dose, medication) {
     const dayNumber = getCycleDayIndex(recurrence, scheduledDate) + 1;
     return `Day ${dayNumber} of ${recurrence.activeDayCount}`;
   }
-  const phrase = formatRecurrence(recurrence);
-  return phrase[0].toUpperCase() + phrase.slice(1);
+  return upperFirst(formatRecurrence(recurrence));
 }

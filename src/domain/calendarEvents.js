@@ -1,6 +1,6 @@
 import { formatMarker } from './calendarMarkers';
-import { addMinutes } from './dates';
-import { formatDose } from './doseFormats';
+import { MINUTES_PER_DAY, addMinutes } from './dates';
+import { formatNameAndAmount } from './doseDescriptions';
 import { listOpenDoseTimes } from './doseTimes';
 import { getFirstName } from './people';
 import { formatList } from './text';
@@ -11,7 +11,6 @@ import { formatList } from './text';
  * }} DesiredEvent
  */
 
-const MINUTES_PER_DAY = 24 * 60;
 const DOSE_EVENT_MINUTES = 15;
 const DOSE_ENTITY_PREFIX = 'dose-';
 
@@ -61,14 +60,6 @@ export function buildAppointmentEvent({ userId, patient, appointment }) {
   });
 }
 
-function describeDoses(doses, medications) {
-  const descriptions = doses.map(({ medicationId, doseAmount, doseUnit }) => {
-    const { name } = medications.find(({ id }) => id === medicationId);
-    return `${name} ${formatDose(doseAmount, doseUnit)}`;
-  });
-  return formatList(descriptions.sort());
-}
-
 /**
  * Builds one event for each time in the calendar window that has an open dose.
  * @returns {DesiredEvent[]}
@@ -77,7 +68,6 @@ export function buildDoseEvents({
   userId,
   patient,
   doses,
-  medications,
   showMedicationNames,
   now,
 }) {
@@ -92,7 +82,7 @@ export function buildDoseEvents({
           DOSE_ENTITY_PREFIX +
           doseTime.scheduledAt.slice(0, 16).replace(/\D/g, ''),
         title: showMedicationNames
-          ? describeDoses(doseTime.doses, medications)
+          ? formatList(doseTime.doses.map(formatNameAndAmount).sort())
           : 'medication time',
         note: DOSE_NOTE,
         start: doseTime.scheduledAt,

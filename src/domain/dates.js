@@ -1,6 +1,8 @@
 // Dates are `YYYY-MM-DD` and instants are ISO strings. The arithmetic is in UTC, so no result
 // depends on the phone's time zone.
 
+export const MINUTES_PER_DAY = 24 * 60;
+
 const MILLISECONDS_PER_MINUTE = 60000;
 const MILLISECONDS_PER_DAY = 86400000;
 

@@ -40,7 +40,7 @@ export function findPrimaryLog(doseLogs) {
 }
 
 /** Returns whether `doseLog` was logged as a repeat that the care team ordered. */
-export function isOrderedRepeat(doseLog) {
+function isOrderedRepeat(doseLog) {
   return Boolean(doseLog.isDuplicateConfirmed && doseLog.duplicateOfLogId);
 }
 

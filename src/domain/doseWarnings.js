@@ -1,6 +1,11 @@
 import maxBy from 'lodash/maxBy';
 import { LIMITS } from '../config/limits';
-import { addDays, addMinutes, countMinutesBetween } from './dates';
+import {
+  MINUTES_PER_DAY,
+  addDays,
+  addMinutes,
+  countMinutesBetween,
+} from './dates';
 import { listAdministrations } from './doseLogs';
 import {
   LATE_AFTER_MINUTES,
@@ -12,7 +17,6 @@ import {
 import { isSameDrug } from './medicationNames';
 
 const EARLY_AFTER_MINUTES = 120;
-const MINUTES_PER_DAY = 1440;
 // Two as-needed logs this close together are more likely one dose than two.
 const AS_NEEDED_REPEAT_MINUTES = 10;
 

@@ -46,7 +46,7 @@ export function findSameNameMedication({ medication, medications, today }) {
 
 /**
  * Returns why `medication`, as it would be saved, needs a confirmation as oral methotrexate:
- * `{type: 'asNeeded'}`, `{type: 'closeDays', dates}` with the dose days of its fullest week, or null.
+ * `{type: 'asNeeded'}`, `{type: 'closeDays', dates}` with the dose days of the week that has most, or null.
  * It counts the schedules of other active entries and the `doseLogs` of the past week.
  */
 export function findMethotrexateWarning(context) {
@@ -75,11 +75,11 @@ export function findMethotrexateWarning(context) {
           countDaysBetween(firstDate, date) < METHOTREXATE_INTERVAL_DAY_COUNT,
       ),
   );
-  const fullestWeek = maxBy(
+  const weekWithMostDates = maxBy(
     weeks.filter(week => week.at(-1) >= today),
     'length',
   );
-  return fullestWeek?.length > 1
-    ? { type: 'closeDays', dates: fullestWeek }
+  return weekWithMostDates?.length > 1
+    ? { type: 'closeDays', dates: weekWithMostDates }
     : null;
 }

@@ -6,12 +6,12 @@ import {
 import { coalesceCalls } from './sync/coalesceCalls';
 
 /**
- * Keeps something on the device in line with the care plans. It calls `reconcile`, one call at a
- * time, when a care plan or the result of `selectInputs(state)` changes, each hour, on foreground
- * and in the background task. If `reconcile` resolves false, it is called again each minute.
+ * Keeps something on the device in line with the care plans. It calls `runReconciliation`, one call
+ * at a time, when a care plan or the result of `selectInputs(state)` changes, each hour, on
+ * foreground and in the background task. After a result of false, it calls it again each minute.
  *
  * @param {object} options
- * @param {() => Promise<boolean>} options.reconcile Reports its own failures; never rejects.
+ * @param {() => Promise<boolean>} options.runReconciliation Reports its own failures; never rejects.
  * @returns {{requestRun: () => Promise<void>}} Resolves after a run that started after the call.
  */
 export function createReconciler({
@@ -19,7 +19,7 @@ export function createReconciler({
   clock,
   lifecycle,
   selectInputs,
-  reconcile,
+  runReconciliation,
 }) {
   let lastInputs = null;
   let needsRetry = false;
@@ -35,7 +35,7 @@ export function createReconciler({
   const requestRun = coalesceCalls(async () => {
     lastInputs = readInputs();
     if (!isDisposed && selectIsStateLoaded(store.getState())) {
-      needsRetry = !(await reconcile());
+      needsRetry = !(await runReconciliation());
     }
   });
 

@@ -15,46 +15,46 @@ const PROBLEMS = {
     icon: 'calendar-lock-outline',
     title: 'Goldcrest can’t use your calendar',
     message: `Nothing was saved. ${PERMISSION_HINT}`,
-    remedy: 'openSettings',
+    actionName: 'openSettings',
   },
   permissionRevoked: {
     icon: 'calendar-lock-outline',
     title: 'Calendar access was turned off',
     message: `The events in your calendar may be out of date. ${PERMISSION_HINT}`,
-    remedy: 'openSettings',
+    actionName: 'openSettings',
   },
   noWritableCalendar: {
     icon: 'calendar-remove-outline',
     title: 'No calendar to save to',
     message:
       'This phone has no calendar that Goldcrest can add events to. Add one in your calendar app, then come back.',
-    remedy: 'checkCalendars',
+    actionName: 'checkCalendars',
   },
   calendarMissing: {
     icon: 'calendar-remove-outline',
     title: 'Your calendar is no longer available',
     message:
       'It was removed from this phone or can’t be changed any more, so nothing new is being saved.',
-    remedy: 'chooseCalendar',
+    actionName: 'chooseCalendar',
   },
   syncFailed: {
     icon: 'calendar-alert-outline',
     title: 'Some events are out of date',
     message:
       'Goldcrest couldn’t update your calendar and will keep trying. The schedule in the app is not affected.',
-    remedy: 'retry',
+    actionName: 'retry',
   },
   removalFailed: {
     icon: 'calendar-alert-outline',
     title: 'Some events are still in your calendar',
     message: 'Goldcrest couldn’t remove them and will keep trying.',
-    remedy: 'retry',
+    actionName: 'retry',
   },
   removalBlocked: {
     icon: 'calendar-lock-outline',
     title: 'Some events are still in your calendar',
     message: `Goldcrest needs calendar access to remove them. ${PERMISSION_HINT}`,
-    remedy: 'openSettings',
+    actionName: 'openSettings',
   },
 };
 
@@ -63,7 +63,7 @@ export function CalendarProblemBanner({ problem, onChooseCalendar }) {
   const { systemLinks } = useAdapters();
   const { calendar } = useServices();
   const [runAction, isRunning] = useAction();
-  const { remedy, ...content } = PROBLEMS[problem];
+  const { actionName, ...content } = PROBLEMS[problem];
   const { label, action } = {
     openSettings: {
       label: 'Open device settings',
@@ -72,7 +72,7 @@ export function CalendarProblemBanner({ problem, onChooseCalendar }) {
     checkCalendars: { label: 'Check again', action: onChooseCalendar },
     chooseCalendar: { label: 'Choose a calendar', action: onChooseCalendar },
     retry: { label: 'Try again', action: calendar.syncCalendar },
-  }[remedy];
+  }[actionName];
 
   return (
     <Banner tone="warning" isAnnounced {...content}>

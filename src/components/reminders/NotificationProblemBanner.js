@@ -14,7 +14,7 @@ const PROBLEMS = {
     message:
       'Hear when a dose or an appointment is coming up, and when someone logs a fever.',
     label: 'Turn on',
-    remedy: 'requestPermission',
+    actionName: 'requestPermission',
   },
   denied: {
     tone: 'warning',
@@ -22,7 +22,7 @@ const PROBLEMS = {
     title: 'Notifications are off',
     message: 'This phone won’t show fever alerts or dose reminders.',
     label: 'Open settings',
-    remedy: 'openNotificationSettings',
+    actionName: 'openNotificationSettings',
   },
   channelBlocked: {
     tone: 'warning',
@@ -31,7 +31,7 @@ const PROBLEMS = {
     message:
       'Fever alerts or reminders are turned off in this phone’s settings.',
     label: 'Open settings',
-    remedy: 'openNotificationSettings',
+    actionName: 'openNotificationSettings',
   },
   schedulingFailed: {
     tone: 'warning',
@@ -39,7 +39,7 @@ const PROBLEMS = {
     title: 'Some reminders aren’t set',
     message: 'Goldcrest couldn’t schedule them and will keep trying.',
     label: 'Try again',
-    remedy: 'refreshReminders',
+    actionName: 'refreshReminders',
   },
   inexactAlarms: {
     tone: 'warning',
@@ -47,7 +47,7 @@ const PROBLEMS = {
     title: 'Reminders may arrive late',
     message: 'Allow “Alarms & reminders” so that they come on time.',
     label: 'Open settings',
-    remedy: 'openAlarmSettings',
+    actionName: 'openAlarmSettings',
   },
 };
 
@@ -56,7 +56,7 @@ export function NotificationProblemBanner({ problem, onSnooze }) {
   const { localNotifications, systemLinks } = useAdapters();
   const { reminders } = useServices();
   const [runAction, isRunning] = useAction();
-  const { label, remedy, ...content } = PROBLEMS[problem];
+  const { label, actionName, ...content } = PROBLEMS[problem];
   const action = {
     requestPermission: reminders.requestPermission,
     refreshReminders: reminders.refreshReminders,
@@ -65,7 +65,7 @@ export function NotificationProblemBanner({ problem, onSnooze }) {
       Platform.OS === 'android'
         ? localNotifications.openNotificationSettings
         : systemLinks.openSettings,
-  }[remedy];
+  }[actionName];
 
   return (
     <Banner {...content} isAnnounced={content.tone === 'warning'}>

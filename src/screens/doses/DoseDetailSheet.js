@@ -59,7 +59,7 @@ export function DoseDetailSheet({ route }) {
   const { doseLogs } = dose;
   const duplicate = findUnansweredDuplicate(doseLogs);
 
-  function closeIfDoseIsGone() {
+  function closeIfDoseIsRemoved() {
     if (dose.isUnscheduled && doseLogs.length === 1) {
       navigation.goBack();
     }
@@ -97,7 +97,7 @@ export function DoseDetailSheet({ route }) {
                 <DoseLogMenu
                   doseLog={doseLog}
                   dose={dose}
-                  onRemoved={closeIfDoseIsGone}
+                  onRemoved={closeIfDoseIsRemoved}
                 />
               }
             />

@@ -25,7 +25,7 @@ import { useFormatters } from '../../hooks/useFormatters';
 import { usePressGuard } from '../../hooks/usePressGuard';
 import { useServices } from '../../hooks/useServices';
 
-function getWording(doseLogs, getCaregiverName) {
+function describeDuplicate(doseLogs, getCaregiverName) {
   const duplicate = findUnansweredDuplicate(doseLogs);
   const count = listAdministrations(doseLogs).length;
   if (!duplicate) {
@@ -60,7 +60,7 @@ function DuplicateDoseContent({ dose }) {
   const careTeamCall = useCareTeamCall();
   const [runAction] = useAction();
   const duplicate = findUnansweredDuplicate(dose.doseLogs);
-  const { title, advice, isResolved } = getWording(
+  const { title, advice, isResolved } = describeDuplicate(
     dose.doseLogs,
     useCaregiverName(),
   );

@@ -39,9 +39,9 @@ export async function applyCalendarChanges({
   }
 
   const operations = [
-    ...removals.map(change => ({ change, apply: removeEvent })),
-    ...updates.map(change => ({ change, apply: updateEvent })),
-    ...creates.map(change => ({ change, apply: createEvent })),
+    ...removals.map(change => ({ change, applyChange: removeEvent })),
+    ...updates.map(change => ({ change, applyChange: updateEvent })),
+    ...creates.map(change => ({ change, applyChange: createEvent })),
   ];
 
   // The links are stored first, so that no event is without one if the app is terminated below.
@@ -52,10 +52,10 @@ export async function applyCalendarChanges({
 
   const links = [...unchangedLinks];
   let failureCount = 0;
-  for (const [index, { change, apply }] of operations.entries()) {
+  for (const [index, { change, applyChange }] of operations.entries()) {
     onProgress({ completedCount: index, totalCount: operations.length });
     try {
-      links.push(...(await apply(change)));
+      links.push(...(await applyChange(change)));
     } catch {
       links.push(...listUnconfirmedLinks(change));
       failureCount += 1;

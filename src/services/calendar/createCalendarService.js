@@ -54,7 +54,7 @@ export function createCalendarService({
     return result;
   }
 
-  async function reconcile() {
+  async function runReconciliation() {
     const { calendarSync } = selectSettings(store.getState());
     const result = await runSync().catch(() => ({
       syncProblem: calendarSync ? 'syncFailed' : 'removalFailed',
@@ -68,7 +68,7 @@ export function createCalendarService({
     clock,
     lifecycle,
     selectInputs: state => pick(selectSettings(state), SETTING_NAMES),
-    reconcile,
+    runReconciliation,
   });
 
   /** Lists the calendars that can be a target, and stores the reason if there is none. */

@@ -1,5 +1,6 @@
 import { weakMapMemoize } from '@reduxjs/toolkit';
 import keyBy from 'lodash/keyBy';
+import { RECENT_HISTORY_DAY_COUNT } from '../../config/history';
 import {
   buildAppointmentEvent,
   buildDoseEvents,
@@ -16,9 +17,6 @@ import {
   selectSettings,
   selectUser,
 } from '../../store/selectors';
-
-// Launch and the background task load at least this many past days.
-const LOADED_DAY_COUNT = 100;
 
 const getAppointmentEvent = weakMapMemoize((userId, patient, appointment) =>
   buildAppointmentEvent({ userId, patient, appointment }),
@@ -44,21 +42,18 @@ export function selectDesiredCalendar(state, now) {
     'id',
   );
 
-  const events = carePlans.flatMap(
-    ({ patient, doses, medications, appointments }) => [
-      ...appointments.map(appointment =>
-        getAppointmentEvent(userId, patient, appointment),
-      ),
-      ...buildDoseEvents({
-        userId,
-        patient,
-        doses,
-        medications,
-        showMedicationNames,
-        now,
-      }),
-    ],
-  );
+  const events = carePlans.flatMap(({ patient, doses, appointments }) => [
+    ...appointments.map(appointment =>
+      getAppointmentEvent(userId, patient, appointment),
+    ),
+    ...buildDoseEvents({
+      userId,
+      patient,
+      doses,
+      showMedicationNames,
+      now,
+    }),
+  ]);
   const eventsByMarker = keyBy(events, formatMarker);
 
   function findPastAppointmentEvent({ patientId, entityId }) {
@@ -81,7 +76,7 @@ export function selectDesiredCalendar(state, now) {
     }
     const { patientId } = link;
     const isAwaitingHistory =
-      link.start < addDays(now.slice(0, 10), -LOADED_DAY_COUNT) &&
+      link.start < addDays(now.slice(0, 10), -RECENT_HISTORY_DAY_COUNT) &&
       patientId in patientsById &&
       !selectIsHistoryLoaded(state, patientId);
     return isAwaitingHistory || loadingPatientIds.includes(patientId);

@@ -47,7 +47,7 @@ export function createReminderService({
     return failureCount === 0;
   }
 
-  async function reconcile() {
+  async function runReconciliation() {
     const isComplete = await scheduleReminders().catch(() => false);
     store.dispatch(reminderActions.setSchedulingFailed(!isComplete));
     return isComplete;
@@ -61,7 +61,7 @@ export function createReminderService({
       selectSettings(state).remindersOn,
       readPhoneSettings(),
     ],
-    reconcile,
+    runReconciliation,
   });
 
   lifecycle.addListener('launch', async () => {
