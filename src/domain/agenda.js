@@ -5,7 +5,7 @@ import { addDays, getIsoWeekday } from './dates';
 import { formatRecurrence } from './doseFormats';
 import { getCycleDayIndex } from './doses';
 import { getDayPeriod } from './holds';
-import { hasDosesOn } from './schedules';
+import { findDoseSchedule } from './schedules';
 
 /** Returns the Sunday on or before `date`. */
 export function getWeekStart(date) {
@@ -49,11 +49,7 @@ export function describeDosePattern(dose, medication) {
   if (!scheduledTime) {
     return 'As needed';
   }
-  const schedule = medication?.schedules.find(
-    candidate =>
-      candidate.times.includes(scheduledTime) &&
-      hasDosesOn(candidate, scheduledDate),
-  );
+  const schedule = findDoseSchedule(dose, medication);
   if (!schedule) {
     return null;
   }

@@ -83,6 +83,15 @@ export function hasDosesOn(schedule, date) {
   return listScheduleDates(schedule, date, date).length > 0;
 }
 
+/** Returns the schedule of `medication` that yields `dose`, if there is one. */
+export function findDoseSchedule(dose, medication) {
+  return medication?.schedules.find(
+    schedule =>
+      schedule.times.includes(dose.scheduledTime) &&
+      hasDosesOn(schedule, dose.scheduledDate),
+  );
+}
+
 /** Lists the as-needed ones of `schedules` that are in force on `date`. */
 export function listAsNeededSchedules(schedules, date) {
   return schedules.filter(

@@ -8,11 +8,13 @@ import { FormSheet } from '../../components/forms/FormSheet';
 import { SegmentedField } from '../../components/forms/SegmentedField';
 import { TextField } from '../../components/forms/TextField';
 import { describeDose } from '../../domain/doseDescriptions';
+import { findDoseSchedule } from '../../domain/schedules';
 import { useAdapters } from '../../hooks/useAdapters';
 import { useDoseLogging } from '../../hooks/useDoseLogging';
 import { useDose } from '../../hooks/useDoses';
 import { useFormatters } from '../../hooks/useFormatters';
 import { usePatient } from '../../hooks/usePatient';
+import { useRecord } from '../../hooks/useRecords';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { useServices } from '../../hooks/useServices';
 import {
@@ -35,6 +37,12 @@ function getTitle({ doseLog, isRepeat }) {
     return 'Edit this log';
   }
   return isRepeat ? 'Log a repeat dose' : 'When was it given?';
+}
+
+/** A logged dose has its log's amount. A further log takes the schedule's, which may be newer. */
+function applyScheduledAmount(dose, medication) {
+  const { doseAmount, doseUnit } = findDoseSchedule(dose, medication) ?? dose;
+  return { ...dose, doseAmount, doseUnit };
 }
 
 function DoseLogForm({ dose, doseLog, isRepeat }) {
@@ -119,9 +127,18 @@ export function DoseLogFormSheet({ route }) {
   const { editedLogId, isRepeat = false } = route.params;
   // The form keeps the dose as it was opened, so another caregiver's edit discards no input.
   const [dose] = useState(useDose(route.params));
+  const [medication] = useState(
+    useRecord('medication', route.params.medicationId),
+  );
   const doseLog = dose?.doseLogs.find(({ id }) => id === editedLogId);
   if (!dose || (editedLogId && !doseLog)) {
     return <MissingDoseSheet />;
   }
-  return <DoseLogForm dose={dose} doseLog={doseLog} isRepeat={isRepeat} />;
+  return (
+    <DoseLogForm
+      dose={doseLog ? dose : applyScheduledAmount(dose, medication)}
+      doseLog={doseLog}
+      isRepeat={isRepeat}
+    />
+  );
 }

@@ -67,6 +67,26 @@ describe('dose detail', () => {
     expect(screen.getByText('Given 9:41 AM by Dana')).toBeOnTheScreen();
   });
 
+  test('a skipped dose that is given after an edit takes the new amount', async () => {
+    const family = createFamily();
+    addLog(family, 'luis', {
+      time: '08:00',
+      status: 'skipped',
+      givenAt: null,
+      doseAmount: 6,
+    });
+    await renderApp(family);
+    await openDetail();
+
+    await press('It was given after all');
+    await press('Log as given');
+
+    expect(listLogs(family)).toMatchObject([
+      { status: 'skipped', doseAmount: 6 },
+      { status: 'given', doseAmount: 3 },
+    ]);
+  });
+
   test('saves a corrected time', async () => {
     const family = await openGivenDose();
 
