@@ -1,10 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { formatDate } from '../../domain/dateFormats';
 import { formatAge } from '../../domain/people';
-import { formatTemperatureInBothUnits } from '../../domain/temperature';
 import { joinDetails } from '../../domain/text';
 import { usePatient } from '../../hooks/usePatient';
-import { useTemperatureUnit } from '../../hooks/useTemperatureUnit';
 import { useToday } from '../../hooks/useToday';
 import { AppButton } from '../common/AppButton';
 import { Card } from '../common/Card';
@@ -14,24 +12,7 @@ import { PendingBadge } from '../common/PendingBadge';
 import { AllergyChip } from './AllergyChip';
 import { PatientHeading } from './PatientHeading';
 
-function FeverAlertSetting() {
-  const { feverThresholdC, feverInstructions } = usePatient();
-  const threshold = formatTemperatureInBothUnits(
-    feverThresholdC,
-    useTemperatureUnit(),
-  );
-  const instructions = feverInstructions
-    ? 'with your instructions'
-    : 'no instructions yet';
-  return (
-    <LabeledValue
-      label="Fever alert"
-      text={`From ${threshold}, ${instructions}`}
-    />
-  );
-}
-
-/** The patient's age, diagnosis, allergies and fever alert, with a button that edits them. */
+/** The patient's age, diagnosis and allergies, with a button that edits them. */
 export function PatientDetailsCard() {
   const navigation = useNavigation();
   const {
@@ -39,6 +20,7 @@ export function PatientDetailsCard() {
     dateOfBirth,
     diagnosis,
     allergies,
+    feverInstructions,
     isPending,
   } = usePatient();
   const age = formatAge(dateOfBirth, useToday());
@@ -56,7 +38,9 @@ export function PatientDetailsCard() {
           <AllergyChip key={allergy} allergy={allergy} />
         ))}
       </ChipRow>
-      <FeverAlertSetting />
+      {!feverInstructions && (
+        <LabeledValue label="Fever instructions" text="None entered" />
+      )}
       {isPending && <PendingBadge />}
       <AppButton
         label="Edit details"

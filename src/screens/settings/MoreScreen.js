@@ -64,17 +64,17 @@ export function MoreScreen({ navigation }) {
         </ListCard>
         <ListCard>
           <ListRow
+            icon="cog-outline"
+            title="Settings"
+            subtitle="Calendar, notifications, account"
+            onPress={() => navigation.navigate('Settings')}
+          />
+          <ListRow
             icon={syncSummary.icon}
             tone={syncSummary.state === 'offline' ? 'warning' : 'neutral'}
             title="Sync status"
             subtitle={syncSummary.label}
             onPress={() => navigation.navigate('SyncStatus')}
-          />
-          <ListRow
-            icon="cog-outline"
-            title="Settings"
-            subtitle="Calendar, notifications, account"
-            onPress={() => navigation.navigate('Settings')}
           />
         </ListCard>
       </ScrollContent>

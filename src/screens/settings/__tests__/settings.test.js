@@ -32,12 +32,10 @@ test('the Care Team row prompts for a provider while there is none', async () =>
   expect(screen.getByText('2 caregivers · Add a provider')).toBeOnTheScreen();
 });
 
-test('More shows the fever threshold and the absence of instructions', async () => {
+test('More names the fever instructions while they are missing', async () => {
   await renderApp(family);
   await press('More', 'tab');
-  expect(
-    screen.getByText(/^From 100\.4.*no instructions yet$/),
-  ).toBeOnTheScreen();
+  expect(screen.getByText('Fever instructions')).toBeOnTheScreen();
 });
 
 test('choosing a temperature unit stores it', async () => {
