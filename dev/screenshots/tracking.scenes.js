@@ -120,6 +120,10 @@ test('side effect form and fever banner', async ({ openDemoPhone }) => {
   await phone.openTab('Home');
   await expect(phone.getText(/^Alert sent/).first()).toBeVisible();
   await capture(phone, 'fever-banner-sent', { hasVariants: true });
+  await phone.page.getByRole('button', { name: /switch child$/i }).click();
+  await phone.page.getByRole('button', { name: /^Mateo/ }).click();
+  await phone.getButton('Switch to Sam').waitFor();
+  await capture(phone, 'fever-banner-other-patient', { hasVariants: true });
 });
 
 test('blood count form and its questions', async ({ openDemoPhone }) => {

@@ -3,21 +3,27 @@ import isNil from 'lodash/isNil';
 import maxBy from 'lodash/maxBy';
 import { useEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useSelector } from 'react-redux';
 import { RADII, SPACING } from '../../config/theme';
 import { FEVER_MESSAGE } from '../../domain/fever';
+import { getFirstName } from '../../domain/people';
 import { formatTemperatureInBothUnits } from '../../domain/temperature';
 import { joinDetails } from '../../domain/text';
+import { useAction } from '../../hooks/useAction';
 import { useActiveFevers } from '../../hooks/useActiveFevers';
 import { useAppTheme } from '../../hooks/useAppTheme';
 import { useCareTeamCall } from '../../hooks/useCareTeamCall';
 import { useCaregiverName } from '../../hooks/useCaregiverName';
 import { useFormatters } from '../../hooks/useFormatters';
 import { usePatient } from '../../hooks/usePatient';
+import { useServices } from '../../hooks/useServices';
 import { useTemperatureUnit } from '../../hooks/useTemperatureUnit';
+import { selectPatients } from '../../store/selectors';
 import { AppButton } from '../common/AppButton';
 import { AppText } from '../common/AppText';
 import { Banner } from '../common/Banner';
 import { ButtonRow } from '../common/ButtonRow';
+import { PatientProvider } from '../providers/PatientProvider';
 import { FeverAlertStatus } from './FeverAlertStatus';
 
 function FeverInstructions({ text }) {
@@ -83,11 +89,28 @@ function ActiveFeverBanner({ fevers }) {
   );
 }
 
-/**
- * The fever alert, with the family's instructions, a call button and Summary. `onNewFever()` lets
- * the screen scroll the banner into view.
- */
-export function FeverBanner({ onNewFever }) {
+function OtherPatientFeverBanner() {
+  const { id, name } = usePatient();
+  const { patients } = useServices();
+  const [runAction] = useAction();
+  const firstName = getFirstName(name);
+  return (
+    <Banner
+      tone="alert"
+      icon="thermometer-alert"
+      title={`Fever alert for ${firstName}`}
+      isAnnounced
+    >
+      <AppButton
+        variant="filledOnAlert"
+        label={`Switch to ${firstName}`}
+        onPress={() => runAction(() => patients.openPatient(id))}
+      />
+    </Banner>
+  );
+}
+
+function PatientFeverAlert({ isOtherPatient, onNewFever }) {
   const fevers = useActiveFevers();
   const previousCountRef = useRef(fevers.length);
   useEffect(() => {
@@ -97,7 +120,35 @@ export function FeverBanner({ onNewFever }) {
     previousCountRef.current = fevers.length;
   }, [fevers.length, onNewFever]);
 
-  return fevers.length > 0 ? <ActiveFeverBanner fevers={fevers} /> : null;
+  if (fevers.length === 0) {
+    return null;
+  }
+  return isOtherPatient ? (
+    <OtherPatientFeverBanner />
+  ) : (
+    <ActiveFeverBanner fevers={fevers} />
+  );
+}
+
+/**
+ * The fever alert, with the family's instructions, a call button and Summary, then a short alert
+ * for each other patient with a fever. `onNewFever()` lets the screen scroll them into view.
+ */
+export function FeverBanner({ onNewFever }) {
+  const { id: patientId } = usePatient();
+  const otherPatients = useSelector(selectPatients).filter(
+    ({ id }) => id !== patientId,
+  );
+  return (
+    <>
+      <PatientFeverAlert onNewFever={onNewFever} />
+      {otherPatients.map(({ id }) => (
+        <PatientProvider key={id} patientId={id}>
+          <PatientFeverAlert isOtherPatient onNewFever={onNewFever} />
+        </PatientProvider>
+      ))}
+    </>
+  );
 }
 
 const styles = StyleSheet.create({

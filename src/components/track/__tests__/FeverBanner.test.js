@@ -42,6 +42,29 @@ test('keeps the highest reading in view after a later, lower fever', async () =>
   expect(screen.getByText(/^38.0 °C.*Highest: 38.4 °C/)).toBeOnTheScreen();
 });
 
+test("another patient's fever shows an alert that switches to that patient", async () => {
+  const family = createTestFamily();
+  const patientId = family.api.addPatient({
+    ownerId: family.dana.id,
+    name: 'Mateo',
+    dateOfBirth: '2022-05-01',
+    allergies: [],
+    timeZone: 'America/New_York',
+  });
+  family.api.addRecord({
+    patientId,
+    entityType: 'sideEffect',
+    fields: FEVER,
+    userId: family.dana.id,
+  });
+  await renderTrackTab(family, 'Mood');
+  expect(screen.queryByText(FEVER_MESSAGE)).toBeNull();
+
+  await press('Switch to Mateo');
+
+  expect(screen.getByText(FEVER_MESSAGE)).toBeOnTheScreen();
+});
+
 test('calls the on-call provider', async () => {
   const family = createFamilyWithFever();
   family.addRecord('provider', {
