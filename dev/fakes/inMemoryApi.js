@@ -62,7 +62,7 @@ export function createInMemoryApi({ clock }) {
       throw new HttpError(
         403,
         'not_a_member',
-        'You are not on this care team.',
+        'You are not on this child’s team.',
       );
     }
     return { token, user, patient };
