@@ -69,6 +69,7 @@ const styles = StyleSheet.create({
     borderRadius: RADII.card,
   },
   content: {
+    flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
     marginHorizontal: 2,
