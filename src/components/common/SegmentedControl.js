@@ -5,6 +5,8 @@ import { useAppTheme } from '../../hooks/useAppTheme';
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
 
+const SEGMENT_PADDING = 3;
+
 /** A choice of one of a few `options` (`{value, label}`). `label` names the group for screen readers. */
 export function SegmentedControl({ label, options, value, onChange }) {
   const { colors } = useAppTheme();
@@ -62,15 +64,15 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     minWidth: TOUCH_TARGET_SIZE,
     maxWidth: '100%',
-    minHeight: TOUCH_TARGET_SIZE,
-    padding: 3,
+    padding: SEGMENT_PADDING,
     borderRadius: RADII.control,
   },
   content: {
+    minHeight: TOUCH_TARGET_SIZE - 2 * SEGMENT_PADDING,
     justifyContent: 'center',
     padding: SPACING.xs,
     borderWidth: 1.5,
-    borderRadius: RADII.control - 3,
+    borderRadius: RADII.control - SEGMENT_PADDING,
   },
   label: { textAlign: 'center' },
 });

@@ -3,7 +3,7 @@ import { TouchableRipple } from 'react-native-paper';
 
 /**
  * A pressable area with the platform's press feedback. `style` shapes the area and
- * `contentStyle` lays out its children.
+ * `contentStyle` lays out its children, which are centered vertically in it.
  */
 export function Touchable({
   style,
@@ -20,12 +20,13 @@ export function Touchable({
       style={[styles.area, style]}
       {...props}
     >
-      <View style={[styles.content, contentStyle]}>{children}</View>
+      <View style={contentStyle}>{children}</View>
     </TouchableRipple>
   );
 }
 
 const styles = StyleSheet.create({
-  area: { overflow: 'hidden' },
-  content: { flexGrow: 1 },
+  // Centered, not stretched: inside a row, Yoga gives the parent of a `flexGrow` child all the
+  // available height.
+  area: { justifyContent: 'center', overflow: 'hidden' },
 });
