@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import Modal from 'react-native-modal';
 import { SCRIM_OPACITY } from '../../config/theme';
 import { useAppTheme } from '../../hooks/useAppTheme';
@@ -12,12 +12,16 @@ export function DialogModal({ label, isVisible, onClose, onHidden, children }) {
   const { colors } = useAppTheme();
   // The library reads 0 as "use the default duration".
   const duration = useReducedMotion() ? 1 : ANIMATION_MILLISECONDS;
+  // On iOS, `onModalHide` precedes the dismissal of the view controller, during which nothing
+  // else can be presented. Android has no `onDismiss`.
+  const hiddenProps =
+    Platform.OS === 'ios' ? { onDismiss: onHidden } : { onModalHide: onHidden };
   return (
     <Modal
       aria-label={label}
       isVisible={isVisible}
       onBackButtonPress={onClose}
-      onModalHide={onHidden}
+      {...hiddenProps}
       // The default backdrop is an unlabeled button to screen readers.
       customBackdrop={
         <View style={[styles.backdrop, { backgroundColor: colors.scrim }]} />
