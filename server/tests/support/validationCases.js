@@ -1,8 +1,9 @@
 import { readFileSync } from 'node:fs';
 
-export const { validRecords, cases, feverCases } = JSON.parse(
-  readFileSync(new URL('../validationCases.json', import.meta.url), 'utf8'),
-);
+export const { validRecords, cases, feverCases, duplicateDoseCases } =
+  JSON.parse(
+    readFileSync(new URL('../validationCases.json', import.meta.url), 'utf8'),
+  );
 
 /** The smallest byte sequence that the photo route accepts as a JPEG. */
 export const JPEG_BYTES = Buffer.from([
