@@ -19,7 +19,7 @@ export function createNetworkError({ status, cause } = {}) {
 }
 
 /** Tells whether the request got no answer from this API. */
-export function isNetworkError(error) {
+function isNetworkError(error) {
   return error.code === NETWORK_ERROR_CODE;
 }
 

@@ -1,4 +1,4 @@
-export const MILLISECONDS_PER_MINUTE = 60 * 1000;
+const MILLISECONDS_PER_MINUTE = 60 * 1000;
 export const MILLISECONDS_PER_DAY = 24 * 60 * MILLISECONDS_PER_MINUTE;
 
 /** Returns the ISO instant `minuteCount` minutes after the ISO instant `instant`. */
