@@ -1,20 +1,16 @@
+import { QueryTypes } from 'sequelize';
 import { ApiError } from '../errors.js';
 import { queryRows } from '../models/statements.js';
 
 // Most operations write exactly one row, so the statement that takes the lock reserves one revision.
-const LOCK_PATIENT = `
-  UPDATE patients SET head_revision = head_revision + 1 WHERE id = $1
+// The members are a second statement, which sees what committed during the wait for the lock. Both
+// go in one round trip, whose rows are the patient and then the members.
+const LOCK_PATIENT_AND_SELECT_MEMBERS = `
+  UPDATE patients SET head_revision = head_revision + 1 WHERE id = :patientId
   RETURNING id, name, time_zone AS "timeZone", fever_threshold_c AS "feverThresholdC",
-    head_revision AS "reservedRevision"`;
-
-// This is a separate statement from the lock, so that it sees what committed during the wait.
-const SELECT_MEMBERS = `
+    head_revision AS "reservedRevision";
   SELECT id, user_id AS "userId", role, email, display_name AS "displayName"
-  FROM memberships WHERE patient_id = $1 AND removed_at IS NULL`;
-
-const SELECT_HEAD_AS_MEMBER = `
-  SELECT head_revision AS "headRevision" FROM patients JOIN memberships ON patient_id = patients.id
-  WHERE patients.id = $1 AND user_id = $2 AND removed_at IS NULL`;
+  FROM memberships WHERE patient_id = :patientId AND removed_at IS NULL`;
 
 const UPDATE_HEAD_REVISION =
   'UPDATE patients SET head_revision = $2 WHERE id = $1';
@@ -32,15 +28,13 @@ export async function lockPatient(
   operation,
 ) {
   const { database } = dependencies;
-  const [patient] = await queryRows({ database, transaction }, LOCK_PATIENT, [
-    patientId,
-  ]);
+  const [patient, ...members] = await database.sequelize.query(
+    LOCK_PATIENT_AND_SELECT_MEMBERS,
+    { replacements: { patientId }, type: QueryTypes.SELECT, transaction },
+  );
   if (!patient) {
     return operation(null);
   }
-  const members = await queryRows({ database, transaction }, SELECT_MEMBERS, [
-    patientId,
-  ]);
   const scope = {
     ...dependencies,
     models: database.models,
