@@ -12,6 +12,10 @@ const LOCK_PATIENT_AND_SELECT_MEMBERS = `
   SELECT id, user_id AS "userId", role, email, display_name AS "displayName"
   FROM memberships WHERE patient_id = :patientId AND removed_at IS NULL`;
 
+const SELECT_HEAD_AS_MEMBER = `
+  SELECT head_revision AS "headRevision" FROM patients JOIN memberships ON patient_id = patients.id
+  WHERE patients.id = $1 AND user_id = $2 AND removed_at IS NULL`;
+
 const UPDATE_HEAD_REVISION =
   'UPDATE patients SET head_revision = $2 WHERE id = $1';
 
