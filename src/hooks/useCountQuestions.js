@@ -53,6 +53,7 @@ export function useCountQuestions() {
       icon: 'alert-outline',
       confirmLabel: 'Save as entered',
       cancelLabel: 'Check the numbers',
+      isCautionary: true,
     });
   }
 

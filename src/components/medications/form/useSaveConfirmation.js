@@ -110,7 +110,7 @@ export function useSaveConfirmation(baseMedication) {
         message: `${message} ${CHECK_REQUEST}`,
         confirmLabel: 'I checked, save it',
         cancelLabel: 'Go back',
-        isDestructive: true,
+        isCautionary: true,
       });
       if (!isConfirmed) {
         return false;

@@ -165,8 +165,18 @@ describe('confirmations', () => {
     });
     await fillDailyMedication('Zofran');
     await press('Save medication');
+    await advanceTime();
     await press('I checked, save it');
     expect(getRecords('medication')).toHaveLength(2);
+  });
+
+  test('the confirming button is disabled when the question appears', async () => {
+    await openNewForm({ medication: [buildMedication('Ondansetron')] });
+    await fillDailyMedication('Zofran');
+    await press('Save medication');
+    expect(
+      screen.getByRole('button', { name: 'I checked, save it' }),
+    ).toBeDisabled();
   });
 
   test('moving methotrexate to Monday after a Tuesday dose names both days', async () => {

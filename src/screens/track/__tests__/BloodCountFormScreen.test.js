@@ -132,6 +132,7 @@ test.each([
   await fill('WBC', '1.2');
   await fill('ANC', '3.6');
   await press('Save counts');
+  await advanceTime();
   await press(answer);
   expect(phone.listRecords('bloodCount')).toHaveLength(count);
 });
