@@ -84,10 +84,10 @@ export function formatScheduleDates({ startDate, endDate }, today) {
     : `${start} to ${formatShortDate(endDate, today)}`;
 }
 
-/** Returns "Next: Today, Jan 17, Jan 24", or null for no dates. */
+/** Returns "Next: Jan 10 (today), Jan 17, Jan 24", or null. "Today, Jan 17" would read as one date. */
 export function formatNextDates(dates, today) {
-  const days = dates.map(date =>
-    date === today ? 'Today' : formatShortDate(date, today),
+  const days = dates.map(
+    date => formatShortDate(date, today) + (date === today ? ' (today)' : ''),
   );
   return days.length > 0 ? `Next: ${days.join(', ')}` : null;
 }

@@ -1,5 +1,10 @@
 import { buildSchedule } from '../../../dev/testing/doseFixtures';
-import { describeSchedule, formatDose, formatRecurrence } from '../doseFormats';
+import {
+  describeSchedule,
+  formatDose,
+  formatNextDates,
+  formatRecurrence,
+} from '../doseFormats';
 
 test.each([
   [0.5, 'mg', '0.5 mg'],
@@ -40,5 +45,11 @@ test('describeSchedule does not say "once a week" for two times on one weekday',
   });
   expect(describeSchedule(schedule, { uses24HourClock: true })).toBe(
     '3 mg one day a week, on Tuesdays at 08:00 and 20:00',
+  );
+});
+
+test("formatNextDates names today's date, so that it cannot merge with the next one", () => {
+  expect(formatNextDates(['2027-01-10', '2027-01-11'], '2027-01-10')).toBe(
+    'Next: Jan 10 (today), Jan 11',
   );
 });
