@@ -11,7 +11,8 @@ export const OUTPUT_DIRECTORY = path.join(
   import.meta.dirname,
   '../../output/screenshots',
 );
-const LAYOUT_MILLISECONDS = 300;
+// Longer than the 700 ms for which dose buttons are disabled after they move.
+const LAYOUT_MILLISECONDS = 800;
 
 const DEFAULT_DISPLAY = {
   colorScheme: 'light',

@@ -15,7 +15,7 @@ export const PatientContext = createContext(null);
 /** `openDialog(dialog)`, which resolves to the answer. */
 export const DialogContext = createContext(null);
 
-/** `{showSnackbar, hideSnackbar}`. */
+/** `{showSnackbar, hideSnackbar, setSnackbarOffset}`. */
 export const SnackbarContext = createContext(null);
 
 /** The height of the visible snackbar, or 0. */

@@ -8,10 +8,10 @@ import { useSelector, useStore } from 'react-redux';
 import { DASHBOARD_STATE, PATIENTS_STATE } from '../config/navigationStates';
 import { useAppTheme } from '../hooks/useAppTheme';
 import { useServices } from '../hooks/useServices';
-import { useSnackbar } from '../hooks/useSnackbar';
 import { selectAccessLevel } from '../store/navigationSelectors';
 import { selectCurrentPatient, selectPatients } from '../store/selectors';
 import { RootStack } from './RootStack';
+import { useSnackbarPlacement } from './useSnackbarPlacement';
 
 /** Opens Home of the child whose notification was pressed, or Patients if that child is unknown. */
 function useNotificationNavigation(navigationRef, isEnabled) {
@@ -47,10 +47,10 @@ function usePatientRemovalNavigation(navigationRef, isEnabled) {
 /** The navigation container. A launch opens the dashboard of the patient that was open last. */
 export function AppNavigation() {
   const { colors, dark } = useAppTheme();
-  const { hideSnackbar } = useSnackbar();
+  const updateSnackbar = useSnackbarPlacement();
   const store = useStore();
   const navigationRef = useNavigationContainerRef();
-  const routeCountRef = useRef(0);
+
   const isSignedIn = useSelector(selectAccessLevel) === 'signedIn';
   const [isReady, setIsReady] = useState(false);
   const [initialState] = useState(() =>
@@ -69,16 +69,8 @@ export function AppNavigation() {
   useNotificationNavigation(navigationRef, isReady && isSignedIn);
   usePatientRemovalNavigation(navigationRef, isReady && isSignedIn);
 
-  // A snackbar would cover the buttons of a sheet or form that opens under it.
-  function hideSnackbarOnPush({ routes }) {
-    if (routes.length > routeCountRef.current) {
-      hideSnackbar();
-    }
-    routeCountRef.current = routes.length;
-  }
-
   function handleReady() {
-    routeCountRef.current = navigationRef.getRootState().routes.length;
+    updateSnackbar(navigationRef.getRootState());
     setIsReady(true);
   }
 
@@ -88,7 +80,7 @@ export function AppNavigation() {
       theme={theme}
       initialState={initialState}
       onReady={handleReady}
-      onStateChange={hideSnackbarOnPush}
+      onStateChange={updateSnackbar}
     >
       <RootStack />
     </NavigationContainer>

@@ -1,21 +1,30 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { RADII, SPACING } from '../../config/theme';
 import { useAppTheme } from '../../hooks/useAppTheme';
 import { AppText } from './AppText';
 import { Logo } from './Logo';
 
+const SHORT_SCREEN_HEIGHT = 700;
+
 /** The bird, a title and one sentence. `children` are the buttons of the next action. */
 export function EmptyState({ title, message, children }) {
   const { colors } = useAppTheme();
+  const { height, fontScale } = useWindowDimensions();
+  // A smaller bird keeps the next action in view on a short screen and with large text.
+  const size = height / fontScale < SHORT_SCREEN_HEIGHT ? 84 : 168;
   return (
     <View style={styles.container}>
       <View
         style={[
           styles.illustration,
-          { backgroundColor: colors.primaryContainer },
+          {
+            width: size,
+            height: size,
+            backgroundColor: colors.primaryContainer,
+          },
         ]}
       >
-        <Logo size={112} />
+        <Logo size={(size * 2) / 3} />
       </View>
       <AppText variant="sectionTitle" style={styles.text}>
         {title}
@@ -37,8 +46,6 @@ const styles = StyleSheet.create({
     padding: SPACING.xl,
   },
   illustration: {
-    width: 168,
-    height: 168,
     alignItems: 'center',
     justifyContent: 'center',
     marginBottom: SPACING.md,

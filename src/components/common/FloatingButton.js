@@ -1,7 +1,6 @@
-import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useContext } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { RADII, SPACING, TAB_BAR_HEIGHT } from '../../config/theme';
+import { RADII, SPACING } from '../../config/theme';
 import { SnackbarHeightContext } from '../../context/contexts';
 import { useAppTheme } from '../../hooks/useAppTheme';
 import { AppText } from './AppText';
@@ -21,10 +20,7 @@ export function FloatingButton({
 }) {
   const { colors } = useAppTheme();
   const snackbarHeight = useContext(SnackbarHeightContext);
-  const hasTabBar = useContext(BottomTabBarHeightContext) !== undefined;
-  // The snackbar leaves room for a tab bar on every screen.
-  const snackbarTop = snackbarHeight + (hasTabBar ? 0 : TAB_BAR_HEIGHT);
-  const bottom = SPACING.lg + bottomInset + (snackbarHeight ? snackbarTop : 0);
+  const bottom = SPACING.lg + bottomInset + snackbarHeight;
   return (
     <View
       style={[

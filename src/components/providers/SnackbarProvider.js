@@ -1,12 +1,7 @@
 import { useEffect, useMemo, useState } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import {
-  RADII,
-  SPACING,
-  TAB_BAR_HEIGHT,
-  TOUCH_TARGET_SIZE,
-} from '../../config/theme';
+import { RADII, SPACING, TOUCH_TARGET_SIZE } from '../../config/theme';
 import { SnackbarContext, SnackbarHeightContext } from '../../context/contexts';
 import { useAppTheme } from '../../hooks/useAppTheme';
 import { usePressGuard } from '../../hooks/usePressGuard';
@@ -15,8 +10,10 @@ import { Touchable } from '../common/Touchable';
 
 const MESSAGE_MILLISECONDS = 4000;
 const ACTION_MILLISECONDS = 8000;
+// It covers content, so its text grows less than the rest.
+const MAXIMUM_FONT_SCALE = 1.4;
 
-function Snackbar({ snackbar, onHide, onHeightChange }) {
+function Snackbar({ snackbar, bottomOffset, onHide, onHeightChange }) {
   const { colors } = useAppTheme();
   const insets = useSafeAreaInsets();
   const { message, action } = snackbar;
@@ -37,7 +34,7 @@ function Snackbar({ snackbar, onHide, onHeightChange }) {
     action.onPress();
   }
 
-  const bottom = insets.bottom + TAB_BAR_HEIGHT + SPACING.sm;
+  const bottom = insets.bottom + bottomOffset + SPACING.sm;
   return (
     <View
       onLayout={event => onHeightChange(event.nativeEvent.layout.height)}
@@ -46,7 +43,11 @@ function Snackbar({ snackbar, onHide, onHeightChange }) {
         { bottom, backgroundColor: colors.inverseSurface },
       ]}
     >
-      <AppText color="inverseOnSurface" style={styles.message}>
+      <AppText
+        color="inverseOnSurface"
+        maxFontSizeMultiplier={MAXIMUM_FONT_SCALE}
+        style={styles.message}
+      >
         {message}
       </AppText>
       {action && (
@@ -55,7 +56,11 @@ function Snackbar({ snackbar, onHide, onHeightChange }) {
           disabled={isGuarded}
           contentStyle={styles.action}
         >
-          <AppText variant="button" color="inversePrimary">
+          <AppText
+            variant="button"
+            color="inversePrimary"
+            maxFontSizeMultiplier={MAXIMUM_FONT_SCALE}
+          >
             {action.label}
           </AppText>
         </Touchable>
@@ -64,14 +69,16 @@ function Snackbar({ snackbar, onHide, onHeightChange }) {
   );
 }
 
-/** Shows one snackbar at a time, above the tab bar. */
+/** Shows one snackbar at a time, `setSnackbarOffset(points)` above the bottom inset. */
 export function SnackbarProvider({ children }) {
   const [snackbar, setSnackbar] = useState(null);
   const [height, setHeight] = useState(0);
+  const [bottomOffset, setSnackbarOffset] = useState(0);
   const controls = useMemo(
     () => ({
       showSnackbar: (message, action) => setSnackbar({ message, action }),
       hideSnackbar: () => setSnackbar(null),
+      setSnackbarOffset,
     }),
     [],
   );
@@ -84,6 +91,7 @@ export function SnackbarProvider({ children }) {
       {snackbar && (
         <Snackbar
           snackbar={snackbar}
+          bottomOffset={bottomOffset}
           onHide={controls.hideSnackbar}
           onHeightChange={setHeight}
         />

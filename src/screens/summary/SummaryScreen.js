@@ -2,13 +2,13 @@ import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { AppButton } from '../../components/common/AppButton';
 import { AppText } from '../../components/common/AppText';
-import { Avatar } from '../../components/common/Avatar';
 import { Banner } from '../../components/common/Banner';
 import { ButtonRow } from '../../components/common/ButtonRow';
 import { Card } from '../../components/common/Card';
 import { Screen } from '../../components/common/Screen';
 import { StatusChip } from '../../components/common/StatusChip';
 import { AllergyChip } from '../../components/patients/AllergyChip';
+import { PatientHeading } from '../../components/patients/PatientHeading';
 import { SummarySection } from '../../components/summary/SummarySection';
 import { SPACING } from '../../config/theme';
 import { useCareTeamCall } from '../../hooks/useCareTeamCall';
@@ -51,14 +51,8 @@ export function SummaryScreen() {
     <Screen title="Summary">
       <OfflineNotice />
       <Card>
-        <View style={styles.identity}>
-          <Avatar name={summary.name} tone="accent" size={56} />
-          <View style={styles.identityText}>
-            <AppText variant="sectionTitle">{summary.name}</AppText>
-            <AppText>{summary.birthText}</AppText>
-            {summary.diagnosis ? <AppText>{summary.diagnosis}</AppText> : null}
-          </View>
-        </View>
+        <PatientHeading details={summary.birthText} />
+        {summary.diagnosis ? <AppText>{summary.diagnosis}</AppText> : null}
         <View style={styles.allergies}>
           {summary.allergies.map(allergy => (
             <AllergyChip key={allergy} allergy={allergy} />
@@ -90,8 +84,6 @@ export function SummaryScreen() {
 }
 
 const styles = StyleSheet.create({
-  identity: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
-  identityText: { flex: 1 },
   allergies: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
   footnote: { textAlign: 'center' },
 });
