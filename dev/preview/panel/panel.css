@@ -20,9 +20,10 @@ iframe {
   position: sticky;
   top: 24px;
   width: 390px;
-  height: min(844px, 100vh - 48px);
-  border: 0;
-  border-radius: 36px;
+  height: min(844px, 100vh - 96px);
+  border: solid #1c2522;
+  border-width: 24px 10px;
+  border-radius: 32px;
   background: #f7f4ee;
 }
 aside {
