@@ -137,7 +137,10 @@ test('a fever logged offline shows at once, and its alert status follows the syn
   await expect(dana.getText(/^Alert sent/).last()).toBeVisible();
 });
 
-for (const tabName of ['Home', 'Track']) {
+for (const [tabName, firstHeading] of [
+  ['Home', 'Today’s doses'],
+  ['Track', /^Yesterday$/],
+]) {
   test(`a new fever scrolls ${tabName} back to the banner`, async ({
     openDemoPhone,
   }) => {
@@ -145,6 +148,8 @@ for (const tabName of ['Home', 'Track']) {
     await dana.openTab(tabName);
     await dana.page.mouse.move(195, 500);
     await dana.page.mouse.wheel(0, 1500);
+    // `wheel` resolves before the page has scrolled.
+    await expect(dana.getText(firstHeading).last()).not.toBeInViewport();
     await dana.createRecord('sideEffect', {
       kind: 'fever',
       severity: 2,

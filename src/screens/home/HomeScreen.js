@@ -42,7 +42,9 @@ export function HomeScreen() {
   const insets = useSafeAreaInsets();
   const refreshProps = useRefresh();
   const scrollViewRef = useRef(null);
-  const scrollToTop = () => scrollViewRef.current?.scrollTo({ y: 0 });
+  // Not animated: an interrupted animation would leave a new fever banner out of view.
+  const scrollToTop = () =>
+    scrollViewRef.current?.scrollTo({ y: 0, animated: false });
 
   return (
     <View style={[styles.screen, { paddingTop: insets.top }]}>
