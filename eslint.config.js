@@ -39,6 +39,7 @@ const importZones = [
   },
   { target: ['./src', './index.js'], from: ['./dev', './server'] },
   { target: './server/src', from: ['./server/dev', './src'] },
+  { target: './dev', from: './e2e' },
 ];
 
 const UNAVAILABLE_GLOBALS = [

@@ -1,8 +1,8 @@
 import {
   findAxeViolations,
   findSmallTargets,
-} from './support/accessibility.js';
-import { expect, test } from './support/fixtures.js';
+} from '../dev/playwright/accessibility.js';
+import { expect, test } from '../dev/playwright/fixtures.js';
 
 // `npm run screenshots` runs the same checks on every screen and state.
 for (const tabName of ['Home', 'Schedule', 'Track', 'Reports', 'More']) {

@@ -1,5 +1,5 @@
-import { createEmail, expect, test } from './support/fixtures.js';
-import { openFromMore, pressRow } from './support/teamScreens.js';
+import { createEmail, expect, test } from '../dev/playwright/fixtures.js';
+import { openFromMore, pressRow } from '../dev/playwright/teamScreens.js';
 
 const APPOINTMENT = {
   title: 'Clinic visit',

@@ -1,4 +1,4 @@
-import { createEmail, expect, test } from './support/fixtures.js';
+import { createEmail, expect, test } from '../dev/playwright/fixtures.js';
 
 const MORNING_GIVEN = 'Given: Dexamethasone 3 mg, 8:00 AM';
 const DUPLICATE_TITLE = 'This dose was logged twice';

@@ -1,13 +1,18 @@
 import countBy from 'lodash/countBy.js';
 import {
+  START_TIME,
+  createEmail,
+  expect,
+  test,
+} from '../dev/playwright/fixtures.js';
+import {
   addLabelPhoto,
   chooseOption,
   fillSchedule,
   openMedication,
   openMedicationList,
   saveMedication,
-} from './medicationSteps.js';
-import { START_TIME, createEmail, expect, test } from './support/fixtures.js';
+} from '../dev/playwright/medicationSteps.js';
 
 const CYCLE_DATES = { start: '2027-01-11', end: '2027-04-04' };
 const SYNC_TIMEOUT = { timeout: 20000 };

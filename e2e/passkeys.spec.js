@@ -1,9 +1,9 @@
-import { createEmail, expect, test } from './support/fixtures.js';
+import { createEmail, expect, test } from '../dev/playwright/fixtures.js';
 import {
   addVirtualAuthenticator,
   pressRow,
   signInByCode,
-} from './support/teamScreens.js';
+} from '../dev/playwright/teamScreens.js';
 
 async function openNewUserPhone(openPhone) {
   const phone = await openPhone();

@@ -1,3 +1,3 @@
-import { createPlaywrightConfig } from './support/playwrightConfig.js';
+import { createPlaywrightConfig } from '../dev/playwright/playwrightConfig.js';
 
 export default createPlaywrightConfig({ testMatch: '*.spec.js' });

@@ -1,16 +1,16 @@
+import { createEmail, expect, test } from '../dev/playwright/fixtures.js';
 import {
   fillSchedule,
   openMedicationList,
   saveMedication,
-} from './medicationSteps.js';
-import { createEmail, expect, test } from './support/fixtures.js';
+} from '../dev/playwright/medicationSteps.js';
 import {
   inviteCaregiver,
   openFromMore,
   openPatients,
   pressRow,
   signInByCode,
-} from './support/teamScreens.js';
+} from '../dev/playwright/teamScreens.js';
 
 async function addSam(phone) {
   await phone.press('Add a child');

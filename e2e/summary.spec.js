@@ -1,4 +1,9 @@
-import { START_TIME, createEmail, expect, test } from './support/fixtures.js';
+import {
+  START_TIME,
+  createEmail,
+  expect,
+  test,
+} from '../dev/playwright/fixtures.js';
 
 function createMedicationFields(name, schedule) {
   return {

@@ -1,4 +1,4 @@
-import { START_TIME, expect, test } from './support/fixtures.js';
+import { START_TIME, expect, test } from '../dev/playwright/fixtures.js';
 
 const FEVER_TITLE = "Fever: follow your care team's instructions";
 

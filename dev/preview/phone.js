@@ -1,8 +1,8 @@
 import { AppRegistry } from 'react-native';
 import { App } from '../../src/App';
 import { createServices } from '../../src/createServices';
-import { selectDoses } from '../../src/store/doseSelectors';
 import * as selectors from '../../src/store/selectors';
+import { selectDoses } from '../../src/store/selectors/doseSelectors';
 import { createPreviewAdapters } from './createPreviewAdapters';
 import { simulateTextScale } from './textScale';
 

@@ -1,4 +1,4 @@
-import { test } from '../../e2e/support/fixtures.js';
+import { test } from '../playwright/fixtures.js';
 import { capture } from './capture.js';
 
 test('a render error', async ({ openDemoPhone }) => {

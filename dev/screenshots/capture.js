@@ -3,9 +3,9 @@ import path from 'node:path';
 import {
   findAxeViolations,
   findSmallTargets,
-} from '../../e2e/support/accessibility.js';
-import { expect } from '../../e2e/support/fixtures.js';
-import { PHONE_VIEWPORT } from '../../e2e/support/phone.js';
+} from '../playwright/accessibility.js';
+import { expect } from '../playwright/fixtures.js';
+import { PHONE_VIEWPORT } from '../playwright/phone.js';
 
 export const OUTPUT_DIRECTORY = path.join(
   import.meta.dirname,

@@ -1,5 +1,5 @@
-import { expect, test } from '../../e2e/support/fixtures.js';
-import { openFromMore, pressRow } from '../../e2e/support/teamScreens.js';
+import { expect, test } from '../playwright/fixtures.js';
+import { openFromMore, pressRow } from '../playwright/teamScreens.js';
 import { capture } from './capture.js';
 
 const ACCOUNT_NAME = 'dana.rivera.whitfield@students.example-university.edu';

@@ -1,4 +1,4 @@
-import { createEmail, expect, test } from '../../e2e/support/fixtures.js';
+import { createEmail, expect, test } from '../playwright/fixtures.js';
 import { capture } from './capture.js';
 
 const MORNING_GIVEN = 'Given: Dexamethasone 3 mg, 8:00 AM';

@@ -1,11 +1,11 @@
+import { createEmail, expect, test } from '../playwright/fixtures.js';
 import {
   addLabelPhoto,
   chooseOption,
   fillSchedule,
   openMedication,
   openMedicationList,
-} from '../../e2e/medicationSteps.js';
-import { createEmail, expect, test } from '../../e2e/support/fixtures.js';
+} from '../playwright/medicationSteps.js';
 import { capture } from './capture.js';
 
 const WITH_VARIANTS = { hasVariants: true };

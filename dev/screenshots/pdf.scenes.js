@@ -1,5 +1,5 @@
 import path from 'node:path';
-import { START_TIME, createEmail, test } from '../../e2e/support/fixtures.js';
+import { START_TIME, createEmail, test } from '../playwright/fixtures.js';
 import { OUTPUT_DIRECTORY } from './capture.js';
 
 async function savePdf(phone, name) {

@@ -1,4 +1,4 @@
-import { createPlaywrightConfig } from '../../e2e/support/playwrightConfig.js';
+import { createPlaywrightConfig } from '../playwright/playwrightConfig.js';
 
 export default createPlaywrightConfig({
   testMatch: '*.scenes.js',

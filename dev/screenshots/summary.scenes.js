@@ -1,5 +1,5 @@
-import { START_TIME, createEmail, test } from '../../e2e/support/fixtures.js';
-import { openFromMore } from '../../e2e/support/teamScreens.js';
+import { START_TIME, createEmail, test } from '../playwright/fixtures.js';
+import { openFromMore } from '../playwright/teamScreens.js';
 import { capture } from './capture.js';
 
 test('summary', async ({ openDemoPhone }) => {

@@ -1,4 +1,4 @@
-import { START_TIME, createEmail, test } from '../../e2e/support/fixtures.js';
+import { START_TIME, createEmail, test } from '../playwright/fixtures.js';
 import {
   addVirtualAuthenticator,
   inviteCaregiver,
@@ -6,7 +6,7 @@ import {
   openPatients,
   pressRow,
   signInByCode,
-} from '../../e2e/support/teamScreens.js';
+} from '../playwright/teamScreens.js';
 import { capture } from './capture.js';
 
 const VARIANTS = { hasVariants: true };

@@ -3,7 +3,7 @@ import {
   createEmail,
   expect,
   test,
-} from '../../e2e/support/fixtures.js';
+} from '../playwright/fixtures.js';
 import { capture } from './capture.js';
 
 const LONG_NOTE =

@@ -1,5 +1,5 @@
 import { Platform } from 'react-native';
-import { toInstant } from '../../src/domain/timeZones';
+import { toInstant } from '../../src/domain/time/timeZones';
 import { createFakeDeviceCalendar } from '../fakes/deviceCalendar';
 import { createTestPhone } from './createTestPhone';
 

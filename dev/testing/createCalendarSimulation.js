@@ -1,5 +1,5 @@
 import mapValues from 'lodash/mapValues';
-import { addDays, addMinutes } from '../../src/domain/dates';
+import { addDays, addMinutes } from '../../src/domain/time/dates';
 import {
   buildAppointment,
   buildDoseLog,

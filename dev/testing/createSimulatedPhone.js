@@ -6,6 +6,7 @@ import {
   selectRecords,
 } from '../../src/store/selectors';
 import { createFakeServiceAdapters } from '../fakes/createFakeServiceAdapters';
+import { createDeferred } from './promises';
 
 const STORAGE_WRITE_METHODS = [
   'setItem',
@@ -14,14 +15,6 @@ const STORAGE_WRITE_METHODS = [
   'removeMany',
 ];
 const KEYCHAIN_WRITE_METHODS = ['setToken', 'clearToken'];
-
-function createDeferred() {
-  const deferred = {};
-  deferred.promise = new Promise(resolve => {
-    deferred.resolve = resolve;
-  });
-  return deferred;
-}
 
 /**
  * One run of the app. Each write and request is two steps, its start and its end. A terminated

@@ -1,5 +1,5 @@
-import { generateDoses } from '../../src/domain/doses';
-import { toInstant } from '../../src/domain/timeZones';
+import { generateDoses } from '../../src/domain/doses/doses';
+import { toInstant } from '../../src/domain/time/timeZones';
 
 export const TIME_ZONE = 'America/New_York';
 

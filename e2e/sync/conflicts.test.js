@@ -1,6 +1,6 @@
 import { afterEach, describe, expect, test } from 'vitest';
 import { ENTRIES_REQUEST } from '../../dev/testing/requestPatterns';
-import { addMinutes } from '../../src/domain/dates';
+import { addMinutes } from '../../src/domain/time/dates';
 import { createFamily, setUpServer, syncAll } from './support/createFamily';
 
 const server = setUpServer();

@@ -4,7 +4,7 @@ import {
   ENTRIES_REQUEST,
   POLL_REQUEST,
 } from '../../dev/testing/requestPatterns';
-import { addMinutes, countMinutesBetween } from '../../src/domain/dates';
+import { addMinutes, countMinutesBetween } from '../../src/domain/time/dates';
 import {
   selectIsSessionExpired,
   selectPatients,

@@ -10,7 +10,7 @@ import {
   toInstant,
   toLocalDate,
   toLocalTime,
-} from '../domain/timeZones';
+} from '../domain/time/timeZones';
 
 const REFERENCE_DATE = '2000-01-01';
 // The iOS calendar needs 320 points, plus the margins of the sheet around it.

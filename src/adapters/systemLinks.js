@@ -1,5 +1,5 @@
 import { Linking } from 'react-native';
-import { toDialString } from '../domain/phoneNumbers';
+import { toDialString } from '../domain/format/phoneNumbers';
 import { AdapterError } from './AdapterError';
 
 /** Opens the dialer and the app's page in Settings. A call rejects on a device without a dialer. */

@@ -1,5 +1,5 @@
 import { useCallback } from 'react';
-import { getCaregiverName } from '../domain/careTeam';
+import { getCaregiverName } from '../domain/team/careTeam';
 import { useRecords } from './useRecords';
 
 /** Returns `getName(userId)` for the patient's present and former caregivers. */

@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { useSelector } from 'react-redux';
-import { addDays } from '../domain/dates';
-import { getDoseDate } from '../domain/doseLogs';
-import { getDoseKey } from '../domain/doses';
-import { listHomeDoses } from '../domain/homeDoses';
-import { createDosesSelector } from '../store/doseSelectors';
+import { getDoseDate } from '../domain/doses/doseLogs';
+import { getDoseKey } from '../domain/doses/doses';
+import { listHomeDoses } from '../domain/doses/homeDoses';
+import { addDays } from '../domain/time/dates';
+import { createDosesSelector } from '../store/selectors/doseSelectors';
 import { useNow } from './useNow';
 import { usePatient } from './usePatient';
 import { useRecord } from './useRecords';

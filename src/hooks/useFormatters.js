@@ -6,7 +6,7 @@ import {
   formatDayAndTime,
   formatShortDate,
   formatTime,
-} from '../domain/dateFormats';
+} from '../domain/format/dateFormats';
 
 /** Returns `timeZone`, `today`, `uses24HourClock` and the date formatters bound to them. */
 export function useFormatters() {

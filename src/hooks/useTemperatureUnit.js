@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useSelector } from 'react-redux';
-import { getLocaleTemperatureUnit } from '../domain/temperature';
+import { getLocaleTemperatureUnit } from '../domain/tracking/temperature';
 import { selectSettings } from '../store/selectors';
 
 /** Returns "C" or "F": the `temperatureUnit` setting, else the unit of the phone's locale. */

@@ -8,8 +8,8 @@ import { useSelector, useStore } from 'react-redux';
 import { DASHBOARD_STATE, PATIENTS_STATE } from '../config/navigationStates';
 import { useAppTheme } from '../hooks/useAppTheme';
 import { useServices } from '../hooks/useServices';
-import { selectAccessLevel } from '../store/navigationSelectors';
 import { selectCurrentPatient, selectPatients } from '../store/selectors';
+import { selectAccessLevel } from '../store/selectors/navigationSelectors';
 import { RootStack } from './RootStack';
 import { useSnackbarPlacement } from './useSnackbarPlacement';
 

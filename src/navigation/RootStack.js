@@ -3,8 +3,8 @@ import { useState } from 'react';
 import { useSelector, useStore } from 'react-redux';
 import { PatientProvider } from '../components/providers/PatientProvider';
 import { useReducedMotion } from '../hooks/useReducedMotion';
-import { selectAccessLevel } from '../store/navigationSelectors';
 import { selectCurrentPatient } from '../store/selectors';
+import { selectAccessLevel } from '../store/selectors/navigationSelectors';
 import { COMMON_SCREEN_OPTIONS, PRESENTATION_OPTIONS } from './presentations';
 import { ROUTES } from './routes';
 

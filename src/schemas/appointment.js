@@ -1,8 +1,8 @@
 import { z } from 'zod';
 import { APPOINTMENT_TYPES } from '../config/labels';
 import { LIMITS } from '../config/limits';
-import { addMinutes } from '../domain/dates';
-import { toInstant, toLocalDate, toLocalTime } from '../domain/timeZones';
+import { addMinutes } from '../domain/time/dates';
+import { toInstant, toLocalDate, toLocalTime } from '../domain/time/timeZones';
 import {
   createInstantSchema,
   createOptionalTextSchema,

@@ -3,18 +3,18 @@ import mapValues from 'lodash/mapValues';
 import { z } from 'zod';
 import { LIMITS } from '../config/limits';
 import {
+  formatNumber,
+  formatNumberInput,
+  parseDecimal,
+} from '../domain/format/numbers';
+import {
   COUNT_FIELDS,
   COUNT_NAMES,
   convertCount,
   resolveAnc,
   toStoredCount,
-} from '../domain/bloodCounts';
-import { isUnitAmbiguous } from '../domain/countChecks';
-import {
-  formatNumber,
-  formatNumberInput,
-  parseDecimal,
-} from '../domain/numbers';
+} from '../domain/tracking/bloodCounts';
+import { isUnitAmbiguous } from '../domain/tracking/countChecks';
 import { createDecimalSchema, validateDecimal } from './decimal';
 import { createDateSchema } from './fields';
 

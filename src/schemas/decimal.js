@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { parseDecimal } from '../domain/numbers';
+import { parseDecimal } from '../domain/format/numbers';
 
 const PARSE_ERROR_MESSAGES = {
   ambiguous: 'Which do you mean?',

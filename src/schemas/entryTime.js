@@ -1,4 +1,4 @@
-import { addMinutes } from '../domain/dates';
+import { addMinutes } from '../domain/time/dates';
 import { createInstantSchema } from './fields';
 
 // `now` advances once a minute, so an entry stamped this moment can be slightly ahead of it.

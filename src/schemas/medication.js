@@ -1,10 +1,10 @@
 import { z } from 'zod';
 import { MEDICATION_ROUTES } from '../config/labels';
 import { LIMITS } from '../config/limits';
-import { formatClockTime, formatShortDate } from '../domain/dateFormats';
-import { listRestartSchedules } from '../domain/medicationEdits';
-import { listCurrentSchedules } from '../domain/medications';
-import { findScheduleConflict } from '../domain/schedules';
+import { formatClockTime, formatShortDate } from '../domain/format/dateFormats';
+import { listRestartSchedules } from '../domain/medications/medicationEdits';
+import { listCurrentSchedules } from '../domain/medications/medications';
+import { findScheduleConflict } from '../domain/medications/schedules';
 import { createOptionalTextSchema, createRequiredTextSchema } from './fields';
 import {
   createEmptyDraft,

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { addMinutes } from '../domain/dates';
+import { addMinutes } from '../domain/time/dates';
 import { createInstantSchema, createOptionalTextSchema } from './fields';
 
 const DEFAULT_HOLD_MINUTES = 24 * 60;

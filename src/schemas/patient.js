@@ -1,7 +1,7 @@
 import unionBy from 'lodash/unionBy';
 import { z } from 'zod';
 import { LIMITS } from '../config/limits';
-import { isSupportedTimeZone, toLocalDate } from '../domain/timeZones';
+import { isSupportedTimeZone, toLocalDate } from '../domain/time/timeZones';
 import {
   createDateSchema,
   createOptionalTextSchema,

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { LIMITS } from '../config/limits';
-import { toDialString } from '../domain/phoneNumbers';
+import { toDialString } from '../domain/format/phoneNumbers';
 import { createOptionalTextSchema, createRequiredTextSchema } from './fields';
 
 /** The provider form. The on-call provider needs a number that the call button can dial. */

@@ -1,7 +1,10 @@
 import { z } from 'zod';
 import { LIMITS } from '../config/limits';
-import { formatNumber, formatNumberInput } from '../domain/numbers';
-import { listNextDates, normalizeSchedule } from '../domain/schedules';
+import { formatNumber, formatNumberInput } from '../domain/format/numbers';
+import {
+  listNextDates,
+  normalizeSchedule,
+} from '../domain/medications/schedules';
 import { validateDecimal } from './decimal';
 import { createDateSchema } from './fields';
 

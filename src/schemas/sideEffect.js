@@ -2,12 +2,12 @@ import isNil from 'lodash/isNil';
 import { z } from 'zod';
 import { SEVERITY_LABELS, SIDE_EFFECT_KINDS } from '../config/labels';
 import { LIMITS } from '../config/limits';
-import { formatNumberInput } from '../domain/numbers';
+import { formatNumberInput } from '../domain/format/numbers';
 import {
   TEMPERATURE_UNITS,
   convertTemperature,
   resolveTemperatureC,
-} from '../domain/temperature';
+} from '../domain/tracking/temperature';
 import { validateDecimal } from './decimal';
 import { createEntryTimeSchema } from './entryTime';
 import { createOptionalTextSchema } from './fields';

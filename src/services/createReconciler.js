@@ -2,7 +2,7 @@ import isEqual from 'lodash/isEqual';
 import {
   selectCarePlanInputs,
   selectIsStateLoaded,
-} from '../store/carePlanSelectors';
+} from '../store/selectors/carePlanSelectors';
 import { coalesceCalls } from './sync/coalesceCalls';
 
 /**

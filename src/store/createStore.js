@@ -1,17 +1,17 @@
 import { combineSlices, configureStore } from '@reduxjs/toolkit';
-import { calendarSlice } from './calendarSlice';
-import { cleanupEventsSlice } from './cleanupEventsSlice';
-import { noticesSlice } from './noticesSlice';
-import { patientsSlice } from './patientsSlice';
-import { photosSlice } from './photosSlice';
-import { queueSlice } from './queueSlice';
-import { recordsReducer, shardsChanged } from './recordsReducer';
-import { remindersSlice } from './remindersSlice';
-import { resourcesSlice } from './resourcesSlice';
-import { sessionSlice } from './sessionSlice';
-import { settingsSlice } from './settingsSlice';
-import { accountCleared } from './sharedActions';
-import { syncSlice } from './syncSlice';
+import { calendarSlice } from './slices/calendarSlice';
+import { cleanupEventsSlice } from './slices/cleanupEventsSlice';
+import { noticesSlice } from './slices/noticesSlice';
+import { patientsSlice } from './slices/patientsSlice';
+import { photosSlice } from './slices/photosSlice';
+import { queueSlice } from './slices/queueSlice';
+import { recordsReducer, shardsChanged } from './slices/recordsReducer';
+import { remindersSlice } from './slices/remindersSlice';
+import { resourcesSlice } from './slices/resourcesSlice';
+import { sessionSlice } from './slices/sessionSlice';
+import { settingsSlice } from './slices/settingsSlice';
+import { accountCleared } from './slices/sharedActions';
+import { syncSlice } from './slices/syncSlice';
 
 const combinedReducer = combineSlices(
   sessionSlice,

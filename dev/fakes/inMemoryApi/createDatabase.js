@@ -1,5 +1,5 @@
 import { v4 as createUuid } from 'uuid';
-import { applyMutation } from '../../../src/domain/mutations';
+import { applyMutation } from '../../../src/domain/records/mutations';
 
 /** The users, sessions and revisioned records behind the in-memory API. */
 export function createDatabase(clock) {

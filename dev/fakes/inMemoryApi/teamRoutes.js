@@ -1,7 +1,7 @@
-import { addMinutes } from '../../../src/domain/dates';
-import { getFirstName } from '../../../src/domain/people';
-import { HttpError } from './HttpError';
+import { getFirstName } from '../../../src/domain/team/people';
+import { addMinutes } from '../../../src/domain/time/dates';
 import { checkMayLeave, normalizeEmail } from './accountRoutes';
+import { HttpError } from './HttpError';
 
 const INVITATION_LIFETIME_MINUTES = 14 * 24 * 60;
 

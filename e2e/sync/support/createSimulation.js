@@ -3,7 +3,7 @@ import {
   ENTRIES_REQUEST,
   SYNC_REQUEST,
 } from '../../../dev/testing/requestPatterns';
-import { addMinutes } from '../../../src/domain/dates';
+import { addMinutes } from '../../../src/domain/time/dates';
 import { StorageError } from '../../../src/services/storage/StorageError';
 import { selectIsHistoryLoaded } from '../../../src/store/selectors';
 

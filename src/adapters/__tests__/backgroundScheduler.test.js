@@ -1,7 +1,7 @@
 import { Platform } from 'react-native';
 import BackgroundFetch from 'react-native-background-fetch';
+import { createDeferred } from '../../../dev/testing/promises';
 import { createBackgroundScheduler } from '../backgroundScheduler';
-import { createDeferred } from './support/createDeferred';
 
 jest.mock('react-native-background-fetch', () => ({
   configure: jest.fn(),

@@ -1,7 +1,7 @@
 import { Linking } from 'react-native';
 import { InAppBrowser } from 'react-native-inappbrowser-reborn';
+import { createDeferred } from '../../../dev/testing/promises';
 import { createInAppBrowser } from '../inAppBrowser';
-import { createDeferred } from './support/createDeferred';
 
 jest.mock('react-native-inappbrowser-reborn', () => ({
   InAppBrowser: { isAvailable: jest.fn(), open: jest.fn() },

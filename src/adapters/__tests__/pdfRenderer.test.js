@@ -1,7 +1,7 @@
 import { Platform } from 'react-native';
 import { generatePDF } from 'react-native-html-to-pdf';
+import { createDeferred } from '../../../dev/testing/promises';
 import { createPdfRenderer } from '../pdfRenderer';
-import { createDeferred } from './support/createDeferred';
 import {
   files,
   getTemporaryPath,

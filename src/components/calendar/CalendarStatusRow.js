@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../config/theme';
-import { countMinutesBetween } from '../../domain/dates';
-import { formatElapsedTime } from '../../domain/dateFormats';
+import { formatElapsedTime } from '../../domain/format/dateFormats';
+import { countMinutesBetween } from '../../domain/time/dates';
 import { useNow } from '../../hooks/useNow';
 import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';

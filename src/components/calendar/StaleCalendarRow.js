@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useSelector } from 'react-redux';
-import { selectCalendarState } from '../../store/calendarSlice';
 import { selectSettings } from '../../store/selectors';
+import { selectCalendarState } from '../../store/slices/calendarSlice';
 import { ListCard } from '../common/ListCard';
 import { ListRow } from '../common/ListRow';
 

@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { SPACING } from '../../config/theme';
-import { usePhoneCall } from '../../hooks/usePhoneCall';
 import { IconButton } from '../common/IconButton';
+import { usePhoneCall } from './usePhoneCall';
 
 /** A `ListRow` action that calls the provider `name` at `phone`. */
 export function CallButton({ name, phone }) {

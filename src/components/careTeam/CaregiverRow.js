@@ -2,13 +2,13 @@ import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 import { ROLE_LABELS } from '../../config/labels';
 import { useFontScale } from '../../hooks/useFontScale';
-import { useMembershipActions } from '../../hooks/useMembershipActions';
 import { usePatient } from '../../hooks/usePatient';
 import { selectUser } from '../../store/selectors';
 import { Avatar } from '../common/Avatar';
 import { ListRow } from '../common/ListRow';
 import { StatusChip } from '../common/StatusChip';
 import { RowMenuButton } from './RowMenuButton';
+import { useMembershipActions } from './useMembershipActions';
 
 /** A caregiver and their role. The owner gets a menu for each of the others. */
 export function CaregiverRow({ membership }) {

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 import { SPACING } from '../../config/theme';
-import { listUnansweredInvitations } from '../../domain/invitations';
-import { listActiveMemberships } from '../../domain/careTeam';
+import { listActiveMemberships } from '../../domain/team/careTeam';
+import { listUnansweredInvitations } from '../../domain/team/invitations';
 import { useCaregiverName } from '../../hooks/useCaregiverName';
 import { usePatient } from '../../hooks/usePatient';
 import { useRecords } from '../../hooks/useRecords';

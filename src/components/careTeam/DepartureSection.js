@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
-import { hasOtherCaregivers } from '../../domain/careTeam';
-import { getFirstName } from '../../domain/people';
+import { hasOtherCaregivers } from '../../domain/team/careTeam';
+import { getFirstName } from '../../domain/team/people';
 import { useAction } from '../../hooks/useAction';
-import { useMembershipActions } from '../../hooks/useMembershipActions';
 import { usePatient } from '../../hooks/usePatient';
 import { useRecords } from '../../hooks/useRecords';
 import { ListCard } from '../common/ListCard';
 import { ListRow } from '../common/ListRow';
+import { useMembershipActions } from './useMembershipActions';
 
 /** Leaving the team, if anyone would remain, and for the owner, deleting the patient. */
 export function DepartureSection() {

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { findOnCallProvider, sortProviders } from '../../domain/careTeam';
+import { findOnCallProvider, sortProviders } from '../../domain/team/careTeam';
 import { useRecords } from '../../hooks/useRecords';
 import { AppButton } from '../common/AppButton';
 import { AppText } from '../common/AppText';

@@ -1,5 +1,5 @@
-import { describeExpiry } from '../../domain/invitations';
-import { joinDetails } from '../../domain/text';
+import { joinDetails } from '../../domain/format/text';
+import { describeExpiry } from '../../domain/team/invitations';
 import { useDialogs } from '../../hooks/useDialogs';
 import { useFontScale } from '../../hooks/useFontScale';
 import { useNow } from '../../hooks/useNow';

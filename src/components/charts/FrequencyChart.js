@@ -2,8 +2,8 @@ import maxBy from 'lodash/maxBy';
 import { StyleSheet } from 'react-native';
 import { BarChart } from 'react-native-chart-kit/v2';
 import { TYPOGRAPHY } from '../../config/theme';
-import { useChartTheme } from '../../hooks/useChartTheme';
 import { ChartFrame } from './ChartFrame';
+import { useChartTheme } from './useChartTheme';
 
 const BAR_ROW_HEIGHT = 30;
 // chart-kit reserves this padding even when the value axis is hidden.

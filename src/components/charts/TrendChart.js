@@ -3,11 +3,11 @@ import { useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 import { LineChart } from 'react-native-chart-kit/v2';
 import { SPACING, TYPOGRAPHY } from '../../config/theme';
-import { formatDate } from '../../domain/dateFormats';
-import { createTrendRows } from '../../domain/trendAxis';
+import { formatDate } from '../../domain/format/dateFormats';
+import { createTrendRows } from '../../domain/tracking/trendAxis';
 import { useAppTheme } from '../../hooks/useAppTheme';
-import { useChartTheme } from '../../hooks/useChartTheme';
 import { ChartFrame } from './ChartFrame';
+import { useChartTheme } from './useChartTheme';
 
 const HEIGHT = 176;
 const TICK_COUNT = 4;

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { FONTS, RADII, TONES } from '../../config/theme';
-import { getInitial } from '../../domain/people';
+import { getInitial } from '../../domain/team/people';
 import { useAppTheme } from '../../hooks/useAppTheme';
 import { AppText } from './AppText';
 

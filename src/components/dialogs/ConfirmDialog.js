@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../config/theme';
 import { usePressGuard } from '../../hooks/usePressGuard';
 import { AppButton } from '../common/AppButton';
-import { SheetContent } from '../common/SheetContent';
+import { SheetContent } from '../layout/SheetContent';
 
 /**
  * A question with one confirming and one cancelling button. `isCautionary` makes cancelling the

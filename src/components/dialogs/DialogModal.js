@@ -3,7 +3,7 @@ import Modal from 'react-native-modal';
 import { SCRIM_OPACITY } from '../../config/theme';
 import { useAppTheme } from '../../hooks/useAppTheme';
 import { useReducedMotion } from '../../hooks/useReducedMotion';
-import { SheetFrame } from '../common/SheetFrame';
+import { SheetFrame } from '../layout/SheetFrame';
 
 const ANIMATION_MILLISECONDS = 180;
 

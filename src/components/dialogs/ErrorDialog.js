@@ -1,5 +1,5 @@
 import { AppButton } from '../common/AppButton';
-import { SheetContent } from '../common/SheetContent';
+import { SheetContent } from '../layout/SheetContent';
 
 /** Says that an action failed, and why. */
 export function ErrorDialog({ message, onAnswer }) {

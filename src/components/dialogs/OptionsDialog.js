@@ -2,7 +2,7 @@ import { Avatar } from '../common/Avatar';
 import { Icon } from '../common/Icon';
 import { ListCard } from '../common/ListCard';
 import { ListRow } from '../common/ListRow';
-import { SheetContent } from '../common/SheetContent';
+import { SheetContent } from '../layout/SheetContent';
 
 /** A list of actions or values, of which the user picks one. */
 export function OptionsDialog({

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useAdapters } from '../../hooks/useAdapters';
 import { AppButton } from '../common/AppButton';
-import { SheetContent } from '../common/SheetContent';
+import { SheetContent } from '../layout/SheetContent';
 
 function Picker({ title, ...props }) {
   const { DateTimePicker, clock } = useAdapters();

@@ -1,21 +1,21 @@
 import { useNavigation } from '@react-navigation/native';
 import { useSelector } from 'react-redux';
 import { MEDICATION_ROUTES } from '../../config/labels';
-import { formatElapsedTime } from '../../domain/dateFormats';
-import { addMinutes, countMinutesBetween } from '../../domain/dates';
 import {
   DOSE_STATUSES,
   formatNameAndAmount,
-} from '../../domain/doseDescriptions';
-import { formatDose } from '../../domain/doseFormats';
-import { findHoldAt, getLogReference } from '../../domain/doses';
-import { formatCount, joinDetails } from '../../domain/text';
+} from '../../domain/doses/doseDescriptions';
+import { findHoldAt, getLogReference } from '../../domain/doses/doses';
+import { formatElapsedTime } from '../../domain/format/dateFormats';
+import { formatDose } from '../../domain/format/doseFormats';
+import { formatCount, joinDetails } from '../../domain/format/text';
+import { addMinutes, countMinutesBetween } from '../../domain/time/dates';
 import { useCaregiverName } from '../../hooks/useCaregiverName';
 import { useNow } from '../../hooks/useNow';
 import { usePatient } from '../../hooks/usePatient';
 import { usePressGuard } from '../../hooks/usePressGuard';
 import { useRecord, useRecords } from '../../hooks/useRecords';
-import { selectAdministrations } from '../../store/doseSelectors';
+import { selectAdministrations } from '../../store/selectors/doseSelectors';
 import { AppButton } from '../common/AppButton';
 import { AppText } from '../common/AppText';
 import { ListRow } from '../common/ListRow';

@@ -1,10 +1,10 @@
-import { describeAdministration } from '../../domain/doseDescriptions';
+import { describeAdministration } from '../../domain/doses/doseDescriptions';
 import { useAction } from '../../hooks/useAction';
-import { useCareTeamCall } from '../../hooks/useCareTeamCall';
 import { useCaregiverName } from '../../hooks/useCaregiverName';
 import { useFormatters } from '../../hooks/useFormatters';
 import { usePressGuard } from '../../hooks/usePressGuard';
 import { useServices } from '../../hooks/useServices';
+import { useCareTeamCall } from '../careTeam/useCareTeamCall';
 import { AppButton } from '../common/AppButton';
 import { Banner } from '../common/Banner';
 import { ButtonRow } from '../common/ButtonRow';

@@ -1,5 +1,5 @@
 import { MEDICATION_ROUTES } from '../../config/labels';
-import { formatDoseDayAndTime } from '../../domain/doseDescriptions';
+import { formatDoseDayAndTime } from '../../domain/doses/doseDescriptions';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useRecord } from '../../hooks/useRecords';
 import { DoseButtons } from './DoseButtons';

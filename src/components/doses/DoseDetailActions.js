@@ -1,9 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
-import { describeDose } from '../../domain/doseDescriptions';
-import { findPrimaryLog } from '../../domain/doseLogs';
-import { getDoseReference, isAwaitingLog } from '../../domain/doses';
-import { isCurrentDose } from '../../domain/homeDoses';
-import { useDoseLogging } from '../../hooks/useDoseLogging';
+import { describeDose } from '../../domain/doses/doseDescriptions';
+import { findPrimaryLog } from '../../domain/doses/doseLogs';
+import { getDoseReference, isAwaitingLog } from '../../domain/doses/doses';
+import { isCurrentDose } from '../../domain/doses/homeDoses';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useNow } from '../../hooks/useNow';
 import { usePressGuard } from '../../hooks/usePressGuard';
@@ -12,6 +11,7 @@ import { ListCard } from '../common/ListCard';
 import { ListRow } from '../common/ListRow';
 import { DoseButtons } from './DoseButtons';
 import { DoseNotes } from './DoseNotes';
+import { useDoseLogging } from './useDoseLogging';
 
 /** Lists the rows that open the log form, each with the form's `params`. */
 function listFormRows(dose, { isOutdated }) {

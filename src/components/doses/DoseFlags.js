@@ -4,11 +4,11 @@ import { SPACING } from '../../config/theme';
 import {
   ADMINISTRATION_OUTCOME_LABELS,
   formatRepetitionCount,
-} from '../../domain/doseDescriptions';
+} from '../../domain/doses/doseDescriptions';
 import {
   findUnansweredDuplicate,
   listAdministrations,
-} from '../../domain/doseLogs';
+} from '../../domain/doses/doseLogs';
 import { PendingBadge } from '../common/PendingBadge';
 import { StatusChip } from '../common/StatusChip';
 

@@ -1,6 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import { describeDose, describeDoseLog } from '../../domain/doseDescriptions';
-import { getDoseReference } from '../../domain/doses';
+import {
+  describeDose,
+  describeDoseLog,
+} from '../../domain/doses/doseDescriptions';
+import { getDoseReference } from '../../domain/doses/doses';
 import { useAction } from '../../hooks/useAction';
 import { useCaregiverName } from '../../hooks/useCaregiverName';
 import { useDialogs } from '../../hooks/useDialogs';
@@ -56,7 +59,7 @@ export function DoseLogMenu({ doseLog, dose, onRemoved }) {
     {
       value: 'remove',
       label: 'Remove this log',
-      icon: 'trash-can-outline',
+      icon: 'delete-outline',
       isDestructive: true,
     },
   ].filter(Boolean);

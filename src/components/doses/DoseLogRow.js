@@ -1,13 +1,13 @@
 import { useSelector } from 'react-redux';
-import { countMinutesBetween } from '../../domain/dates';
 import {
   ADMINISTRATION_OUTCOME_LABELS,
   DOSE_STATUSES,
   formatTimePhrase,
-} from '../../domain/doseDescriptions';
-import { formatDose } from '../../domain/doseFormats';
-import { getLogTime, listAdministrations } from '../../domain/doseLogs';
-import { joinDetails } from '../../domain/text';
+} from '../../domain/doses/doseDescriptions';
+import { getLogTime, listAdministrations } from '../../domain/doses/doseLogs';
+import { formatDose } from '../../domain/format/doseFormats';
+import { joinDetails } from '../../domain/format/text';
+import { countMinutesBetween } from '../../domain/time/dates';
 import { useCaregiverName } from '../../hooks/useCaregiverName';
 import { useFormatters } from '../../hooks/useFormatters';
 import { selectUser } from '../../store/selectors';

@@ -4,11 +4,11 @@ import {
   DOSE_STATUSES,
   describeDoseLog,
   formatDoseDayAndTime,
-} from '../../domain/doseDescriptions';
-import { formatDose } from '../../domain/doseFormats';
-import { findPrimaryLog } from '../../domain/doseLogs';
-import { getDoseReference } from '../../domain/doses';
-import { joinDetails } from '../../domain/text';
+} from '../../domain/doses/doseDescriptions';
+import { findPrimaryLog } from '../../domain/doses/doseLogs';
+import { getDoseReference } from '../../domain/doses/doses';
+import { formatDose } from '../../domain/format/doseFormats';
+import { joinDetails } from '../../domain/format/text';
 import { useCaregiverName } from '../../hooks/useCaregiverName';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useRecord } from '../../hooks/useRecords';

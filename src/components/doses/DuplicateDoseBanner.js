@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import { describeDose } from '../../domain/doseDescriptions';
-import { getLogReference } from '../../domain/doses';
+import { describeDose } from '../../domain/doses/doseDescriptions';
+import { getLogReference } from '../../domain/doses/doses';
 import { useFormatters } from '../../hooks/useFormatters';
 import { AppButton } from '../common/AppButton';
 import { Banner } from '../common/Banner';

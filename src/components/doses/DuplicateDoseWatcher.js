@@ -1,10 +1,10 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useEffect, useRef } from 'react';
 import { useSelector } from 'react-redux';
-import { getLogReference } from '../../domain/doses';
+import { getLogReference } from '../../domain/doses/doses';
 import { useAdapters } from '../../hooks/useAdapters';
-import { selectUnansweredDuplicates } from '../../store/doseSelectors';
 import { selectCurrentPatient } from '../../store/selectors';
+import { selectUnansweredDuplicates } from '../../store/selectors/doseSelectors';
 
 /**
  * Opens the sheet once for each unanswered duplicate of the current patient, whichever tab is

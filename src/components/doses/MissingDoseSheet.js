@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { AppButton } from '../common/AppButton';
-import { Sheet } from '../common/Sheet';
+import { Sheet } from '../layout/Sheet';
 
 /** Replaces a sheet whose dose or log has been removed while it was open. */
 export function MissingDoseSheet() {

@@ -1,12 +1,12 @@
 import maxBy from 'lodash/maxBy';
 import { useSelector } from 'react-redux';
-import { describeAdministration } from '../../domain/doseDescriptions';
-import { listAdministrations } from '../../domain/doseLogs';
-import { isSameDrug } from '../../domain/medicationNames';
+import { describeAdministration } from '../../domain/doses/doseDescriptions';
+import { listAdministrations } from '../../domain/doses/doseLogs';
+import { isSameDrug } from '../../domain/medications/medicationNames';
 import { useCaregiverName } from '../../hooks/useCaregiverName';
 import { useFormatters } from '../../hooks/useFormatters';
 import { usePatient } from '../../hooks/usePatient';
-import { selectLogsGivenAfter } from '../../store/doseSelectors';
+import { selectLogsGivenAfter } from '../../store/selectors/doseSelectors';
 import { InlineNote } from './InlineNote';
 
 /** Names the last time after `givenAfter` that the drug of `dose` was given under another entry. */

@@ -1,7 +1,7 @@
-import { formatTimePhrase } from '../../domain/doseDescriptions';
+import { formatTimePhrase } from '../../domain/doses/doseDescriptions';
 import { useFormatters } from '../../hooks/useFormatters';
-import { useStaleSyncTime } from '../../hooks/useStaleSyncTime';
 import { InlineNote } from './InlineNote';
+import { useStaleSyncTime } from './useStaleSyncTime';
 
 /** Warns that this phone may not know about another caregiver's log. */
 export function StaleSyncNote() {

@@ -1,5 +1,5 @@
-import { formatTimeZone } from '../../domain/dateFormats';
-import { hasSameOffset } from '../../domain/timeZones';
+import { formatTimeZone } from '../../domain/format/dateFormats';
+import { hasSameOffset } from '../../domain/time/timeZones';
 import { useAdapters } from '../../hooks/useAdapters';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useNow } from '../../hooks/useNow';

@@ -1,5 +1,5 @@
 import { useController } from 'react-hook-form';
-import { formatDate } from '../../domain/dateFormats';
+import { formatDate } from '../../domain/format/dateFormats';
 import { useDialogs } from '../../hooks/useDialogs';
 import { useToday } from '../../hooks/useToday';
 import { Field } from './Field';

@@ -1,11 +1,11 @@
 import { useController } from 'react-hook-form';
-import { formatTimeZone } from '../../domain/dateFormats';
+import { formatTimeZone } from '../../domain/format/dateFormats';
 import {
   hasSameOffset,
   toInstant,
   toLocalDate,
   toLocalTime,
-} from '../../domain/timeZones';
+} from '../../domain/time/timeZones';
 import { useAdapters } from '../../hooks/useAdapters';
 import { useDialogs } from '../../hooks/useDialogs';
 import { useFormatters } from '../../hooks/useFormatters';

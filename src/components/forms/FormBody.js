@@ -4,11 +4,11 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SPACING } from '../../config/theme';
 import { SubmitFormContext } from '../../context/contexts';
 import { useAppTheme } from '../../hooks/useAppTheme';
-import { useFormSubmission } from '../../hooks/useFormSubmission';
-import { useKeyboardVisibility } from '../../hooks/useKeyboardVisibility';
 import { AppButton } from '../common/AppButton';
 import { Banner } from '../common/Banner';
 import { FieldScrollView } from './FieldScrollView';
+import { useFormSubmission } from './useFormSubmission';
+import { useKeyboardVisibility } from './useKeyboardVisibility';
 
 /**
  * Scrolling fields with the submit button pinned below them. `summary` sits above the button while

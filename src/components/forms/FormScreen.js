@@ -1,4 +1,4 @@
-import { ScreenHeader } from '../common/ScreenHeader';
+import { ScreenHeader } from '../layout/ScreenHeader';
 import { FormBody } from './FormBody';
 import { KeyboardPadding } from './KeyboardPadding';
 

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { AppText } from '../common/AppText';
-import { LightStatusBar } from '../common/LightStatusBar';
-import { SheetFrame } from '../common/SheetFrame';
+import { LightStatusBar } from '../layout/LightStatusBar';
+import { SheetFrame } from '../layout/SheetFrame';
 import { FormBody } from './FormBody';
 import { KeyboardPadding } from './KeyboardPadding';
 

@@ -1,7 +1,7 @@
 import { useController } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import { SPACING } from '../../config/theme';
-import { formatNumberInput, parseDecimal } from '../../domain/numbers';
+import { formatNumberInput, parseDecimal } from '../../domain/format/numbers';
 import { AppButton } from '../common/AppButton';
 import { AppText } from '../common/AppText';
 import { ButtonRow } from '../common/ButtonRow';

@@ -2,17 +2,16 @@ import { useNavigation } from '@react-navigation/native';
 import partition from 'lodash/partition';
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../config/theme';
-import { isEarly } from '../../domain/doseWarnings';
-import { isAwaitingLog } from '../../domain/doses';
-import { getDoseProgress, listAsNeededDoses } from '../../domain/homeDoses';
-import { useDoseLogging } from '../../hooks/useDoseLogging';
+import { isAwaitingLog } from '../../domain/doses/doses';
+import { isEarly } from '../../domain/doses/doseWarnings';
+import {
+  getDoseProgress,
+  listAsNeededDoses,
+} from '../../domain/doses/homeDoses';
 import { useHomeDoses } from '../../hooks/useDoses';
-import { useMoveCount } from '../../hooks/useMoveCount';
 import { useNow } from '../../hooks/useNow';
-import { usePatientNotices } from '../../hooks/usePatientNotices';
 import { usePressGuard } from '../../hooks/usePressGuard';
 import { useRecords } from '../../hooks/useRecords';
-import { useStaleSyncTime } from '../../hooks/useStaleSyncTime';
 import { useToday } from '../../hooks/useToday';
 import { AppText } from '../common/AppText';
 import { ListCard } from '../common/ListCard';
@@ -23,6 +22,10 @@ import { DoseCard } from '../doses/DoseCard';
 import { DoseProgress } from '../doses/DoseProgress';
 import { DoseRow } from '../doses/DoseRow';
 import { TimeZoneNote } from '../doses/TimeZoneNote';
+import { useDoseLogging } from '../doses/useDoseLogging';
+import { useStaleSyncTime } from '../doses/useStaleSyncTime';
+import { usePatientNotices } from '../sync/usePatientNotices';
+import { useMoveCount } from './useMoveCount';
 
 function GroupLabel({ label }) {
   return (

@@ -1,14 +1,14 @@
 import { useSelector } from 'react-redux';
-import { getFirstName } from '../../domain/people';
+import { getFirstName } from '../../domain/team/people';
 import { useAction } from '../../hooks/useAction';
 import { useNow } from '../../hooks/useNow';
 import { usePatient } from '../../hooks/usePatient';
 import { useServices } from '../../hooks/useServices';
+import { selectPatients } from '../../store/selectors';
 import {
   selectCloseLogPairs,
   selectUnansweredDuplicates,
-} from '../../store/doseSelectors';
-import { selectPatients } from '../../store/selectors';
+} from '../../store/selectors/doseSelectors';
 import { AppButton } from '../common/AppButton';
 import { Banner } from '../common/Banner';
 import { CloseLogsBanner } from '../doses/CloseLogsBanner';

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { findNextAppointment } from '../../domain/agenda';
+import { findNextAppointment } from '../../domain/doses/agenda';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useNow } from '../../hooks/useNow';
 import { useRecords } from '../../hooks/useRecords';

@@ -2,7 +2,7 @@ import { FlatList, RefreshControl, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useSelector } from 'react-redux';
 import { SPACING } from '../../config/theme';
-import { addDays } from '../../domain/dates';
+import { addDays } from '../../domain/time/dates';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useRefresh } from '../../hooks/useRefresh';
 import { selectIsHistoryLoaded } from '../../store/selectors';
@@ -10,10 +10,10 @@ import { AppButton } from '../common/AppButton';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
 import { ListCard } from '../common/ListCard';
-import { contentStyles } from '../common/ScrollContent';
 import { SectionHeader } from '../common/SectionHeader';
 import { Skeleton } from '../common/Skeleton';
 import { DoseRow } from '../doses/DoseRow';
+import { contentStyles } from '../layout/ScrollContent';
 import { useDoseHistory } from './useDoseHistory';
 
 function DoseWeek({ startDate, doses }) {

@@ -1,5 +1,5 @@
-import { formatHoldPeriod } from '../../domain/holds';
-import { listOpenHolds } from '../../domain/medications';
+import { formatHoldPeriod } from '../../domain/medications/holds';
+import { listOpenHolds } from '../../domain/medications/medications';
 import { useCaregiverName } from '../../hooks/useCaregiverName';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useNow } from '../../hooks/useNow';

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { listCurrentSchedules } from '../../domain/medications';
+import { listCurrentSchedules } from '../../domain/medications/medications';
 import { useDialogs } from '../../hooks/useDialogs';
 import { useToday } from '../../hooks/useToday';
 import { AppButton } from '../common/AppButton';
@@ -84,7 +84,7 @@ export function MedicationMenu({ medication, status }) {
           value: deleteMedication,
           label: 'Delete',
           description: 'For a medication that was added by mistake',
-          icon: 'trash-can-outline',
+          icon: 'delete-outline',
           isDestructive: true,
         },
       ].filter(Boolean),

@@ -6,9 +6,12 @@ import {
   formatDose,
   formatTiming,
   formatScheduleDates,
-} from '../../domain/doseFormats';
-import { getFinishDate, listCurrentSchedules } from '../../domain/medications';
-import { formatCount, joinDetails } from '../../domain/text';
+} from '../../domain/format/doseFormats';
+import { formatCount, joinDetails } from '../../domain/format/text';
+import {
+  getFinishDate,
+  listCurrentSchedules,
+} from '../../domain/medications/medications';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useToday } from '../../hooks/useToday';
 import { AppText } from '../common/AppText';

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import sortBy from 'lodash/sortBy';
 import { RefreshControl, SectionList, StyleSheet } from 'react-native';
-import { getFirstName } from '../../domain/people';
+import { getFirstName } from '../../domain/team/people';
 import { usePatient } from '../../hooks/usePatient';
 import { useRecords } from '../../hooks/useRecords';
 import { useRefresh } from '../../hooks/useRefresh';
@@ -11,8 +11,8 @@ import {
   FLOATING_BUTTON_CLEARANCE,
   FloatingButton,
 } from '../common/FloatingButton';
-import { ScrollContent, contentStyles } from '../common/ScrollContent';
 import { SectionHeader } from '../common/SectionHeader';
+import { ScrollContent, contentStyles } from '../layout/ScrollContent';
 import { MedicationCard } from './MedicationCard';
 import { useMedicationStatus } from './useMedicationStatus';
 

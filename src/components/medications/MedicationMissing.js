@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { AppButton } from '../common/AppButton';
 import { EmptyState } from '../common/EmptyState';
-import { Screen } from '../common/Screen';
+import { Screen } from '../layout/Screen';
 
 /** The screen in place of a medication that has been deleted. */
 export function MedicationMissing() {

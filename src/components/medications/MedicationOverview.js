@@ -6,8 +6,8 @@ import {
   formatDose,
   formatScheduleDates,
   formatTiming,
-} from '../../domain/doseFormats';
-import { listShownSchedules } from '../../domain/medications';
+} from '../../domain/format/doseFormats';
+import { listShownSchedules } from '../../domain/medications/medications';
 import { useFontScale } from '../../hooks/useFontScale';
 import { useFormatters } from '../../hooks/useFormatters';
 import { AppText } from '../common/AppText';

@@ -1,6 +1,6 @@
-import { formatDose } from '../../domain/doseFormats';
-import { findNextDose } from '../../domain/medications';
-import { joinDetails } from '../../domain/text';
+import { formatDose } from '../../domain/format/doseFormats';
+import { joinDetails } from '../../domain/format/text';
+import { findNextDose } from '../../domain/medications/medications';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useNow } from '../../hooks/useNow';
 import { useRecords, useRecordsInRange } from '../../hooks/useRecords';

@@ -1,10 +1,10 @@
 import groupBy from 'lodash/groupBy';
 import min from 'lodash/min';
 import { useMemo, useState } from 'react';
-import { getWeekStart } from '../../domain/agenda';
-import { addDays } from '../../domain/dates';
-import { generateDoses } from '../../domain/doses';
-import { getFinishDate } from '../../domain/medications';
+import { getWeekStart } from '../../domain/doses/agenda';
+import { generateDoses } from '../../domain/doses/doses';
+import { getFinishDate } from '../../domain/medications/medications';
+import { addDays } from '../../domain/time/dates';
 import { useNow } from '../../hooks/useNow';
 import { usePatient } from '../../hooks/usePatient';
 import { useRecords, useRecordsInRange } from '../../hooks/useRecords';

@@ -1,7 +1,11 @@
 import { UserFacingError } from '../../domain/errors';
-import { formatHoldPeriod, getDayPeriod, isDayHeld } from '../../domain/holds';
-import { listOpenHolds } from '../../domain/medications';
-import { hasDosesOn, listNextDates } from '../../domain/schedules';
+import {
+  formatHoldPeriod,
+  getDayPeriod,
+  isDayHeld,
+} from '../../domain/medications/holds';
+import { listOpenHolds } from '../../domain/medications/medications';
+import { hasDosesOn, listNextDates } from '../../domain/medications/schedules';
 import { useAction } from '../../hooks/useAction';
 import { useDialogs } from '../../hooks/useDialogs';
 import { useFormatters } from '../../hooks/useFormatters';

@@ -1,4 +1,4 @@
-import { getMedicationStatus } from '../../domain/medications';
+import { getMedicationStatus } from '../../domain/medications/medications';
 import { useNow } from '../../hooks/useNow';
 import { usePatient } from '../../hooks/usePatient';
 import { useRecords } from '../../hooks/useRecords';

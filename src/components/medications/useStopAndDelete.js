@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import { formatList } from '../../domain/text';
+import { formatList } from '../../domain/format/text';
 import { useAction } from '../../hooks/useAction';
 import { useDialogs } from '../../hooks/useDialogs';
-import { useEarlierUnloggedDoses } from '../../hooks/useEarlierUnloggedDoses';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useServices } from '../../hooks/useServices';
 import { useSnackbar } from '../../hooks/useSnackbar';
+import { useEarlierUnloggedDoses } from './useEarlierUnloggedDoses';
 
 /** Returns `stopMedication()` and `deleteMedication()`, each with its question and feedback. */
 export function useStopAndDelete(medication) {
@@ -67,7 +67,7 @@ export function useStopAndDelete(medication) {
 
   async function deleteMedication() {
     const isConfirmed = await confirm({
-      icon: 'trash-can-outline',
+      icon: 'delete-outline',
       title: `Delete ${name}?`,
       message:
         'Its schedule, holds, instructions and photos are deleted for everyone on the team. Doses that were logged stay in the agenda. This can’t be undone.',

@@ -1,6 +1,6 @@
 import range from 'lodash/range';
 import { LIMITS } from '../../config/limits';
-import { formatTemperatureInBothUnits } from '../../domain/temperature';
+import { formatTemperatureInBothUnits } from '../../domain/tracking/temperature';
 import { useTemperatureUnit } from '../../hooks/useTemperatureUnit';
 import { SelectField } from '../forms/SelectField';
 import { TextField } from '../forms/TextField';

@@ -1,5 +1,5 @@
 import upperFirst from 'lodash/upperFirst';
-import { describeExpiry } from '../../domain/invitations';
+import { describeExpiry } from '../../domain/team/invitations';
 import { useAction } from '../../hooks/useAction';
 import { useDialogs } from '../../hooks/useDialogs';
 import { useNow } from '../../hooks/useNow';

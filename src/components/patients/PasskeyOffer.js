@@ -1,11 +1,11 @@
 import { useSelector } from 'react-redux';
 import { useAction } from '../../hooks/useAction';
-import { usePasskeyRegistration } from '../../hooks/usePasskeyRegistration';
 import { useServices } from '../../hooks/useServices';
 import { selectSettings } from '../../store/selectors';
 import { AppButton } from '../common/AppButton';
 import { Banner } from '../common/Banner';
 import { ButtonRow } from '../common/ButtonRow';
+import { usePasskeyRegistration } from '../settings/usePasskeyRegistration';
 
 /** Offers a passkey after a sign-in by code, until the user answers. */
 export function PasskeyOffer() {

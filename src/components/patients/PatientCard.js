@@ -5,22 +5,25 @@ import {
   ROLE_LABELS,
 } from '../../config/labels';
 import { RADII, SPACING } from '../../config/theme';
-import { formatDayAndTime, formatTimeZone } from '../../domain/dateFormats';
-import { DOSE_STATUSES } from '../../domain/doseDescriptions';
-import { formatAge } from '../../domain/people';
-import { formatCount, joinDetails } from '../../domain/text';
-import { hasSameOffset } from '../../domain/timeZones';
+import { DOSE_STATUSES } from '../../domain/doses/doseDescriptions';
+import {
+  formatDayAndTime,
+  formatTimeZone,
+} from '../../domain/format/dateFormats';
+import { formatCount, joinDetails } from '../../domain/format/text';
+import { formatAge } from '../../domain/team/people';
+import { hasSameOffset } from '../../domain/time/timeZones';
 import { useAdapters } from '../../hooks/useAdapters';
 import { useAppTheme } from '../../hooks/useAppTheme';
 import { useFormatters } from '../../hooks/useFormatters';
 import { usePatient } from '../../hooks/usePatient';
-import { usePatientOverview } from '../../hooks/usePatientOverview';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
 import { ChipRow } from '../common/ChipRow';
 import { Icon } from '../common/Icon';
 import { StatusChip } from '../common/StatusChip';
 import { PatientHeading } from './PatientHeading';
+import { usePatientOverview } from './usePatientOverview';
 
 function listAttentionChips({
   hasFever,

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import { formatDate } from '../../domain/dateFormats';
-import { formatAge } from '../../domain/people';
-import { joinDetails } from '../../domain/text';
+import { formatDate } from '../../domain/format/dateFormats';
+import { joinDetails } from '../../domain/format/text';
+import { formatAge } from '../../domain/team/people';
 import { usePatient } from '../../hooks/usePatient';
 import { useToday } from '../../hooks/useToday';
 import { AppButton } from '../common/AppButton';

@@ -1,7 +1,7 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useController } from 'react-hook-form';
-import { formatTimeZone } from '../../domain/dateFormats';
+import { formatTimeZone } from '../../domain/format/dateFormats';
 import { Field } from '../forms/Field';
 import { PickerButton } from '../forms/PickerButton';
 

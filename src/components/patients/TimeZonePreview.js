@@ -1,15 +1,15 @@
 import { StyleSheet } from 'react-native';
 import {
+  DOSE_STATUSES,
+  formatNameAndAmount,
+} from '../../domain/doses/doseDescriptions';
+import {
   formatDayAndTime,
   formatDuration,
   formatTimeZone,
-} from '../../domain/dateFormats';
-import {
-  DOSE_STATUSES,
-  formatNameAndAmount,
-} from '../../domain/doseDescriptions';
-import { formatHoldPeriod } from '../../domain/holds';
-import { joinDetails } from '../../domain/text';
+} from '../../domain/format/dateFormats';
+import { joinDetails } from '../../domain/format/text';
+import { formatHoldPeriod } from '../../domain/medications/holds';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
 import { LabeledValue } from '../common/LabeledValue';

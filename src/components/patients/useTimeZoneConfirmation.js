@@ -1,7 +1,7 @@
 import { useStore } from 'react-redux';
-import { formatTimeZone } from '../../domain/dateFormats';
-import { previewTimeZoneChange } from '../../domain/timeZoneChange';
-import { toLocalDate } from '../../domain/timeZones';
+import { formatTimeZone } from '../../domain/format/dateFormats';
+import { previewTimeZoneChange } from '../../domain/time/timeZoneChange';
+import { toLocalDate } from '../../domain/time/timeZones';
 import { useAdapters } from '../../hooks/useAdapters';
 import { useDialogs } from '../../hooks/useDialogs';
 import { usePatient } from '../../hooks/usePatient';

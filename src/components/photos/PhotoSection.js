@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { LIMITS } from '../../config/limits';
 import { useAction } from '../../hooks/useAction';
-import { useMedicationPhotos } from '../../hooks/useMedicationPhotos';
 import { useServices } from '../../hooks/useServices';
 import { SectionHeader } from '../common/SectionHeader';
 import { AddPhotoTile, PhotoGrid, StoredPhotoTile } from './PhotoTile';
+import { useMedicationPhotos } from './useMedicationPhotos';
 import { usePhotoPicker } from './usePhotoPicker';
 
 /** A medication's photos. A press opens the viewer, and a picked photo is saved at once. */

@@ -1,6 +1,6 @@
 import { useSelector } from 'react-redux';
 import { useServices } from '../../hooks/useServices';
-import { selectPhotoStatus } from '../../store/photoSelectors';
+import { selectPhotoStatus } from '../../store/selectors/photoSelectors';
 
 const PHOTO_STATUSES = {
   ready: { hasFile: true },

@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 import { TimeZoneContext } from '../../context/contexts';
-import { toLocalDate } from '../../domain/timeZones';
+import { toLocalDate } from '../../domain/time/timeZones';
 import { useAdapters } from '../../hooks/useAdapters';
 import { useNow } from '../../hooks/useNow';
 

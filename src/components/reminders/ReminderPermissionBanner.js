@@ -1,7 +1,7 @@
 import { useSelector } from 'react-redux';
 import { useNow } from '../../hooks/useNow';
 import { useServices } from '../../hooks/useServices';
-import { selectUnsnoozedNotificationProblem } from '../../store/reminderSelectors';
+import { selectUnsnoozedNotificationProblem } from '../../store/selectors/reminderSelectors';
 import { NotificationProblemBanner } from './NotificationProblemBanner';
 
 /** Home's request for notification permission, and its warning when reminders cannot arrive. */

@@ -6,9 +6,9 @@ import {
   formatCountInBothUnits,
   formatCountReading,
   formatCountValue,
-} from '../../domain/bloodCounts';
-import { useCountUnits } from '../../hooks/useCountUnits';
+} from '../../domain/tracking/bloodCounts';
 import { AncChip } from '../track/LowAncChip';
+import { useCountUnits } from '../track/useCountUnits';
 import { LegendItem } from './LegendItem';
 import { TrendCard } from './TrendCard';
 

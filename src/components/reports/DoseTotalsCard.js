@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { RADII, SPACING } from '../../config/theme';
-import { formatCount } from '../../domain/text';
+import { formatCount } from '../../domain/format/text';
 import { useAppTheme } from '../../hooks/useAppTheme';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';

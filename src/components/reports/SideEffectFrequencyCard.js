@@ -1,5 +1,5 @@
 import { SIDE_EFFECT_KINDS } from '../../config/labels';
-import { formatCount } from '../../domain/text';
+import { formatCount } from '../../domain/format/text';
 import { FrequencyChart } from '../charts/FrequencyChart';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';

@@ -3,7 +3,7 @@ import minBy from 'lodash/minBy';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACING, TOUCH_TARGET_SIZE } from '../../config/theme';
-import { joinDetails } from '../../domain/text';
+import { joinDetails } from '../../domain/format/text';
 import { useFormatters } from '../../hooks/useFormatters';
 import { TrendChart } from '../charts/TrendChart';
 import { AppText } from '../common/AppText';

@@ -3,9 +3,12 @@ import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { RECENT_HISTORY_DAY_COUNT } from '../../config/history';
 import { SPACING } from '../../config/theme';
-import { listAgendaEntries, listAppointmentsOnDate } from '../../domain/agenda';
-import { formatDate } from '../../domain/dateFormats';
-import { countDaysBetween } from '../../domain/dates';
+import {
+  listAgendaEntries,
+  listAppointmentsOnDate,
+} from '../../domain/doses/agenda';
+import { formatDate } from '../../domain/format/dateFormats';
+import { countDaysBetween } from '../../domain/time/dates';
 import { useDoses } from '../../hooks/useDoses';
 import { useFormatters } from '../../hooks/useFormatters';
 import { usePatient } from '../../hooks/usePatient';

@@ -1,8 +1,8 @@
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { APPOINTMENT_TYPES } from '../../config/labels';
-import { describeDosePattern } from '../../domain/agenda';
-import { formatDoseTime } from '../../domain/doseDescriptions';
-import { toLocalDate } from '../../domain/timeZones';
+import { describeDosePattern } from '../../domain/doses/agenda';
+import { formatDoseTime } from '../../domain/doses/doseDescriptions';
+import { toLocalDate } from '../../domain/time/timeZones';
 import { useFontScale } from '../../hooks/useFontScale';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useRecord } from '../../hooks/useRecords';

@@ -1,7 +1,7 @@
 import { useCallback, useMemo, useState } from 'react';
 import { FlatList, RefreshControl, StyleSheet } from 'react-native';
 import { SPACING } from '../../config/theme';
-import { addDays, listDates } from '../../domain/dates';
+import { addDays, listDates } from '../../domain/time/dates';
 import { useRefresh } from '../../hooks/useRefresh';
 import { FLOATING_BUTTON_CLEARANCE } from '../common/FloatingButton';
 import { AgendaDay } from './AgendaDay';

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { APPOINTMENT_TYPES } from '../../config/labels';
-import { joinDetails } from '../../domain/text';
+import { joinDetails } from '../../domain/format/text';
 import { ListRow } from '../common/ListRow';
 import { PendingBadge } from '../common/PendingBadge';
 

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { getFirstName } from '../../domain/people';
+import { getFirstName } from '../../domain/team/people';
 import { usePatient } from '../../hooks/usePatient';
 import { AppButton } from '../common/AppButton';
 import { EmptyState } from '../common/EmptyState';

@@ -2,9 +2,12 @@ import { useContext } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { CalendarContext } from 'react-native-calendars';
 import { RADII } from '../../config/theme';
-import { getWeekStart, listAppointmentsOnDate } from '../../domain/agenda';
-import { formatDate } from '../../domain/dateFormats';
-import { formatCount } from '../../domain/text';
+import {
+  getWeekStart,
+  listAppointmentsOnDate,
+} from '../../domain/doses/agenda';
+import { formatDate } from '../../domain/format/dateFormats';
+import { formatCount } from '../../domain/format/text';
 import { useAppTheme } from '../../hooks/useAppTheme';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useRecords } from '../../hooks/useRecords';

@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useSelector } from 'react-redux';
-import { useAccountActions } from '../../hooks/useAccountActions';
 import { useAction } from '../../hooks/useAction';
 import { selectUser } from '../../store/selectors';
 import { Avatar } from '../common/Avatar';
 import { ListCard } from '../common/ListCard';
 import { ListRow } from '../common/ListRow';
 import { SectionHeader } from '../common/SectionHeader';
+import { useAccountActions } from './useAccountActions';
 
 /** Settings' section for the name, passkeys, privacy, signing out and deleting the account. */
 export function AccountSection() {

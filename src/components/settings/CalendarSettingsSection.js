@@ -1,10 +1,10 @@
 import { useSelector } from 'react-redux';
-import { formatCount, formatList, joinDetails } from '../../domain/text';
+import { formatCount, formatList, joinDetails } from '../../domain/format/text';
 import { useAction } from '../../hooks/useAction';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useServices } from '../../hooks/useServices';
-import { selectCalendarState } from '../../store/calendarSlice';
 import { selectSettings } from '../../store/selectors';
+import { selectCalendarState } from '../../store/slices/calendarSlice';
 import { CalendarProblemBanner } from '../calendar/CalendarProblemBanner';
 import { CalendarStatusRow } from '../calendar/CalendarStatusRow';
 import { useCalendarSetup } from '../calendar/useCalendarSetup';

@@ -1,8 +1,8 @@
 import { useSelector } from 'react-redux';
 import { useAction } from '../../hooks/useAction';
 import { useServices } from '../../hooks/useServices';
-import { selectNotificationProblem } from '../../store/reminderSelectors';
 import { selectSettings } from '../../store/selectors';
+import { selectNotificationProblem } from '../../store/selectors/reminderSelectors';
 import { ListCard } from '../common/ListCard';
 import { SectionHeader } from '../common/SectionHeader';
 import { SwitchRow } from '../common/SwitchRow';

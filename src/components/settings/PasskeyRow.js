@@ -1,5 +1,5 @@
-import { joinDetails } from '../../domain/text';
-import { toLocalDate } from '../../domain/timeZones';
+import { joinDetails } from '../../domain/format/text';
+import { toLocalDate } from '../../domain/time/timeZones';
 import { useAction } from '../../hooks/useAction';
 import { useDialogs } from '../../hooks/useDialogs';
 import { useFormatters } from '../../hooks/useFormatters';

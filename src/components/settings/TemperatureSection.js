@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { TEMPERATURE_UNITS } from '../../domain/temperature';
+import { TEMPERATURE_UNITS } from '../../domain/tracking/temperature';
 import { useAction } from '../../hooks/useAction';
 import { useFontScale } from '../../hooks/useFontScale';
 import { useServices } from '../../hooks/useServices';

@@ -1,7 +1,7 @@
 import { ActivityIndicator } from 'react-native-paper';
-import { usePdfExport } from '../../hooks/usePdfExport';
 import { ListCard } from '../common/ListCard';
 import { ListRow } from '../common/ListRow';
+import { usePdfExport } from './usePdfExport';
 
 /** A card that builds the summary PDF and opens the share sheet. */
 export function ExportPdfRow() {

@@ -1,5 +1,5 @@
 import { useSelector } from 'react-redux';
-import { formatCount } from '../../domain/text';
+import { formatCount } from '../../domain/format/text';
 import { selectNotices } from '../../store/selectors';
 import { DismissibleNotice } from './DismissibleNotice';
 

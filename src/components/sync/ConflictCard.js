@@ -1,12 +1,12 @@
 import {
   CONFLICT_MESSAGE,
   describeConflicts,
-} from '../../domain/conflictDescriptions';
-import { useRecordDescription } from '../../hooks/useRecordDescription';
+} from '../../domain/records/conflictDescriptions';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
 import { ConflictValues } from './ConflictValues';
 import { DismissibleNotice } from './DismissibleNotice';
+import { useRecordDescription } from './useRecordDescription';
 
 /** A conflict notice: for each field, the value that stands and the user's value that it replaced. */
 export function ConflictCard({ notice }) {

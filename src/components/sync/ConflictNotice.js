@@ -3,12 +3,12 @@ import { SPACING } from '../../config/theme';
 import {
   CONFLICT_MESSAGE,
   describeConflicts,
-} from '../../domain/conflictDescriptions';
-import { usePatientNotices } from '../../hooks/usePatientNotices';
-import { useRecordDescription } from '../../hooks/useRecordDescription';
+} from '../../domain/records/conflictDescriptions';
 import { Banner } from '../common/Banner';
 import { ConflictCard } from './ConflictCard';
 import { ConflictValues } from './ConflictValues';
+import { usePatientNotices } from './usePatientNotices';
+import { useRecordDescription } from './useRecordDescription';
 
 function FieldConflictNote({ notice, field }) {
   const { record, context } = useRecordDescription(notice);

@@ -1,6 +1,6 @@
-import { usePatientNotices } from '../../hooks/usePatientNotices';
 import { ConflictCard } from './ConflictCard';
 import { RefusalCard } from './RefusalCard';
+import { usePatientNotices } from './usePatientNotices';
 
 /** The patient's conflicts and refusals; with `entityType`, only those of that type. */
 export function PatientNoticeList({ entityType }) {

@@ -1,16 +1,16 @@
 import { useSelector } from 'react-redux';
-import { formatCount, joinDetails } from '../../domain/text';
+import { formatCount, joinDetails } from '../../domain/format/text';
 import { useFormatters } from '../../hooks/useFormatters';
 import { usePatient } from '../../hooks/usePatient';
-import { usePatientNotices } from '../../hooks/usePatientNotices';
-import { useRecordDescription } from '../../hooks/useRecordDescription';
 import { selectPendingMutations } from '../../store/selectors';
-import { selectUnsentCounts } from '../../store/unsentSelectors';
+import { selectUnsentCounts } from '../../store/selectors/unsentSelectors';
 import { ListCard } from '../common/ListCard';
 import { ListRow } from '../common/ListRow';
 import { PendingBadge } from '../common/PendingBadge';
 import { SectionHeader } from '../common/SectionHeader';
 import { PatientNoticeList } from './PatientNoticeList';
+import { usePatientNotices } from './usePatientNotices';
+import { useRecordDescription } from './useRecordDescription';
 
 const OPERATION_LABELS = {
   create: 'Added',

@@ -1,9 +1,9 @@
-import { describeFields } from '../../domain/fieldDescriptions';
-import { useRecordDescription } from '../../hooks/useRecordDescription';
+import { describeFields } from '../../domain/records/fieldDescriptions';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
 import { LabeledValue } from '../common/LabeledValue';
 import { DismissibleNotice } from './DismissibleNotice';
+import { useRecordDescription } from './useRecordDescription';
 
 const TITLES = {
   create: 'Your entry wasn’t saved',

@@ -2,10 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 import { RADII, SPACING, TOUCH_TARGET_SIZE } from '../../config/theme';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
-import { useSyncSummary } from '../../hooks/useSyncSummary';
 import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
 import { Touchable } from '../common/Touchable';
+import { useSyncSummary } from './useSyncSummary';
 
 /** The sync status on the header color, as a button that opens the details. */
 export function SyncIndicator() {

@@ -5,12 +5,12 @@ import { useAction } from '../../hooks/useAction';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useServices } from '../../hooks/useServices';
-import { useSyncSummary } from '../../hooks/useSyncSummary';
 import { selectSyncStatus } from '../../store/selectors';
 import { AppButton } from '../common/AppButton';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
 import { IconTile } from '../common/IconTile';
+import { useSyncSummary } from './useSyncSummary';
 
 const STATES = {
   current: {

@@ -1,11 +1,9 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../config/theme';
-import { describeCounts } from '../../domain/bloodCounts';
-import { joinDetails } from '../../domain/text';
+import { joinDetails } from '../../domain/format/text';
+import { describeCounts } from '../../domain/tracking/bloodCounts';
 import { useCaregiverName } from '../../hooks/useCaregiverName';
-import { useCountUnits } from '../../hooks/useCountUnits';
-import { useEntryActions } from '../../hooks/useEntryActions';
 import { useFormatters } from '../../hooks/useFormatters';
 import { Card } from '../common/Card';
 import { IconButton } from '../common/IconButton';
@@ -13,6 +11,8 @@ import { ListRow } from '../common/ListRow';
 import { PendingBadge } from '../common/PendingBadge';
 import { BloodCountFigures } from './BloodCountFigures';
 import { AncChip } from './LowAncChip';
+import { useCountUnits } from './useCountUnits';
+import { useEntryActions } from './useEntryActions';
 
 /** One set of blood counts of the Track list, with its date, author and menu. */
 export const BloodCountCard = memo(function BloodCountCard({ record }) {

@@ -1,6 +1,8 @@
 import isNil from 'lodash/isNil';
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../config/theme';
+import { formatNumber } from '../../domain/format/numbers';
+import { joinDetails } from '../../domain/format/text';
 import {
   COUNT_FIELDS,
   COUNT_NAMES,
@@ -8,12 +10,10 @@ import {
   formatCountReading,
   formatCountValue,
   isLowAnc,
-} from '../../domain/bloodCounts';
-import { formatNumber } from '../../domain/numbers';
-import { joinDetails } from '../../domain/text';
-import { useCountUnits } from '../../hooks/useCountUnits';
+} from '../../domain/tracking/bloodCounts';
 import { useFontScale } from '../../hooks/useFontScale';
 import { AppText } from '../common/AppText';
+import { useCountUnits } from './useCountUnits';
 
 function CountFigure({ name, value, unit }) {
   const { label, shortLabel } = COUNT_FIELDS[name];

@@ -15,7 +15,7 @@ import {
   formatCountValue,
   getOtherCountUnit,
   toStoredCount,
-} from '../../domain/bloodCounts';
+} from '../../domain/tracking/bloodCounts';
 import { useFontScale } from '../../hooks/useFontScale';
 import {
   NO_COUNT_ERROR_FIELD,

@@ -3,7 +3,6 @@ import { useCallback, useEffect, useRef } from 'react';
 import { FlatList, RefreshControl, StyleSheet, View } from 'react-native';
 import { ENTRY_TYPES } from '../../config/entryTypes';
 import { SPACING } from '../../config/theme';
-import { useEntryDays } from '../../hooks/useEntryDays';
 import { useFontScale } from '../../hooks/useFontScale';
 import { useRefresh } from '../../hooks/useRefresh';
 import { AppButton } from '../common/AppButton';
@@ -12,11 +11,12 @@ import {
   FLOATING_BUTTON_CLEARANCE,
   FloatingButton,
 } from '../common/FloatingButton';
-import { contentStyles } from '../common/ScrollContent';
 import { Skeleton } from '../common/Skeleton';
+import { contentStyles } from '../layout/ScrollContent';
 import { PatientNoticeList } from '../sync/PatientNoticeList';
 import { EntryDay } from './EntryDay';
 import { FeverBanner } from './FeverBanner';
+import { useEntryDays } from './useEntryDays';
 
 /** The entries of `entityType` by day, newest first, below the fever banner, with an add button. */
 export function EntryList({ entityType }) {

@@ -1,11 +1,11 @@
-import { joinDetails } from '../../domain/text';
+import { joinDetails } from '../../domain/format/text';
 import { useCaregiverName } from '../../hooks/useCaregiverName';
-import { useEntryActions } from '../../hooks/useEntryActions';
 import { useFormatters } from '../../hooks/useFormatters';
 import { AppText } from '../common/AppText';
 import { IconButton } from '../common/IconButton';
 import { ListRow } from '../common/ListRow';
 import { PendingBadge } from '../common/PendingBadge';
+import { useEntryActions } from './useEntryActions';
 
 /** The row of a mood or side effect: its time, author, note and menu. Other props go to `ListRow`. */
 export function EntryRow({ entityType, record, title, children, ...props }) {

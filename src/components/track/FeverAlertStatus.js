@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { SPACING } from '../../config/theme';
-import { hasOtherCaregivers } from '../../domain/careTeam';
-import { isFeverAlertPending } from '../../domain/fever';
+import { hasOtherCaregivers } from '../../domain/team/careTeam';
+import { isFeverAlertPending } from '../../domain/tracking/fever';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useRecords } from '../../hooks/useRecords';
 import { selectUser } from '../../store/selectors';

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { MOOD_LABELS } from '../../config/labels';
-import { joinDetails } from '../../domain/text';
+import { joinDetails } from '../../domain/format/text';
 import { useCaregiverName } from '../../hooks/useCaregiverName';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useLatestRecords } from '../../hooks/useRecords';

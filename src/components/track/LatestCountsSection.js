@@ -1,14 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
-import { formatCountReading } from '../../domain/bloodCounts';
-import { useCountUnits } from '../../hooks/useCountUnits';
+import { formatCountReading } from '../../domain/tracking/bloodCounts';
 import { useFormatters } from '../../hooks/useFormatters';
-import { useLatestAnc } from '../../hooks/useLatestAnc';
 import { useLatestRecords } from '../../hooks/useRecords';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
 import { PendingBadge } from '../common/PendingBadge';
 import { SectionHeader } from '../common/SectionHeader';
 import { BloodCountFigures } from './BloodCountFigures';
+import { useCountUnits } from './useCountUnits';
+import { useLatestAnc } from './useLatestAnc';
 
 /** Home's most recent blood counts by the date drawn. Pressing them opens their list. */
 export function LatestCountsSection() {

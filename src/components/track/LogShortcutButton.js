@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { ENTRY_TYPES } from '../../config/entryTypes';
-import { getFirstName } from '../../domain/people';
+import { getFirstName } from '../../domain/team/people';
 import { useDialogs } from '../../hooks/useDialogs';
 import { usePatient } from '../../hooks/usePatient';
 import { FloatingButton } from '../common/FloatingButton';

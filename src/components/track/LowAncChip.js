@@ -1,7 +1,7 @@
 import { LOW_ANC_STATUS } from '../../config/labels';
-import { isLowAnc } from '../../domain/bloodCounts';
-import { useLatestAnc } from '../../hooks/useLatestAnc';
+import { isLowAnc } from '../../domain/tracking/bloodCounts';
 import { StatusChip } from '../common/StatusChip';
+import { useLatestAnc } from './useLatestAnc';
 
 /** The "Low ANC" chip if the stored value `anc` is low, else nothing. */
 export function AncChip({ anc }) {

@@ -1,8 +1,8 @@
 import isNil from 'lodash/isNil';
 import { useWatch } from 'react-hook-form';
-import { isFever } from '../../domain/fever';
-import { getFirstName } from '../../domain/people';
-import { formatTemperatureInBothUnits } from '../../domain/temperature';
+import { getFirstName } from '../../domain/team/people';
+import { isFever } from '../../domain/tracking/fever';
+import { formatTemperatureInBothUnits } from '../../domain/tracking/temperature';
 import { usePatient } from '../../hooks/usePatient';
 import { validateTemperature } from '../../schemas/sideEffect';
 import { Banner } from '../common/Banner';

@@ -1,13 +1,13 @@
 import compact from 'lodash/compact';
-import { getCaregiverName } from '../careTeam';
 import {
   formatDate,
   formatShortDate,
   formatTime,
   formatTimeZone,
-} from '../dateFormats';
-import { formatAge } from '../people';
-import { toLocalDate } from '../timeZones';
+} from '../format/dateFormats';
+import { getCaregiverName } from '../team/careTeam';
+import { formatAge } from '../team/people';
+import { toLocalDate } from '../time/timeZones';
 import { buildMedicationSections } from './medicationSections';
 import { buildTeamSections } from './teamSections';
 import {

@@ -1,15 +1,15 @@
 import groupBy from 'lodash/groupBy';
 import sortBy from 'lodash/sortBy';
 import { MEDICATION_ROUTES } from '../../config/labels';
-import { addMinutes } from '../dates';
-import { describeSchedule, formatDose } from '../doseFormats';
-import { listAdministrations } from '../doseLogs';
+import { listAdministrations } from '../doses/doseLogs';
+import { describeSchedule, formatDose } from '../format/doseFormats';
+import { joinDetails } from '../format/text';
 import {
   getMedicationStatus,
   listCurrentSchedules,
   listOpenHolds,
-} from '../medications';
-import { joinDetails } from '../text';
+} from '../medications/medications';
+import { addMinutes } from '../time/dates';
 
 /** How far back a medication's last dose is searched. */
 export const LAST_DOSE_DAY_COUNT = 90;

@@ -1,10 +1,10 @@
 import { ROLE_LABELS } from '../../config/labels';
+import { joinDetails } from '../format/text';
 import {
   findOnCallProvider,
   listActiveMemberships,
   sortProviders,
-} from '../careTeam';
-import { joinDetails } from '../text';
+} from '../team/careTeam';
 
 const ON_CALL_FLAG = { label: 'On call', tone: 'primary' };
 

@@ -1,16 +1,16 @@
 import isNil from 'lodash/isNil';
 import { FEVER_STATUS, LOW_ANC_STATUS, MOOD_LABELS } from '../../config/labels';
+import { formatNumber } from '../format/numbers';
+import { joinDetails } from '../format/text';
+import { addDays } from '../time/dates';
+import { toLocalDate } from '../time/timeZones';
 import {
   COUNT_FIELDS,
   COUNT_NAMES,
   formatCountInBothUnits,
   isLowAnc,
-} from '../bloodCounts';
-import { addDays } from '../dates';
-import { formatNumber } from '../numbers';
-import { formatTemperatureInBothUnits } from '../temperature';
-import { joinDetails } from '../text';
-import { toLocalDate } from '../timeZones';
+} from '../tracking/bloodCounts';
+import { formatTemperatureInBothUnits } from '../tracking/temperature';
 
 export const MOOD_DAY_COUNT = 14;
 const MAXIMUM_MOOD_COUNT = 20;

@@ -1,4 +1,4 @@
-import { resolveCountUnits } from '../../domain/bloodCounts';
+import { resolveCountUnits } from '../../domain/tracking/bloodCounts';
 import {
   createBloodCountFormSchema,
   listAmbiguousCounts,

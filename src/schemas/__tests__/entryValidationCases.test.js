@@ -1,6 +1,6 @@
 import isMatch from 'lodash/isMatch';
 import validationCases from '../../../server/tests/validationCases.json';
-import { resolveCountUnits } from '../../domain/bloodCounts';
+import { resolveCountUnits } from '../../domain/tracking/bloodCounts';
 import {
   createBloodCountFormSchema,
   toBloodCountFormValues,

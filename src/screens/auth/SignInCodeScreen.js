@@ -4,11 +4,11 @@ import { AuthStep } from '../../components/auth/AuthStep';
 import { InlineSubmit } from '../../components/auth/InlineSubmit';
 import { AppButton } from '../../components/common/AppButton';
 import { TextField } from '../../components/forms/TextField';
+import { useFormSubmission } from '../../components/forms/useFormSubmission';
+import { useSchemaForm } from '../../components/forms/useSchemaForm';
 import { FONTS, SPACING } from '../../config/theme';
 import { useAction } from '../../hooks/useAction';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
-import { useFormSubmission } from '../../hooks/useFormSubmission';
-import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { useServices } from '../../hooks/useServices';
 import {
   normalizeSignInCode,

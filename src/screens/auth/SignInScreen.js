@@ -8,20 +8,20 @@ import { SignInHero } from '../../components/auth/SignInHero';
 import { AppButton } from '../../components/common/AppButton';
 import { AppText } from '../../components/common/AppText';
 import { Banner } from '../../components/common/Banner';
-import { LightStatusBar } from '../../components/common/LightStatusBar';
 import { FieldScrollView } from '../../components/forms/FieldScrollView';
 import { KeyboardPadding } from '../../components/forms/KeyboardPadding';
+import { useFormSubmission } from '../../components/forms/useFormSubmission';
+import { useSchemaForm } from '../../components/forms/useSchemaForm';
+import { LightStatusBar } from '../../components/layout/LightStatusBar';
 import { SPACING } from '../../config/theme';
-import { describeUnsentLoss } from '../../domain/syncStatus';
+import { describeUnsentLoss } from '../../domain/records/syncStatus';
 import { useAction } from '../../hooks/useAction';
 import { useAppTheme } from '../../hooks/useAppTheme';
 import { useDialogs } from '../../hooks/useDialogs';
-import { useFormSubmission } from '../../hooks/useFormSubmission';
-import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { useServices } from '../../hooks/useServices';
 import { emailFormSchema } from '../../schemas/account';
 import { selectIsSessionExpired, selectUser } from '../../store/selectors';
-import { selectUnsentCounts } from '../../store/unsentSelectors';
+import { selectUnsentCounts } from '../../store/selectors/unsentSelectors';
 
 function PasskeyButton({ confirmAccount }) {
   const { passkeys } = useServices();

@@ -1,7 +1,7 @@
 import { CaregiverSection } from '../../components/careTeam/CaregiverSection';
 import { DepartureSection } from '../../components/careTeam/DepartureSection';
 import { ProviderSection } from '../../components/careTeam/ProviderSection';
-import { Screen } from '../../components/common/Screen';
+import { Screen } from '../../components/layout/Screen';
 import { OfflineBanner } from '../../components/sync/OfflineBanner';
 
 /** The patient's caregivers, invitations and medical providers. */

@@ -1,10 +1,10 @@
 import { Banner } from '../../components/common/Banner';
 import { FormSheet } from '../../components/forms/FormSheet';
 import { TextField } from '../../components/forms/TextField';
+import { useSchemaForm } from '../../components/forms/useSchemaForm';
 import { OfflineBanner } from '../../components/sync/OfflineBanner';
-import { getFirstName } from '../../domain/people';
+import { getFirstName } from '../../domain/team/people';
 import { usePatient } from '../../hooks/usePatient';
-import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { useServices } from '../../hooks/useServices';
 import { useSnackbar } from '../../hooks/useSnackbar';
 import { createPatientDeletionFormSchema } from '../../schemas/patient';

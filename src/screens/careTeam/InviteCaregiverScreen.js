@@ -1,10 +1,10 @@
 import { EmailField } from '../../components/auth/EmailField';
 import { AppText } from '../../components/common/AppText';
 import { FormSheet } from '../../components/forms/FormSheet';
+import { useSchemaForm } from '../../components/forms/useSchemaForm';
 import { OfflineBanner } from '../../components/sync/OfflineBanner';
-import { getFirstName } from '../../domain/people';
+import { getFirstName } from '../../domain/team/people';
 import { usePatient } from '../../hooks/usePatient';
-import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { useServices } from '../../hooks/useServices';
 import { useSnackbar } from '../../hooks/useSnackbar';
 import { emailFormSchema } from '../../schemas/account';

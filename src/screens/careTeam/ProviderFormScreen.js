@@ -4,12 +4,12 @@ import { AppButton } from '../../components/common/AppButton';
 import { FormScreen } from '../../components/forms/FormScreen';
 import { SwitchField } from '../../components/forms/SwitchField';
 import { TextField } from '../../components/forms/TextField';
+import { useFormDeletion } from '../../components/forms/useFormDeletion';
+import { useSchemaForm } from '../../components/forms/useSchemaForm';
 import { ConflictNotice } from '../../components/sync/ConflictNotice';
-import { findOnCallProvider } from '../../domain/careTeam';
-import { useFormDeletion } from '../../hooks/useFormDeletion';
+import { findOnCallProvider } from '../../domain/team/careTeam';
 import { usePatient } from '../../hooks/usePatient';
 import { useRecord, useRecords } from '../../hooks/useRecords';
-import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { useServices } from '../../hooks/useServices';
 import { useSnackbar } from '../../hooks/useSnackbar';
 import {

@@ -3,7 +3,6 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/common/AppText';
 import { Banner } from '../../components/common/Banner';
 import { ListCard } from '../../components/common/ListCard';
-import { Sheet } from '../../components/common/Sheet';
 import { StatusChip } from '../../components/common/StatusChip';
 import { DoseDetailActions } from '../../components/doses/DoseDetailActions';
 import { DoseLogMenu } from '../../components/doses/DoseLogMenu';
@@ -12,13 +11,17 @@ import { DuplicateDoseBanner } from '../../components/doses/DuplicateDoseBanner'
 import { InlineNote } from '../../components/doses/InlineNote';
 import { MissingDoseSheet } from '../../components/doses/MissingDoseSheet';
 import { TimeZoneNote } from '../../components/doses/TimeZoneNote';
+import { Sheet } from '../../components/layout/Sheet';
 import { MEDICATION_ROUTES } from '../../config/labels';
 import { SPACING } from '../../config/theme';
-import { DOSE_STATUSES, formatDoseTime } from '../../domain/doseDescriptions';
-import { formatDose } from '../../domain/doseFormats';
-import { findUnansweredDuplicate } from '../../domain/doseLogs';
-import { findHoldAt } from '../../domain/doses';
-import { joinDetails } from '../../domain/text';
+import {
+  DOSE_STATUSES,
+  formatDoseTime,
+} from '../../domain/doses/doseDescriptions';
+import { findUnansweredDuplicate } from '../../domain/doses/doseLogs';
+import { findHoldAt } from '../../domain/doses/doses';
+import { formatDose } from '../../domain/format/doseFormats';
+import { joinDetails } from '../../domain/format/text';
 import { useCaregiverName } from '../../hooks/useCaregiverName';
 import { useDose } from '../../hooks/useDoses';
 import { useFormatters } from '../../hooks/useFormatters';

@@ -2,20 +2,20 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { AppText } from '../../components/common/AppText';
 import { MissingDoseSheet } from '../../components/doses/MissingDoseSheet';
+import { useDoseLogging } from '../../components/doses/useDoseLogging';
 import { ChipField } from '../../components/forms/ChipField';
 import { DateTimeField } from '../../components/forms/DateTimeField';
 import { FormSheet } from '../../components/forms/FormSheet';
 import { SegmentedField } from '../../components/forms/SegmentedField';
 import { TextField } from '../../components/forms/TextField';
-import { describeDose } from '../../domain/doseDescriptions';
-import { findDoseSchedule } from '../../domain/schedules';
+import { useSchemaForm } from '../../components/forms/useSchemaForm';
+import { describeDose } from '../../domain/doses/doseDescriptions';
+import { findDoseSchedule } from '../../domain/medications/schedules';
 import { useAdapters } from '../../hooks/useAdapters';
-import { useDoseLogging } from '../../hooks/useDoseLogging';
 import { useDose } from '../../hooks/useDoses';
 import { useFormatters } from '../../hooks/useFormatters';
 import { usePatient } from '../../hooks/usePatient';
 import { useRecord } from '../../hooks/useRecords';
-import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { useServices } from '../../hooks/useServices';
 import {
   createDoseLogFormSchema,

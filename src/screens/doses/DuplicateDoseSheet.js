@@ -1,24 +1,24 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
+import { useCareTeamCall } from '../../components/careTeam/useCareTeamCall';
 import { AppButton } from '../../components/common/AppButton';
 import { ListCard } from '../../components/common/ListCard';
-import { Sheet } from '../../components/common/Sheet';
 import { DoseLogRow } from '../../components/doses/DoseLogRow';
 import { MissingDoseSheet } from '../../components/doses/MissingDoseSheet';
 import { TimeZoneNote } from '../../components/doses/TimeZoneNote';
+import { Sheet } from '../../components/layout/Sheet';
 import { SPACING } from '../../config/theme';
 import {
   formatNameAndAmount,
   formatTimePhrase,
   formatRepetitionCount,
-} from '../../domain/doseDescriptions';
+} from '../../domain/doses/doseDescriptions';
 import {
   findUnansweredDuplicate,
   listAdministrations,
-} from '../../domain/doseLogs';
+} from '../../domain/doses/doseLogs';
 import { useAction } from '../../hooks/useAction';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
-import { useCareTeamCall } from '../../hooks/useCareTeamCall';
 import { useCaregiverName } from '../../hooks/useCaregiverName';
 import { useDose } from '../../hooks/useDoses';
 import { useFormatters } from '../../hooks/useFormatters';

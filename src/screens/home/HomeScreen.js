@@ -3,14 +3,15 @@ import { RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { StaleCalendarRow } from '../../components/calendar/StaleCalendarRow';
 import { FLOATING_BUTTON_CLEARANCE } from '../../components/common/FloatingButton';
-import { LightStatusBar } from '../../components/common/LightStatusBar';
-import { contentStyles } from '../../components/common/ScrollContent';
 import { DoseSections } from '../../components/home/DoseSections';
 import { DuplicateDoseAlerts } from '../../components/home/DuplicateDoseAlerts';
 import { HomeHeader } from '../../components/home/HomeHeader';
 import { NextAppointmentSection } from '../../components/home/NextAppointmentSection';
+import { LightStatusBar } from '../../components/layout/LightStatusBar';
+import { contentStyles } from '../../components/layout/ScrollContent';
 import { ReminderPermissionBanner } from '../../components/reminders/ReminderPermissionBanner';
 import { EmptySchedule } from '../../components/schedule/EmptySchedule';
+import { useIsScheduleEmpty } from '../../components/schedule/useIsScheduleEmpty';
 import { NoticeList } from '../../components/sync/NoticeList';
 import { FeverBanner } from '../../components/track/FeverBanner';
 import { LastMoodSection } from '../../components/track/LastMoodSection';
@@ -18,7 +19,6 @@ import { LatestCountsSection } from '../../components/track/LatestCountsSection'
 import { LogShortcutButton } from '../../components/track/LogShortcutButton';
 import { SPACING } from '../../config/theme';
 import { useAppTheme } from '../../hooks/useAppTheme';
-import { useIsScheduleEmpty } from '../../hooks/useIsScheduleEmpty';
 import { useRefresh } from '../../hooks/useRefresh';
 
 function PlanSections() {

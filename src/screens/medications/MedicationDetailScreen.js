@@ -1,5 +1,5 @@
 import { Banner } from '../../components/common/Banner';
-import { Screen } from '../../components/common/Screen';
+import { Screen } from '../../components/layout/Screen';
 import { DoseHistoryList } from '../../components/medications/DoseHistoryList';
 import { HoldBanners } from '../../components/medications/HoldBanners';
 import {
@@ -16,7 +16,7 @@ import { useHoldActions } from '../../components/medications/useHoldActions';
 import { useMedicationStatus } from '../../components/medications/useMedicationStatus';
 import { PhotoSection } from '../../components/photos/PhotoSection';
 import { ConflictNotice } from '../../components/sync/ConflictNotice';
-import { getFinishDate } from '../../domain/medications';
+import { getFinishDate } from '../../domain/medications/medications';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useRecord } from '../../hooks/useRecords';
 

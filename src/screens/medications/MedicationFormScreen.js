@@ -3,6 +3,7 @@ import { v4 as createUuid } from 'uuid';
 import { Banner } from '../../components/common/Banner';
 import { FormScreen } from '../../components/forms/FormScreen';
 import { TextField } from '../../components/forms/TextField';
+import { useSchemaForm } from '../../components/forms/useSchemaForm';
 import { FormSummary } from '../../components/medications/form/FormSummary';
 import { NameField } from '../../components/medications/form/NameField';
 import { RouteField } from '../../components/medications/form/RouteField';
@@ -12,13 +13,12 @@ import { MedicationMissing } from '../../components/medications/MedicationMissin
 import { isFinished } from '../../components/medications/statuses';
 import { useMedicationStatus } from '../../components/medications/useMedicationStatus';
 import { PhotosField } from '../../components/photos/PhotosField';
+import { useMedicationPhotos } from '../../components/photos/useMedicationPhotos';
 import { UserFacingError, getErrorMessage } from '../../domain/errors';
 import { useAction } from '../../hooks/useAction';
 import { useFormatters } from '../../hooks/useFormatters';
-import { useMedicationPhotos } from '../../hooks/useMedicationPhotos';
 import { usePatient } from '../../hooks/usePatient';
 import { useRecord } from '../../hooks/useRecords';
-import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { useServices } from '../../hooks/useServices';
 import { useSnackbar } from '../../hooks/useSnackbar';
 import {

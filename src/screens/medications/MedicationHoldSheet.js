@@ -5,13 +5,13 @@ import { DateTimeField } from '../../components/forms/DateTimeField';
 import { FormSheet } from '../../components/forms/FormSheet';
 import { SwitchField } from '../../components/forms/SwitchField';
 import { TextField } from '../../components/forms/TextField';
+import { useSchemaForm } from '../../components/forms/useSchemaForm';
+import { useEarlierUnloggedDoses } from '../../components/medications/useEarlierUnloggedDoses';
 import { useHoldCreation } from '../../components/medications/useHoldCreation';
-import { formatList } from '../../domain/text';
+import { formatList } from '../../domain/format/text';
 import { useAdapters } from '../../hooks/useAdapters';
-import { useEarlierUnloggedDoses } from '../../hooks/useEarlierUnloggedDoses';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useRecord } from '../../hooks/useRecords';
-import { useSchemaForm } from '../../hooks/useSchemaForm';
 import {
   createMedicationHoldFormSchema,
   toMedicationHoldFormValues,

@@ -3,15 +3,15 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '../../components/common/AppText';
 import { IconButton } from '../../components/common/IconButton';
-import { LightStatusBar } from '../../components/common/LightStatusBar';
+import { LightStatusBar } from '../../components/layout/LightStatusBar';
 import { PhotoPage } from '../../components/photos/PhotoPage';
+import { useMedicationPhotos } from '../../components/photos/useMedicationPhotos';
 import { SPACING } from '../../config/theme';
 import { useAction } from '../../hooks/useAction';
 import { useAppTheme } from '../../hooks/useAppTheme';
 import { useCaregiverName } from '../../hooks/useCaregiverName';
 import { useDialogs } from '../../hooks/useDialogs';
 import { useFormatters } from '../../hooks/useFormatters';
-import { useMedicationPhotos } from '../../hooks/useMedicationPhotos';
 import { useRecord } from '../../hooks/useRecords';
 import { useServices } from '../../hooks/useServices';
 
@@ -90,7 +90,7 @@ export function PhotoViewerScreen({ navigation, route }) {
           {medication.name}
         </AppText>
         <IconButton
-          icon="trash-can-outline"
+          icon="delete-outline"
           label="Delete this photo"
           color="onHeader"
           onPress={() => runAction(deletePhoto)}

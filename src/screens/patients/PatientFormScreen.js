@@ -4,6 +4,7 @@ import { useStore } from 'react-redux';
 import { v4 as createUuid } from 'uuid';
 import { AppText } from '../../components/common/AppText';
 import { FormScreen } from '../../components/forms/FormScreen';
+import { useSchemaForm } from '../../components/forms/useSchemaForm';
 import { FeverFields } from '../../components/patients/FeverFields';
 import { PatientFields } from '../../components/patients/PatientFields';
 import { TimeZoneField } from '../../components/patients/TimeZoneField';
@@ -14,7 +15,6 @@ import { DASHBOARD_STATE } from '../../config/navigationStates';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useNow } from '../../hooks/useNow';
 import { usePatient } from '../../hooks/usePatient';
-import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { useServices } from '../../hooks/useServices';
 import { useSnackbar } from '../../hooks/useSnackbar';
 import {

@@ -8,8 +8,8 @@ import {
   FLOATING_BUTTON_CLEARANCE,
   FloatingButton,
 } from '../../components/common/FloatingButton';
-import { ScrollContent } from '../../components/common/ScrollContent';
 import { Skeleton } from '../../components/common/Skeleton';
+import { ScrollContent } from '../../components/layout/ScrollContent';
 import { InvitationCard } from '../../components/patients/InvitationCard';
 import { LoadingPatientCard } from '../../components/patients/LoadingPatientCard';
 import { PasskeyOffer } from '../../components/patients/PasskeyOffer';

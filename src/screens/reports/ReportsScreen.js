@@ -5,19 +5,19 @@ import { AppButton } from '../../components/common/AppButton';
 import { EmptyState } from '../../components/common/EmptyState';
 import { ListCard } from '../../components/common/ListCard';
 import { ListRow } from '../../components/common/ListRow';
-import { ScrollContent } from '../../components/common/ScrollContent';
 import { SegmentedControl } from '../../components/common/SegmentedControl';
-import { TabScreen } from '../../components/common/TabScreen';
+import { ScrollContent } from '../../components/layout/ScrollContent';
+import { TabScreen } from '../../components/layout/TabScreen';
 import { CountTrendCard } from '../../components/reports/CountTrendCard';
 import { DoseTotalsCard } from '../../components/reports/DoseTotalsCard';
 import { MoodTrendCard } from '../../components/reports/MoodTrendCard';
 import { SideEffectFrequencyCard } from '../../components/reports/SideEffectFrequencyCard';
+import { useDoseTotals } from '../../components/reports/useDoseTotals';
+import { useReport } from '../../components/reports/useReport';
 import { ExportPdfRow } from '../../components/summary/ExportPdfRow';
-import { COUNT_FIELDS } from '../../domain/bloodCounts';
-import { MINIMUM_TREND_POINT_COUNT } from '../../domain/reports';
-import { formatList } from '../../domain/text';
-import { useDoseTotals } from '../../hooks/useDoseTotals';
-import { useReport } from '../../hooks/useReport';
+import { formatList } from '../../domain/format/text';
+import { COUNT_FIELDS } from '../../domain/tracking/bloodCounts';
+import { MINIMUM_TREND_POINT_COUNT } from '../../domain/tracking/reports';
 
 const PERIOD_OPTIONS = [7, 30, 90].map(value => ({
   value,

@@ -8,14 +8,14 @@ import { EmptyState } from '../../components/common/EmptyState';
 import { Icon } from '../../components/common/Icon';
 import { ListCard } from '../../components/common/ListCard';
 import { ListRow } from '../../components/common/ListRow';
-import { Screen } from '../../components/common/Screen';
 import { SectionHeader } from '../../components/common/SectionHeader';
 import { Skeleton } from '../../components/common/Skeleton';
+import { Screen } from '../../components/layout/Screen';
 import { UserFacingError } from '../../domain/errors';
 import { useAction } from '../../hooks/useAction';
 import { useAdapters } from '../../hooks/useAdapters';
 import { useServices } from '../../hooks/useServices';
-import { selectResources } from '../../store/resourcesSlice';
+import { selectResources } from '../../store/slices/resourcesSlice';
 
 const getSiteName = url => url.split('/')[2].replace(/^www\./, '');
 

@@ -7,15 +7,15 @@ import { DateTimeField } from '../../components/forms/DateTimeField';
 import { FormScreen } from '../../components/forms/FormScreen';
 import { SelectField } from '../../components/forms/SelectField';
 import { TextField } from '../../components/forms/TextField';
+import { useFormDeletion } from '../../components/forms/useFormDeletion';
+import { useSchemaForm } from '../../components/forms/useSchemaForm';
 import { ConflictNotice } from '../../components/sync/ConflictNotice';
 import { APPOINTMENT_TYPES } from '../../config/labels';
-import { addMinutes, countMinutesBetween } from '../../domain/dates';
-import { useFormDeletion } from '../../hooks/useFormDeletion';
+import { addMinutes, countMinutesBetween } from '../../domain/time/dates';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useNow } from '../../hooks/useNow';
 import { usePatient } from '../../hooks/usePatient';
 import { useRecord, useRecords } from '../../hooks/useRecords';
-import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { useServices } from '../../hooks/useServices';
 import { useSnackbar } from '../../hooks/useSnackbar';
 import {
@@ -133,7 +133,7 @@ export function AppointmentFormScreen({ route }) {
       {storedAppointment && (
         <AppButton
           label="Delete appointment"
-          icon="trash-can-outline"
+          icon="delete-outline"
           variant="destructiveText"
           onPress={deleteAppointment}
         />

@@ -1,11 +1,11 @@
 import { useState } from 'react';
-import { ScrollContent } from '../../components/common/ScrollContent';
 import { SegmentedControl } from '../../components/common/SegmentedControl';
-import { TabScreen } from '../../components/common/TabScreen';
+import { ScrollContent } from '../../components/layout/ScrollContent';
+import { TabScreen } from '../../components/layout/TabScreen';
 import { MedicationList } from '../../components/medications/MedicationList';
 import { Agenda } from '../../components/schedule/Agenda';
 import { EmptySchedule } from '../../components/schedule/EmptySchedule';
-import { useIsScheduleEmpty } from '../../hooks/useIsScheduleEmpty';
+import { useIsScheduleEmpty } from '../../components/schedule/useIsScheduleEmpty';
 import { useToday } from '../../hooks/useToday';
 
 const SEGMENTS = [

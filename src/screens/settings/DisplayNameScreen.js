@@ -1,8 +1,8 @@
 import { useSelector } from 'react-redux';
 import { DisplayNameField } from '../../components/auth/DisplayNameField';
 import { FormSheet } from '../../components/forms/FormSheet';
+import { useSchemaForm } from '../../components/forms/useSchemaForm';
 import { OfflineBanner } from '../../components/sync/OfflineBanner';
-import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { useServices } from '../../hooks/useServices';
 import { displayNameFormSchema } from '../../schemas/account';
 import { selectUser } from '../../store/selectors';

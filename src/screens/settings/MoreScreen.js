@@ -1,16 +1,16 @@
 import { useSelector } from 'react-redux';
 import { ListCard } from '../../components/common/ListCard';
 import { ListRow } from '../../components/common/ListRow';
-import { ScrollContent } from '../../components/common/ScrollContent';
-import { TabScreen } from '../../components/common/TabScreen';
+import { ScrollContent } from '../../components/layout/ScrollContent';
+import { TabScreen } from '../../components/layout/TabScreen';
 import { InvitationCard } from '../../components/patients/InvitationCard';
 import { PatientDetailsCard } from '../../components/patients/PatientDetailsCard';
 import { ConflictNotice } from '../../components/sync/ConflictNotice';
-import { listActiveMemberships } from '../../domain/careTeam';
-import { formatCount, joinDetails } from '../../domain/text';
+import { useSyncSummary } from '../../components/sync/useSyncSummary';
+import { formatCount, joinDetails } from '../../domain/format/text';
+import { listActiveMemberships } from '../../domain/team/careTeam';
 import { usePatient } from '../../hooks/usePatient';
 import { useRecords } from '../../hooks/useRecords';
-import { useSyncSummary } from '../../hooks/useSyncSummary';
 import { selectInvitations } from '../../store/selectors';
 
 function describeCareTeam(caregiverCount, providerCount) {

@@ -3,12 +3,12 @@ import { AppText } from '../../components/common/AppText';
 import { Banner } from '../../components/common/Banner';
 import { EmptyState } from '../../components/common/EmptyState';
 import { ListCard } from '../../components/common/ListCard';
-import { Screen } from '../../components/common/Screen';
 import { Skeleton } from '../../components/common/Skeleton';
+import { Screen } from '../../components/layout/Screen';
 import { PasskeyRow } from '../../components/settings/PasskeyRow';
+import { usePasskeyList } from '../../components/settings/usePasskeyList';
+import { usePasskeyRegistration } from '../../components/settings/usePasskeyRegistration';
 import { useAction } from '../../hooks/useAction';
-import { usePasskeyList } from '../../hooks/usePasskeyList';
-import { usePasskeyRegistration } from '../../hooks/usePasskeyRegistration';
 import { useServices } from '../../hooks/useServices';
 
 const EXPLANATION =

@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/common/AppText';
 import { Card } from '../../components/common/Card';
 import { IconTile } from '../../components/common/IconTile';
-import { Screen } from '../../components/common/Screen';
+import { Screen } from '../../components/layout/Screen';
 import { SPACING } from '../../config/theme';
 
 const TOPICS = [

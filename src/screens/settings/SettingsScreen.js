@@ -1,4 +1,4 @@
-import { Screen } from '../../components/common/Screen';
+import { Screen } from '../../components/layout/Screen';
 import { AccountSection } from '../../components/settings/AccountSection';
 import { CalendarSettingsSection } from '../../components/settings/CalendarSettingsSection';
 import { NotificationSettingsSection } from '../../components/settings/NotificationSettingsSection';

@@ -1,24 +1,24 @@
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
+import { useCareTeamCall } from '../../components/careTeam/useCareTeamCall';
 import { AppButton } from '../../components/common/AppButton';
 import { AppText } from '../../components/common/AppText';
 import { Banner } from '../../components/common/Banner';
 import { ButtonRow } from '../../components/common/ButtonRow';
 import { Card } from '../../components/common/Card';
-import { Screen } from '../../components/common/Screen';
 import { StatusChip } from '../../components/common/StatusChip';
+import { Screen } from '../../components/layout/Screen';
 import { AllergyChip } from '../../components/patients/AllergyChip';
 import { PatientHeading } from '../../components/patients/PatientHeading';
 import { SummarySection } from '../../components/summary/SummarySection';
+import { usePdfExport } from '../../components/summary/usePdfExport';
 import { SPACING } from '../../config/theme';
-import { useCareTeamCall } from '../../hooks/useCareTeamCall';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useNow } from '../../hooks/useNow';
 import { usePatient } from '../../hooks/usePatient';
-import { usePdfExport } from '../../hooks/usePdfExport';
 import { useTemperatureUnit } from '../../hooks/useTemperatureUnit';
 import { selectSyncStatus } from '../../store/selectors';
-import { selectSummary } from '../../store/summarySelectors';
+import { selectSummary } from '../../store/selectors/summarySelectors';
 
 function OfflineNotice() {
   const { formatDayAndTime } = useFormatters();

@@ -1,5 +1,5 @@
 import { useSelector } from 'react-redux';
-import { Screen } from '../../components/common/Screen';
+import { Screen } from '../../components/layout/Screen';
 import { PatientProvider } from '../../components/providers/PatientProvider';
 import { AccountNoticeList } from '../../components/sync/AccountNoticeList';
 import { PatientSyncSection } from '../../components/sync/PatientSyncSection';

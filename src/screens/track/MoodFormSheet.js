@@ -1,13 +1,13 @@
 import { FormSheet } from '../../components/forms/FormSheet';
 import { TextField } from '../../components/forms/TextField';
+import { useSchemaForm } from '../../components/forms/useSchemaForm';
 import { EntryTimeField } from '../../components/track/EntryTimeField';
 import { MoodField } from '../../components/track/MoodField';
-import { getFirstName } from '../../domain/people';
+import { useEntryEditor } from '../../components/track/useEntryEditor';
+import { getFirstName } from '../../domain/team/people';
 import { useAdapters } from '../../hooks/useAdapters';
-import { useEntryEditor } from '../../hooks/useEntryEditor';
 import { useNow } from '../../hooks/useNow';
 import { usePatient } from '../../hooks/usePatient';
-import { useSchemaForm } from '../../hooks/useSchemaForm';
 import {
   createMoodEntryFormSchema,
   toMoodEntryFormValues,

@@ -3,16 +3,16 @@ import { ChipField } from '../../components/forms/ChipField';
 import { FormScreen } from '../../components/forms/FormScreen';
 import { SegmentedField } from '../../components/forms/SegmentedField';
 import { TextField } from '../../components/forms/TextField';
+import { useSchemaForm } from '../../components/forms/useSchemaForm';
 import { EntryTimeField } from '../../components/track/EntryTimeField';
 import { TemperatureField } from '../../components/track/TemperatureField';
+import { useEntryEditor } from '../../components/track/useEntryEditor';
 import { SEVERITY_LABELS, SIDE_EFFECT_KINDS } from '../../config/labels';
-import { isFever } from '../../domain/fever';
-import { getFirstName } from '../../domain/people';
+import { getFirstName } from '../../domain/team/people';
+import { isFever } from '../../domain/tracking/fever';
 import { useAdapters } from '../../hooks/useAdapters';
-import { useEntryEditor } from '../../hooks/useEntryEditor';
 import { useNow } from '../../hooks/useNow';
 import { usePatient } from '../../hooks/usePatient';
-import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { useTemperatureUnit } from '../../hooks/useTemperatureUnit';
 import {
   SEVERITIES,

@@ -1,7 +1,7 @@
 import { useRoute } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { SegmentedControl } from '../../components/common/SegmentedControl';
-import { TabScreen } from '../../components/common/TabScreen';
+import { TabScreen } from '../../components/layout/TabScreen';
 import { EntryList } from '../../components/track/EntryList';
 import { ENTRY_TYPES } from '../../config/entryTypes';
 

@@ -1,4 +1,4 @@
-import { buildLink } from '../../domain/calendarLinks';
+import { buildLink } from '../../domain/calendar/calendarLinks';
 
 /** Returns where the event of a change can be while the change is unconfirmed. */
 function listUnconfirmedLinks({ link, event }) {

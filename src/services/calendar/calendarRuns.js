@@ -2,8 +2,8 @@ import partition from 'lodash/partition';
 import {
   getCalendarWindow,
   isDoseReference,
-} from '../../domain/calendarEvents';
-import { addMinutes } from '../../domain/dates';
+} from '../../domain/calendar/calendarEvents';
+import { addMinutes } from '../../domain/time/dates';
 import { reconcileCalendar } from './reconcileCalendar';
 
 const MINUTES_PER_YEAR = 365 * 24 * 60;

@@ -1,13 +1,13 @@
 import pick from 'lodash/pick';
 import sortBy from 'lodash/sortBy';
+import { selectSettings } from '../../store/selectors';
 import {
   calendarActions,
   selectCalendarState,
-} from '../../store/calendarSlice';
-import { selectSettings } from '../../store/selectors';
+} from '../../store/slices/calendarSlice';
 import { createReconciler } from '../createReconciler';
-import { createLinkStorage } from './createLinkStorage';
 import { removeAllEvents, syncEvents } from './calendarRuns';
+import { createLinkStorage } from './createLinkStorage';
 import { selectDesiredCalendar } from './selectDesiredCalendar';
 
 const SETTING_NAMES = ['calendarSync', 'calendarId', 'showMedicationNames'];

@@ -3,7 +3,7 @@ import isEqual from 'lodash/isEqual';
 import mapValues from 'lodash/mapValues';
 import pickBy from 'lodash/pickBy';
 import sortBy from 'lodash/sortBy';
-import { formatMarker } from '../../domain/calendarMarkers';
+import { formatMarker } from '../../domain/calendar/calendarMarkers';
 import { parseStoredJson } from '../storage/parseStoredJson';
 
 const KEY_PREFIX = 'calendar/links/';

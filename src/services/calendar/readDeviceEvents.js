@@ -1,5 +1,5 @@
-import { hasMarker } from '../../domain/calendarMarkers';
-import { addMinutes } from '../../domain/dates';
+import { hasMarker } from '../../domain/calendar/calendarMarkers';
+import { addMinutes } from '../../domain/time/dates';
 
 /**
  * Reads the device events that a run has to know: those of `targetId` within `range`, the event of

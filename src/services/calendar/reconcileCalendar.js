@@ -1,9 +1,12 @@
 import groupBy from 'lodash/groupBy';
 import partition from 'lodash/partition';
 import uniq from 'lodash/uniq';
-import { planCalendarChanges } from '../../domain/calendarChanges';
-import { isLinkCurrent } from '../../domain/calendarLinks';
-import { formatMarker, parseMarker } from '../../domain/calendarMarkers';
+import { planCalendarChanges } from '../../domain/calendar/calendarChanges';
+import { isLinkCurrent } from '../../domain/calendar/calendarLinks';
+import {
+  formatMarker,
+  parseMarker,
+} from '../../domain/calendar/calendarMarkers';
 import { applyCalendarChanges } from './applyCalendarChanges';
 import { readDeviceEvents } from './readDeviceEvents';
 

@@ -4,19 +4,19 @@ import { RECENT_HISTORY_DAY_COUNT } from '../../config/history';
 import {
   buildAppointmentEvent,
   buildDoseEvents,
-} from '../../domain/calendarEvents';
-import { formatMarker } from '../../domain/calendarMarkers';
-import { addDays } from '../../domain/dates';
-import {
-  selectCarePlans,
-  selectLoadingPatientIds,
-} from '../../store/carePlanSelectors';
+} from '../../domain/calendar/calendarEvents';
+import { formatMarker } from '../../domain/calendar/calendarMarkers';
+import { addDays } from '../../domain/time/dates';
 import {
   selectIsHistoryLoaded,
   selectRecord,
   selectSettings,
   selectUser,
 } from '../../store/selectors';
+import {
+  selectCarePlans,
+  selectLoadingPatientIds,
+} from '../../store/selectors/carePlanSelectors';
 
 const getAppointmentEvent = weakMapMemoize((userId, patient, appointment) =>
   buildAppointmentEvent({ userId, patient, appointment }),

@@ -1,8 +1,10 @@
 import { Mutex } from 'async-mutex';
-import { listAdministrations } from '../../domain/doseLogs';
-import { getRecentRange, listDoseWarnings } from '../../domain/doseWarnings';
-import { getDoseKey } from '../../domain/doses';
-import { selectLogsGivenAfter } from '../../store/doseSelectors';
+import { listAdministrations } from '../../domain/doses/doseLogs';
+import { getDoseKey } from '../../domain/doses/doses';
+import {
+  getRecentRange,
+  listDoseWarnings,
+} from '../../domain/doses/doseWarnings';
 import {
   selectRecord,
   selectRecords,
@@ -10,6 +12,7 @@ import {
   selectSettings,
   selectUser,
 } from '../../store/selectors';
+import { selectLogsGivenAfter } from '../../store/selectors/doseSelectors';
 
 const entityType = 'doseLog';
 const DISMISSED_KEY_LIMIT = 100;

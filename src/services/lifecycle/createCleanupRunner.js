@@ -1,4 +1,4 @@
-import { cleanupEventHandled } from '../../store/cleanupEventsSlice';
+import { cleanupEventHandled } from '../../store/slices/cleanupEventsSlice';
 import { coalesceCalls } from '../sync/coalesceCalls';
 
 /** Returns a function that emits the persisted `patientRemoved` and `signOut` events in order. */

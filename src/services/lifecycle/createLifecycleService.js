@@ -1,6 +1,6 @@
 import { selectSessionStatus } from '../../store/selectors';
-import { sessionStatusChanged } from '../../store/sessionSlice';
-import { connectivityChanged } from '../../store/syncSlice';
+import { sessionStatusChanged } from '../../store/slices/sessionSlice';
+import { connectivityChanged } from '../../store/slices/syncSlice';
 
 const POLL_INTERVAL_MILLISECONDS = 5000;
 

@@ -4,9 +4,9 @@ import { UserFacingError } from '../../domain/errors';
 import {
   isLatestScheduleAsNeeded,
   planScheduleEdit,
-} from '../../domain/medicationEdits';
-import { listCurrentHolds } from '../../domain/medications';
-import { toLocalDate } from '../../domain/timeZones';
+} from '../../domain/medications/medicationEdits';
+import { listCurrentHolds } from '../../domain/medications/medications';
+import { toLocalDate } from '../../domain/time/timeZones';
 import {
   selectRecord,
   selectRecords,

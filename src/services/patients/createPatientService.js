@@ -1,5 +1,5 @@
 import * as patientsApi from '../../api/patientsApi';
-import { patientOpened } from '../../store/patientsSlice';
+import { patientOpened } from '../../store/slices/patientsSlice';
 
 /** Creates the service that adds, opens and deletes patients. */
 export function createPatientService({

@@ -1,7 +1,7 @@
 import { isRefusal } from '../../api/ApiError';
 import * as teamApi from '../../api/teamApi';
-import { invitationAnswered } from '../../store/patientsSlice';
 import { selectPatientSyncState, selectUser } from '../../store/selectors';
+import { invitationAnswered } from '../../store/slices/patientsSlice';
 
 /** Creates the service for invitations and memberships. All of its actions need a connection. */
 export function createTeamService({

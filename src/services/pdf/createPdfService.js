@@ -1,6 +1,6 @@
 import { UserFacingError } from '../../domain/errors';
 import { renderSummaryHtml } from '../../domain/summary/renderSummaryHtml';
-import { selectSummary } from '../../store/summarySelectors';
+import { selectSummary } from '../../store/selectors/summarySelectors';
 
 /** Creates the service that renders a patient's summary on the phone and shares it. */
 export function createPdfService({

@@ -1,6 +1,6 @@
 import { Mutex } from 'async-mutex';
 import omit from 'lodash/omit';
-import { photoFilesChanged } from '../../store/photosSlice';
+import { photoFilesChanged } from '../../store/slices/photosSlice';
 import { parseStoredJson } from '../storage/parseStoredJson';
 
 const INDEX_KEY = 'photos/files';

@@ -1,12 +1,12 @@
 import { v4 as createUuid } from 'uuid';
 import { LIMITS } from '../../config/limits';
 import { UserFacingError } from '../../domain/errors';
+import { selectPatients } from '../../store/selectors';
 import {
   selectAllPhotos,
   selectMedicationPhotos,
-} from '../../store/photoSelectors';
-import { photoFailureCleared } from '../../store/photosSlice';
-import { selectPatients } from '../../store/selectors';
+} from '../../store/selectors/photoSelectors';
+import { photoFailureCleared } from '../../store/slices/photosSlice';
 import { StorageError } from '../storage/StorageError';
 import { createPhotoFiles } from './createPhotoFiles';
 import { createPhotoTransfers } from './createPhotoTransfers';

@@ -1,10 +1,13 @@
 import { downloadPhoto, uploadPhoto } from '../../api/photos';
-import { selectAllPhotos, selectPhotoStatus } from '../../store/photoSelectors';
+import { selectIsSignedIn, selectRecord } from '../../store/selectors';
+import {
+  selectAllPhotos,
+  selectPhotoStatus,
+} from '../../store/selectors/photoSelectors';
 import {
   photoFailureCleared,
   photoTransferFailed,
-} from '../../store/photosSlice';
-import { selectIsSignedIn, selectRecord } from '../../store/selectors';
+} from '../../store/slices/photosSlice';
 import { coalesceCalls } from '../sync/coalesceCalls';
 
 const MAXIMUM_DELAY_POLL_COUNT = 60;

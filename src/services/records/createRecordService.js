@@ -1,12 +1,12 @@
 import { v4 as createUuid } from 'uuid';
 import { UserFacingError } from '../../domain/errors';
-import { getUpdateFields } from '../../domain/mutations';
-import { mutationQueued } from '../../store/queueSlice';
+import { getUpdateFields } from '../../domain/records/mutations';
 import {
   selectPatientSyncState,
   selectPendingMutations,
   selectUser,
 } from '../../store/selectors';
+import { mutationQueued } from '../../store/slices/queueSlice';
 
 /** Creates the service for local writes. Each resolves once its mutation is in storage. */
 export function createRecordService({

@@ -1,11 +1,11 @@
-import { addMinutes } from '../../domain/dates';
-import { planReminders } from '../../domain/reminders';
+import { planReminders } from '../../domain/calendar/reminders';
+import { addMinutes } from '../../domain/time/dates';
+import { selectSettings } from '../../store/selectors';
 import {
   selectCarePlans,
   selectLoadingPatientIds,
-} from '../../store/carePlanSelectors';
-import { reminderActions } from '../../store/remindersSlice';
-import { selectSettings } from '../../store/selectors';
+} from '../../store/selectors/carePlanSelectors';
+import { reminderActions } from '../../store/slices/remindersSlice';
 import { createReconciler } from '../createReconciler';
 import { parseStoredJson } from '../storage/parseStoredJson';
 import { reconcileReminders } from './reconcileReminders';

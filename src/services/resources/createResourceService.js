@@ -3,7 +3,7 @@ import {
   resourcesFailed,
   resourcesLoaded,
   resourcesRequested,
-} from '../../store/resourcesSlice';
+} from '../../store/slices/resourcesSlice';
 
 const STORAGE_KEY = 'resources/list';
 

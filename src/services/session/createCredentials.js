@@ -1,5 +1,5 @@
 import { selectUser } from '../../store/selectors';
-import { sessionStatusChanged } from '../../store/sessionSlice';
+import { sessionStatusChanged } from '../../store/slices/sessionSlice';
 
 /** Holds the session token, which stays out of the Redux state. */
 export function createCredentials({

@@ -5,8 +5,8 @@ import {
   selectPendingMutations,
   selectUser,
 } from '../../store/selectors';
-import { signedIn, userUpdated } from '../../store/sessionSlice';
-import { accountCleared } from '../../store/sharedActions';
+import { signedIn, userUpdated } from '../../store/slices/sessionSlice';
+import { accountCleared } from '../../store/slices/sharedActions';
 import { StorageError } from '../storage/StorageError';
 
 function throwStorageError(error) {

@@ -1,4 +1,4 @@
-import { settingsUpdated } from '../../store/settingsSlice';
+import { settingsUpdated } from '../../store/slices/settingsSlice';
 
 /** Creates the service for this phone's settings. */
 export function createSettingsService({ persistence }) {

@@ -1,11 +1,11 @@
 import { Mutex } from 'async-mutex';
 import isEqual from 'lodash/isEqual';
 import { rootReducer } from '../../store/createStore';
-import { noticeAdded } from '../../store/noticesSlice';
 import { selectPatientSyncStates } from '../../store/selectors';
-import { stateRestored } from '../../store/sharedActions';
-import { StorageError } from './StorageError';
+import { noticeAdded } from '../../store/slices/noticesSlice';
+import { stateRestored } from '../../store/slices/sharedActions';
 import { CORRUPT_DOCUMENT } from './createDocumentStorage';
+import { StorageError } from './StorageError';
 import {
   FORMAT_VERSION,
   FORMAT_VERSION_KEY,

@@ -2,21 +2,21 @@ import groupBy from 'lodash/groupBy';
 import keyBy from 'lodash/keyBy';
 import min from 'lodash/min';
 import { RECENT_HISTORY_DAY_COUNT } from '../../config/history';
-import { addDays } from '../../domain/dates';
 import {
   UNDATED_SHARD_NAME,
   getMonth,
   getShardName,
   replaceRecords,
-} from '../../domain/recordShards';
-import { noticeAdded } from '../../store/noticesSlice';
-import { cacheDamaged } from '../../store/patientsSlice';
-import { shardsChanged } from '../../store/recordsReducer';
+} from '../../domain/records/recordShards';
+import { addDays } from '../../domain/time/dates';
 import {
   selectPatientSyncState,
   selectPatientSyncStates,
 } from '../../store/selectors';
-import { historyProgressed } from '../../store/syncSlice';
+import { noticeAdded } from '../../store/slices/noticesSlice';
+import { cacheDamaged } from '../../store/slices/patientsSlice';
+import { shardsChanged } from '../../store/slices/recordsReducer';
+import { historyProgressed } from '../../store/slices/syncSlice';
 import { isValidShard, parseShardKeys } from './storageFormat';
 import { CACHE_DAMAGED_NOTICE } from './storageNotices';
 

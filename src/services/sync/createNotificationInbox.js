@@ -1,8 +1,8 @@
 import { Mutex } from 'async-mutex';
 import partition from 'lodash/partition';
 import { acknowledgeNotifications } from '../../api/notificationsApi';
-import { noticeAdded } from '../../store/noticesSlice';
 import { selectPatientSyncState } from '../../store/selectors';
+import { noticeAdded } from '../../store/slices/noticesSlice';
 
 /**
  * Returns `deliverNotifications(notifications)`, which turns edit conflicts into notices, emits

@@ -1,12 +1,12 @@
 import { v4 as createUuid } from 'uuid';
 import { isMembershipError } from '../../api/ApiError';
-import { noticeAdded } from '../../store/noticesSlice';
-import { patientListed } from '../../store/patientsSlice';
 import {
   selectPatientSyncState,
   selectPendingMutations,
 } from '../../store/selectors';
-import { patientRemoved } from '../../store/sharedActions';
+import { noticeAdded } from '../../store/slices/noticesSlice';
+import { patientListed } from '../../store/slices/patientsSlice';
+import { patientRemoved } from '../../store/slices/sharedActions';
 
 /** Adds patients to this phone and removes them from it. */
 export function createPatientRegistry({

@@ -1,13 +1,13 @@
 import { v4 as createUuid } from 'uuid';
 import { pollPatients } from '../../api/patientsApi';
-import { noticeAdded } from '../../store/noticesSlice';
-import { pollReceived } from '../../store/patientsSlice';
 import {
   selectPatientSyncState,
   selectPatientSyncStates,
 } from '../../store/selectors';
-import { cacheReplaced } from '../../store/sharedActions';
-import { connectivityChanged } from '../../store/syncSlice';
+import { noticeAdded } from '../../store/slices/noticesSlice';
+import { pollReceived } from '../../store/slices/patientsSlice';
+import { cacheReplaced } from '../../store/slices/sharedActions';
+import { connectivityChanged } from '../../store/slices/syncSlice';
 import { SERVER_RESTORED_NOTICE } from '../storage/storageNotices';
 import { coalesceCalls } from './coalesceCalls';
 

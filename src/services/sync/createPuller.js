@@ -1,7 +1,7 @@
 import { isMembershipError } from '../../api/ApiError';
 import { fetchChanges } from '../../api/recordsApi';
-import { cursorMoved } from '../../store/patientsSlice';
 import { selectPatientSyncState } from '../../store/selectors';
+import { cursorMoved } from '../../store/slices/patientsSlice';
 import { coalesceCallsByKey } from './coalesceCalls';
 
 /**

@@ -1,12 +1,12 @@
 import uniq from 'lodash/uniq';
 import { isMembershipError, isRefusal } from '../../api/ApiError';
 import { sendMutation } from '../../api/recordsApi';
-import { noticeAdded } from '../../store/noticesSlice';
-import { mutationsSettled } from '../../store/queueSlice';
 import {
   selectPatientSyncState,
   selectPendingMutations,
 } from '../../store/selectors';
+import { noticeAdded } from '../../store/slices/noticesSlice';
+import { mutationsSettled } from '../../store/slices/queueSlice';
 import { coalesceCallsByKey } from './coalesceCalls';
 
 /** Returns `sendQueue()`, which sends every due mutation, one at a time for each patient. */

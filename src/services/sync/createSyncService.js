@@ -1,10 +1,10 @@
 import { ApiError } from '../../api/ApiError';
-import { noticeDismissed } from '../../store/noticesSlice';
 import {
   selectPatientSyncStates,
   selectPendingMutations,
 } from '../../store/selectors';
-import { syncCompleted } from '../../store/syncSlice';
+import { noticeDismissed } from '../../store/slices/noticesSlice';
+import { syncCompleted } from '../../store/slices/syncSlice';
 import { createNotificationInbox } from './createNotificationInbox';
 import { createPoller } from './createPoller';
 import { createPuller } from './createPuller';

@@ -3,9 +3,9 @@ import {
   describeSchedule,
   formatDose,
   formatNextDates,
-} from '../../../domain/doseFormats';
-import { formatList } from '../../../domain/text';
-import { toInstant } from '../../../domain/timeZones';
+} from '../../../domain/format/doseFormats';
+import { formatList } from '../../../domain/format/text';
+import { toInstant } from '../../../domain/time/timeZones';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useNow } from '../../../hooks/useNow';
 import { AppText } from '../../common/AppText';

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
-import { suggestMedicationNames } from '../../../domain/medicationNames';
+import { suggestMedicationNames } from '../../../domain/medications/medicationNames';
 import { ListCard } from '../../common/ListCard';
 import { ListRow } from '../../common/ListRow';
 import { TextField } from '../../forms/TextField';

@@ -1,7 +1,7 @@
 import max from 'lodash/max';
 import { useWatch } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
-import { formatDate } from '../../../domain/dateFormats';
+import { formatDate } from '../../../domain/format/dateFormats';
 import { DOSE_UNITS, getDoseParseOptions } from '../../../schemas/schedule';
 import { AppText } from '../../common/AppText';
 import { DateField } from '../../forms/DateField';

@@ -25,7 +25,7 @@ function ScheduleGroup({ index, onRemove, children }) {
           {title}
         </AppText>
         <IconButton
-          icon="trash-can-outline"
+          icon="delete-outline"
           label={`Remove schedule ${index + 1}`}
           onPress={onRemove}
         />

@@ -2,7 +2,7 @@ import xor from 'lodash/xor';
 import { useController } from 'react-hook-form';
 import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import { RADII, SPACING, TOUCH_TARGET_SIZE } from '../../../config/theme';
-import { WEEKDAY_NAMES } from '../../../domain/doseFormats';
+import { WEEKDAY_NAMES } from '../../../domain/format/doseFormats';
 import { ChoiceChip } from '../../common/ChoiceChip';
 import { Field } from '../../forms/Field';
 

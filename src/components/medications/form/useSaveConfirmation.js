@@ -1,16 +1,16 @@
-import { addDays } from '../../../domain/dates';
-import { describeSchedule } from '../../../domain/doseFormats';
+import { describeSchedule } from '../../../domain/format/doseFormats';
+import { formatList } from '../../../domain/format/text';
 import {
   hasScheduleChanges,
   planScheduleEdit,
-} from '../../../domain/medicationEdits';
-import { listCurrentSchedules } from '../../../domain/medications';
+} from '../../../domain/medications/medicationEdits';
+import { listCurrentSchedules } from '../../../domain/medications/medications';
 import {
   METHOTREXATE_INTERVAL_DAY_COUNT,
   findMethotrexateWarning,
   findSameNameMedication,
-} from '../../../domain/medicationWarnings';
-import { formatList } from '../../../domain/text';
+} from '../../../domain/medications/medicationWarnings';
+import { addDays } from '../../../domain/time/dates';
 import { useAdapters } from '../../../hooks/useAdapters';
 import { useDialogs } from '../../../hooks/useDialogs';
 import { useFormatters } from '../../../hooks/useFormatters';

@@ -1,12 +1,12 @@
 import max from 'lodash/max';
-import { addDays } from '../../../domain/dates';
 import {
   addLaterDrafts,
   addOtherDaysDraft,
   addOtherTimesDraft,
   listOtherWeekdays,
-} from '../../../domain/scheduleDrafts';
-import { listLastSchedules } from '../../../domain/schedules';
+} from '../../../domain/medications/scheduleDrafts';
+import { listLastSchedules } from '../../../domain/medications/schedules';
+import { addDays } from '../../../domain/time/dates';
 import { useDialogs } from '../../../hooks/useDialogs';
 import { useToday } from '../../../hooks/useToday';
 

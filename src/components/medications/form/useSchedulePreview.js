@@ -1,10 +1,13 @@
 import { useWatch } from 'react-hook-form';
-import { addDays } from '../../../domain/dates';
 import {
   listLogsOfDay,
   planScheduleEdit,
-} from '../../../domain/medicationEdits';
-import { hasDosesOn, listNextDates } from '../../../domain/schedules';
+} from '../../../domain/medications/medicationEdits';
+import {
+  hasDosesOn,
+  listNextDates,
+} from '../../../domain/medications/schedules';
+import { addDays } from '../../../domain/time/dates';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useRecord, useRecordsInRange } from '../../../hooks/useRecords';
 import { parseScheduleDraft } from '../../../schemas/schedule';

@@ -6,7 +6,7 @@ import {
   press,
 } from '../../../../dev/testing/renderApp';
 import { renderTrackTab } from '../../../../dev/testing/trackTab';
-import { FEVER_MESSAGE } from '../../../domain/fever';
+import { FEVER_MESSAGE } from '../../../domain/tracking/fever';
 
 const FEVER = {
   kind: 'fever',

@@ -11,7 +11,7 @@ import {
   press,
   renderApp,
 } from '../../../../dev/testing/renderApp';
-import { historyProgressed } from '../../../store/syncSlice';
+import { historyProgressed } from '../../../store/slices/syncSlice';
 
 const POLL_MILLISECONDS = 5000;
 const VISIT = {

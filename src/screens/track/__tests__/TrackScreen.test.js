@@ -8,7 +8,7 @@ import {
   press,
 } from '../../../../dev/testing/renderApp';
 import { renderTrackTab } from '../../../../dev/testing/trackTab';
-import { addMinutes } from '../../../domain/dates';
+import { addMinutes } from '../../../domain/time/dates';
 
 function createFamilyWithMood() {
   const family = createTestFamily();

@@ -11,8 +11,8 @@ import {
   createTestPhone,
 } from '../../../../dev/testing/createTestPhone';
 import { createServices } from '../../../createServices';
-import { addDays } from '../../../domain/dates';
-import { selectCalendarState } from '../../../store/calendarSlice';
+import { addDays } from '../../../domain/time/dates';
+import { selectCalendarState } from '../../../store/slices/calendarSlice';
 
 const LINK_PREFIX = 'calendar/';
 

@@ -12,7 +12,7 @@ import {
   createTestFamily,
   createTestPhone,
 } from '../../../../dev/testing/createTestPhone';
-import { selectCalendarState } from '../../../store/calendarSlice';
+import { selectCalendarState } from '../../../store/slices/calendarSlice';
 
 const MINUTES_PER_DAY = 24 * 60;
 const TONIGHT = toSamInstant('2027-01-10', '20:00');

@@ -5,7 +5,7 @@ import sortBy from 'lodash/sortBy';
 import uniq from 'lodash/uniq';
 import { toSamInstant } from '../../../../dev/testing/carePlans';
 import { createCalendarSimulation } from '../../../../dev/testing/createCalendarSimulation';
-import { addDays, addMinutes, listDates } from '../../../domain/dates';
+import { addDays, addMinutes, listDates } from '../../../domain/time/dates';
 import { selectSettings } from '../../../store/selectors';
 
 const MINUTES_PER_DAY = 24 * 60;

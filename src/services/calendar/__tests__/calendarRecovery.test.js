@@ -11,7 +11,7 @@ import {
   createTestFamily,
   createTestPhone,
 } from '../../../../dev/testing/createTestPhone';
-import { selectCalendarState } from '../../../store/calendarSlice';
+import { selectCalendarState } from '../../../store/slices/calendarSlice';
 
 // Two appointments, one of them beyond the 7-day window, and 14 dose times.
 const EVENT_COUNT = 16;

@@ -11,7 +11,7 @@ import {
   createTestFamily,
   createTestPhone,
 } from '../../../../dev/testing/createTestPhone';
-import { selectCalendarState } from '../../../store/calendarSlice';
+import { selectCalendarState } from '../../../store/slices/calendarSlice';
 
 let family;
 let deviceCalendar;

@@ -10,11 +10,11 @@ import {
 import {
   findUnansweredDuplicate,
   listAdministrations,
-} from '../../../domain/doseLogs';
+} from '../../../domain/doses/doseLogs';
 import {
   selectDoses,
   selectUnansweredDuplicates,
-} from '../../../store/doseSelectors';
+} from '../../../store/selectors/doseSelectors';
 
 const TODAY = '2027-01-10';
 const steroid = buildMedication('Dexamethasone');

@@ -10,7 +10,7 @@ import {
   buildSchedule,
   generateTestDoses,
 } from '../../../../dev/testing/doseFixtures';
-import { addMinutes } from '../../../domain/dates';
+import { addMinutes } from '../../../domain/time/dates';
 import {
   selectPendingMutations,
   selectRecord,

@@ -8,7 +8,7 @@ import {
   selectAllPhotos,
   selectPhotoStatus,
   selectUnsentPhotoCount,
-} from '../../../store/photoSelectors';
+} from '../../../store/selectors/photoSelectors';
 
 jest.useFakeTimers();
 

@@ -11,7 +11,7 @@ import {
   createTestFamily,
   createTestPhone,
 } from '../../../../dev/testing/createTestPhone';
-import { selectNotificationProblem } from '../../../store/reminderSelectors';
+import { selectNotificationProblem } from '../../../store/selectors/reminderSelectors';
 
 const TOMORROW = '2027-01-11';
 const at = time => toSamInstant(TOMORROW, time);

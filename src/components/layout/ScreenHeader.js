@@ -1,0 +1,36 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { SPACING } from '../../config/theme';
+import { AppText } from '../common/AppText';
+import { IconButton } from '../common/IconButton';
+
+/** A pushed screen's back or close button, its title and an optional `action`. */
+export function ScreenHeader({ title, action, isModal = false }) {
+  const navigation = useNavigation();
+  const insets = useSafeAreaInsets();
+  return (
+    <View style={[styles.header, { paddingTop: insets.top + SPACING.xs }]}>
+      <IconButton
+        icon={isModal ? 'close' : 'arrow-left'}
+        label={isModal ? 'Close' : 'Back'}
+        color="onSurface"
+        onPress={navigation.goBack}
+      />
+      <AppText variant="sectionTitle" numberOfLines={2} style={styles.title}>
+        {title}
+      </AppText>
+      {action}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.xs,
+    padding: SPACING.xs,
+  },
+  title: { flex: 1 },
+});

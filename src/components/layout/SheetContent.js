@@ -1,0 +1,27 @@
+import { ScrollView, StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { SPACING } from '../../config/theme';
+import { AppText } from '../common/AppText';
+import { IconTile } from '../common/IconTile';
+
+/** The scrolling content of a sheet or dialog: an optional icon tile, a title, a message, `children`. */
+export function SheetContent({ icon, tone, title, message, children }) {
+  const insets = useSafeAreaInsets();
+  return (
+    <ScrollView
+      contentContainerStyle={[
+        styles.content,
+        { paddingBottom: insets.bottom + SPACING.lg },
+      ]}
+    >
+      {icon && <IconTile icon={icon} tone={tone} size={56} />}
+      <AppText variant="sheetTitle">{title}</AppText>
+      {message ? <AppText>{message}</AppText> : null}
+      {children}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: SPACING.md, paddingHorizontal: SPACING.lg },
+});

@@ -1,0 +1,43 @@
+import { useSelector } from 'react-redux';
+import {
+  findNextAppointment,
+  listAgendaEntries,
+} from '../../domain/doses/agenda';
+import { addDays } from '../../domain/time/dates';
+import { useDoses, useHomeDoses } from '../../hooks/useDoses';
+import { useNow } from '../../hooks/useNow';
+import { usePatient } from '../../hooks/usePatient';
+import { useRecords } from '../../hooks/useRecords';
+import { useToday } from '../../hooks/useToday';
+import { selectUnansweredDuplicates } from '../../store/selectors/doseSelectors';
+import { usePatientNotices } from '../sync/usePatientNotices';
+import { useActiveFevers } from '../track/useActiveFevers';
+
+// Covers the pause of a 28-day cycle.
+const NEXT_DOSE_DAY_COUNT = 28;
+
+/** Returns what needs attention on the patient's Home, and `nextEntry`, the next agenda entry. */
+export function usePatientOverview() {
+  const patient = usePatient();
+  const now = useNow();
+  const today = useToday();
+  const doses = useDoses(
+    addDays(today, -1),
+    addDays(today, NEXT_DOSE_DAY_COUNT),
+  );
+  const nextAppointment = findNextAppointment(useRecords('appointment'), now);
+  const [nextEntry] = listAgendaEntries({
+    doses: doses.filter(({ status }) => status === 'due'),
+    appointments: nextAppointment ? [nextAppointment] : [],
+  });
+  return {
+    nextEntry,
+    hasFever: useActiveFevers().length > 0,
+    lateDoseCount: useHomeDoses().filter(({ status }) => status === 'late')
+      .length,
+    duplicateDoseCount: useSelector(
+      state => selectUnansweredDuplicates(state, patient.id).length,
+    ),
+    noticeCount: usePatientNotices().length,
+  };
+}

@@ -1,0 +1,62 @@
+import minBy from 'lodash/minBy';
+import sortBy from 'lodash/sortBy';
+import upperFirst from 'lodash/upperFirst';
+import { formatRecurrence } from '../format/doseFormats';
+import { getDayPeriod } from '../medications/holds';
+import { findDoseSchedule } from '../medications/schedules';
+import { addDays, getIsoWeekday } from '../time/dates';
+import { getCycleDayIndex } from './doses';
+
+/** Returns the Sunday on or before `date`. */
+export function getWeekStart(date) {
+  return addDays(date, -(getIsoWeekday(date) % 7));
+}
+
+/** Lists the appointments that cover any part of `date` in `timeZone`. */
+export function listAppointmentsOnDate(appointments, date, timeZone) {
+  const { startsAt, endsAt } = getDayPeriod(date, timeZone);
+  return appointments.filter(
+    ({ start, end }) => start < endsAt && end > startsAt,
+  );
+}
+
+/** Returns the appointment that is under way at `now`, else the next to begin. */
+export function findNextAppointment(appointments, now) {
+  return minBy(
+    appointments.filter(({ end }) => end > now),
+    'start',
+  );
+}
+
+/** Merges a day's doses and appointments into `{key, at, dose}` and `{key, at, appointment}` by time. */
+export function listAgendaEntries({ doses, appointments }) {
+  return sortBy(
+    [
+      ...appointments.map(appointment => ({
+        key: appointment.id,
+        at: appointment.start,
+        appointment,
+      })),
+      ...doses.map(dose => ({ key: dose.key, at: dose.scheduledAt, dose })),
+    ],
+    'at',
+  );
+}
+
+/** Returns "Day 4 of 5", "Once a week" or "Every day" for a dose, or null if no schedule has it. */
+export function describeDosePattern(dose, medication) {
+  const { scheduledDate, scheduledTime } = dose;
+  if (!scheduledTime) {
+    return 'As needed';
+  }
+  const schedule = findDoseSchedule(dose, medication);
+  if (!schedule) {
+    return null;
+  }
+  const { recurrence } = schedule;
+  if (recurrence.type === 'cycle' && recurrence.activeDayCount > 1) {
+    const dayNumber = getCycleDayIndex(recurrence, scheduledDate) + 1;
+    return `Day ${dayNumber} of ${recurrence.activeDayCount}`;
+  }
+  return upperFirst(formatRecurrence(recurrence));
+}

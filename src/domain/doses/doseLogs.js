@@ -1,0 +1,65 @@
+import sortBy from 'lodash/sortBy';
+import { toLocalDate } from '../time/timeZones';
+
+/** Returns when the dose was given, or when it was logged if it was skipped. */
+export function getLogTime(doseLog) {
+  return doseLog.givenAt ?? doseLog.loggedAt;
+}
+
+/** Returns the date of the log's dose: for an as-needed log, the day on which it was given. */
+export function getDoseDate(doseLog, timeZone) {
+  return doseLog.scheduledDate ?? toLocalDate(getLogTime(doseLog), timeZone);
+}
+
+/** Sorts logs by `(givenAt, id)`, an order on which all phones agree. */
+export function sortDoseLogs(doseLogs) {
+  return sortBy(doseLogs, [getLogTime, 'id']);
+}
+
+/**
+ * Lists the Given logs that each stand for an administration, in time order. A log that was
+ * answered with "given once" is left out for as long as the log that it duplicates exists.
+ */
+export function listAdministrations(doseLogs) {
+  const givenLogs = sortDoseLogs(
+    doseLogs.filter(log => log.status === 'given'),
+  );
+  const remainingIds = new Set(givenLogs.map(log => log.id));
+  // Latest first, so that two logs that duplicate each other leave the earlier one.
+  for (const log of [...givenLogs].reverse()) {
+    if (!log.isDuplicateConfirmed && remainingIds.has(log.duplicateOfLogId)) {
+      remainingIds.delete(log.id);
+    }
+  }
+  return givenLogs.filter(log => remainingIds.has(log.id));
+}
+
+/** Returns the log that decides a dose's status and amount. Given outranks Skipped. */
+export function findPrimaryLog(doseLogs) {
+  return listAdministrations(doseLogs)[0] ?? sortDoseLogs(doseLogs)[0];
+}
+
+/** Returns whether `doseLog` was logged as a repeat that the care team ordered. */
+function isOrderedRepeat(doseLog) {
+  return Boolean(doseLog.isDuplicateConfirmed && doseLog.duplicateOfLogId);
+}
+
+/**
+ * Returns `{doseLog, earlierLog}` for the latest administration of one dose that nobody has
+ * explained, or null. Two logs of the same ordered repeat also need an answer.
+ */
+export function findUnansweredDuplicate(doseLogs) {
+  const administrations = listAdministrations(doseLogs);
+  for (let index = administrations.length - 1; index > 0; index -= 1) {
+    const doseLog = administrations[index];
+    const earlierLog = administrations[index - 1];
+    const isSameRepeat =
+      isOrderedRepeat(doseLog) &&
+      isOrderedRepeat(earlierLog) &&
+      doseLog.duplicateOfLogId === earlierLog.duplicateOfLogId;
+    if (!doseLog.isDuplicateConfirmed || isSameRepeat) {
+      return { doseLog, earlierLog };
+    }
+  }
+  return null;
+}

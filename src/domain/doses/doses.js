@@ -1,0 +1,203 @@
+import groupBy from 'lodash/groupBy';
+import keyBy from 'lodash/keyBy';
+import sortBy from 'lodash/sortBy';
+import {
+  countDaysBetween,
+  countMinutesBetween,
+  getIsoWeekday,
+  listDates,
+} from '../time/dates';
+import { toInstant } from '../time/timeZones';
+import {
+  findPrimaryLog,
+  getDoseDate,
+  getLogTime,
+  sortDoseLogs,
+} from './doseLogs';
+
+/** An unlogged dose is late once more than this many minutes have passed. */
+export const LATE_AFTER_MINUTES = 60;
+
+/**
+ * @typedef {object} Dose
+ * @property {string} key The same on every phone; see `getDoseKey`.
+ * @property {string} medicationId
+ * @property {string} medicationName
+ * @property {string} scheduledDate For an as-needed dose, the day on which it was given.
+ * @property {?string} scheduledTime Null for an as-needed dose.
+ * @property {string} scheduledAt For an as-needed dose, when it was given.
+ * @property {number} doseAmount
+ * @property {string} doseUnit
+ * @property {'due'|'late'|'held'|'given'|'skipped'} status
+ * @property {object[]} doseLogs In time order.
+ * @property {boolean} isUnscheduled True for an as-needed log and for one that no schedule yields.
+ */
+
+/** Returns the identity of a dose, or of the dose that a log belongs to. */
+export function getDoseKey({ id, medicationId, scheduledDate, scheduledTime }) {
+  return scheduledTime
+    ? `${medicationId}/${scheduledDate}/${scheduledTime}`
+    : `${medicationId}/${id}`;
+}
+
+/** Returns the route parameters that identify `dose`. An as-needed dose is identified by its log. */
+export function getDoseReference(dose) {
+  const { medicationId, scheduledDate, scheduledTime, doseLogs } = dose;
+  const doseLogId = scheduledTime ? undefined : doseLogs[0].id;
+  return { medicationId, scheduledDate, scheduledTime, doseLogId };
+}
+
+/** Returns the route parameters of the dose that `doseLog` belongs to. */
+export function getLogReference(doseLog, timeZone) {
+  return getDoseReference(createLoggedDose({ doseLogs: [doseLog], timeZone }));
+}
+
+/** Returns the zero-based day of `date` in a cycle, which repeats in both directions. */
+export function getCycleDayIndex({ anchorDate, cycleDayCount }, date) {
+  const remainder = countDaysBetween(anchorDate, date) % cycleDayCount;
+  return (remainder + cycleDayCount) % cycleDayCount;
+}
+
+/** Returns whether `date` fits the pattern of `recurrence`, ignoring when the pattern begins. */
+export function matchesRecurrence(recurrence, date) {
+  switch (recurrence?.type) {
+    case 'daily':
+      return true;
+    case 'weekly':
+      return recurrence.weekdays.includes(getIsoWeekday(date));
+    case 'cycle':
+      return getCycleDayIndex(recurrence, date) < recurrence.activeDayCount;
+    default:
+      return false;
+  }
+}
+
+/** Returns whether `date` lies between the schedule's start and end dates, inclusive. */
+export function isScheduleInForce({ startDate, endDate }, date) {
+  return startDate <= date && (!endDate || date <= endDate);
+}
+
+/** Lists the dates from `fromDate` to `toDate` on which `schedule` has doses. */
+export function listScheduleDates(schedule, fromDate, toDate) {
+  const { startDate, endDate, recurrence } = schedule;
+  const firstDate = [fromDate, startDate, recurrence?.anchorDate ?? startDate]
+    .sort()
+    .at(-1);
+  const lastDate = endDate && endDate < toDate ? endDate : toDate;
+  return listDates(firstDate, lastDate).filter(date =>
+    matchesRecurrence(recurrence, date),
+  );
+}
+
+/** Returns a hold of the medication that covers `instant`, if there is one. */
+export function findHoldAt(medicationHolds, medicationId, instant) {
+  return medicationHolds.find(
+    hold =>
+      hold.medicationId === medicationId &&
+      hold.startsAt <= instant &&
+      (!hold.endsAt || instant < hold.endsAt),
+  );
+}
+
+/** Returns whether the dose is due or late. */
+export function isAwaitingLog(dose) {
+  return dose.status === 'due' || dose.status === 'late';
+}
+
+function listOccurrences(medication, { fromDate, toDate, timeZone }) {
+  return medication.schedules.flatMap(schedule =>
+    listScheduleDates(schedule, fromDate, toDate).flatMap(scheduledDate =>
+      schedule.times.map(scheduledTime => ({
+        medicationId: medication.id,
+        medicationName: medication.name,
+        scheduledDate,
+        scheduledTime,
+        scheduledAt: toInstant(scheduledDate, scheduledTime, timeZone),
+        doseAmount: schedule.doseAmount,
+        doseUnit: schedule.doseUnit,
+      })),
+    ),
+  );
+}
+
+function getUnloggedStatus(occurrence, { medicationHolds, now }) {
+  const { medicationId, scheduledAt } = occurrence;
+  if (findHoldAt(medicationHolds, medicationId, scheduledAt)) {
+    return 'held';
+  }
+  const isLate = countMinutesBetween(scheduledAt, now) > LATE_AFTER_MINUTES;
+  return isLate ? 'late' : 'due';
+}
+
+function createLoggedDose({ key, doseLogs, isUnscheduled, timeZone }) {
+  const log = findPrimaryLog(doseLogs);
+  return {
+    key,
+    medicationId: log.medicationId,
+    medicationName: log.medicationName,
+    scheduledDate: getDoseDate(log, timeZone),
+    scheduledTime: log.scheduledTime ?? null,
+    scheduledAt: log.scheduledTime
+      ? toInstant(log.scheduledDate, log.scheduledTime, timeZone)
+      : getLogTime(log),
+    doseAmount: log.doseAmount,
+    doseUnit: log.doseUnit,
+    status: log.status,
+    doseLogs: sortDoseLogs(doseLogs),
+    isUnscheduled,
+  };
+}
+
+/**
+ * Turns schedules, holds and logs into the doses from `fromDate` to `toDate`, inclusive, in the
+ * patient's `timeZone`. Every log of those days is in exactly one dose.
+ * @returns {Dose[]} In time order.
+ */
+export function generateDoses({
+  medications,
+  medicationHolds,
+  doseLogs,
+  timeZone,
+  fromDate,
+  toDate,
+  now,
+}) {
+  const medicationsById = keyBy(medications, 'id');
+  const logsByKey = groupBy(doseLogs, getDoseKey);
+  const occurrencesByKey = keyBy(
+    medications.flatMap(medication =>
+      listOccurrences(medication, { fromDate, toDate, timeZone }),
+    ),
+    getDoseKey,
+  );
+
+  const loggedDoses = Object.entries(logsByKey)
+    .map(([key, logs]) =>
+      createLoggedDose({
+        key,
+        doseLogs: logs,
+        isUnscheduled: !occurrencesByKey[key],
+        timeZone,
+      }),
+    )
+    .filter(dose => fromDate <= dose.scheduledDate)
+    .filter(dose => dose.scheduledDate <= toDate);
+
+  const unloggedDoses = Object.entries(occurrencesByKey)
+    .filter(([key, { medicationId, scheduledAt }]) => {
+      const { stoppedAt } = medicationsById[medicationId];
+      return !logsByKey[key] && (!stoppedAt || scheduledAt < stoppedAt);
+    })
+    .map(([key, occurrence]) => ({
+      key,
+      ...occurrence,
+      status: getUnloggedStatus(occurrence, { medicationHolds, now }),
+      doseLogs: [],
+      isUnscheduled: false,
+    }));
+
+  return sortBy(
+    [...loggedDoses, ...unloggedDoses],
+    ['scheduledAt', 'medicationName', 'key'],
+  );
+}

@@ -1,0 +1,312 @@
+import fc from 'fast-check';
+import {
+  TIME_ZONE,
+  buildAsNeededMedication,
+  buildDoseLog,
+  buildMedication,
+  buildSchedule,
+  generateTestDoses,
+  parseLocalTime,
+} from '../../../../dev/testing/doseFixtures';
+import { listAsNeededDoses } from '../../doses/homeDoses';
+import { addDays } from '../../time/dates';
+import { listRestartSchedules, planScheduleEdit } from '../medicationEdits';
+import { findScheduleConflict } from '../schedules';
+
+const MONDAY = '2027-01-11';
+const TUESDAY = '2027-01-12';
+const WEDNESDAY = '2027-01-13';
+
+/** Edits `medication` on Tuesday. `listDoses(date)` then gives lines such as "08:00 3 given". */
+function editOnTuesday(medication, changes, doseLogs = []) {
+  const plan = planScheduleEdit({
+    medication,
+    schedules: [changes]
+      .flat()
+      .map(change => ({ ...medication.schedules[0], ...change })),
+    doseLogs,
+    timeZone: TIME_ZONE,
+    today: TUESDAY,
+  });
+  const listDoses = date =>
+    generateTestDoses({
+      medications: [{ ...medication, stoppedAt: null, ...plan }],
+      doseLogs,
+      fromDate: date,
+    }).map(dose => `${dose.scheduledTime} ${dose.doseAmount} ${dose.status}`);
+  return { plan, listDoses };
+}
+
+/** Edits a daily medication with `times` on Tuesday, after its first dose was given. */
+function editAfterFirstDose(times, changes) {
+  const medication = buildMedication('Dexamethasone', { times });
+  const log = buildDoseLog(medication, `${TUESDAY} ${times[0]}`);
+  return editOnTuesday(medication, changes, [log]);
+}
+
+describe('planScheduleEdit', () => {
+  test('keeps 50 mg on Monday when the amount changes to 25 mg on Tuesday', () => {
+    const medication = buildMedication('Mercaptopurine', { doseAmount: 50 });
+    const { listDoses } = editOnTuesday(medication, { doseAmount: 25 }, [
+      buildDoseLog(medication, `${MONDAY} 08:00`),
+    ]);
+    expect([MONDAY, TUESDAY].map(listDoses)).toEqual([
+      ['08:00 50 given'],
+      ['08:00 25 due'],
+    ]);
+  });
+
+  test('yields no second dose today when a given 08:00 changes to 10:00', () => {
+    const { listDoses } = editAfterFirstDose(['08:00'], { times: ['10:00'] });
+    expect([TUESDAY, WEDNESDAY].map(listDoses)).toEqual([
+      ['08:00 3 given'],
+      ['10:00 3 due'],
+    ]);
+  });
+
+  test('applies new times today when no dose is logged today', () => {
+    const { listDoses } = editOnTuesday(buildMedication('Famotidine'), {
+      times: ['10:00'],
+    });
+    expect(listDoses(TUESDAY)).toEqual(['10:00 3 due']);
+  });
+
+  test('ignores another medication’s log when it dates new times', () => {
+    const log = buildDoseLog(buildMedication('Senna'), `${TUESDAY} 08:00`);
+    const { plan } = editOnTuesday(
+      buildMedication('Famotidine'),
+      { times: ['10:00'] },
+      [log],
+    );
+    expect(plan.areNewTimesDeferred).toBe(false);
+  });
+
+  test.each([
+    [
+      'a new amount covers the unlogged dose',
+      { doseAmount: 2 },
+      ['08:00 3 given', '20:00 2 due'],
+    ],
+    [
+      'a new amount covers the unlogged dose at its old time',
+      { doseAmount: 2, times: ['09:00', '21:00'] },
+      ['08:00 3 given', '20:00 2 due'],
+    ],
+    [
+      'an extra time is left out',
+      { times: ['08:00', '14:00', '20:00'] },
+      ['08:00 3 given', '20:00 3 due'],
+    ],
+    ['a removed time is not due', { times: ['08:00'] }, ['08:00 3 given']],
+    [
+      'a change to one morning dose leaves no evening dose',
+      { doseAmount: 6, times: ['10:00'] },
+      ['08:00 3 given'],
+    ],
+    [
+      'each moved dose takes the amount of its own schedule',
+      [
+        { doseAmount: 4, times: ['09:00'] },
+        { doseAmount: 1, times: ['21:00'] },
+      ],
+      ['08:00 3 given', '20:00 1 due'],
+    ],
+  ])('after a logged dose, today %s', (_, changes, expectedDoses) => {
+    const { listDoses } = editAfterFirstDose(['08:00', '20:00'], changes);
+    expect(listDoses(TUESDAY)).toEqual(expectedDoses);
+  });
+
+  test('keeps an as-needed schedule today when times replace it after a log', () => {
+    const medication = buildAsNeededMedication('Ondansetron');
+    const { plan } = editOnTuesday(
+      medication,
+      { times: ['20:00'], recurrence: { type: 'daily' } },
+      [buildDoseLog(medication, `${TUESDAY} 07:00`)],
+    );
+    expect(plan.schedules).toMatchObject([
+      { recurrence: null, endDate: TUESDAY },
+      { times: ['20:00'], startDate: WEDNESDAY },
+    ]);
+  });
+
+  test('removes an as-needed schedule today when the timed one beside it moves', () => {
+    const medication = buildMedication(
+      'Morphine',
+      { doseAmount: 1, times: [], recurrence: null },
+      { doseAmount: 5 },
+    );
+    const { plan } = editOnTuesday(
+      medication,
+      { ...medication.schedules[1], times: ['09:00'] },
+      [buildDoseLog(medication, `${TUESDAY} 08:00`)],
+    );
+    expect(listAsNeededDoses([{ ...medication, ...plan }], TUESDAY)).toEqual(
+      [],
+    );
+  });
+
+  test('yields no second dose when a time moves back to that of an unscheduled log', () => {
+    const medication = buildMedication('Famotidine', { times: ['10:00'] });
+    const { listDoses } = editOnTuesday(medication, { times: ['08:00'] }, [
+      buildDoseLog(medication, `${TUESDAY} 08:00`),
+    ]);
+    expect(listDoses(TUESDAY)).toEqual(['08:00 3 given']);
+  });
+
+  test('keeps a cycle on its days when its amount changes', () => {
+    const medication = buildMedication('Dexamethasone', {
+      recurrence: {
+        type: 'cycle',
+        anchorDate: '2027-01-08',
+        activeDayCount: 5,
+        cycleDayCount: 28,
+      },
+    });
+    const { listDoses } = editOnTuesday(medication, { doseAmount: 2 });
+    expect([TUESDAY, WEDNESDAY, '2027-02-05'].map(listDoses)).toEqual([
+      ['08:00 2 due'],
+      [],
+      ['08:00 2 due'],
+    ]);
+  });
+
+  test('replaces a future schedule that the edit omits', () => {
+    const medication = buildMedication(
+      'Prednisone',
+      { endDate: TUESDAY },
+      { doseAmount: 1, startDate: WEDNESDAY },
+    );
+    expect(editOnTuesday(medication, {}).listDoses(WEDNESDAY)).toEqual([]);
+  });
+
+  test('returns null when only the order of times differs', () => {
+    const { plan } = editAfterFirstDose(['08:00', '20:00'], {
+      times: ['20:00', '08:00'],
+    });
+    expect(plan).toBeNull();
+  });
+
+  test('keeps one schedule when only its end date changes', () => {
+    const { plan } = editOnTuesday(buildMedication('Famotidine'), {
+      endDate: WEDNESDAY,
+    });
+    expect(plan.schedules).toEqual([buildSchedule({ endDate: WEDNESDAY })]);
+  });
+
+  test('generates no dose between a stop and the restart', () => {
+    const medication = {
+      ...buildMedication('Gabapentin', { times: ['08:00', '20:00'] }),
+      stoppedAt: parseLocalTime('2027-01-10 12:00'),
+    };
+    const { listDoses } = editOnTuesday(medication, { startDate: TUESDAY });
+    expect(['2027-01-10', MONDAY, TUESDAY].map(listDoses)).toEqual([
+      ['08:00 3 due'],
+      [],
+      ['08:00 3 due', '20:00 3 due'],
+    ]);
+  });
+});
+
+describe('planScheduleEdit with arbitrary schedules', () => {
+  const timesArbitrary = fc.subarray(
+    ['06:00', '08:00', '10:00', '14:00', '20:00', '23:00'],
+    { minLength: 1, maxLength: 3 },
+  );
+  const recurrenceArbitrary = fc.oneof(
+    fc.constant({ type: 'daily' }),
+    fc.record({
+      type: fc.constant('weekly'),
+      weekdays: fc.subarray([1, 2, 3, 4, 5, 6, 7], { minLength: 1 }),
+    }),
+    fc.record({
+      type: fc.constant('cycle'),
+      anchorDate: fc.constantFrom('2027-01-01', MONDAY, WEDNESDAY),
+      activeDayCount: fc.integer({ min: 1, max: 3 }),
+      cycleDayCount: fc.integer({ min: 3, max: 9 }),
+    }),
+  );
+  const schedulesArbitrary = fc
+    .array(
+      fc.record({
+        doseAmount: fc.integer({ min: 1, max: 3 }),
+        times: timesArbitrary,
+        recurrence: recurrenceArbitrary,
+        startDate: fc.constantFrom('2027-01-01', TUESDAY, WEDNESDAY),
+        endDate: fc.constantFrom(null, WEDNESDAY),
+      }),
+      { minLength: 1, maxLength: 2 },
+    )
+    .filter(schedules => !findScheduleConflict(schedules));
+
+  /** Calls `assertEdit` with the doses before and after an edit that follows a logged dose. */
+  function checkEdits(assertEdit) {
+    const property = fc.property(
+      schedulesArbitrary,
+      schedulesArbitrary,
+      (oldSchedules, newSchedules) => {
+        const medication = buildMedication('Dexamethasone', ...oldSchedules);
+        const [firstDose] = generateTestDoses({
+          medications: [medication],
+          fromDate: TUESDAY,
+        });
+        fc.pre(firstDose !== undefined);
+        const logs = [
+          buildDoseLog(medication, `${TUESDAY} ${firstDose.scheduledTime}`),
+        ];
+        assertEdit({
+          before: editOnTuesday(medication, oldSchedules, logs),
+          after: editOnTuesday(medication, newSchedules, logs),
+          entered: editOnTuesday(medication, newSchedules),
+        });
+      },
+    );
+    fc.assert(property, { numRuns: 150 });
+  }
+  const listDays = (edit, offsets) =>
+    offsets.map(offset => edit.listDoses(addDays(TUESDAY, offset)));
+
+  test('never changes a past day', () => {
+    checkEdits(({ before, after }) => {
+      const offsets = [-7, -3, -2, -1];
+      expect(listDays(after, offsets)).toEqual(listDays(before, offsets));
+    });
+  });
+
+  test('never adds a time to a day with a logged dose', () => {
+    checkEdits(({ before, after }) => {
+      const listTimes = edit =>
+        edit.listDoses(TUESDAY).map(line => line.slice(0, 5));
+      expect(listTimes(before)).toEqual(
+        expect.arrayContaining(listTimes(after)),
+      );
+    });
+  });
+
+  test('follows the entered schedules from tomorrow', () => {
+    checkEdits(({ after, entered }) => {
+      const offsets = [1, 2, 3, 9];
+      expect(listDays(after, offsets)).toEqual(listDays(entered, offsets));
+    });
+  });
+
+  test('never produces conflicting schedules', () => {
+    checkEdits(({ after }) => {
+      expect(findScheduleConflict(after.plan?.schedules ?? [])).toBeNull();
+    });
+  });
+});
+
+describe('listRestartSchedules', () => {
+  test('starts a schedule that is still in force today', () => {
+    expect(listRestartSchedules(buildMedication('Senna'), TUESDAY)).toEqual([
+      buildSchedule({ startDate: TUESDAY }),
+    ]);
+  });
+
+  test('keeps the length of a course that has ended', () => {
+    const medication = buildMedication('Cefalexin', { endDate: '2027-01-07' });
+    expect(listRestartSchedules(medication, TUESDAY)).toEqual([
+      buildSchedule({ startDate: TUESDAY, endDate: '2027-01-18' }),
+    ]);
+  });
+});

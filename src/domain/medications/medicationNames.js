@@ -1,0 +1,85 @@
+import deburr from 'lodash/deburr';
+import memoize from 'lodash/memoize';
+import sortBy from 'lodash/sortBy';
+import uniqBy from 'lodash/uniqBy';
+import upperFirst from 'lodash/upperFirst';
+import MEDICATION_NAMES from '../../config/medicationNames.json';
+
+// The name list has not been checked against a drug database. It only suggests spellings and
+// triggers confirmations; it never changes what a user typed.
+
+const MINIMUM_QUERY_LENGTH = 2;
+const SUGGESTION_COUNT = 4;
+
+/** Returns lowercase words and numbers separated by single spaces, without accents or punctuation. */
+const normalizeName = memoize(name =>
+  deburr(name)
+    .toLowerCase()
+    .replace(/\d+/g, ' $& ')
+    .replace(/[\s!-/:-@[-`{-~®™]+/g, ' ')
+    .trim(),
+);
+
+const TERMS = MEDICATION_NAMES.flatMap(({ name, aliases }) =>
+  [name, ...aliases].map(spelling => ({
+    genericName: name,
+    alias: spelling === name ? null : spelling,
+    // A parenthesis qualifies an alias, as in "Benadryl (US)", and is not part of it.
+    text: normalizeName(spelling.replace(/\(.*\)/, '')),
+  })),
+);
+
+function hasWords(text, words) {
+  return ` ${text} `.includes(` ${words} `);
+}
+
+/** Lists the generic names that `name` mentions. A longer term hides the terms that it contains. */
+const listGenericNames = memoize(name => {
+  const text = normalizeName(name);
+  const terms = TERMS.filter(term => hasWords(text, term.text));
+  const isHidden = term =>
+    terms.some(
+      other => other.text !== term.text && hasWords(other.text, term.text),
+    );
+  return terms.filter(term => !isHidden(term)).map(term => term.genericName);
+});
+
+/** Returns whether two names are equal or mention the same drug, such as "6-MP" and "Purixan 20 mg/mL". */
+export function isSameMedicationName(name, otherName) {
+  const otherGenericNames = listGenericNames(otherName);
+  return (
+    normalizeName(name) === normalizeName(otherName) ||
+    listGenericNames(name).some(generic => otherGenericNames.includes(generic))
+  );
+}
+
+/** Returns whether two doses or logs are of one medication, or of two entries for the same drug. */
+export function isSameDrug(dose, otherDose) {
+  return (
+    dose.medicationId === otherDose.medicationId ||
+    isSameMedicationName(dose.medicationName, otherDose.medicationName)
+  );
+}
+
+/** Returns whether `name` mentions methotrexate or one of its aliases. */
+export function isMethotrexate(name) {
+  return listGenericNames(name).includes('methotrexate');
+}
+
+/**
+ * Lists up to four `{name, alias}` whose generic name or alias has a word that starts with `query`.
+ * `alias` is null when the generic name matches.
+ */
+export function suggestMedicationNames(query) {
+  const text = normalizeName(query);
+  if (text.length < MINIMUM_QUERY_LENGTH) {
+    return [];
+  }
+  const matches = sortBy(
+    TERMS.filter(term => ` ${term.text}`.includes(` ${text}`)),
+    [term => !term.text.startsWith(text), term => term.alias !== null],
+  );
+  return uniqBy(matches, 'genericName')
+    .slice(0, SUGGESTION_COUNT)
+    .map(term => ({ name: upperFirst(term.genericName), alias: term.alias }));
+}

@@ -1,0 +1,96 @@
+import max from 'lodash/max';
+import sortBy from 'lodash/sortBy';
+import { generateDoses, isAwaitingLog } from '../doses/doses';
+import { toLocalDate } from '../time/timeZones';
+import { clipSchedules, listLastSchedules, listNextDates } from './schedules';
+
+/** How many days with doses are searched for one that is neither held nor logged. */
+const NEXT_DOSE_DAY_COUNT = 14;
+
+/** Lists the schedules that are in force on `date` or later, by start date. */
+export function listCurrentSchedules(medication, date) {
+  return sortBy(
+    medication.schedules.filter(({ endDate }) => !endDate || endDate >= date),
+    'startDate',
+  );
+}
+
+/** Lists a medication's holds that have not ended at `now`, future ones included, by start. */
+export function listOpenHolds({ medicationId, medicationHolds, now }) {
+  return sortBy(
+    medicationHolds.filter(
+      hold =>
+        hold.medicationId === medicationId &&
+        (!hold.endsAt || hold.endsAt > now),
+    ),
+    'startsAt',
+  );
+}
+
+/** Lists a medication's holds that cover `now`, by start. */
+export function listCurrentHolds({ medicationId, medicationHolds, now }) {
+  return listOpenHolds({ medicationId, medicationHolds, now }).filter(
+    hold => hold.startsAt <= now,
+  );
+}
+
+/** Returns stopped, ended (every schedule ended before today), held or active. */
+export function getMedicationStatus({
+  medication,
+  medicationHolds,
+  timeZone,
+  now,
+}) {
+  if (!medication.active) {
+    return 'stopped';
+  }
+  const today = toLocalDate(now, timeZone);
+  if (listCurrentSchedules(medication, today).length === 0) {
+    return 'ended';
+  }
+  const currentHolds = listCurrentHolds({
+    medicationId: medication.id,
+    medicationHolds,
+    now,
+  });
+  return currentHolds.length > 0 ? 'held' : 'active';
+}
+
+/** Returns the day on which a stopped or ended medication finished. */
+export function getFinishDate(medication, timeZone) {
+  return medication.stoppedAt
+    ? toLocalDate(medication.stoppedAt, timeZone)
+    : max(medication.schedules.map(schedule => schedule.endDate));
+}
+
+/**
+ * Lists the schedules that describe a medication: the current ones, or else those that ended last.
+ * A stop ends them on its day, so a medication that was stopped before it began has none.
+ */
+export function listShownSchedules(medication, { today, timeZone }) {
+  if (medication.stoppedAt) {
+    const stopDate = getFinishDate(medication, timeZone);
+    const schedules = clipSchedules(medication.schedules, null, stopDate);
+    return listLastSchedules(schedules);
+  }
+  const schedules = listCurrentSchedules(medication, today);
+  return schedules.length > 0
+    ? schedules
+    : listLastSchedules(medication.schedules);
+}
+
+/** Returns a medication's first due or late dose from today on, or undefined if none is near. */
+export function findNextDose({ medication, ...context }) {
+  const today = toLocalDate(context.now, context.timeZone);
+  const dates = listNextDates(medication.schedules, today, NEXT_DOSE_DAY_COUNT);
+  return dates
+    .flatMap(date =>
+      generateDoses({
+        ...context,
+        medications: [medication],
+        fromDate: date,
+        toDate: date,
+      }),
+    )
+    .find(isAwaitingLog);
+}

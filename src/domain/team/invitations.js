@@ -1,0 +1,29 @@
+import sortBy from 'lodash/sortBy';
+import { formatCount } from '../format/text';
+import { countMinutesBetween } from '../time/dates';
+
+const MINUTES_PER_DAY = 1440;
+
+function isInvitationExpired({ status, expiresAt }, now) {
+  return status === 'expired' || expiresAt <= now;
+}
+
+/** Returns "expires in 12 days", "expires within a day" or "expired". */
+export function describeExpiry(invitation, now) {
+  if (isInvitationExpired(invitation, now)) {
+    return 'expired';
+  }
+  const dayCount =
+    countMinutesBetween(now, invitation.expiresAt) / MINUTES_PER_DAY;
+  return dayCount < 1
+    ? 'expires within a day'
+    : `expires in ${formatCount(Math.round(dayCount), 'day')}`;
+}
+
+/** Lists the pending and the expired invitations, oldest first. */
+export function listUnansweredInvitations(invitations) {
+  return sortBy(
+    invitations.filter(({ status }) => ['pending', 'expired'].includes(status)),
+    'createdAt',
+  );
+}

@@ -1,0 +1,46 @@
+import isNil from 'lodash/isNil';
+import orderBy from 'lodash/orderBy';
+import { LIMITS } from '../../config/limits';
+import { addMinutes } from '../time/dates';
+
+export const FEVER_MESSAGE = "Fever: follow your care team's instructions";
+
+const FEVER_ALERT_MINUTES = 24 * 60;
+
+/** The fever rule, which the server repeats. Both temperatures are rounded to 0.1 °C first. */
+export function isFever({ kind, temperatureC }, feverThresholdC) {
+  if (isNil(temperatureC)) {
+    return kind === 'fever';
+  }
+  const thresholdC = feverThresholdC ?? LIMITS.maximumFeverThresholdC;
+  return Math.round(temperatureC * 10) >= Math.round(thresholdC * 10);
+}
+
+/** Returns whether `sideEffect` is a fever now, or was reported as one under a lower threshold. */
+export function isFeverEntry(sideEffect, feverThresholdC) {
+  return (
+    isFever(sideEffect, feverThresholdC) ||
+    (Boolean(sideEffect.feverReportedAt) && !sideEffect.isPending)
+  );
+}
+
+/** Returns whether the server has yet to learn of `fever`, so that nobody has been alerted. */
+export function isFeverAlertPending(fever) {
+  return Boolean(fever.isPending) && !fever.feverReportedAt;
+}
+
+/**
+ * Lists the fevers to alert of at `now`, the latest measurement first. A fever counts for 24 hours
+ * from the later of `at` and `feverReportedAt`, and for as long as its alert is pending.
+ */
+export function listActiveFevers({ sideEffects, feverThresholdC, now }) {
+  const cutoff = addMinutes(now, -FEVER_ALERT_MINUTES);
+  const activeFevers = sideEffects.filter(
+    sideEffect =>
+      (sideEffect.at > cutoff ||
+        sideEffect.feverReportedAt > cutoff ||
+        isFeverAlertPending(sideEffect)) &&
+      isFeverEntry(sideEffect, feverThresholdC),
+  );
+  return orderBy(activeFevers, ['at', 'createdAt'], ['desc', 'desc']);
+}

@@ -1,0 +1,100 @@
+import countBy from 'lodash/countBy';
+import groupBy from 'lodash/groupBy';
+import isNil from 'lodash/isNil';
+import meanBy from 'lodash/meanBy';
+import orderBy from 'lodash/orderBy';
+import round from 'lodash/round';
+import { listAdministrations } from '../doses/doseLogs';
+import { addDays } from '../time/dates';
+import { toLocalTime } from '../time/timeZones';
+import { getEntryDate, groupEntriesByDay } from './entries';
+
+/**
+ * @typedef {object} TrendPoint
+ * @property {string} date In the patient's time zone.
+ * @property {?string} time `HH:mm`, or null for a value of the whole day.
+ * @property {number} value
+ */
+
+export const MINIMUM_TREND_POINT_COUNT = 2;
+
+// With more moods than this, a line through every one of them is unreadable on a phone.
+const MAXIMUM_MOOD_POINT_COUNT = 30;
+
+/** Returns `{fromDate, toDate}` for the `dayCount` days that end with `today`. */
+export function getReportPeriod(today, dayCount) {
+  return { fromDate: addDays(today, 1 - dayCount), toDate: today };
+}
+
+/** Keeps the `entries` whose day in `timeZone` lies in the period. */
+export function filterEntriesByPeriod(entries, { fromDate, toDate }, timeZone) {
+  return entries.filter(entry => {
+    const date = getEntryDate(entry, timeZone);
+    return fromDate <= date && date <= toDate;
+  });
+}
+
+/** Returns the `TrendPoint`s of the count `name`. Zero is a point; a blank is not. */
+export function listCountPoints(bloodCounts, name) {
+  return bloodCounts
+    .filter(bloodCount => !isNil(bloodCount[name]))
+    .map(({ drawnAt, [name]: value }) => ({
+      date: drawnAt,
+      time: null,
+      value,
+    }));
+}
+
+/** Returns a `TrendPoint` for each mood or, if there are many, for each day's mean score. */
+export function listMoodPoints(moodEntries, timeZone) {
+  if (moodEntries.length > MAXIMUM_MOOD_POINT_COUNT) {
+    return groupEntriesByDay(moodEntries, timeZone).map(
+      ({ date, records }) => ({
+        date,
+        time: null,
+        value: round(meanBy(records, 'score'), 1),
+      }),
+    );
+  }
+  return moodEntries.map(entry => ({
+    date: getEntryDate(entry, timeZone),
+    time: toLocalTime(entry.at, timeZone),
+    value: entry.score,
+  }));
+}
+
+/** Returns `[{kind, count}]`, the most frequent kind first. */
+export function countSideEffects(sideEffects) {
+  const counts = Object.entries(countBy(sideEffects, 'kind')).map(
+    ([kind, count]) => ({ kind, count }),
+  );
+  return orderBy(counts, ['count', 'kind'], ['desc', 'asc']);
+}
+
+/**
+ * Counts each medication's `doses` by outcome, in order of name. A dose is not logged once it is
+ * late; one that is still due is left out. `repeatedCount` doses have several administrations.
+ */
+export function countDosesByMedication(doses, medications) {
+  const pastDoses = doses.filter(dose => dose.status !== 'due');
+  const totals = Object.entries(groupBy(pastDoses, 'medicationId')).map(
+    ([medicationId, medicationDoses]) => {
+      const counts = countBy(medicationDoses, 'status');
+      return {
+        medicationId,
+        name:
+          medications.find(({ id }) => id === medicationId)?.name ??
+          medicationDoses.at(-1).medicationName,
+        isAsNeeded: medicationDoses.every(dose => !dose.scheduledTime),
+        givenCount: counts.given ?? 0,
+        skippedCount: counts.skipped ?? 0,
+        unloggedCount: counts.late ?? 0,
+        heldCount: counts.held ?? 0,
+        repeatedCount: medicationDoses.filter(
+          dose => listAdministrations(dose.doseLogs).length > 1,
+        ).length,
+      };
+    },
+  );
+  return orderBy(totals, total => total.name.toLowerCase());
+}

@@ -1,0 +1,107 @@
+import { SignInCodeScreen } from '../screens/auth/SignInCodeScreen';
+import { SignInScreen } from '../screens/auth/SignInScreen';
+import { WelcomeScreen } from '../screens/auth/WelcomeScreen';
+import { CareTeamScreen } from '../screens/careTeam/CareTeamScreen';
+import { DeletePatientScreen } from '../screens/careTeam/DeletePatientScreen';
+import { InviteCaregiverScreen } from '../screens/careTeam/InviteCaregiverScreen';
+import { ProviderFormScreen } from '../screens/careTeam/ProviderFormScreen';
+import { DoseDetailSheet } from '../screens/doses/DoseDetailSheet';
+import { DoseLogFormSheet } from '../screens/doses/DoseLogFormSheet';
+import { DuplicateDoseSheet } from '../screens/doses/DuplicateDoseSheet';
+import { MedicationDetailScreen } from '../screens/medications/MedicationDetailScreen';
+import { MedicationFormScreen } from '../screens/medications/MedicationFormScreen';
+import { MedicationHoldSheet } from '../screens/medications/MedicationHoldSheet';
+import { PhotoViewerScreen } from '../screens/medications/PhotoViewerScreen';
+import { PatientFormScreen } from '../screens/patients/PatientFormScreen';
+import { PatientsScreen } from '../screens/patients/PatientsScreen';
+import { TimeZonePickerScreen } from '../screens/patients/TimeZonePickerScreen';
+import { ResourcesScreen } from '../screens/resources/ResourcesScreen';
+import { AppointmentFormScreen } from '../screens/schedule/AppointmentFormScreen';
+import { DisplayNameScreen } from '../screens/settings/DisplayNameScreen';
+import { PasskeysScreen } from '../screens/settings/PasskeysScreen';
+import { PrivacyScreen } from '../screens/settings/PrivacyScreen';
+import { SettingsScreen } from '../screens/settings/SettingsScreen';
+import { SummaryScreen } from '../screens/summary/SummaryScreen';
+import { SyncStatusScreen } from '../screens/sync/SyncStatusScreen';
+import { BloodCountFormScreen } from '../screens/track/BloodCountFormScreen';
+import { MoodFormSheet } from '../screens/track/MoodFormSheet';
+import { SideEffectFormScreen } from '../screens/track/SideEffectFormScreen';
+import { DashboardTabs } from './DashboardTabs';
+
+/**
+ * Every route as `{name, component, presentation, scope}`. `presentation` is screen, form or sheet.
+ * `scope` is signedOut, onboarding, account, or patient (the default), which provides `usePatient`.
+ */
+export const ROUTES = [
+  { name: 'SignIn', component: SignInScreen, scope: 'signedOut' },
+  { name: 'SignInCode', component: SignInCodeScreen, scope: 'signedOut' },
+  { name: 'Welcome', component: WelcomeScreen, scope: 'onboarding' },
+  { name: 'Patients', component: PatientsScreen, scope: 'account' },
+  {
+    name: 'PatientForm',
+    component: PatientFormScreen,
+    presentation: 'form',
+    scope: 'account',
+  },
+  { name: 'TimeZonePicker', component: TimeZonePickerScreen, scope: 'account' },
+  { name: 'CareTeam', component: CareTeamScreen },
+  {
+    name: 'InviteCaregiver',
+    component: InviteCaregiverScreen,
+    presentation: 'sheet',
+  },
+  {
+    name: 'DeletePatient',
+    component: DeletePatientScreen,
+    presentation: 'sheet',
+  },
+  { name: 'ProviderForm', component: ProviderFormScreen, presentation: 'form' },
+  { name: 'Settings', component: SettingsScreen, scope: 'account' },
+  {
+    name: 'DisplayName',
+    component: DisplayNameScreen,
+    presentation: 'sheet',
+    scope: 'account',
+  },
+  { name: 'Passkeys', component: PasskeysScreen, scope: 'account' },
+  { name: 'Privacy', component: PrivacyScreen, scope: 'account' },
+  { name: 'SyncStatus', component: SyncStatusScreen, scope: 'account' },
+  { name: 'Dashboard', component: DashboardTabs, scope: 'account' },
+  { name: 'DoseDetail', component: DoseDetailSheet, presentation: 'sheet' },
+  { name: 'DoseLogForm', component: DoseLogFormSheet, presentation: 'sheet' },
+  {
+    name: 'DuplicateDose',
+    component: DuplicateDoseSheet,
+    presentation: 'sheet',
+  },
+  {
+    name: 'AppointmentForm',
+    component: AppointmentFormScreen,
+    presentation: 'form',
+  },
+  { name: 'MedicationDetail', component: MedicationDetailScreen },
+  {
+    name: 'MedicationForm',
+    component: MedicationFormScreen,
+    presentation: 'form',
+  },
+  {
+    name: 'MedicationHold',
+    component: MedicationHoldSheet,
+    presentation: 'sheet',
+  },
+  { name: 'PhotoViewer', component: PhotoViewerScreen, presentation: 'form' },
+  { name: 'MoodForm', component: MoodFormSheet, presentation: 'sheet' },
+  {
+    name: 'SideEffectForm',
+    component: SideEffectFormScreen,
+    presentation: 'form',
+  },
+  {
+    name: 'BloodCountForm',
+    component: BloodCountFormScreen,
+    presentation: 'form',
+  },
+  { name: 'Summary', component: SummaryScreen },
+  { name: 'Resources', component: ResourcesScreen, scope: 'account' },
+].map(route => ({ presentation: 'screen', scope: 'patient', ...route }));
