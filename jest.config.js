@@ -1,25 +1,62 @@
 const preset = require('@react-native/jest-preset');
 
-/** Runs every app test as the given platform, so both `Platform.OS` branches are exercised. */
-function createProject(platform) {
+// Layers that import neither React nor React Native.
+const PLAIN_DIRECTORIES = [
+  'src/api',
+  'src/config',
+  'src/domain',
+  'src/schemas',
+];
+// Code that branches on the platform, or whose fakes reproduce one platform's behavior.
+const PLATFORM_DIRECTORIES = [
+  'src/__tests__',
+  'src/adapters',
+  'src/components/dialogs',
+  'src/components/reminders',
+  'src/services/calendar',
+  'src/services/notifications',
+  'src/services/reminders',
+];
+
+const resolvePaths = directories =>
+  directories.map(directory => `<rootDir>/${directory}/`);
+
+const commonOptions = {
+  testMatch: ['**/__tests__/**/*.test.js'],
+  transformIgnorePatterns: [
+    'node_modules/(?!(react-native[^/]*|@react-native[^/]*|@react-navigation|uuid|immer|react-redux|@reduxjs|react-error-boundary)/)',
+  ],
+};
+
+function createPlatformProject(platform, options) {
   return {
+    ...commonOptions,
     displayName: platform,
     preset: '@react-native/jest-preset',
     haste: { ...preset.haste, defaultPlatform: platform },
-    roots: ['<rootDir>/src'],
-    testMatch: ['**/__tests__/**/*.test.js'],
     setupFiles: ['react-native-gesture-handler/jestSetup', './jest.setup.js'],
     transform: {
       '\\.ttf$': '@react-native/jest-preset/jest/assetFileTransformer.js',
     },
-    transformIgnorePatterns: [
-      'node_modules/(?!(react-native[^/]*|@react-native[^/]*|@react-navigation|uuid|immer|react-redux|@reduxjs|react-error-boundary)/)',
-    ],
+    ...options,
   };
 }
 
 module.exports = {
-  projects: [createProject('ios'), createProject('android')],
+  projects: [
+    {
+      ...commonOptions,
+      displayName: 'node',
+      roots: resolvePaths(PLAIN_DIRECTORIES),
+    },
+    createPlatformProject('ios', {
+      roots: ['<rootDir>/src'],
+      testPathIgnorePatterns: resolvePaths(PLAIN_DIRECTORIES),
+    }),
+    createPlatformProject('android', {
+      roots: resolvePaths(PLATFORM_DIRECTORIES),
+    }),
+  ],
   // The first render of a test file exceeds the 5 s default on a cold transform cache.
   testTimeout: 60000,
 };
