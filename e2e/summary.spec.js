@@ -22,9 +22,7 @@ function createMedicationFields(name, schedule) {
   };
 }
 
-test('acceptance check 11: the exported PDF lists every section', async ({
-  openPhone,
-}) => {
+test('the exported PDF lists every section', async ({ openPhone }) => {
   const phone = await openPhone();
   await phone.signIn(createEmail('dana'), 'Dana');
   await phone.createPatient({ allergies: ['penicillin'] });

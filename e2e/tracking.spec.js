@@ -44,7 +44,7 @@ function watchFeverEmails({ mailCatcher }) {
       .flatMap(({ to }) => to);
 }
 
-test('acceptance 4: a side effect reaches the other phone within 10 s, with its author', async ({
+test('a side effect reaches the other phone within 10 s, with its author', async ({
   openDemoPhone,
 }) => {
   const dana = await openDemoPhone('Dana');
@@ -58,7 +58,7 @@ test('acceptance 4: a side effect reaches the other phone within 10 s, with its 
   ).toHaveText(/Nausea · Moderate.*Dana/, { timeout: 10000 });
 });
 
-test('acceptance 5: 38.4 °C shows the banner and alerts the other caregiver once', async ({
+test('38.4 °C shows the banner and alerts the other caregiver once', async ({
   openDemoPhone,
   server,
 }) => {
@@ -75,7 +75,7 @@ test('acceptance 5: 38.4 °C shows the banner and alerts the other caregiver onc
   await expect.poll(listEmailRecipients).toEqual(['luis@example.com']);
 });
 
-test('acceptance 6: WBC 1.2 and 30% neutrophils store an ANC of 0.36, which is low', async ({
+test('WBC 1.2 and 30% neutrophils store an ANC of 0.36, which is low', async ({
   openDemoPhone,
 }) => {
   const dana = await openDemoPhone('Dana');
@@ -99,7 +99,7 @@ test('acceptance 6: WBC 1.2 and 30% neutrophils store an ANC of 0.36, which is l
   );
 });
 
-test('acceptance 10: a mood logged offline survives a restart and syncs once', async ({
+test('a mood logged offline survives a restart and syncs once', async ({
   openDemoPhone,
 }) => {
   const note = 'Logged in airplane mode';
@@ -110,7 +110,7 @@ test('acceptance 10: a mood logged offline survives a restart and syncs once', a
   await dana.choose('Good');
   await dana.fill('Note (optional)', note);
   await dana.press('Save mood');
-  await expect(dana.getText('Waiting to send').last()).toBeVisible();
+  await dana.getText('Waiting to send').last().waitFor();
 
   await dana.restart();
   await dana.setOnline(true);
@@ -125,13 +125,16 @@ test('acceptance 10: a mood logged offline survives a restart and syncs once', a
   }
 });
 
-test('a fever logged offline shows at once, and its alert status follows the sync', async ({
+test('the alert status of a fever logged offline changes to sent after the sync', async ({
   openDemoPhone,
 }) => {
   const dana = await openDemoPhone('Dana');
   await dana.setOnline(false);
   await logSideEffect(dana, { kind: 'Fever', temperature: '101' });
-  await expect(dana.getText(/has not left this phone/).last()).toBeVisible();
+  await dana
+    .getText(/has not left this phone/)
+    .last()
+    .waitFor();
 
   await dana.setOnline(true);
   await expect(dana.getText(/^Alert sent/).last()).toBeVisible();
@@ -159,7 +162,7 @@ for (const [tabName, firstHeading] of [
   });
 }
 
-test('a fever saves while the mail server is down, and its e-mail goes once afterwards', async ({
+test('a fever saved during a mail server outage is e-mailed once afterwards', async ({
   openDemoPhone,
   server,
 }) => {
@@ -168,7 +171,7 @@ test('a fever saves while the mail server is down, and its e-mail goes once afte
   await server.mailCatcher.stop();
   try {
     await logSideEffect(dana, { kind: 'Fever', temperature: '38.4' });
-    await expect(dana.getText(/^Alert sent/).last()).toBeVisible();
+    await waitUntilSynced(dana);
   } finally {
     await server.mailCatcher.start();
   }

@@ -46,27 +46,41 @@ function setFeverThreshold(feverThresholdC) {
 }
 
 describe('a fever', () => {
-  test('is pushed to the other caregivers, and not to the author', async () => {
+  test('is pushed to the other caregivers only', async () => {
     await owner.createRecord(patientId, 'sideEffect', FEVER);
 
     expect(listPushes()).toMatchObject([
       { userIds: [caregiver.user.id], title: 'Fever alert for Sam' },
     ]);
+  });
+
+  test('is not e-mailed to its author', async () => {
+    await owner.createRecord(patientId, 'sideEffect', FEVER);
+
     expect(await listFeverEmails(owner)).toEqual([]);
   });
 
-  test('is e-mailed with its local time, and without the reading, note or surname', async () => {
+  test('is e-mailed with its time in the patient’s zone', async () => {
     await owner.createRecord(patientId, 'sideEffect', {
       ...FEVER,
-      note: 'Shivering',
       at: '2027-01-08T07:10:00.000Z',
     });
 
-    const [{ subject, text, html }] = await listFeverEmails(caregiver);
+    const [{ text }] = await listFeverEmails(caregiver);
 
     expect(text).toMatch(
       /fever for Sam, measured on Friday, January 8 at 2:10\sAM EST/,
     );
+  });
+
+  test('is e-mailed without the reading, note, surname or diagnosis', async () => {
+    await owner.createRecord(patientId, 'sideEffect', {
+      ...FEVER,
+      note: 'Shivering',
+    });
+
+    const [{ subject, text, html }] = await listFeverEmails(caregiver);
+
     expect(subject + text + html).not.toMatch(
       /38\.4|Shivering|Rivera|Leukemia/,
     );
@@ -98,16 +112,28 @@ describe('a fever', () => {
     expect(await countAlerts()).toEqual({ pushCount: 1, emailCount: 1 });
   });
 
-  test('alerts once when an edit causes it, and not again for a higher reading', async () => {
+  test('does not alert below the threshold', async () => {
+    await owner.createRecord(patientId, 'sideEffect', { temperatureC: 37.9 });
+
+    expect(await countAlerts()).toEqual({ pushCount: 0, emailCount: 0 });
+  });
+
+  test('alerts when an update raises temperatureC to the threshold', async () => {
     const entry = await owner.createRecord(patientId, 'sideEffect', {
       temperatureC: 37.4,
     });
-    expect(await countAlerts()).toEqual({ pushCount: 0, emailCount: 0 });
 
     await owner.send(patientId, buildUpdate('sideEffect', entry, FEVER));
+
+    expect(await countAlerts()).toEqual({ pushCount: 1, emailCount: 1 });
+  });
+
+  test('does not alert again when its note is updated', async () => {
+    const entry = await owner.createRecord(patientId, 'sideEffect', FEVER);
+
     await owner.send(
       patientId,
-      buildUpdate('sideEffect', entry, { temperatureC: 39 }),
+      buildUpdate('sideEffect', entry, { note: 'Shivering' }),
     );
 
     expect(await countAlerts()).toEqual({ pushCount: 1, emailCount: 1 });
@@ -124,7 +150,7 @@ describe('a fever', () => {
     expect(body.record.feverReportedAt).toBeNull();
   });
 
-  test('starts at the family’s lower threshold', async () => {
+  test('alerts at a lowered feverThresholdC', async () => {
     await setFeverThreshold(37.5);
 
     await owner.createRecord(patientId, 'sideEffect', { temperatureC: 37.5 });
@@ -132,7 +158,7 @@ describe('a fever', () => {
     expect(await countAlerts()).toEqual({ pushCount: 1, emailCount: 1 });
   });
 
-  test('is not raised by editing an old note after the threshold was lowered', async () => {
+  test('does not alert for a note update after feverThresholdC was lowered', async () => {
     const entry = await owner.createRecord(patientId, 'sideEffect', {
       temperatureC: 37.6,
     });
@@ -155,27 +181,32 @@ describe('while the mail server is down', () => {
     await server.dependencies.emailOutbox.deliverDueEmails();
   });
 
-  const countWaitingEmails = () =>
+  const countQueuedEmails = () =>
     server.database.models.outgoingEmail.count({ where: { patientId } });
 
-  test('the entry saves, and the scheduled job sends its e-mail once when the server is back', async () => {
+  test('the entry is stored', async () => {
     expect(await caregiver.listRecords(patientId, 'sideEffect')).toMatchObject([
       FEVER,
     ]);
-    expect(await countWaitingEmails()).toBe(1);
+  });
 
+  test('the e-mail stays in the outbox', async () => {
+    expect(await countQueuedEmails()).toBe(1);
+  });
+
+  test('the scheduled job sends the e-mail once after the mail server restarts', async () => {
     await server.mailCatcher.start();
 
-    await expect.poll(countWaitingEmails).toBe(0);
+    await expect.poll(countQueuedEmails).toBe(0);
     expect(await countAlerts()).toEqual({ pushCount: 1, emailCount: 1 });
   });
 
-  test('removing a caregiver discards the e-mail that waits for them', async () => {
+  test('removing a caregiver discards their queued e-mail', async () => {
     await owner.request(
       'DELETE',
       `/patients/${patientId}/members/${caregiver.user.id}`,
     );
 
-    expect(await countWaitingEmails()).toBe(0);
+    expect(await countQueuedEmails()).toBe(0);
   });
 });

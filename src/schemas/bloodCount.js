@@ -55,7 +55,7 @@ function isUntouched(name, { text, unit }, context) {
 
 function validateTypedCount({ text, unit }) {
   const options = getCountParseOptions(unit);
-  // A fraction per µL is valid here, because `listAmbiguousCounts` has the form ask about it.
+  // A fraction per µL is valid here, because `listAmbiguousCounts` reports it as ambiguous.
   const isFraction = parseDecimal(text, options).value % 1 > 0;
   return validateDecimal(text, {
     ...(isFraction ? {} : options),
@@ -75,7 +75,7 @@ export function validateCount(name, input, context) {
     : { value: toStoredCount(result.value, input.unit) };
 }
 
-/** Lists `{name, typedValue, unit}` for each changed count of valid `values` whose unit is in doubt. */
+/** Lists `{name, typedValue, unit}` for each changed count of valid `values` with an ambiguous unit. */
 export function listAmbiguousCounts(values, context) {
   return COUNT_NAMES.filter(name => !isUntouched(name, values[name], context))
     .map(name => ({

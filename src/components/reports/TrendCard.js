@@ -25,7 +25,7 @@ function ValueTable({ points, formatReading }) {
 
 /**
  * A trend: the latest value as `figure`, `unitLabel` and `badge`, the chart with its `legend`, and
- * on request every value as text. `formatReading(value)` words one value. Other props go to the chart.
+ * on request every value as text. `formatReading(value)` formats one value. Other props go to the chart.
  */
 export function TrendCard({
   title,

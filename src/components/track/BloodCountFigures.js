@@ -49,7 +49,7 @@ function CountFigure({ name, value, unit }) {
   );
 }
 
-/** The four counts of `bloodCount` in this phone's units, and how its ANC came about. */
+/** The four counts of `bloodCount` in this phone's units, and whether its ANC is calculated. */
 export function BloodCountFigures({ bloodCount }) {
   const units = useCountUnits();
   const { neutrophilPct, isAncCalculated } = bloodCount;

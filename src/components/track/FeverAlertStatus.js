@@ -29,7 +29,7 @@ function findAlertStatus(fevers, userId) {
     : null;
 }
 
-/** Tells the author of `fevers` whether the alert has left the phone, if there is anyone to alert. */
+/** The alert's delivery status, shown to the author of `fevers` if the team has other caregivers. */
 export function FeverAlertStatus({ fevers }) {
   const userId = useSelector(state => selectUser(state)?.id);
   const memberships = useRecords('membership');

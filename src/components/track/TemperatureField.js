@@ -8,7 +8,7 @@ import { validateTemperature } from '../../schemas/sideEffect';
 import { Banner } from '../common/Banner';
 import { NumberField } from '../forms/NumberField';
 
-/** Says before saving whether the entry raises the fever alert, where that could be a surprise. */
+/** Shows before the save whether `sideEffect` triggers a new fever alert. */
 function FeverAlertPreview({ sideEffect, context }) {
   const { name, feverThresholdC } = usePatient();
   const { record, temperatureUnit } = context;

@@ -11,14 +11,14 @@ import { isUnitAmbiguous } from '../../domain/tracking/countChecks';
 import { useDialogs } from '../../hooks/useDialogs';
 
 /**
- * Returns the questions that precede saving doubtful counts. `askCountUnit` resolves to the chosen
+ * Returns the dialogs that resolve ambiguous counts before a save. `askCountUnit` resolves to the chosen
  * unit or null, and `confirmAncAboveWbc` to a boolean.
  */
 export function useCountQuestions() {
   const { chooseOption, confirm } = useDialogs();
 
   function askCountUnit({ name, typedValue, unit }) {
-    // A unit in which the number raises no doubt comes first.
+    // The unit in which `typedValue` is unambiguous sorts first.
     const candidates = sortBy(
       [unit, getOtherCountUnit(name, unit)],
       candidate => isUnitAmbiguous({ name, typedValue, unit: candidate }),

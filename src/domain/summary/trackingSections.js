@@ -15,7 +15,7 @@ import { formatTemperatureInBothUnits } from '../tracking/temperature';
 export const MOOD_DAY_COUNT = 14;
 const MAXIMUM_MOOD_COUNT = 20;
 
-/** Returns the section of the fevers that the banner shows, or nothing if there are none. */
+/** Returns the section of the fevers that the banner shows, or no section without `fevers`. */
 export function buildFeverSections({ fevers, temperatureUnit }, format) {
   const rows = fevers.map(({ temperatureC, at, by, note }) => ({
     title: isNil(temperatureC)

@@ -16,7 +16,7 @@ const AMBIGUOUS_RANGES = {
   gramsPerLiter: { hemoglobin: value => value < 30 },
 };
 
-/** Returns whether to ask which unit `typedValue` is in. Zero is the same in both units. */
+/** Returns whether `typedValue` is plausible in the other unit. Zero is the same in both units. */
 export function isUnitAmbiguous({ name, typedValue, unit }) {
   if (!typedValue) {
     return false;

@@ -24,13 +24,13 @@ export function isFeverEntry(sideEffect, feverThresholdC) {
   );
 }
 
-/** Returns whether the server has yet to learn of `fever`, so that nobody has been alerted. */
+/** Returns whether `fever` is still in the queue, so that the server has sent no alert. */
 export function isFeverAlertPending(fever) {
   return Boolean(fever.isPending) && !fever.feverReportedAt;
 }
 
 /**
- * Lists the fevers to alert of at `now`, the latest measurement first. A fever counts for 24 hours
+ * Lists the fevers that are active at `now`, the latest measurement first. A fever is active for 24 hours
  * from the later of `at` and `feverReportedAt`, and for as long as its alert is pending.
  */
 export function listActiveFevers({ sideEffects, feverThresholdC, now }) {

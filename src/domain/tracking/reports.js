@@ -18,7 +18,7 @@ import { getEntryDate, groupEntriesByDay } from './entries';
 
 export const MINIMUM_TREND_POINT_COUNT = 2;
 
-// With more moods than this, a line through every one of them is unreadable on a phone.
+// Above this count, a point per mood is unreadable at phone width.
 const MAXIMUM_MOOD_POINT_COUNT = 30;
 
 /** Returns `{fromDate, toDate}` for the `dayCount` days that end with `today`. */
@@ -45,7 +45,7 @@ export function listCountPoints(bloodCounts, name) {
     }));
 }
 
-/** Returns a `TrendPoint` for each mood or, if there are many, for each day's mean score. */
+/** Returns a `TrendPoint` for each mood or, above the maximum count, for each day's mean score. */
 export function listMoodPoints(moodEntries, timeZone) {
   if (moodEntries.length > MAXIMUM_MOOD_POINT_COUNT) {
     return groupEntriesByDay(moodEntries, timeZone).map(

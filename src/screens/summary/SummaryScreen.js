@@ -35,7 +35,7 @@ function OfflineNotice() {
   );
 }
 
-/** What a nurse asks on a night call: the PDF's content, on screen and offline. */
+/** The patient's summary, built from cached records so that it works offline. */
 export function SummaryScreen() {
   const patient = usePatient();
   const now = useNow();

@@ -35,14 +35,14 @@ test("shows the family's fever instructions", async () => {
   expect(screen.getByText(feverInstructions)).toBeOnTheScreen();
 });
 
-test('keeps the highest reading in view after a later, lower fever', async () => {
+test('shows the highest reading after a later, lower fever', async () => {
   const family = createFamilyWithFever();
   family.addRecord('sideEffect', { ...FEVER, temperatureC: 38, at: TEST_NOW });
   await renderTrackTab(family, 'Mood');
   expect(screen.getByText(/^38.0 °C.*Highest: 38.4 °C/)).toBeOnTheScreen();
 });
 
-test("another patient's fever shows an alert that switches to that patient", async () => {
+async function renderWithFeverOfOtherPatient() {
   const family = createTestFamily();
   const patientId = family.api.addPatient({
     ownerId: family.dana.id,
@@ -58,7 +58,16 @@ test("another patient's fever shows an alert that switches to that patient", asy
     userId: family.dana.id,
   });
   await renderTrackTab(family, 'Mood');
+}
+
+test("another patient's fever does not show the current patient's banner", async () => {
+  await renderWithFeverOfOtherPatient();
+  expect(screen.getByText('Fever alert for Mateo')).toBeOnTheScreen();
   expect(screen.queryByText(FEVER_MESSAGE)).toBeNull();
+});
+
+test("the alert for another patient's fever switches to that patient", async () => {
+  await renderWithFeverOfOtherPatient();
 
   await press('Switch to Mateo');
 
@@ -77,7 +86,7 @@ test('calls the on-call provider', async () => {
   expect(JSON.stringify(adapters.systemLinks.getCalls())).toContain('555-0100');
 });
 
-test('tells the author that the alert was sent', async () => {
+test('shows the sent status to the author', async () => {
   const family = createFamilyWithFever();
   await renderTrackTab(family, 'Mood', { user: family.luis });
   expect(screen.getByText(/^Alert sent/)).toBeOnTheScreen();
@@ -88,13 +97,16 @@ test('shows no alert status to another caregiver', async () => {
   expect(screen.queryByText(/^Alert sent/)).toBeNull();
 });
 
-test('disappears 24 hours after feverReportedAt', async () => {
-  const family = createFamilyWithFever();
-  await renderTrackTab(family, 'Mood');
-  act(() => family.clock.advanceMinutes(24 * 60 - 1));
-  await advanceTime();
-  expect(screen.getByText(FEVER_MESSAGE)).toBeOnTheScreen();
-  act(() => family.clock.advanceMinutes(1));
-  await advanceTime();
-  expect(screen.queryByText(FEVER_MESSAGE)).toBeNull();
-});
+test.each([
+  [24 * 60 - 1, 1],
+  [24 * 60, 0],
+])(
+  '%s minutes after feverReportedAt, %s banners are shown',
+  async (minutes, bannerCount) => {
+    const family = createFamilyWithFever();
+    await renderTrackTab(family, 'Mood');
+    act(() => family.clock.advanceMinutes(minutes));
+    await advanceTime();
+    expect(screen.queryAllByText(FEVER_MESSAGE)).toHaveLength(bannerCount);
+  },
+);

@@ -6,7 +6,7 @@ import {
   renderApp,
 } from '../../../../dev/testing/renderApp';
 
-test("shows 10 March's counts although 3 March's were entered later", async () => {
+test('shows the counts with the latest drawnAt, regardless of creation order', async () => {
   const family = createTestFamily({ now: '2027-03-15T14:00:00.000Z' });
   family.addRecord('bloodCount', { drawnAt: '2027-03-10', anc: 1.1 });
   family.clock.advanceMinutes(5);
@@ -17,7 +17,7 @@ test("shows 10 March's counts although 3 March's were entered later", async () =
   expect(screen.queryByText('Low ANC')).toBeNull();
 });
 
-test('a later set without an ANC keeps the Low ANC chip and dates it', async () => {
+test('a later set without an ANC keeps the earlier ANC with its date and chip', async () => {
   const family = createTestFamily();
   family.addRecord('bloodCount', { drawnAt: '2027-01-05', anc: 0 });
   family.addRecord('bloodCount', { drawnAt: '2027-01-08', platelets: 40 });
@@ -34,7 +34,7 @@ test('pressing the latest counts opens their segment of Track', async () => {
   expect(screen.getByRole('radio', { name: 'Blood counts' })).toBeChecked();
 });
 
-test('pressing the latest counts again overrides a segment chosen since', async () => {
+test('pressing the latest counts again overrides a segment selected in between', async () => {
   const family = createTestFamily();
   family.addRecord('bloodCount', { drawnAt: '2027-01-08', platelets: 40 });
   await renderApp(family);

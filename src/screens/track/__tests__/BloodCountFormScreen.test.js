@@ -92,7 +92,7 @@ describe('ANC 360 in ×10³/µL', () => {
     expect(phone.listRecords('bloodCount')).toMatchObject([{ anc }]);
   });
 
-  test('is not saved when the question is dismissed', async () => {
+  test('is not saved when the unit dialog is dismissed', async () => {
     const phone = await submitAmbiguousAnc();
     fireEvent.press(screen.getAllByRole('button', { name: 'Close' }).at(-1));
     await advanceTime(1200);
@@ -100,7 +100,7 @@ describe('ANC 360 in ×10³/µL', () => {
     expect(phone.listRecords('bloodCount')).toEqual([]);
   });
 
-  test('makes the chosen unit the default of that field alone', async () => {
+  test('makes the chosen unit the default of that field only', async () => {
     await submitAmbiguousAnc();
     await press(/^360 per µL/);
     await press('Add counts');
@@ -113,7 +113,7 @@ describe('ANC 360 in ×10³/µL', () => {
   });
 });
 
-test('calculates the ANC from the WBC in the unit that the answer chose', async () => {
+test('calculates the ANC from the WBC in the unit selected in the dialog', async () => {
   const phone = await openNewForm();
   await fill('WBC', '1200');
   await fill('Neutrophils', '30');
@@ -137,7 +137,7 @@ test.each([
   expect(phone.listRecords('bloodCount')).toHaveLength(count);
 });
 
-test('an edit asks nothing about untouched counts and leaves them as stored', async () => {
+test('an edit keeps unchanged counts without a unit dialog', async () => {
   const family = createTestFamily();
   const counts = { wbc: 60.125, anc: 70, platelets: 1200 };
   family.addRecord('bloodCount', { drawnAt: '2027-01-08', ...counts });

@@ -28,13 +28,13 @@ test.each([
   ['Nausea', '38,4'],
   ['Nausea', '100.4'],
   ['Fever', ''],
-])('%s with "%s" raises the banner on Track', async (kind, temperature) => {
+])('%s with "%s" shows the banner on Track', async (kind, temperature) => {
   await fillNewForm({ kind, temperature });
   await press('Save side effect');
   expect(screen.getByText(BANNER_TITLE)).toBeOnTheScreen();
 });
 
-test('"100.3" is saved and raises no banner', async () => {
+test('"100.3" is saved without a banner', async () => {
   await fillNewForm({ kind: 'Fever', temperature: '100.3' });
   await press('Save side effect');
   expect(screen.getByText('37.9 °C (100.3 °F)')).toBeOnTheScreen();
@@ -52,21 +52,21 @@ test('"50" is refused with both valid ranges', async () => {
   expect(phone.listRecords('sideEffect')).toEqual([]);
 });
 
-test('says before saving that kind fever below the threshold raises no alert', async () => {
+test('previews that kind fever below the threshold triggers no alert', async () => {
   await fillNewForm({ kind: 'Fever', temperature: '37.6' });
   expect(
     screen.getByText(/^The fever alert starts at 38.0 °C/),
   ).toBeOnTheScreen();
 });
 
-test("the family's lower threshold raises the banner", async () => {
+test('a reading at a lowered feverThresholdC shows the banner', async () => {
   const family = createTestFamily({ patientFields: { feverThresholdC: 37.5 } });
   await fillNewForm({ family, kind: 'Fatigue', temperature: '37.6' });
   await press('Save side effect');
   expect(screen.getByText(BANNER_TITLE)).toBeOnTheScreen();
 });
 
-test('a fever saved offline says that the alert has not been sent', async () => {
+test('a fever saved offline shows the pending alert status', async () => {
   const family = createTestFamily();
   await fillNewForm({ family, kind: 'Fever', temperature: '38.4' });
   family.api.setOnline(false);
@@ -74,7 +74,7 @@ test('a fever saved offline says that the alert has not been sent', async () => 
   expect(screen.getByText(/has not left this phone yet/)).toBeOnTheScreen();
 });
 
-test('an edit that turns an entry into a fever raises the banner', async () => {
+test('an edit that adds a fever temperature shows the banner', async () => {
   const family = createTestFamily();
   family.addRecord('sideEffect', { kind: 'pain', severity: 1, at: TEST_NOW });
   await renderTrackTab(family, 'Side effects');

@@ -52,12 +52,17 @@ test('keeps the segment after a visit to another tab', async () => {
   expect(screen.getByRole('radio', { name: 'Blood counts' })).toBeChecked();
 });
 
-test('saves a mood at the current time, with a haptic', async () => {
+test('saves a mood at the current time', async () => {
   const phone = await renderTrackTab(createTestFamily(), 'Mood');
   await saveMood('Good');
   expect(phone.listRecords('moodEntry')).toMatchObject([
     { score: 4, note: null, at: TEST_NOW },
   ]);
+});
+
+test('a save triggers the success haptic', async () => {
+  const phone = await renderTrackTab(createTestFamily(), 'Mood');
+  await saveMood('Good');
   expect(phone.adapters.hapticFeedback.getCalls()).toContainEqual({
     method: 'notifySuccess',
   });
@@ -109,14 +114,20 @@ test('an edit changes the entry and keeps its author and time', async () => {
   ]);
 });
 
-test.each([
-  ['Delete', 0],
-  ['Cancel', 1],
-])('answering %s to the deletion leaves %s entries', async (answer, count) => {
-  const phone = await renderTrackTab(createFamilyWithMood(), 'Mood');
+test('the delete confirmation describes the entry', async () => {
+  await renderTrackTab(createFamilyWithMood(), 'Mood');
   await press(/^Edit or delete/);
   await press('Delete');
   expect(screen.getByText(/^Low · Yesterday, 10:30 PM\./)).toBeOnTheScreen();
+});
+
+test.each([
+  ['Delete', 0],
+  ['Cancel', 1],
+])('%s in the delete confirmation leaves %s entries', async (answer, count) => {
+  const phone = await renderTrackTab(createFamilyWithMood(), 'Mood');
+  await press(/^Edit or delete/);
+  await press('Delete');
   await press(answer);
   expect(phone.listRecords('moodEntry')).toHaveLength(count);
 });
@@ -133,16 +144,25 @@ test("shows the server's refusal of an entry above the list", async () => {
   expect(screen.getByText(/Check the time\./)).toBeOnTheScreen();
 });
 
-test('reads a long history one page at a time', async () => {
-  const family = createTestFamily();
-  for (let index = 0; index < 120; index += 1) {
-    const at = addMinutes(TEST_NOW, -index * 24 * 60);
-    family.addRecord('moodEntry', { score: 3, at });
-  }
-  await renderTrackTab(family, 'Mood');
+describe('with 120 entries', () => {
   const getList = () => screen.UNSAFE_getByType(FlatList);
-  expect(getList().props.data).toHaveLength(50);
-  fireEvent(getList(), 'endReached');
-  await advanceTime();
-  expect(getList().props.data).toHaveLength(100);
+
+  beforeEach(async () => {
+    const family = createTestFamily();
+    for (let index = 0; index < 120; index += 1) {
+      const at = addMinutes(TEST_NOW, -index * 24 * 60);
+      family.addRecord('moodEntry', { score: 3, at });
+    }
+    await renderTrackTab(family, 'Mood');
+  });
+
+  test('lists the first page of 50', () => {
+    expect(getList().props.data).toHaveLength(50);
+  });
+
+  test('appends a page at the end of the list', async () => {
+    fireEvent(getList(), 'endReached');
+    await advanceTime();
+    expect(getList().props.data).toHaveLength(100);
+  });
 });

@@ -24,7 +24,7 @@ test('the rendered file is passed to the share sheet', async () => {
   ]);
 });
 
-test('markup in a note is escaped and non-Latin letters are unchanged', async () => {
+test('markup in a note is escaped and non-Latin characters are unchanged', async () => {
   const family = createTestFamily();
   family.addRecord('moodEntry', {
     score: 4,
