@@ -1,4 +1,4 @@
-/** Input limits. The server enforces the same values; `validationCases.json` tests both. */
+/** Input limits. The server enforces the same values; `rule-cases/recordValidation.json` tests both. */
 export const LIMITS = {
   displayNameLength: 60,
   nameLength: 200,

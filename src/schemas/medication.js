@@ -4,7 +4,7 @@ import { LIMITS } from '../config/limits';
 import { formatClockTime, formatShortDate } from '../domain/format/dateFormats';
 import { listRestartSchedules } from '../domain/medications/medicationEdits';
 import { listCurrentSchedules } from '../domain/medications/medications';
-import { findScheduleConflict } from '../domain/medications/schedules';
+import { findScheduleCollision } from '../domain/medications/scheduleCollisions';
 import { createOptionalTextSchema, createRequiredTextSchema } from './fields';
 import {
   createEmptyDraft,
@@ -26,7 +26,7 @@ export function getMinimumDate({ mode, today }) {
   return mode === 'create' ? undefined : today;
 }
 
-function describeConflict({ type, date, time }, context) {
+function describeCollision({ type, date, time }, context) {
   if (type === 'asNeededOverlap') {
     return ['frequency', 'Another as-needed schedule covers these days.'];
   }
@@ -61,11 +61,11 @@ function createSchedulesSchema(context) {
         }
         return schedule;
       });
-      const conflict =
+      const collision =
         schedules.every(Boolean) &&
-        findScheduleConflict(schedules, minimumDate);
-      if (conflict) {
-        addMessage(conflict.index, describeConflict(conflict, context));
+        findScheduleCollision(schedules, minimumDate);
+      if (collision) {
+        addMessage(collision.index, describeCollision(collision, context));
       }
       return schedules;
     });

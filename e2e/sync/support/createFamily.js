@@ -4,7 +4,7 @@ import { afterAll, beforeAll, expect, onTestFinished } from 'vitest';
 import { createFakeClock } from '../../../dev/fakes/clock';
 import { createSimulatedPhone } from '../../../dev/testing/createSimulatedPhone';
 import { startDevelopmentServer } from '../../../server/dev/startDevelopmentServer.js';
-import validationCases from '../../../server/tests/validationCases.json';
+import validRecords from '../../../rule-cases/validRecords.json';
 import { selectInvitations, selectUser } from '../../../src/store/selectors';
 
 const sendHttpRequest = axios.getAdapter('http');
@@ -67,7 +67,6 @@ export async function createFamily(server, displayNames = ['Dana', 'Luis']) {
   );
   const [owner, ...caregivers] = phones;
   const patientId = randomUUID();
-  const { validRecords } = validationCases;
 
   async function addCaregiver(phone, email = phone.user.email) {
     await owner.services.team.inviteCaregiver({ patientId, email });

@@ -1,4 +1,4 @@
-/** Input limits. The app enforces the same values; `tests/validationCases.json` tests both. */
+/** Input limits. The app enforces the same values; `rule-cases/recordValidation.json` tests both. */
 export const LIMITS = {
   jsonBodyBytes: 256 * 1024,
   photoBytes: 5 * 1024 * 1024,

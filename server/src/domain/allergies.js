@@ -3,13 +3,12 @@ export function changeAllergies(
   allergies,
   { addAllergies = [], removeAllergies = [] },
 ) {
-  const allergiesByKey = new Map(
-    allergies.map(allergy => [allergy.toLowerCase(), allergy]),
+  const removedKeys = removeAllergies.map(allergy => allergy.toLowerCase());
+  const keptAllergies = allergies.filter(
+    allergy => !removedKeys.includes(allergy.toLowerCase()),
   );
-  for (const allergy of removeAllergies) {
-    allergiesByKey.delete(allergy.toLowerCase());
-  }
-  for (const allergy of addAllergies) {
+  const allergiesByKey = new Map();
+  for (const allergy of [...keptAllergies, ...addAllergies]) {
     if (!allergiesByKey.has(allergy.toLowerCase())) {
       allergiesByKey.set(allergy.toLowerCase(), allergy);
     }

@@ -1,12 +1,13 @@
 import { LIMITS } from '../config/limits.js';
-import { findScheduleCollision } from '../domain/schedules.js';
+import { findScheduleCollision } from '../domain/scheduleCollisions.js';
 import { addDays } from '../domain/time.js';
 import { ENTITY_TYPES } from './entityTypes.js';
 import { convertZodError, createFieldError } from './inputErrors.js';
 
 const COLLISION_MESSAGES = {
-  repeatedTime: 'Two schedules have a dose at the same time on the same day.',
+  sameTime: 'Two schedules have a dose at the same time on the same day.',
   tooManyTimes: `A day can have at most ${LIMITS.dailyTimeCount} times.`,
+  asNeededOverlap: 'Two as-needed schedules cover the same day.',
 };
 
 function requireCondition(isSatisfied, field, message) {
@@ -31,7 +32,11 @@ const RECORD_RULES = {
   },
   medication({ schedules }) {
     const collision = findScheduleCollision(schedules);
-    requireCondition(!collision, 'schedules', COLLISION_MESSAGES[collision]);
+    requireCondition(
+      !collision,
+      'schedules',
+      COLLISION_MESSAGES[collision?.type],
+    );
   },
   medicationHold({ startsAt, endsAt }) {
     requireCondition(

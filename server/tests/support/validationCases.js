@@ -1,9 +1,12 @@
 import { readFileSync } from 'node:fs';
 
-export const { validRecords, cases, feverCases, duplicateDoseCases } =
-  JSON.parse(
-    readFileSync(new URL('../validationCases.json', import.meta.url), 'utf8'),
-  );
+/** Returns the table `rule-cases/<name>.json`, which the app's tests also run. */
+export function readRuleCases(name) {
+  const url = new URL(`../../../rule-cases/${name}.json`, import.meta.url);
+  return JSON.parse(readFileSync(url, 'utf8'));
+}
+
+export const validRecords = readRuleCases('validRecords');
 
 /** The smallest byte sequence that the photo route accepts as a JPEG. */
 export const JPEG_BYTES = Buffer.from([

@@ -71,7 +71,7 @@ export function joinAdjacentSchedules(schedules) {
   return joinedSchedules;
 }
 
-/** Lists the schedules that end last. A schedule without an end date outlasts all others. */
+/** Lists the schedules that end last. A null `endDate` sorts last. */
 export function listLastSchedules(schedules) {
   const getEnd = schedule => schedule.endDate ?? LIMITS.maximumDate;
   const lastEnd = max(schedules.map(getEnd));
@@ -112,7 +112,7 @@ export function listNextDates(schedules, fromDate, count) {
 /**
  * Lists `{date, index}`, by date, for the days with doses of each of `schedules`. From `fromDate`
  * and from each later start, it covers one repetition of the combined pattern (ten years at most)
- * and a further week, which includes every way in which the schedules can meet.
+ * and a further week, which includes every combination of the schedules' days.
  */
 export function listPatternDays(schedules, fromDate) {
   const period = schedules
@@ -145,39 +145,4 @@ export function listPatternDays(schedules, fromDate) {
     );
   });
   return sortBy(days, 'date', 'index');
-}
-
-function findAsNeededOverlap(schedules) {
-  const index = schedules.findIndex(
-    (schedule, scheduleIndex) =>
-      !schedule.recurrence &&
-      clipSchedules(
-        schedules.slice(0, scheduleIndex).filter(other => !other.recurrence),
-        schedule.startDate,
-        schedule.endDate,
-      ).length > 0,
-  );
-  return index === -1 ? null : { type: 'asNeededOverlap', index };
-}
-
-/**
- * Returns the first conflict among `schedules` from `fromDate` on, or null. `type` is sameTime
- * (with `date` and `time`), tooManyTimes (with `date`) or asNeededOverlap. `index` is the later of
- * the schedules involved.
- */
-export function findScheduleConflict(schedules, fromDate) {
-  const timesByDate = new Map();
-  for (const { date, index } of listPatternDays(schedules, fromDate)) {
-    const earlierTimes = timesByDate.get(date) ?? [];
-    const { times } = schedules[index];
-    const time = times.find(candidate => earlierTimes.includes(candidate));
-    if (time) {
-      return { type: 'sameTime', index, date, time };
-    }
-    if (earlierTimes.length + times.length > LIMITS.dailyTimeCount) {
-      return { type: 'tooManyTimes', index, date };
-    }
-    timesByDate.set(date, [...earlierTimes, ...times]);
-  }
-  return findAsNeededOverlap(schedules);
 }

@@ -1,7 +1,5 @@
-import {
-  cases,
-  validRecords,
-} from '../../../server/tests/validationCases.json';
+import validationCases from '../../../rule-cases/recordValidation.json';
+import validRecords from '../../../rule-cases/validRecords.json';
 import {
   createAppointmentFormSchema,
   toAppointmentFormValues,
@@ -19,12 +17,11 @@ function parseAppointment(overrides) {
   );
 }
 
-test.each(cases.filter(({ entityType }) => entityType === 'appointment'))(
-  '$title, as the server does',
-  ({ fields, isValid }) => {
-    expect(parseAppointment(fields).success).toBe(isValid);
-  },
-);
+test.each(
+  validationCases.filter(({ entityType }) => entityType === 'appointment'),
+)('$title, as the server does', ({ fields, isValid }) => {
+  expect(parseAppointment(fields).success).toBe(isValid);
+});
 
 test('an unchanged form yields the stored fields', () => {
   expect(parseAppointment().data).toEqual(validRecords.appointment);

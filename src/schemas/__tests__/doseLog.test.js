@@ -1,7 +1,5 @@
-import {
-  cases,
-  validRecords,
-} from '../../../server/tests/validationCases.json';
+import validationCases from '../../../rule-cases/recordValidation.json';
+import validRecords from '../../../rule-cases/validRecords.json';
 import { createDoseLogFormSchema } from '../doseLog';
 
 const NOW = '2027-01-10T14:41:00.000Z';
@@ -17,7 +15,7 @@ function parseLog(values, context) {
 }
 
 // The other fields are copied from the dose, not entered.
-const formCases = cases.filter(
+const formCases = validationCases.filter(
   ({ entityType, fields }) =>
     entityType === 'doseLog' &&
     ['givenAt', 'administrationOutcome', 'note'].some(name => name in fields),

@@ -1,5 +1,6 @@
 import isMatch from 'lodash/isMatch';
-import validationCases from '../../../server/tests/validationCases.json';
+import validationCases from '../../../rule-cases/recordValidation.json';
+import validRecords from '../../../rule-cases/validRecords.json';
 import { resolveCountUnits } from '../../domain/tracking/bloodCounts';
 import {
   createBloodCountFormSchema,
@@ -23,14 +24,14 @@ describe.each([
   ['sideEffect', createSideEffectFormSchema, toSideEffectFormValues],
   ['bloodCount', createBloodCountFormSchema, toBloodCountFormValues],
 ])('the %s form', (entityType, createSchema, toFormValues) => {
-  const cases = validationCases.cases.filter(
+  const cases = validationCases.filter(
     validationCase => validationCase.entityType === entityType,
   );
 
   // Invalid fields are either refused or cleaned; in neither case are they the form's output.
   test.each(cases)('$title', ({ fields: overrides, isValid }) => {
     const fields = {
-      ...validationCases.validRecords[entityType],
+      ...validRecords[entityType],
       ...overrides,
     };
     const { data } = createSchema(CONTEXT).safeParse(

@@ -2,10 +2,8 @@ import {
   buildMedication,
   buildSchedule,
 } from '../../../dev/testing/doseFixtures';
-import {
-  cases,
-  validRecords,
-} from '../../../server/tests/validationCases.json';
+import validationCases from '../../../rule-cases/recordValidation.json';
+import validRecords from '../../../rule-cases/validRecords.json';
 import {
   createMedicationFormSchema,
   toMedicationFormValues,
@@ -18,7 +16,7 @@ import {
 const CONTEXT = { mode: 'edit', today: '2027-01-01', uses24HourClock: false };
 
 const listCases = entityType =>
-  cases.filter(row => row.entityType === entityType);
+  validationCases.filter(row => row.entityType === entityType);
 
 function parseMedication(medication, draftChanges) {
   const values = toMedicationFormValues(medication, CONTEXT);

@@ -1,5 +1,6 @@
 import isEqual from 'lodash/isEqual';
-import validationCases from '../../../server/tests/validationCases.json';
+import validationCases from '../../../rule-cases/recordValidation.json';
+import validRecords from '../../../rule-cases/validRecords.json';
 import {
   createPatientDeletionFormSchema,
   createPatientFormSchema,
@@ -11,7 +12,7 @@ const context = {
   now: '2027-01-11T02:00:00.000Z',
   timeZone: 'America/New_York',
 };
-const validPatient = validationCases.validRecords.patient;
+const validPatient = validRecords.patient;
 
 function parseForm(values) {
   return createPatientFormSchema(context).safeParse({
@@ -23,7 +24,7 @@ function parseForm(values) {
 describe('createPatientFormSchema', () => {
   // The form may repair a record that the server rejects, but never outputs it unchanged.
   test.each(
-    validationCases.cases.filter(({ entityType }) => entityType === 'patient'),
+    validationCases.filter(({ entityType }) => entityType === 'patient'),
   )('$title', ({ fields, isValid }) => {
     const patient = { ...validPatient, ...fields };
     const { data } = parseForm(toPatientFormValues(patient, context));

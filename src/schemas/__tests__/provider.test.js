@@ -1,4 +1,5 @@
-import validationCases from '../../../server/tests/validationCases.json';
+import validationCases from '../../../rule-cases/recordValidation.json';
+import validRecords from '../../../rule-cases/validRecords.json';
 import { createProviderFormSchema, toProviderFormValues } from '../provider';
 
 function parseProvider(provider) {
@@ -6,9 +7,9 @@ function parseProvider(provider) {
 }
 
 test.each(
-  validationCases.cases.filter(({ entityType }) => entityType === 'provider'),
+  validationCases.filter(({ entityType }) => entityType === 'provider'),
 )('$title', ({ fields, isValid }) => {
-  const provider = { ...validationCases.validRecords.provider, ...fields };
+  const provider = { ...validRecords.provider, ...fields };
   expect(parseProvider(provider).data).toEqual(isValid ? provider : undefined);
 });
 

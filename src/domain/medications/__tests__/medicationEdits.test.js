@@ -11,7 +11,7 @@ import {
 import { listAsNeededDoses } from '../../doses/homeDoses';
 import { addDays } from '../../time/dates';
 import { listRestartSchedules, planScheduleEdit } from '../medicationEdits';
-import { findScheduleConflict } from '../schedules';
+import { findScheduleCollision } from '../scheduleCollisions';
 
 const MONDAY = '2027-01-11';
 const TUESDAY = '2027-01-12';
@@ -236,7 +236,7 @@ describe('planScheduleEdit with arbitrary schedules', () => {
       }),
       { minLength: 1, maxLength: 2 },
     )
-    .filter(schedules => !findScheduleConflict(schedules));
+    .filter(schedules => !findScheduleCollision(schedules));
 
   /** Calls `assertEdit` with the doses before and after an edit that follows a logged dose. */
   function checkEdits(assertEdit) {
@@ -289,9 +289,9 @@ describe('planScheduleEdit with arbitrary schedules', () => {
     });
   });
 
-  test('never produces conflicting schedules', () => {
+  test('never produces colliding schedules', () => {
     checkEdits(({ after }) => {
-      expect(findScheduleConflict(after.plan?.schedules ?? [])).toBeNull();
+      expect(findScheduleCollision(after.plan?.schedules ?? [])).toBeNull();
     });
   });
 });

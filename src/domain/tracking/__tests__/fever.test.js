@@ -1,7 +1,7 @@
-import validationCases from '../../../../server/tests/validationCases.json';
+import feverCases from '../../../../rule-cases/fever.json';
 import { isFever, listActiveFevers } from '../fever';
 
-test.each(validationCases.feverCases)('$title', feverCase => {
+test.each(feverCases)('$title', feverCase => {
   expect(isFever(feverCase, feverCase.feverThresholdC)).toBe(feverCase.isFever);
 });
 

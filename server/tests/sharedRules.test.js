@@ -1,0 +1,31 @@
+import { expect, test } from 'vitest';
+import { changeAllergies } from '../src/domain/allergies.js';
+import { countUnansweredDuplicates } from '../src/domain/duplicateDoses.js';
+import { isFever } from '../src/domain/fever.js';
+import { findScheduleCollision } from '../src/domain/scheduleCollisions.js';
+import { readRuleCases } from './support/validationCases.js';
+
+test.each(readRuleCases('fever'))('isFever: $title', feverCase => {
+  expect(isFever(feverCase, feverCase.feverThresholdC)).toBe(feverCase.isFever);
+});
+
+test.each(readRuleCases('duplicateDoses'))(
+  'countUnansweredDuplicates: $title',
+  ({ givenLogs, isUnanswered }) => {
+    expect(countUnansweredDuplicates(givenLogs) > 0).toBe(isUnanswered);
+  },
+);
+
+test.each(readRuleCases('allergies'))(
+  'changeAllergies: $title',
+  ({ allergies, changes, expectedAllergies }) => {
+    expect(changeAllergies(allergies, changes)).toEqual(expectedAllergies);
+  },
+);
+
+test.each(readRuleCases('scheduleCollisions'))(
+  'findScheduleCollision: $title',
+  ({ schedules, collision }) => {
+    expect(findScheduleCollision(schedules)).toEqual(collision);
+  },
+);
