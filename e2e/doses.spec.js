@@ -86,7 +86,10 @@ test.describe('one online and one offline Given log of the same dose', () => {
     return { dana, luis };
   }
 
-  test('both stay and both phones warn', async ({ server, openDemoPhone }) => {
+  test('are both kept and raise the alert on both phones', async ({
+    server,
+    openDemoPhone,
+  }) => {
     const { dana, luis } = await logOnBothPhones({ server, openDemoPhone });
 
     for (const phone of [dana, luis]) {
@@ -96,7 +99,7 @@ test.describe('one online and one offline Given log of the same dose', () => {
     }
   });
 
-  test("one phone's answer clears the other's warning", async ({
+  test("are resolved on both phones by one phone's answer", async ({
     server,
     openDemoPhone,
   }) => {

@@ -22,7 +22,7 @@ import { ListRow } from '../common/ListRow';
 import { StatusChip } from '../common/StatusChip';
 import { DoseCardFrame } from './DoseCardFrame';
 import { DoseFlags } from './DoseFlags';
-import { OtherEntryNote } from './OtherEntryNote';
+import { SameDrugNote } from './SameDrugNote';
 
 const COUNTED_MINUTES = 24 * 60;
 
@@ -84,7 +84,7 @@ export function AsNeededCard({ dose, onLog, isDisabled }) {
 
   return (
     <DoseCardFrame medicationId={medicationId} row={row}>
-      <OtherEntryNote dose={dose} givenAfter={countedFrom} />
+      <SameDrugNote dose={dose} givenAfter={countedFrom} />
       <AppButton
         label="Log a dose"
         accessibilityLabel={`Log a dose: ${formatNameAndAmount(dose)}`}

@@ -16,7 +16,7 @@ export function CloseLogsBanner({ pair: { key, doseLogs } }) {
   const getCaregiverName = useCaregiverName();
   const careTeamCall = useCareTeamCall();
   const [runAction] = useAction();
-  // The banner appears by itself, so a press that was under way must not dismiss it.
+  // The banner appears without user input, so a press in progress must not dismiss it.
   const isGuarded = usePressGuard(key, { isInitiallyGuarded: true });
   const title = `Two people logged ${doseLogs[0].medicationName}`;
   const lines = [

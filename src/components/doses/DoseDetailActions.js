@@ -44,7 +44,7 @@ function listFormRows(dose, { isOutdated }) {
   ].filter(Boolean);
 }
 
-/** What can be done from the dose detail. A held dose cannot be logged. */
+/** The actions of the dose detail. A held dose cannot be logged. */
 export function DoseDetailActions({ dose }) {
   const { medicationId } = dose;
   const navigation = useNavigation();

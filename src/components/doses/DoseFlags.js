@@ -21,7 +21,7 @@ function getRepetitionLabel(doseLogs) {
   return `${verb} ${formatRepetitionCount(count)}`;
 }
 
-/** What is unusual about `doseLogs`: a repetition, an incomplete dose, or an unsent change. */
+/** The status chips of `doseLogs`: a repetition, an incomplete dose or a pending mutation. */
 export function DoseFlags({ doseLogs }) {
   const labels = uniq([
     getRepetitionLabel(doseLogs),

@@ -11,7 +11,7 @@ import { useFormatters } from '../../hooks/useFormatters';
 import { useServices } from '../../hooks/useServices';
 import { IconButton } from '../common/IconButton';
 
-/** The button that edits or removes one log of `dose`, or withdraws its duplicate answer. */
+/** The button that edits or removes one log of `dose`, or clears its duplicate answer. */
 export function DoseLogMenu({ doseLog, dose, onRemoved }) {
   const navigation = useNavigation();
   const { doses } = useServices();

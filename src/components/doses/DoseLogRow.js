@@ -29,7 +29,7 @@ function describeRepetition(doseLog, dose) {
   return index > 0 && doseLog.isDuplicateConfirmed ? 'A further dose' : null;
 }
 
-/** One log of `dose`: who, what, when, its outcome and its note. Other props go to the `ListRow`. */
+/** One log of `dose`: its author, status, time, outcome and note. Other props go to the `ListRow`. */
 export function DoseLogRow({ doseLog, dose, ...props }) {
   const formatters = useFormatters();
   const name = useCaregiverName()(doseLog.loggedBy);

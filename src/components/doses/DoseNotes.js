@@ -3,7 +3,7 @@ import { ConflictNotice } from '../sync/ConflictNotice';
 import { InlineNote } from './InlineNote';
 import { StaleSyncNote } from './StaleSyncNote';
 
-/** What to read before giving a dose: instructions, a lost schedule edit and a stale sync. */
+/** The notes of an unlogged dose: instructions, a schedule conflict and a stale sync. */
 export function DoseNotes({ medicationId, instructionLineCount }) {
   const instructions = useRecord('medication', medicationId)?.instructions;
   return (

@@ -3,7 +3,7 @@ import { useFormatters } from '../../hooks/useFormatters';
 import { InlineNote } from './InlineNote';
 import { useStaleSyncTime } from './useStaleSyncTime';
 
-/** Warns that this phone may not know about another caregiver's log. */
+/** Warns that this phone may not have received another caregiver's log. */
 export function StaleSyncNote() {
   const formatters = useFormatters();
   const syncedAt = useStaleSyncTime();

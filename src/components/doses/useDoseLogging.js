@@ -14,8 +14,8 @@ import { useSnackbar } from '../../hooks/useSnackbar';
 
 /**
  * Returns the steps of logging a dose:
- * - `confirmGiven(dose, givenAt?)` asks if a rule says so, and resolves to whether to go on.
- * - `announceLog({dose, status, doseLogId})` gives the haptic and the snackbar with Undo.
+ * - `confirmGiven(dose, givenAt?)` requests confirmation of any warning, and resolves to whether to log.
+ * - `announceLog({dose, status, doseLogId})` triggers the haptic and shows the snackbar with Undo.
  * - `logDose(dose, status, onLogged?)` is the one-tap path through both.
  */
 export function useDoseLogging() {

@@ -50,7 +50,7 @@ function listAttentionChips({
   ].filter(Boolean);
 }
 
-function describeNextEntry(entry, context, phoneTimeZone) {
+function describeNextItem(entry, context, phoneTimeZone) {
   if (!entry) {
     return { icon: 'calendar-blank-outline', text: 'Nothing coming up' };
   }
@@ -79,8 +79,8 @@ export function PatientCard({ onPress }) {
     ROLE_LABELS[role],
   ]);
   const chips = listAttentionChips(overview);
-  const next = describeNextEntry(
-    overview.nextEntry,
+  const next = describeNextItem(
+    overview.nextItem,
     context,
     clock.getTimeZone(),
   );

@@ -1,7 +1,7 @@
 import { useSelector } from 'react-redux';
 import {
   findNextAppointment,
-  listAgendaEntries,
+  listAgendaItems,
 } from '../../domain/doses/agenda';
 import { addDays } from '../../domain/time/dates';
 import { useDoses, useHomeDoses } from '../../hooks/useDoses';
@@ -16,7 +16,7 @@ import { useActiveFevers } from '../track/useActiveFevers';
 // Covers the pause of a 28-day cycle.
 const NEXT_DOSE_DAY_COUNT = 28;
 
-/** Returns what needs attention on the patient's Home, and `nextEntry`, the next agenda entry. */
+/** Returns what needs attention on the patient's Home, and `nextItem`, the next agenda item. */
 export function usePatientOverview() {
   const patient = usePatient();
   const now = useNow();
@@ -26,12 +26,12 @@ export function usePatientOverview() {
     addDays(today, NEXT_DOSE_DAY_COUNT),
   );
   const nextAppointment = findNextAppointment(useRecords('appointment'), now);
-  const [nextEntry] = listAgendaEntries({
+  const [nextItem] = listAgendaItems({
     doses: doses.filter(({ status }) => status === 'due'),
     appointments: nextAppointment ? [nextAppointment] : [],
   });
   return {
-    nextEntry,
+    nextItem,
     hasFever: useActiveFevers().length > 0,
     lateDoseCount: useHomeDoses().filter(({ status }) => status === 'late')
       .length,

@@ -4,7 +4,7 @@ import { useSelector } from 'react-redux';
 import { RECENT_HISTORY_DAY_COUNT } from '../../config/history';
 import { SPACING } from '../../config/theme';
 import {
-  listAgendaEntries,
+  listAgendaItems,
   listAppointmentsOnDate,
 } from '../../domain/doses/agenda';
 import { formatDate } from '../../domain/format/dateFormats';
@@ -23,11 +23,11 @@ import { AgendaAppointment, AgendaDose } from './AgendaEntry';
 function DayEntries({ date }) {
   const { timeZone } = usePatient();
   const appointments = useRecords('appointment');
-  const entries = listAgendaEntries({
+  const items = listAgendaItems({
     doses: useDoses(date, date),
     appointments: listAppointmentsOnDate(appointments, date, timeZone),
   });
-  if (entries.length === 0) {
+  if (items.length === 0) {
     return (
       <AppText variant="secondary" style={styles.empty}>
         Nothing planned
@@ -36,7 +36,7 @@ function DayEntries({ date }) {
   }
   return (
     <ListCard>
-      {entries.map(({ key, dose, appointment }) =>
+      {items.map(({ key, dose, appointment }) =>
         dose ? (
           <AgendaDose key={key} dose={dose} />
         ) : (

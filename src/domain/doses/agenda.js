@@ -20,7 +20,7 @@ export function listAppointmentsOnDate(appointments, date, timeZone) {
   );
 }
 
-/** Returns the appointment that is under way at `now`, else the next to begin. */
+/** Returns the appointment that is in progress at `now`, else the next to start. */
 export function findNextAppointment(appointments, now) {
   return minBy(
     appointments.filter(({ end }) => end > now),
@@ -29,7 +29,7 @@ export function findNextAppointment(appointments, now) {
 }
 
 /** Merges a day's doses and appointments into `{key, at, dose}` and `{key, at, appointment}` by time. */
-export function listAgendaEntries({ doses, appointments }) {
+export function listAgendaItems({ doses, appointments }) {
   return sortBy(
     [
       ...appointments.map(appointment => ({

@@ -11,14 +11,14 @@ export function getDoseDate(doseLog, timeZone) {
   return doseLog.scheduledDate ?? toLocalDate(getLogTime(doseLog), timeZone);
 }
 
-/** Sorts logs by `(givenAt, id)`, an order on which all phones agree. */
+/** Sorts logs by `(givenAt, id)`, which is deterministic across phones. */
 export function sortDoseLogs(doseLogs) {
   return sortBy(doseLogs, [getLogTime, 'id']);
 }
 
 /**
- * Lists the Given logs that each stand for an administration, in time order. A log that was
- * answered with "given once" is left out for as long as the log that it duplicates exists.
+ * Lists the Given logs that each represent an administration, in time order. A log that was
+ * answered with "given once" is excluded while the log that it duplicates exists.
  */
 export function listAdministrations(doseLogs) {
   const givenLogs = sortDoseLogs(
@@ -34,7 +34,7 @@ export function listAdministrations(doseLogs) {
   return givenLogs.filter(log => remainingIds.has(log.id));
 }
 
-/** Returns the log that decides a dose's status and amount. Given outranks Skipped. */
+/** Returns the log that determines a dose's status and amount. Given takes precedence over Skipped. */
 export function findPrimaryLog(doseLogs) {
   return listAdministrations(doseLogs)[0] ?? sortDoseLogs(doseLogs)[0];
 }
@@ -45,8 +45,8 @@ function isOrderedRepeat(doseLog) {
 }
 
 /**
- * Returns `{doseLog, earlierLog}` for the latest administration of one dose that nobody has
- * explained, or null. Two logs of the same ordered repeat also need an answer.
+ * Returns `{doseLog, earlierLog}` for the latest administration of one dose that is not
+ * confirmed as a repeat, or null. Two logs of the same ordered repeat also require an answer.
  */
 export function findUnansweredDuplicate(doseLogs) {
   const administrations = listAdministrations(doseLogs);

@@ -83,7 +83,7 @@ function findRecentLog({ dose, medication, doseLogs, givenAt }) {
 }
 
 /**
- * Lists the reasons to ask before `dose` is logged as given at `givenAt`, most serious first:
+ * Lists the warnings that require confirmation to log `dose` at `givenAt`, by descending severity:
  * `{type: 'recentDose', doseLog}`, `{type: 'held', hold}`, `{type: 'stopped', stoppedAt}` and
  * `{type: 'early', minuteCount}`.
  */

@@ -58,7 +58,7 @@ export function getCycleDayIndex({ anchorDate, cycleDayCount }, date) {
   return (remainder + cycleDayCount) % cycleDayCount;
 }
 
-/** Returns whether `date` fits the pattern of `recurrence`, ignoring when the pattern begins. */
+/** Returns whether `date` matches `recurrence`, ignoring the start of the pattern. */
 export function matchesRecurrence(recurrence, date) {
   switch (recurrence?.type) {
     case 'daily':
@@ -149,7 +149,7 @@ function createLoggedDose({ key, doseLogs, isUnscheduled, timeZone }) {
 }
 
 /**
- * Turns schedules, holds and logs into the doses from `fromDate` to `toDate`, inclusive, in the
+ * Derives from schedules, holds and logs the doses from `fromDate` to `toDate`, inclusive, in the
  * patient's `timeZone`. Every log of those days is in exactly one dose.
  * @returns {Dose[]} In time order.
  */

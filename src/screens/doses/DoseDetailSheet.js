@@ -50,7 +50,7 @@ function HoldBanner({ dose }) {
   );
 }
 
-/** The `DoseDetail` route: one dose, all of its logs, and what can be done with it. */
+/** The `DoseDetail` route: one dose, all of its logs, and its actions. */
 export function DoseDetailSheet({ route }) {
   const navigation = useNavigation();
   const formatters = useFormatters();

@@ -64,7 +64,7 @@ function DuplicateDoseContent({ dose }) {
     dose.doseLogs,
     useCaregiverName(),
   );
-  // The sheet opens by itself, so a press that was under way must not answer it.
+  // The sheet opens without user input, so a press in progress must not answer it.
   const isGuarded = usePressGuard(duplicate?.doseLog.id, {
     isInitiallyGuarded: true,
   });

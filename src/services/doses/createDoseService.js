@@ -54,7 +54,7 @@ export function createDoseService({
     );
   }
 
-  /** Lists the reasons to ask before `dose` is logged as given at `givenAt`. */
+  /** Lists the warnings that require confirmation to log `dose` at `givenAt`. */
   function listWarnings({ patientId, dose, givenAt = clock.getNow() }) {
     const state = store.getState();
     const medication = selectRecord(
@@ -113,7 +113,7 @@ export function createDoseService({
     return records.updateRecord({ entityType, record: doseLog, fields });
   }
 
-  /** Deletes a log, unless it is already gone. */
+  /** Deletes a log, unless it is already deleted. */
   async function removeLog({ patientId, doseLogId }) {
     const state = store.getState();
     const record = selectRecord(state, patientId, entityType, doseLogId);
@@ -124,7 +124,7 @@ export function createDoseService({
 
   /** Records the answer to a result of `findUnansweredDuplicate`. It deletes nothing. */
   function answerDuplicate({ doseLog, earlierLog, wasGivenTwice }) {
-    // A first "twice" sets only the flag, so that it outranks a concurrent "once".
+    // A first "twice" sets only the flag, so that it takes precedence over a concurrent "once".
     const isFirstConfirmation = wasGivenTwice && !doseLog.isDuplicateConfirmed;
     const fields = isFirstConfirmation
       ? { isDuplicateConfirmed: true }
@@ -137,7 +137,7 @@ export function createDoseService({
     return updateLog({ doseLog, fields });
   }
 
-  /** Withdraws the answer on `doseLog`, which raises the duplicate alert again. */
+  /** Clears the answer on `doseLog`, which raises the duplicate alert again. */
   function reopenDuplicate({ doseLog }) {
     const fields = { duplicateOfLogId: null, isDuplicateConfirmed: null };
     return updateLog({ doseLog, fields });

@@ -1,6 +1,5 @@
 import { createSelector, lruMemoize, weakMapMemoize } from '@reduxjs/toolkit';
 import groupBy from 'lodash/groupBy';
-import isEqual from 'lodash/isEqual';
 import max from 'lodash/max';
 import uniqBy from 'lodash/uniqBy';
 import { listCloseLogPairs } from '../../domain/doses/closeDoseLogs';
@@ -18,14 +17,13 @@ import {
   selectSettings,
 } from '.';
 
-const SHARED_CACHE_SIZE = 32;
 const CLOSE_LOG_DAY_COUNT = 7;
 
 const selectTimeZone = (state, patientId) =>
   selectRecord(state, patientId, 'patient', patientId)?.timeZone;
 
-/** Returns a `selectDoses` with a cache of its own, for the last `cacheSize` argument lists. */
-export function createDosesSelector(cacheSize = 1) {
+/** Returns a `selectDoses` that memoizes its own last result, for one component. */
+export function createDosesSelector() {
   return createSelector(
     [
       (state, patientId) => selectRecords(state, patientId, 'medication'),
@@ -60,32 +58,47 @@ export function createDosesSelector(cacheSize = 1) {
     // `now` changes each minute, and the default cache never drops a primitive key.
     {
       memoize: lruMemoize,
-      memoizeOptions: { maxSize: cacheSize },
       argsMemoize: lruMemoize,
     },
   );
 }
 
-/** `selectDoses(state, patientId, fromDate, toDate, now)` selects the doses of those days. */
-export const selectDoses = createDosesSelector(SHARED_CACHE_SIZE);
+/**
+ * `selectDoses(state, patientId, fromDate, toDate, now)` selects the doses of those days. It
+ * memoizes one result, so components use `useDoses`.
+ */
+export const selectDoses = createDosesSelector();
 
 const listUndismissedPairs = weakMapMemoize(
-  (doses, medications, dismissedKeys) =>
-    listCloseLogPairs({ doses, medications }).filter(
+  (doseLogs, medications, dismissedKeys, timeZone, fromDate, toDate) => {
+    // Only logged doses form pairs, so holds and the current time are irrelevant.
+    const doses = generateDoses({
+      medications,
+      medicationHolds: [],
+      doseLogs,
+      timeZone,
+      fromDate,
+      toDate,
+      now: fromDate,
+    });
+    return listCloseLogPairs({ doses, medications }).filter(
       ({ key }) => !dismissedKeys.includes(key),
-    ),
+    );
+  },
 );
 
 /** Selects the results of `listCloseLogPairs` in the past week that this phone has not dismissed. */
 export function selectCloseLogPairs(state, patientId, now) {
   const utcDate = now.slice(0, 10);
   const fromDate = addDays(utcDate, -CLOSE_LOG_DAY_COUNT);
-  // Only logged doses matter, so a `now` that changes once a day keeps the result memoized.
-  const dayStart = `${utcDate}T00:00:00.000Z`;
+  const toDate = addDays(utcDate, 1);
   return listUndismissedPairs(
-    selectDoses(state, patientId, fromDate, addDays(utcDate, 1), dayStart),
+    selectRecordsInRange(state, patientId, 'doseLog', fromDate, toDate),
     selectRecords(state, patientId, 'medication'),
     selectSettings(state).dismissedLogPairKeys,
+    selectTimeZone(state, patientId),
+    fromDate,
+    toDate,
   );
 }
 
@@ -120,15 +133,9 @@ const filterByMedication = weakMapMemoize((doseLogs, medicationId) =>
   doseLogs.filter(log => log.medicationId === medicationId),
 );
 
-// Compared by content, so that another medication's log does not sort these again.
-const listMemoizedAdministrations = lruMemoize(listAdministrations, {
-  equalityCheck: isEqual,
-  maxSize: SHARED_CACHE_SIZE,
-});
-
 const listMedicationAdministrations = weakMapMemoize(
   (logsByMonth, medicationId) =>
-    listMemoizedAdministrations(
+    listAdministrations(
       logsByMonth.flatMap(logs => filterByMedication(logs, medicationId)),
     ),
 );

@@ -19,7 +19,7 @@ describe('listAdministrations', () => {
     expect(listAdministrations([dismissedLog])).toEqual([dismissedLog]);
   });
 
-  test('lets isDuplicateConfirmed outrank duplicateOfLogId', () => {
+  test('gives isDuplicateConfirmed precedence over duplicateOfLogId', () => {
     const log = { ...dismissedLog, isDuplicateConfirmed: true };
 
     expect(listAdministrations([firstLog, log])).toEqual([firstLog, log]);

@@ -116,7 +116,7 @@ test('doses are sorted by scheduledAt', () => {
   });
 });
 
-test('splitting the range neither loses nor repeats a dose', () => {
+test('splitting the range neither omits nor duplicates a dose', () => {
   assertProperty(
     createInputArbitrary(),
     fc.nat(DAY_COUNT - 2),

@@ -146,7 +146,7 @@ describe('status', () => {
     );
   });
 
-  test('a Given log outranks an earlier Skipped log, and both are returned', () => {
+  test('a Given log takes precedence over an earlier Skipped log, and both are returned', () => {
     const skippedLog = buildDoseLog(steroid, '2027-01-10 08:00', {
       id: 'skipped',
       status: 'skipped',

@@ -89,7 +89,7 @@ test('concurrent logDose calls on one phone create one log', async () => {
   expect(dana.getDose().doseLogs).toHaveLength(1);
 });
 
-test("logDose is not refused when another caregiver's log has just arrived", async () => {
+test('logDose is not refused for a dose that another caregiver has logged', async () => {
   const { dana } = await openPhones(['luis', '02']);
 
   await dana.logGiven();
@@ -139,7 +139,7 @@ test.each(['dana', 'luis'])(
   },
 );
 
-test('"given twice" outranks a later concurrent "given once"', async () => {
+test('"given twice" takes precedence over a later concurrent "given once"', async () => {
   const { runConcurrently, dana, luis } = await openPhones(...DUPLICATE_LOGS);
 
   await runConcurrently(

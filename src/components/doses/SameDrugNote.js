@@ -9,8 +9,8 @@ import { usePatient } from '../../hooks/usePatient';
 import { selectLogsGivenAfter } from '../../store/selectors/doseSelectors';
 import { InlineNote } from './InlineNote';
 
-/** Names the last time after `givenAfter` that the drug of `dose` was given under another entry. */
-export function OtherEntryNote({ dose, givenAfter }) {
+/** Names the last time after `givenAfter` that the drug of `dose` was given under another medication record. */
+export function SameDrugNote({ dose, givenAfter }) {
   const patient = usePatient();
   const formatters = useFormatters();
   const getCaregiverName = useCaregiverName();
