@@ -1,16 +1,16 @@
 import mapValues from 'lodash/mapValues';
+import { v4 as createUuid } from 'uuid';
 import { addDays, addMinutes } from '../../src/domain/time/dates';
 import {
   buildAppointment,
-  buildDoseLog,
-  buildMedication,
   createTestCalendar,
   enableCalendarSync,
-  flushPromises,
   pullChanges,
   restartPhone,
 } from './carePlans';
 import { createTestFamily, createTestPhone } from './createTestPhone';
+import { TWICE_DAILY, buildDoseLog, buildMedication } from './doseFixtures';
+import { flushPromises } from './promises';
 
 const LIBRARY_DATA_METHODS = [
   'findCalendars',
@@ -103,10 +103,13 @@ export async function createCalendarSimulation() {
       api.deleteRecord({ ...record, entityType: 'appointment' }),
     ),
     addMedication: number =>
-      family.addRecord(
-        'medication',
-        buildMedication({ times: selectItem(MEDICATION_TIMES, number) }),
-      ),
+      family.addRecord('medication', {
+        ...buildMedication('Mercaptopurine', {
+          doseAmount: 50,
+          times: selectItem(MEDICATION_TIMES, number),
+        }),
+        id: createUuid(),
+      }),
     deleteMedication: withRecord('medication', record =>
       api.deleteRecord({ ...record, entityType: 'medication' }),
     ),
@@ -116,8 +119,8 @@ export async function createCalendarSimulation() {
         entityType: 'doseLog',
         fields: buildDoseLog(
           medication,
-          getDate(number % 3),
-          medication.schedules[0].times[0],
+          `${getDate(number % 3)} ${medication.schedules[0].times[0]}`,
+          { id: createUuid() },
         ),
       }),
     ),
@@ -177,7 +180,10 @@ export async function createCalendarSimulation() {
     await phone.services.lifecycle.runBackgroundTask();
   }
 
-  family.addRecord('medication', buildMedication());
+  family.addRecord(
+    'medication',
+    buildMedication('Mercaptopurine', TWICE_DAILY),
+  );
   family.addRecord('appointment', buildAppointment());
   phone = await createTestPhone(family, {
     adapters: { deviceCalendar: terminableCalendar },

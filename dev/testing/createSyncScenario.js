@@ -8,11 +8,6 @@ export const OLD_INSTANT = '2025-03-10T12:00:00.000Z';
 const phones = [];
 afterEach(() => phones.splice(0).forEach(phone => phone.terminate()));
 
-/** Runs the promise callbacks that are ready. Needs Jest's fake timers. */
-export function flushPromises() {
-  return jest.advanceTimersByTimeAsync(0);
-}
-
 /** Returns a signed-out simulated phone on the family's in-memory API, not yet launched. */
 export function createFamilyPhone({ api, clock }, adapters) {
   const phone = createSimulatedPhone({

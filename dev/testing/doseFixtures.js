@@ -21,6 +21,9 @@ export function buildSchedule(overrides) {
   };
 }
 
+/** Schedule overrides for 50 mg at 08:00 and 20:00. */
+export const TWICE_DAILY = { doseAmount: 50, times: ['08:00', '20:00'] };
+
 /** Returns an active oral medication with one schedule for each of `scheduleOverrides`. */
 export function buildMedication(name, ...scheduleOverrides) {
   const schedules = (

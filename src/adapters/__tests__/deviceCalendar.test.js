@@ -1,4 +1,5 @@
 import { NativeModules, Platform } from 'react-native';
+import { flushPromises } from '../../../dev/testing/promises';
 
 // Only the native module is mocked, so the library's own per-platform JavaScript runs.
 const isAndroid = Platform.OS === 'android';
@@ -164,7 +165,7 @@ describe('reading', () => {
       new Promise(resolve => (resolveFirstCall = resolve)),
     );
     const calls = ['1', '2'].map(id => deviceCalendar.findEvent(id));
-    await new Promise(setImmediate);
+    await flushPromises();
     expect(findById.mock.calls).toEqual([['1']]);
 
     resolveFirstCall(null);

@@ -1,5 +1,6 @@
 import { NativeModules, Platform } from 'react-native';
 import notifee, { EventType } from 'react-native-notify-kit';
+import { flushPromises } from '../../../dev/testing/promises';
 import { createLocalNotifications } from '../localNotifications';
 
 // Only the native module is mocked, so the library's own validators check every call.
@@ -215,7 +216,7 @@ describe('presses', () => {
   test('the initial notification is a press', async () => {
     native.getInitialNotification.mockResolvedValue(detail);
     localNotifications.subscribeToPresses(listener);
-    await new Promise(setImmediate);
+    await flushPromises();
     expect(listener.mock.calls).toEqual([[{ patientId: 'sam' }]]);
   });
 
@@ -223,7 +224,7 @@ describe('presses', () => {
     native.getInitialNotification.mockResolvedValue(detail);
     localNotifications.subscribeToPresses(listener);
     await handleBackgroundEvent({ type: EventType.PRESS, detail });
-    await new Promise(setImmediate);
+    await flushPromises();
     expect(listener).toHaveBeenCalledTimes(1);
   });
 });

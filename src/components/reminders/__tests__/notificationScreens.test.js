@@ -1,7 +1,10 @@
 import { act, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { createFakeLocalNotifications } from '../../../../dev/fakes/localNotifications';
-import { buildMedication } from '../../../../dev/testing/carePlans';
+import {
+  TWICE_DAILY,
+  buildMedication,
+} from '../../../../dev/testing/doseFixtures';
 import {
   advanceTime,
   createTestFamily,
@@ -44,7 +47,10 @@ describe('Home', () => {
   });
 
   test('a grant schedules the reminders', async () => {
-    family.addRecord('medication', buildMedication());
+    family.addRecord(
+      'medication',
+      buildMedication('Mercaptopurine', TWICE_DAILY),
+    );
     await openHome({ permission: 'undetermined' });
     expect(localNotifications.getScheduled()).toEqual([]);
     await press('Turn on');
@@ -103,7 +109,7 @@ describe('Home', () => {
     family.api.addRecord({
       patientId,
       entityType: 'medication',
-      fields: buildMedication({ times: ['10:00'] }),
+      fields: buildMedication('Mercaptopurine', { times: ['10:00'] }),
     });
     await openHome();
     await openSettings();

@@ -1,9 +1,12 @@
 import { act, screen } from '@testing-library/react-native';
 import {
   buildAppointment,
-  buildMedication,
   createTestCalendar,
 } from '../../../../dev/testing/carePlans';
+import {
+  TWICE_DAILY,
+  buildMedication,
+} from '../../../../dev/testing/doseFixtures';
 import {
   advanceTime,
   createTestFamily,
@@ -24,7 +27,10 @@ const listCalendarIds = () =>
 
 async function openSettings(calendarState) {
   family = createTestFamily();
-  family.addRecord('medication', buildMedication());
+  family.addRecord(
+    'medication',
+    buildMedication('Mercaptopurine', TWICE_DAILY),
+  );
   family.addRecord('appointment', buildAppointment());
   deviceCalendar = createTestCalendar(calendarState);
   phone = await renderApp(family, { adapters: { deviceCalendar } });

@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
-import { buildMedication } from '../../../../dev/testing/carePlans';
+import { buildMedication } from '../../../../dev/testing/doseFixtures';
 import {
   advanceTime,
   createTestFamily,
@@ -84,7 +84,10 @@ describe('editing a patient', () => {
   }
 
   async function saveChicagoTime() {
-    family.addRecord('medication', buildMedication({ times: ['20:00'] }));
+    family.addRecord(
+      'medication',
+      buildMedication('Mercaptopurine', { times: ['20:00'] }),
+    );
     await openForm();
     await press(/^Time zone/);
     await fill('Search for a city', 'chicago');

@@ -1,9 +1,11 @@
 import { screen } from '@testing-library/react-native';
+import { v4 as createUuid } from 'uuid';
+import { buildAppointment } from '../../../../dev/testing/carePlans';
 import {
-  buildAppointment,
+  TWICE_DAILY,
   buildDoseLog,
   buildMedication,
-} from '../../../../dev/testing/carePlans';
+} from '../../../../dev/testing/doseFixtures';
 import {
   advanceTime,
   createTestFamily,
@@ -51,7 +53,10 @@ const getSamCard = () => screen.getByRole('button', { name: /^Sam/ });
 
 describe('a patient card', () => {
   test('shows the age, the role and the next dose', async () => {
-    family.addRecord('medication', buildMedication({ times: ['20:00'] }));
+    family.addRecord(
+      'medication',
+      buildMedication('Mercaptopurine', { times: ['20:00'] }),
+    );
     family.addRecord('appointment', buildAppointment());
     await openPatients();
     expect(getSamCard()).toHaveAccessibleName(
@@ -60,7 +65,10 @@ describe('a patient card', () => {
   });
 
   test('shows an appointment that precedes the next dose', async () => {
-    family.addRecord('medication', buildMedication({ times: ['20:00'] }));
+    family.addRecord(
+      'medication',
+      buildMedication('Mercaptopurine', { times: ['20:00'] }),
+    );
     family.addRecord('appointment', buildAppointment({ date: '2027-01-10' }));
     await openPatients();
     expect(getSamCard()).toHaveAccessibleName(
@@ -76,7 +84,10 @@ describe('a patient card', () => {
   });
 
   test('marks a late dose', async () => {
-    family.addRecord('medication', buildMedication());
+    family.addRecord(
+      'medication',
+      buildMedication('Mercaptopurine', TWICE_DAILY),
+    );
     await openPatients();
     expect(getSamCard()).toHaveAccessibleName(/, 1 late dose,/);
   });
@@ -93,11 +104,14 @@ describe('a patient card', () => {
   });
 
   test('marks a duplicate dose', async () => {
-    const medication = family.addRecord('medication', buildMedication());
-    const doseLog = buildDoseLog(medication, '2027-01-10', '08:00');
+    const medication = family.addRecord(
+      'medication',
+      buildMedication('Mercaptopurine', TWICE_DAILY),
+    );
+    const doseLog = buildDoseLog(medication, '2027-01-10 08:00');
     const phone = await openPatients();
     family.addRecord('doseLog', doseLog);
-    family.addRecord('doseLog', doseLog, family.luis);
+    family.addRecord('doseLog', { ...doseLog, id: createUuid() }, family.luis);
     phone.services.sync.syncNow();
     await advanceTime();
     expect(getSamCard()).toHaveAccessibleName(/, 1 dose logged twice,/);

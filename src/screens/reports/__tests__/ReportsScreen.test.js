@@ -1,8 +1,9 @@
 import { screen } from '@testing-library/react-native';
 import {
+  TWICE_DAILY,
   buildDoseLog,
   buildMedication,
-} from '../../../../dev/testing/carePlans';
+} from '../../../../dev/testing/doseFixtures';
 import {
   TEST_NOW,
   createTestFamily,
@@ -93,11 +94,14 @@ test("counts a medication's doses given, skipped and not logged", async () => {
   const family = createTestFamily();
   const medication = family.addRecord(
     'medication',
-    buildMedication({ startDate: '2027-01-09' }),
+    buildMedication('Mercaptopurine', {
+      ...TWICE_DAILY,
+      startDate: '2027-01-09',
+    }),
   );
-  family.addRecord('doseLog', buildDoseLog(medication, '2027-01-09', '08:00'));
+  family.addRecord('doseLog', buildDoseLog(medication, '2027-01-09 08:00'));
   family.addRecord('doseLog', {
-    ...buildDoseLog(medication, '2027-01-09', '20:00'),
+    ...buildDoseLog(medication, '2027-01-09 20:00'),
     status: 'skipped',
     givenAt: null,
   });

@@ -1,8 +1,6 @@
 import { screen } from '@testing-library/react-native';
-import {
-  buildAppointment,
-  buildMedication,
-} from '../../../../dev/testing/carePlans';
+import { buildAppointment } from '../../../../dev/testing/carePlans';
+import { buildMedication } from '../../../../dev/testing/doseFixtures';
 import {
   advanceTime,
   createTestFamily,
@@ -92,13 +90,14 @@ describe('notices', () => {
   test('a schedules conflict also shows on the dose card', async () => {
     const medication = family.addRecord(
       'medication',
-      buildMedication({ times: ['10:00'] }),
+      buildMedication('Mercaptopurine', { times: ['10:00'] }),
     );
     addConflict(
       'medication',
       medication,
       'schedules',
-      buildMedication({ times: ['10:00'], doseAmount: 75 }).schedules,
+      buildMedication('Mercaptopurine', { times: ['10:00'], doseAmount: 75 })
+        .schedules,
     );
     await renderApp(family);
     expect(screen.getAllByText('75 mg every day at 10:00 AM')).toHaveLength(2);

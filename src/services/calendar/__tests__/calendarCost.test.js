@@ -1,15 +1,18 @@
 import {
   buildAppointment,
-  buildMedication,
   createTestCalendar,
   enableCalendarSync,
-  flushPromises,
   pullChanges,
 } from '../../../../dev/testing/carePlans';
 import {
   createTestFamily,
   createTestPhone,
 } from '../../../../dev/testing/createTestPhone';
+import {
+  TWICE_DAILY,
+  buildMedication,
+} from '../../../../dev/testing/doseFixtures';
+import { flushPromises } from '../../../../dev/testing/promises';
 import { createServices } from '../../../createServices';
 import { addDays } from '../../../domain/time/dates';
 import { selectCalendarState } from '../../../store/slices/calendarSlice';
@@ -44,7 +47,10 @@ function listLinkWrites() {
 
 beforeEach(async () => {
   family = createTestFamily();
-  family.addRecord('medication', buildMedication());
+  family.addRecord(
+    'medication',
+    buildMedication('Mercaptopurine', TWICE_DAILY),
+  );
   deviceCalendar = createTestCalendar();
   phone = await createTestPhone(family, { adapters: { deviceCalendar } });
 });

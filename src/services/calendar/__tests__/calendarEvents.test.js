@@ -1,21 +1,24 @@
 import {
   buildAppointment,
-  buildDoseLog,
-  buildMedication,
   enableCalendarSync,
-  flushPromises,
   pullChanges,
-  toSamInstant,
 } from '../../../../dev/testing/carePlans';
 import {
   TEST_NOW,
   createTestFamily,
   createTestPhone,
 } from '../../../../dev/testing/createTestPhone';
+import {
+  TWICE_DAILY,
+  buildDoseLog,
+  buildMedication,
+  parseLocalTime,
+} from '../../../../dev/testing/doseFixtures';
+import { flushPromises } from '../../../../dev/testing/promises';
 import { selectCalendarState } from '../../../store/slices/calendarSlice';
 
 const MINUTES_PER_DAY = 24 * 60;
-const TONIGHT = toSamInstant('2027-01-10', '20:00');
+const TONIGHT = parseLocalTime('2027-01-10 20:00');
 
 let family;
 let phone;
@@ -63,7 +66,10 @@ describe('appointments', () => {
 
   test('notes, diagnosis and last name are never written', async () => {
     family.addRecord('appointment', buildAppointment({ notes: 'Biopsy' }));
-    family.addRecord('medication', buildMedication());
+    family.addRecord(
+      'medication',
+      buildMedication('Mercaptopurine', TWICE_DAILY),
+    );
     await startSync();
     expect(JSON.stringify(getEvents())).not.toMatch(
       /Biopsy|Leukemia|Rivera|Mercaptopurine/,
@@ -123,7 +129,7 @@ describe('appointments', () => {
   });
 
   test('an appointment in progress is added', async () => {
-    const start = toSamInstant('2027-01-04', '09:00');
+    const start = parseLocalTime('2027-01-04 09:00');
     family.addRecord('appointment', buildAppointment({ start }));
     await startSync();
     expect(listStarts()).toEqual([start]);
@@ -160,7 +166,10 @@ describe('dose times', () => {
   let medication;
 
   beforeEach(() => {
-    medication = family.addRecord('medication', buildMedication());
+    medication = family.addRecord(
+      'medication',
+      buildMedication('Mercaptopurine', TWICE_DAILY),
+    );
   });
 
   test('the next 7 days have events', async () => {
@@ -170,18 +179,18 @@ describe('dose times', () => {
       title: 'Sam: medication time',
       start: TONIGHT,
     });
-    expect(listStarts().at(-1)).toBe(toSamInstant('2027-01-17', '08:00'));
+    expect(listStarts().at(-1)).toBe(parseLocalTime('2027-01-17 08:00'));
   });
 
   test('each child has one event per time', async () => {
-    family.addRecord('medication', buildMedication({ name: 'Ondansetron' }));
+    family.addRecord('medication', buildMedication('Ondansetron', TWICE_DAILY));
     family.api.addRecord({
       patientId: family.api.addPatient({
         ownerId: family.dana.id,
         name: 'Mateo',
       }),
       entityType: 'medication',
-      fields: buildMedication(),
+      fields: buildMedication('Mercaptopurine', TWICE_DAILY),
     });
     await startSync();
     const titles = getEvents()
@@ -196,7 +205,7 @@ describe('dose times', () => {
   test('showMedicationNames puts names and amounts in the title', async () => {
     family.addRecord(
       'medication',
-      buildMedication({ name: 'Dexamethasone', doseAmount: 0.5 }),
+      buildMedication('Dexamethasone', { ...TWICE_DAILY, doseAmount: 0.5 }),
     );
     await startSync();
     await phone.services.settings.updateSettings({ showMedicationNames: true });
@@ -209,16 +218,13 @@ describe('dose times', () => {
   test('an event goes only when all of its doses are logged', async () => {
     const other = family.addRecord(
       'medication',
-      buildMedication({ name: 'Ondansetron' }),
+      buildMedication('Ondansetron', TWICE_DAILY),
     );
     await startSync();
-    await createRecord('doseLog', buildDoseLog(other, '2027-01-10', '20:00'));
+    await createRecord('doseLog', buildDoseLog(other, '2027-01-10 20:00'));
     expect(listStarts()).toContain(TONIGHT);
 
-    await createRecord(
-      'doseLog',
-      buildDoseLog(medication, '2027-01-10', '20:00'),
-    );
+    await createRecord('doseLog', buildDoseLog(medication, '2027-01-10 20:00'));
     expect(listStarts()).not.toContain(TONIGHT);
   });
 
@@ -226,7 +232,7 @@ describe('dose times', () => {
     await startSync();
     await createRecord('medicationHold', {
       medicationId: medication.id,
-      startsAt: toSamInstant('2027-01-11', '00:00'),
+      startsAt: parseLocalTime('2027-01-11 00:00'),
       endsAt: null,
     });
     expect(listStarts()).toEqual([TONIGHT]);
@@ -244,7 +250,7 @@ describe('dose times', () => {
 
   test('an unlogged dose keeps its event for one day', async () => {
     await startSync();
-    family.clock.setNow(toSamInstant('2027-01-11', '19:00'));
+    family.clock.setNow(parseLocalTime('2027-01-11 19:00'));
     await flushPromises();
     expect(listStarts()).toContain(TONIGHT);
 
@@ -257,8 +263,8 @@ describe('dose times', () => {
     await advanceMinutes(7 * MINUTES_PER_DAY);
     // 14 upcoming dose times, and the two unlogged ones of the past 24 hours.
     expect(getEvents()).toHaveLength(16);
-    expect(listStarts()[0]).toBe(toSamInstant('2027-01-16', '20:00'));
-    expect(listStarts().at(-1)).toBe(toSamInstant('2027-01-24', '08:00'));
+    expect(listStarts()[0]).toBe(parseLocalTime('2027-01-16 20:00'));
+    expect(listStarts().at(-1)).toBe(parseLocalTime('2027-01-24 08:00'));
   });
 
   test('the summary counts the upcoming events', async () => {

@@ -3,8 +3,8 @@ import omit from 'lodash/omit';
 import partition from 'lodash/partition';
 import sortBy from 'lodash/sortBy';
 import uniq from 'lodash/uniq';
-import { toSamInstant } from '../../../../dev/testing/carePlans';
 import { createCalendarSimulation } from '../../../../dev/testing/createCalendarSimulation';
+import { parseLocalTime } from '../../../../dev/testing/doseFixtures';
 import { addDays, addMinutes, listDates } from '../../../domain/time/dates';
 import { selectSettings } from '../../../store/selectors';
 
@@ -34,7 +34,9 @@ function listPlannedEvents({ listRecords, clock }, settings) {
   const doseStarts = listRecords('medication').flatMap(medication =>
     listDates(addDays(today, -2), addDays(today, 8))
       .flatMap(date =>
-        medication.schedules[0].times.map(time => toSamInstant(date, time)),
+        medication.schedules[0].times.map(time =>
+          parseLocalTime(`${date} ${time}`),
+        ),
       )
       .filter(start => !isLogged(medication, start)),
   );

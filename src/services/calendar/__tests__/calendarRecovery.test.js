@@ -1,9 +1,7 @@
 import {
   buildAppointment,
-  buildMedication,
   createTestCalendar,
   enableCalendarSync,
-  flushPromises,
   pullChanges,
   restartPhone,
 } from '../../../../dev/testing/carePlans';
@@ -11,6 +9,11 @@ import {
   createTestFamily,
   createTestPhone,
 } from '../../../../dev/testing/createTestPhone';
+import {
+  TWICE_DAILY,
+  buildMedication,
+} from '../../../../dev/testing/doseFixtures';
+import { flushPromises } from '../../../../dev/testing/promises';
 import { selectCalendarState } from '../../../store/slices/calendarSlice';
 
 // Two appointments, one of them beyond the 7-day window, and 14 dose times.
@@ -28,7 +31,10 @@ const listCalendarIds = () => getEvents().map(event => event.calendarId);
 
 beforeEach(async () => {
   family = createTestFamily();
-  family.addRecord('medication', buildMedication());
+  family.addRecord(
+    'medication',
+    buildMedication('Mercaptopurine', TWICE_DAILY),
+  );
   family.addRecord('appointment', buildAppointment());
   family.addRecord('appointment', buildAppointment({ date: '2027-03-01' }));
   deviceCalendar = createTestCalendar();

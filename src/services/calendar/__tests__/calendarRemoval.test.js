@@ -1,9 +1,7 @@
 import {
   buildAppointment,
-  buildMedication,
   createTestCalendar,
   enableCalendarSync,
-  flushPromises,
   pullChanges,
   restartPhone,
 } from '../../../../dev/testing/carePlans';
@@ -11,6 +9,11 @@ import {
   createTestFamily,
   createTestPhone,
 } from '../../../../dev/testing/createTestPhone';
+import {
+  TWICE_DAILY,
+  buildMedication,
+} from '../../../../dev/testing/doseFixtures';
+import { flushPromises } from '../../../../dev/testing/promises';
 import { selectCalendarState } from '../../../store/slices/calendarSlice';
 
 let family;
@@ -29,7 +32,10 @@ const listLinkEntries = () =>
 // Luis's calendar holds a foreign event, a past appointment, and upcoming dose times.
 beforeEach(async () => {
   family = createTestFamily();
-  family.addRecord('medication', buildMedication());
+  family.addRecord(
+    'medication',
+    buildMedication('Mercaptopurine', TWICE_DAILY),
+  );
   const { start, end } = family.addRecord('appointment', buildAppointment());
   deviceCalendar = createTestCalendar();
   deviceCalendar.addEventAsUser({

@@ -1,12 +1,9 @@
-import {
-  flushPromises,
-  pullChanges,
-  restartPhone,
-} from '../../../../dev/testing/carePlans';
+import { pullChanges, restartPhone } from '../../../../dev/testing/carePlans';
 import {
   createTestFamily,
   createTestPhone,
 } from '../../../../dev/testing/createTestPhone';
+import { flushPromises } from '../../../../dev/testing/promises';
 
 let family;
 let phone;

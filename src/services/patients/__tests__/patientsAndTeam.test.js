@@ -1,7 +1,5 @@
-import {
-  createSyncScenario,
-  flushPromises,
-} from '../../../../dev/testing/createSyncScenario';
+import { createSyncScenario } from '../../../../dev/testing/createSyncScenario';
+import { flushPromises } from '../../../../dev/testing/promises';
 import { POLL_REQUEST } from '../../../../dev/testing/requestPatterns';
 import {
   selectCurrentPatient,

@@ -1,7 +1,5 @@
-import {
-  createSyncScenario,
-  flushPromises,
-} from '../../../../dev/testing/createSyncScenario';
+import { createSyncScenario } from '../../../../dev/testing/createSyncScenario';
+import { flushPromises } from '../../../../dev/testing/promises';
 import { ENTRIES_REQUEST } from '../../../../dev/testing/requestPatterns';
 import { StorageError } from '../../storage/StorageError';
 

@@ -1,20 +1,23 @@
 import {
   buildAppointment,
-  buildDoseLog,
-  buildMedication,
-  flushPromises,
   pullChanges,
   restartPhone,
-  toSamInstant,
 } from '../../../../dev/testing/carePlans';
 import {
   createTestFamily,
   createTestPhone,
 } from '../../../../dev/testing/createTestPhone';
+import {
+  TWICE_DAILY,
+  buildDoseLog,
+  buildMedication,
+  parseLocalTime,
+} from '../../../../dev/testing/doseFixtures';
+import { flushPromises } from '../../../../dev/testing/promises';
 import { selectNotificationProblem } from '../../../store/selectors/reminderSelectors';
 
 const TOMORROW = '2027-01-11';
-const at = time => toSamInstant(TOMORROW, time);
+const at = time => parseLocalTime(`${TOMORROW} ${time}`);
 const ONE_DOSE = { times: ['08:00'], startDate: TOMORROW, endDate: TOMORROW };
 
 let family;
@@ -41,7 +44,7 @@ beforeEach(() => {
 
 describe('content', () => {
   test('a dose time has a reminder and a late reminder, without the drug name', async () => {
-    family.addRecord('medication', buildMedication(ONE_DOSE));
+    family.addRecord('medication', buildMedication('Mercaptopurine', ONE_DOSE));
     await launchPhone();
     expect(getScheduled()).toMatchObject([
       {
@@ -71,7 +74,7 @@ describe('content', () => {
 
   test('an as-needed medication has no reminder', async () => {
     family.addRecord('medication', {
-      ...buildMedication({ times: [], recurrence: null }),
+      ...buildMedication('Mercaptopurine', { times: [], recurrence: null }),
       asNeeded: true,
     });
     await launchPhone();
@@ -98,19 +101,22 @@ describe('cancellation', () => {
   let medication;
 
   function logDoseAsLuis(record) {
-    const fields = buildDoseLog(record, TOMORROW, '08:00');
+    const fields = buildDoseLog(record, `${TOMORROW} 08:00`);
     family.addRecord('doseLog', fields, family.luis);
   }
 
   beforeEach(async () => {
-    medication = family.addRecord('medication', buildMedication(ONE_DOSE));
+    medication = family.addRecord(
+      'medication',
+      buildMedication('Mercaptopurine', ONE_DOSE),
+    );
     await launchPhone();
   });
 
   test('two drugs at one time keep both reminders until both are given', async () => {
     const other = family.addRecord(
       'medication',
-      buildMedication({ name: 'Ondansetron', ...ONE_DOSE }),
+      buildMedication('Ondansetron', ONE_DOSE),
     );
     await setNow(at('07:55'));
     logDoseAsLuis(medication);
@@ -191,22 +197,28 @@ describe('refill', () => {
   const REFILL_TITLE = 'Open Goldcrest to keep your reminders';
 
   test('past the limit, the nearest 49 are followed by a request to open the app', async () => {
-    family.addRecord('medication', buildMedication({ times: SIX_TIMES }));
+    family.addRecord(
+      'medication',
+      buildMedication('Mercaptopurine', { times: SIX_TIMES }),
+    );
     await launchPhone();
     expect(getScheduled()).toHaveLength(50);
-    expect(listTimes()[0]).toBe(toSamInstant('2027-01-10', '12:00'));
+    expect(listTimes()[0]).toBe(parseLocalTime('2027-01-10 12:00'));
     expect(getScheduled().at(-1)).toMatchObject({
       title: REFILL_TITLE,
-      at: toSamInstant('2027-01-14', '13:01'),
+      at: parseLocalTime('2027-01-14 13:01'),
     });
   });
 
   test('a schedule that outlasts the window ends with that request', async () => {
-    family.addRecord('medication', buildMedication());
+    family.addRecord(
+      'medication',
+      buildMedication('Mercaptopurine', TWICE_DAILY),
+    );
     await launchPhone();
     expect(getScheduled().at(-1)).toMatchObject({
       title: REFILL_TITLE,
-      at: toSamInstant('2027-01-17', '21:02'),
+      at: parseLocalTime('2027-01-17 21:02'),
     });
   });
 
@@ -219,7 +231,10 @@ describe('refill', () => {
   test.each(['enterForeground', 'runBackgroundTask'])(
     '%s schedules what is missing',
     async methodName => {
-      family.addRecord('medication', buildMedication());
+      family.addRecord(
+        'medication',
+        buildMedication('Mercaptopurine', TWICE_DAILY),
+      );
       await launchPhone();
       const expectedReminders = getScheduled();
       await phone.adapters.localNotifications.cancelScheduled(
@@ -236,7 +251,7 @@ describe('cost and failures', () => {
   let localNotifications;
 
   beforeEach(async () => {
-    family.addRecord('medication', buildMedication(ONE_DOSE));
+    family.addRecord('medication', buildMedication('Mercaptopurine', ONE_DOSE));
     await launchPhone();
     ({ localNotifications } = phone.adapters);
   });
@@ -259,7 +274,7 @@ describe('cost and failures', () => {
       .mockRejectedValueOnce(new Error('Too many alarms'));
     family.addRecord(
       'medication',
-      buildMedication({ ...ONE_DOSE, times: ['12:00'] }),
+      buildMedication('Ondansetron', { ...ONE_DOSE, times: ['12:00'] }),
     );
     await pullChanges(phone);
     expect(getScheduled()).toHaveLength(3);

@@ -1,7 +1,6 @@
 import {
   createFamilyPhone,
   createSyncScenario,
-  flushPromises,
 } from '../../../../dev/testing/createSyncScenario';
 import {
   ENTRIES_REQUEST,
@@ -9,6 +8,7 @@ import {
   SYNC_REQUEST,
 } from '../../../../dev/testing/requestPatterns';
 import { TEST_NOW } from '../../../../dev/testing/createTestPhone';
+import { flushPromises } from '../../../../dev/testing/promises';
 import {
   selectIsSessionExpired,
   selectSessionStatus,

@@ -1,9 +1,9 @@
 import {
   OLD_INSTANT,
   createSyncScenario,
-  flushPromises,
 } from '../../../../dev/testing/createSyncScenario';
 import { TEST_NOW } from '../../../../dev/testing/createTestPhone';
+import { flushPromises } from '../../../../dev/testing/promises';
 
 jest.useFakeTimers();
 

@@ -2,9 +2,9 @@ import sortBy from 'lodash/sortBy';
 import {
   OLD_INSTANT,
   createSyncScenario,
-  flushPromises,
 } from '../../../../dev/testing/createSyncScenario';
 import { TEST_NOW } from '../../../../dev/testing/createTestPhone';
+import { flushPromises } from '../../../../dev/testing/promises';
 import { selectPatients, selectSessionStatus } from '../../../store/selectors';
 
 jest.useFakeTimers();

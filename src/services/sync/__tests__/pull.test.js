@@ -1,14 +1,12 @@
 import times from 'lodash/times';
-import {
-  createSyncScenario,
-  flushPromises,
-} from '../../../../dev/testing/createSyncScenario';
+import { createSyncScenario } from '../../../../dev/testing/createSyncScenario';
 import {
   ENTRIES_REQUEST,
   POLL_REQUEST,
   SYNC_REQUEST,
 } from '../../../../dev/testing/requestPatterns';
 import { TEST_NOW } from '../../../../dev/testing/createTestPhone';
+import { flushPromises } from '../../../../dev/testing/promises';
 import {
   selectLoadingPatients,
   selectPatientSyncState,
