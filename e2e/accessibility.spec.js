@@ -12,6 +12,10 @@ for (const tabName of ['Home', 'Schedule', 'Track', 'Reports', 'More']) {
     const phone = await openDemoPhone();
 
     await phone.openTab(tabName);
+    // The tab is selected before the checks, which would otherwise pass on the previous screen.
+    await phone.page
+      .getByRole('tab', { name: tabName, selected: true })
+      .waitFor();
 
     await expect.poll(() => findAxeViolations(phone.page)).toEqual([]);
     expect(await findSmallTargets(phone.page)).toEqual([]);

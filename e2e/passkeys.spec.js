@@ -15,7 +15,7 @@ async function openNewUserPhone(openPhone) {
 
 async function registerFromOffer(phone) {
   await phone.press('Add a passkey');
-  await expect(phone.getText('Passkey added')).toBeVisible();
+  await phone.getText('Passkey added').waitFor();
 }
 
 async function openPasskeys(phone) {
@@ -47,7 +47,7 @@ test('a declined offer does not return after a restart', async ({
 }) => {
   const { phone } = await openNewUserPhone(openPhone);
   await phone.press('Not now');
-  await expect(phone.getButton('Not now')).toBeHidden();
+  await phone.getButton('Not now').waitFor({ state: 'hidden' });
 
   await phone.restart();
 
@@ -56,12 +56,21 @@ test('a declined offer does not return after a restart', async ({
 });
 
 test('a passkey registered in Settings is listed', async ({ openPhone }) => {
-  const { phone, listCredentials } = await openNewUserPhone(openPhone);
+  const { phone } = await openNewUserPhone(openPhone);
   await openPasskeys(phone);
 
   await phone.press('Add a passkey');
 
   await expect(phone.getText('Added Jan 10 · Not used yet')).toBeVisible();
+});
+
+test('a registered passkey is a discoverable credential', async ({
+  openPhone,
+}) => {
+  const { phone, listCredentials } = await openNewUserPhone(openPhone);
+
+  await registerFromOffer(phone);
+
   expect(await listCredentials()).toMatchObject([
     { isResidentCredential: true },
   ]);
@@ -85,7 +94,7 @@ test('a removed passkey is rejected at sign-in', async ({ openPhone }) => {
   await openPasskeys(phone);
   await pressRow(phone, 'Remove the passkey');
   await phone.press('Remove');
-  await expect(phone.getText('No passkeys yet')).toBeVisible();
+  await phone.getText('No passkeys yet').waitFor();
   await phone.press('Back');
   await signOutFromSettings(phone);
 

@@ -1,6 +1,6 @@
 const MILLISECONDS_PER_MINUTE = 60000;
 
-/** A clock that can be set. It stands still unless `isTicking` is true. */
+/** A clock that can be set. It does not advance unless `isTicking` is true. */
 export function createFakeClock({
   now = new Date().toISOString(),
   timeZone = 'America/New_York',

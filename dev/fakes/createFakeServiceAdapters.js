@@ -16,7 +16,7 @@ import { createFakeShareSheet } from './shareSheet';
 import { createFakeSystemLinks } from './systemLinks';
 
 /**
- * Returns a fake for each adapter but `httpAdapter` and the `DateTimePicker` component, so it
+ * Returns a fake for each adapter except `httpAdapter` and the `DateTimePicker` component, so it
  * also runs in plain Node. Any other option replaces the adapter of its name.
  */
 export function createFakeServiceAdapters({

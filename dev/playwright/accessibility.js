@@ -13,7 +13,7 @@ const AXE_OPTIONS = {
   },
 };
 
-// Icon glyphs and avatar initials are pictures, which axe would read as part of a control's label.
+// Icon glyphs and avatar initials are decorative, and axe would read them as part of a control's label.
 const HIDE_DECORATION_CSS = '[role] [aria-hidden=true] { visibility: hidden }';
 
 /** Lists axe's serious and critical findings on the page. */

@@ -24,7 +24,7 @@ function createSwitchableHttpAdapter(networkMonitor) {
 }
 
 /**
- * Returns the adapters of one simulated phone. What lies outside the app (clock, network, calendar,
+ * Returns the adapters of one simulated phone. The device state (clock, network, calendar,
  * notifications) starts from `initialDeviceState` and survives a reload.
  */
 export function createPreviewAdapters({ deviceName, initialDeviceState }) {

@@ -10,7 +10,7 @@ import {
 import { capture } from './capture.js';
 
 const VARIANTS = { hasVariants: true };
-// What a keyboard leaves of a small phone's screen.
+// The viewport of a small phone with the keyboard open.
 const ABOVE_KEYBOARD = { height: 380 };
 const LONG_NAME = 'Maximiliana Featherstonehaugh-Cholmondeley';
 

@@ -20,7 +20,7 @@ const HERMESC_PATHS = {
   'linux-x64': 'linux64-bin/hermesc',
   'win32-x64': 'win64-bin/hermesc.exe',
 };
-// These bundles are only inspected, so a reserved name that never resolves will do.
+// These bundles are only inspected, so the host is a reserved name that never resolves.
 const API_URL = process.env.GOLDCREST_API_URL ?? 'https://goldcrest.invalid';
 
 /** Runs a program and returns its standard output. A failure's message includes its standard error. */

@@ -64,7 +64,7 @@ describe('navigation', () => {
     expect(screen.getByRole('tab', { name: 'Home' })).toBeSelected();
   });
 
-  test('removal of the open patient returns to Patients, past a changed form', async () => {
+  test('removal of the open patient closes a changed form and returns to Patients', async () => {
     const family = createTestFamily();
     await renderApp(family, { user: family.luis });
     await openMoodForm();
@@ -83,7 +83,7 @@ describe('navigation', () => {
 });
 
 describe('forms', () => {
-  test('closing a changed form asks first and can keep the input', async () => {
+  test('declining to discard a changed form keeps the input', async () => {
     await renderApp(createTestFamily());
     await openMoodForm();
     await fill('Note (optional)', 'Tired');
@@ -152,7 +152,7 @@ describe('recovery', () => {
     expect(selectPendingMutations(store.getState())).toHaveLength(1);
   });
 
-  test('a launch with a locked keychain can be retried', async () => {
+  test('a retry after a locked keychain shows the sign-in screen', async () => {
     const secureStorage = createFakeSecureStorage();
     secureStorage.setLocked(true);
     await renderApp(createTestFamily(), {

@@ -1,4 +1,4 @@
-// The words and icons that stand for enum values on screens, in the PDF and in notifications.
+// The labels and icons of enum values on screens, in the PDF and in notifications.
 
 export const APPOINTMENT_TYPES = {
   clinic: { label: 'Clinic', icon: 'stethoscope' },

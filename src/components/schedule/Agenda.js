@@ -43,7 +43,7 @@ export function Agenda() {
     setList(({ key }) => ({ key: key + 1, firstDate: date }));
   }
 
-  async function addEntry() {
+  async function chooseRecordToAdd() {
     const choice = await chooseOption({
       title: 'What would you like to add?',
       options: ADD_OPTIONS,
@@ -69,7 +69,7 @@ export function Agenda() {
       <FloatingButton
         label="Add"
         accessibilityLabel="Add to the schedule"
-        onPress={addEntry}
+        onPress={chooseRecordToAdd}
       />
     </>
   );

@@ -7,14 +7,14 @@ import { FLOATING_BUTTON_CLEARANCE } from '../common/FloatingButton';
 import { AgendaDay } from './AgendaDay';
 
 const PAGE_DAY_COUNT = 28;
-// A day counts as visible once it is whole or fills a fifth of the list.
+// A day counts as visible once it is fully in the viewport or covers 20% of it.
 const VIEWABILITY_CONFIG = { viewAreaCoveragePercentThreshold: 20 };
 
 const getDateKey = date => date;
 const renderDay = ({ item }) => <AgendaDay date={item} />;
 
 /**
- * The days from `firstDate` on, without an end. `onTopDateChange(date)` follows scrolling and must
+ * The days from `firstDate` on, as an infinite list. `onTopDateChange(date)` follows scrolling and must
  * not change between renders.
  */
 export function AgendaList({ firstDate, onTopDateChange }) {

@@ -115,10 +115,15 @@ describe('day boundary', () => {
     expect(screen.getByText('Due')).toBeOnTheScreen();
   });
 
+  test("yesterday's dose is on Home for 12 hours", async () => {
+    await renderApp(createFamily('2027-01-12 11:00', [nightDrug]));
+
+    expect(screen.getByText(/Yesterday, 11:00 PM/)).toBeOnTheScreen();
+  });
+
   test("yesterday's dose leaves Home after 12 hours", async () => {
     const family = createFamily('2027-01-12 11:00', [nightDrug]);
     await renderApp(family);
-    expect(screen.getByText(/Yesterday, 11:00 PM/)).toBeOnTheScreen();
 
     await act(async () => family.clock.advanceMinutes(1));
 
@@ -149,16 +154,21 @@ describe('confirmation', () => {
     return family;
   }
 
-  test('declining the question about an early dose stores nothing', async () => {
-    const family = await pressEarlyGiven();
+  test('an early dose requires confirmation', async () => {
+    await pressEarlyGiven();
+
     expect(screen.getByText('This dose is 3 h early')).toBeOnTheScreen();
+  });
+
+  test('declining the confirmation of an early dose stores nothing', async () => {
+    const family = await pressEarlyGiven();
 
     await press('Don’t log it');
 
     expect(listLogs(family)).toEqual([]);
   });
 
-  test('accepting the question about an early dose stores its log', async () => {
+  test('accepting the confirmation of an early dose stores its log', async () => {
     const family = await pressEarlyGiven();
 
     await press('Log as given');
@@ -166,7 +176,7 @@ describe('confirmation', () => {
     expect(listLogs(family)).toMatchObject([{ scheduledTime: '20:00' }]);
   });
 
-  test("a weekly dose moved from Tuesday to Thursday asks and names Tuesday's log", async () => {
+  test("a weekly dose moved from Tuesday to Thursday requires confirmation that names Tuesday's log", async () => {
     const weekly = weekday => ({ type: 'weekly', weekdays: [weekday] });
     const methotrexate = buildMedication(
       'Methotrexate',
@@ -227,7 +237,7 @@ describe('holds', () => {
     expect(listGivenLabels()).toEqual([]);
   });
 
-  test('an as-needed dose asks first during a hold', async () => {
+  test('an as-needed dose requires confirmation during a hold', async () => {
     const family = createFamily('2027-01-10 12:00', [antiemetic]);
     addHold(family, antiemetic.id);
     await renderApp(family);
@@ -261,7 +271,7 @@ describe('as needed', () => {
     expect(screen.getByText('2 doses in the last 24 hours')).toBeOnTheScreen();
   });
 
-  test('a double tap creates one log and no question', async () => {
+  test('a double tap creates one log and no confirmation dialog', async () => {
     const family = createFamily('2027-01-10 09:00', [antiemetic]);
     await renderApp(family);
 
@@ -276,16 +286,23 @@ describe('as needed', () => {
 });
 
 describe('offline', () => {
-  test('a card warns once the last sync is 2 minutes old', async () => {
+  async function stayOffline(minuteCount) {
     const family = createFamily('2027-01-10 08:00', [
       buildMedication('Famotidine'),
     ]);
     await renderApp(family);
     family.api.setOnline(false);
-    await act(async () => family.clock.advanceMinutes(1));
-    expect(screen.queryByText(/Someone else/)).not.toBeOnTheScreen();
+    await act(async () => family.clock.advanceMinutes(minuteCount));
+  }
 
-    await act(async () => family.clock.advanceMinutes(1));
+  test('a dose has no warning while the last sync is 1 minute old', async () => {
+    await stayOffline(1);
+
+    expect(screen.queryByText(/Someone else/)).not.toBeOnTheScreen();
+  });
+
+  test('a dose has a warning once the last sync is 2 minutes old', async () => {
+    await stayOffline(2);
 
     expect(
       screen.getByText(

@@ -67,12 +67,12 @@ describe('close logs of two caregivers', () => {
   });
 });
 
-test('an as-needed card names a dose of the same drug under another entry', async () => {
+test('an as-needed card names a dose of the same drug under another medication record', async () => {
   const family = createTestFamily();
-  const scheduledEntry = buildMedication('Zofran');
+  const scheduledMedication = buildMedication('Zofran');
   family.addRecord('medication', antiemetic);
-  family.addRecord('medication', scheduledEntry);
-  const doseLog = buildDoseLog(scheduledEntry, '2027-01-10 08:00');
+  family.addRecord('medication', scheduledMedication);
+  const doseLog = buildDoseLog(scheduledMedication, '2027-01-10 08:00');
   family.addRecord('doseLog', doseLog, family.luis);
 
   await renderApp(family);

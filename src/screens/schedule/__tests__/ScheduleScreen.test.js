@@ -25,7 +25,9 @@ const VISIT = {
 
 async function openSchedule(records = {}) {
   const family = createTestFamily();
-  Object.entries(records).forEach(entry => family.addRecord(...entry));
+  Object.entries(records).forEach(([entityType, fields]) =>
+    family.addRecord(entityType, fields),
+  );
   await renderApp(family);
   await press('Schedule', 'tab');
   return family;
@@ -113,10 +115,18 @@ describe('agenda', () => {
     expect(screen.queryByText('Late')).not.toBeOnTheScreen();
   });
 
+  test('starts 7 days later after Next week', async () => {
+    await openSchedule({ appointment: VISIT });
+
+    await press('Next week');
+
+    expect(screen.getByText(/Jan 17$/)).toBeOnTheScreen();
+    expect(screen.queryByText('Sunday, Jan 10')).not.toBeOnTheScreen();
+  });
+
   test('returns to today from the next week', async () => {
     await openSchedule({ appointment: VISIT });
     await press('Next week');
-    expect(screen.queryByText('Sunday, Jan 10')).not.toBeOnTheScreen();
 
     await press('Go to today');
 
@@ -197,7 +207,7 @@ describe('appointment form', () => {
     expect(listRecords(family, 'appointment')).toMatchObject([VISIT]);
   });
 
-  test('deleting an edited appointment asks once and leaves the form', async () => {
+  test('deleting an edited appointment requires one confirmation and closes the form', async () => {
     const family = await openVisit();
     await fill('Title', 'Changed');
 
