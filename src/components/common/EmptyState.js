@@ -6,11 +6,11 @@ import { Logo } from './Logo';
 
 const SHORT_SCREEN_HEIGHT = 700;
 
-/** The bird, a title and one sentence. `children` are the buttons of the next action. */
+/** The logo, a title and one sentence. `children` are the buttons of the next action. */
 export function EmptyState({ title, message, children }) {
   const { colors } = useAppTheme();
   const { height, fontScale } = useWindowDimensions();
-  // A smaller bird keeps the next action in view on a short screen and with large text.
+  // A smaller logo keeps the next action in view on a short screen and with large text.
   const size = height / fontScale < SHORT_SCREEN_HEIGHT ? 84 : 168;
   return (
     <View style={styles.container}>

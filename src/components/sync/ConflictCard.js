@@ -8,7 +8,7 @@ import { ConflictValues } from './ConflictValues';
 import { DismissibleNotice } from './DismissibleNotice';
 import { useRecordDescription } from './useRecordDescription';
 
-/** A conflict notice: for each field, the value that stands and the user's value that it replaced. */
+/** A conflict notice: for each field, the current value and the user's value that it replaced. */
 export function ConflictCard({ notice }) {
   const { title, record, context } = useRecordDescription(notice);
   return (

@@ -8,9 +8,9 @@ import { selectUnsentCounts } from '../../store/selectors/unsentSelectors';
 export function useSyncSummary() {
   const now = useNow();
   return useSelector(state => {
-    const { entryCount, photoCount } = selectUnsentCounts(state);
+    const { mutationCount, photoCount } = selectUnsentCounts(state);
     return describeSyncStatus(
-      { ...selectSyncStatus(state), pendingCount: entryCount + photoCount },
+      { ...selectSyncStatus(state), pendingCount: mutationCount + photoCount },
       now,
     );
   }, shallowEqual);

@@ -7,29 +7,39 @@ import { BloodCountCard } from './BloodCountCard';
 import { MoodRow } from './MoodRow';
 import { SideEffectRow } from './SideEffectRow';
 
-const ROW_COMPONENTS = { moodEntry: MoodRow, sideEffect: SideEffectRow };
+function RowCard({ Row, date, records }) {
+  const { formatDay } = useFormatters();
+  return (
+    <>
+      <SectionHeader title={formatDay(date)} />
+      <ListCard>
+        {records.map(record => (
+          <Row key={record.id} record={record} />
+        ))}
+      </ListCard>
+    </>
+  );
+}
+
+function renderEntries(entityType, date, records) {
+  switch (entityType) {
+    case 'moodEntry':
+      return <RowCard Row={MoodRow} date={date} records={records} />;
+    case 'sideEffect':
+      return <RowCard Row={SideEffectRow} date={date} records={records} />;
+    case 'bloodCount':
+      return records.map(record => (
+        <BloodCountCard key={record.id} record={record} />
+      ));
+    default:
+      throw new Error(`Entity type "${entityType}" has no Track list.`);
+  }
+}
 
 /** The `records` of one `date` in the Track list. A blood count card carries its own date. */
 export function EntryDay({ entityType, date, records }) {
-  const { formatDay } = useFormatters();
-  const Row = ROW_COMPONENTS[entityType];
   return (
-    <View style={styles.day}>
-      {Row ? (
-        <>
-          <SectionHeader title={formatDay(date)} />
-          <ListCard>
-            {records.map(record => (
-              <Row key={record.id} record={record} />
-            ))}
-          </ListCard>
-        </>
-      ) : (
-        records.map(record => (
-          <BloodCountCard key={record.id} record={record} />
-        ))
-      )}
-    </View>
+    <View style={styles.day}>{renderEntries(entityType, date, records)}</View>
   );
 }
 

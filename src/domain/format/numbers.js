@@ -96,8 +96,8 @@ function parsePositionalNumber(text, options) {
 }
 
 /**
- * Reads a non-negative number that a user typed. `errorCode` is empty, negative, has_text,
- * not_a_number, unsupported_fraction, too_many_digits, or ambiguous with both readings as
+ * Parses a non-negative number that a user typed. `errorCode` is empty, negative, has_text,
+ * not_a_number, unsupported_fraction, too_many_digits, or ambiguous with both values as
  * `candidates`.
  *
  * @param {string} text

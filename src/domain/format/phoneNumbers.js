@@ -2,7 +2,7 @@ const NUMBER_PATTERN =
   /(\+?\(?\d[\d\s().\u2010-\u2015-]*)(?:[,;]?\s*\(?(?:extension|ext|x|#)[.:]?\s*(\d+))?/gi;
 // A phone keypad has no letters, so an extension follows its pause or wait key: "5550102030,12".
 const PAUSE_PATTERN = /(\d)[,;]+(\d{1,6})$/;
-// Opening hours, such as "24/7", "24 hours" and "8am", whose digits could pass for part of the number.
+// Opening hours, such as "24/7", "24 hours" and "8am", whose digits could be parsed as part of the number.
 const HOURS_PATTERN = /\b24\/7\b|\b24[ -]?h|\b\d{1,2}(:\d\d)? ?[ap]\.?m\b/gi;
 // The "(0)" of "+44 (0)20" is not dialed.
 const TRUNK_PREFIX_PATTERN = /(\+\d+\s*)\(0\)/;

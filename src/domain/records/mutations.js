@@ -1,27 +1,9 @@
 import differenceBy from 'lodash/differenceBy';
 import isEqual from 'lodash/isEqual';
 import unionBy from 'lodash/unionBy';
+import { getRecordType } from './recordTypes';
 
-// When a field of `triggers` changes, all of `fields` are sent, so that a merge with another
-// caregiver's edit cannot produce a combination that nobody entered.
-const FIELD_GROUPS = {
-  appointment: [{ fields: ['start', 'end'] }],
-  medication: [
-    { fields: ['asNeeded', 'schedules'] },
-    { fields: ['active', 'stoppedAt'] },
-    { fields: ['name', 'pubchemCid'], triggers: ['name'] },
-  ],
-  medicationHold: [{ fields: ['startsAt', 'endsAt'] }],
-  bloodCount: [{ fields: ['wbc', 'anc', 'neutrophilPct', 'isAncCalculated'] }],
-};
-
-const TYPES_WITH_AUTHOR = [
-  'medicationHold',
-  'medicationPhoto',
-  'moodEntry',
-  'sideEffect',
-  'bloodCount',
-];
+/** @typedef {import('../../api/schema').components['schemas']} Schemas */
 
 const toAllergyKey = allergy => allergy.toLowerCase();
 
@@ -57,8 +39,8 @@ export function getUpdateFields(entityType, record, { allergies, ...fields }) {
     name =>
       !isEqual(omitAbsentValues(fields[name]), omitAbsentValues(record[name])),
   );
-  const groupedNames = (FIELD_GROUPS[entityType] ?? [])
-    .filter(group =>
+  const groupedNames = getRecordType(entityType)
+    .fieldGroups.filter(group =>
       (group.triggers ?? group.fields).some(name =>
         changedNames.includes(name),
       ),
@@ -78,10 +60,11 @@ export function getUpdateFields(entityType, record, { allergies, ...fields }) {
 
 function createPendingRecord(mutation) {
   const { entityType, userId, updatedAt } = mutation;
+  const { authorField, authoredAtField } = getRecordType(entityType);
   return {
     ...mutation.fields,
-    ...(TYPES_WITH_AUTHOR.includes(entityType) && { by: userId }),
-    ...(entityType === 'doseLog' && { loggedBy: userId, loggedAt: updatedAt }),
+    ...(authorField && { [authorField]: userId }),
+    ...(authoredAtField && { [authoredAtField]: updatedAt }),
     id: mutation.entityId,
     patientId: mutation.patientId,
     revision: 0,
@@ -111,7 +94,11 @@ function applyUpdate(record, mutation) {
   };
 }
 
-/** Returns `record` (or undefined) as it looks with an unsent `mutation` applied. */
+/**
+ * Returns `record` with an unsent `mutation` applied, or undefined after a delete.
+ * @param {Schemas['Change']['record'] | undefined} record
+ * @param {Schemas['Mutation'] & {patientId: string, userId: string}} mutation
+ */
 export function applyMutation(record, mutation) {
   if (record?.deletedAt) {
     return record;

@@ -1,22 +1,16 @@
+import { RECORD_TYPES, getRecordType } from './recordTypes';
+
 // Records are grouped into shards: one per UTC month for dated entity types, and a single one
 // for each other type. A shard is an object of records by id, tombstones included.
 
 /** The name of the only shard of an undated entity type. */
 export const UNDATED_SHARD_NAME = 'all';
 
-const TIMESTAMP_GETTERS = {
-  doseLog: record => record.scheduledAt ?? record.givenAt ?? record.loggedAt,
-  appointment: record => record.start,
-  moodEntry: record => record.at,
-  sideEffect: record => record.at,
-  bloodCount: record => record.drawnAt,
-};
-
 /** Returns the instant or date by which a record of a dated entity type is ordered. */
 export function getRecordTimestamp(entityType, record) {
   return (
     record.deletedAt ??
-    TIMESTAMP_GETTERS[entityType](record) ??
+    getRecordType(entityType).getTimestamp(record) ??
     record.createdAt
   );
 }
@@ -26,9 +20,9 @@ export function getMonth(timestamp) {
   return timestamp.slice(0, 7);
 }
 
-/** Returns the name of the shard that holds `record`. */
+/** Returns the name of the shard that holds `record`. A newer server's unknown type is undated. */
 export function getShardName(entityType, record) {
-  return entityType in TIMESTAMP_GETTERS
+  return RECORD_TYPES[entityType]?.getTimestamp
     ? getMonth(getRecordTimestamp(entityType, record))
     : UNDATED_SHARD_NAME;
 }
@@ -40,8 +34,8 @@ export function findRecord(shards, id) {
 
 /**
  * Returns copies of only those `shards` that the replacements change.
- * @param {{previous?: object, next?: object}[]} replacements `previous` leaves its shard, and
- *   `next` enters its own, which may be another.
+ * @param {{previous?: object, next?: object}[]} replacements `previous` is removed from its shard,
+ *   and `next` is added to its own, which may differ.
  */
 export function replaceRecords(entityType, shards, replacements) {
   const changedShards = {};

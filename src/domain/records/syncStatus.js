@@ -3,14 +3,14 @@ import { countMinutesBetween } from '../time/dates';
 
 const STALE_MINUTE_COUNT = 2;
 
-/** Returns whether the last sync is so old at `now` that another caregiver's entry may be missing. */
+/** Returns whether the last sync is so old at `now` that another caregiver's record may be missing. */
 export function isSyncStale(lastSyncedAt, now) {
   return countMinutesBetween(lastSyncedAt, now) >= STALE_MINUTE_COUNT;
 }
 
 /**
  * Returns `{state, label, icon}` for a sync status. `state` is offline, sending, checking or
- * current; it is current only after a recent sync, so cached data is never called up to date.
+ * current; it is current only after a recent sync, so stale data is never labeled up to date.
  */
 export function describeSyncStatus(
   { isOnline, pendingCount, lastSyncedAt },
@@ -35,14 +35,14 @@ export function describeSyncStatus(
 }
 
 /** Returns the warning for an action that discards unsent data, or '' if there is none. */
-export function describeUnsentLoss({ entryCount, photoCount }) {
+export function describeUnsentLoss({ mutationCount, photoCount }) {
   const items = [
-    entryCount > 0 && formatCount(entryCount, 'entry', 'entries'),
+    mutationCount > 0 && formatCount(mutationCount, 'entry', 'entries'),
     photoCount > 0 && formatCount(photoCount, 'photo'),
   ].filter(Boolean);
   if (items.length === 0) {
     return '';
   }
-  const verb = entryCount + photoCount === 1 ? 'has' : 'have';
+  const verb = mutationCount + photoCount === 1 ? 'has' : 'have';
   return `${formatList(items)} ${verb} not reached the other caregivers and will be lost.`;
 }

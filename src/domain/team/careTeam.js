@@ -1,7 +1,12 @@
 import maxBy from 'lodash/maxBy';
 import sortBy from 'lodash/sortBy';
 
-/** Lists the present caregivers: the owner, then the others in the order in which they joined. */
+/** @typedef {import('../../api/schema').components['schemas']} Schemas */
+
+/**
+ * Lists the active memberships: the owner's, then the others by `joinedAt`.
+ * @param {Schemas['Membership'][]} memberships
+ */
 export function listActiveMemberships(memberships) {
   return sortBy(
     memberships.filter(({ removedAt }) => !removedAt),
@@ -9,18 +14,18 @@ export function listActiveMemberships(memberships) {
   );
 }
 
-/** Returns whether the patient has a present caregiver besides the user, who is always one. */
+/** Returns whether the patient has an active membership besides the user's. */
 export function hasOtherCaregivers(memberships) {
   return listActiveMemberships(memberships).length > 1;
 }
 
-/** Returns the display name of a present or former caregiver. */
+/** Returns the display name of a current or former caregiver. */
 export function getCaregiverName(memberships, userId) {
   const membership = memberships.find(candidate => candidate.userId === userId);
   return membership?.displayName ?? 'Former caregiver';
 }
 
-/** Returns the on-call provider. If two phones each marked one offline, the later edit counts. */
+/** Returns the on-call provider. If two phones each marked one offline, the later edit wins. */
 export function findOnCallProvider(providers) {
   return maxBy(
     providers.filter(provider => provider.isOnCall && provider.phone),
@@ -28,7 +33,10 @@ export function findOnCallProvider(providers) {
   );
 }
 
-/** Sorts `providers` by name, with the on-call number first. */
+/**
+ * Sorts `providers` by name, with the on-call number first.
+ * @param {Schemas['Provider'][]} providers
+ */
 export function sortProviders(providers) {
   const onCallProvider = findOnCallProvider(providers);
   return sortBy(providers, [

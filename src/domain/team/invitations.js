@@ -20,7 +20,10 @@ export function describeExpiry(invitation, now) {
     : `expires in ${formatCount(Math.round(dayCount), 'day')}`;
 }
 
-/** Lists the pending and the expired invitations, oldest first. */
+/**
+ * Lists the pending and the expired invitations, oldest first.
+ * @param {import('../../api/schema').components['schemas']['Invitation'][]} invitations
+ */
 export function listUnansweredInvitations(invitations) {
   return sortBy(
     invitations.filter(({ status }) => ['pending', 'expired'].includes(status)),

@@ -13,18 +13,18 @@ import { selectDoses } from './doseSelectors';
 
 const FUTURE_DAY_COUNT = 7;
 
-/** Selects whether the stored state has been read, so that an absent record is really absent. */
+/** Selects whether the stored state has been read, so that an absent record does not exist. */
 export function selectIsStateLoaded(state) {
   return ['signedIn', 'signedOut'].includes(selectSessionStatus(state));
 }
 
-/** Selects the ids of the patients whose records are still arriving. */
+/** Selects the ids of the patients whose records are still being pulled. */
 export function selectLoadingPatientIds(state) {
   return selectLoadingPatients(state).map(patient => patient.id);
 }
 
 /**
- * Selects what the calendar and the reminders are made from, for each patient. `doses` runs from
+ * Selects the inputs of the calendar and the reminders, for each patient. `doses` runs from
  * yesterday through `lastDate`, seven days ahead; `appointments` are those that have not ended.
  */
 export function selectCarePlans(state, now) {

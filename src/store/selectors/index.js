@@ -6,14 +6,14 @@ export * from './recordSelectors';
 /** Selects `loading`, `signedOut`, `signedIn`, or `unavailable` if storage cannot be read. */
 export const selectSessionStatus = state => state.session.status;
 
-/** Tells whether the phone holds a token that the server has not rejected. */
+/** Selects whether the phone holds a token that the server has not rejected. */
 export const selectIsSignedIn = state =>
   selectSessionStatus(state) === 'signedIn';
 
 /** Selects the user whose data is on this phone, also while the session is expired, or null. */
 export const selectUser = state => state.session.user;
 
-/** Tells whether the user must sign in again to resume. */
+/** Selects whether the user must sign in again to resume. */
 export const selectIsSessionExpired = state =>
   selectSessionStatus(state) === 'signedOut' && selectUser(state) !== null;
 

@@ -50,7 +50,7 @@ export function selectLoadingPatients(state) {
   );
 }
 
-/** Tells whether the server has ever listed this user's patients to this phone. */
+/** Selects whether the server has ever listed this user's patients to this phone. */
 export function selectHasLoadedPatients(state) {
   return state.patients.databaseEpoch !== null;
 }
@@ -60,7 +60,7 @@ export function selectCurrentPatient(state) {
   return selectCompletePatient(state, state.patients.currentPatientId);
 }
 
-/** Tells whether all of the patient's records, however old, are in the store. */
+/** Selects whether all of the patient's records, however old, are in the store. */
 export function selectIsHistoryLoaded(state, patientId) {
   return (
     Boolean(selectPatientSyncState(state, patientId)?.isComplete) &&

@@ -25,7 +25,7 @@ export function selectAllPhotos(state) {
 }
 
 /**
- * Selects what is left to do for a photo record: `ready`, `uploading`, `uploadFailed`,
+ * Selects the transfer status of a photo record: `ready`, `uploading`, `uploadFailed`,
  * `downloading`, `downloadFailed`, or `awaitingUpload` while only another phone has its bytes.
  */
 export function selectPhotoStatus(state, photo) {

@@ -1,9 +1,9 @@
 import { selectPendingMutations } from '.';
 import { selectUnsentPhotoCount } from './photoSelectors';
 
-/** Selects `{entryCount, photoCount}` of what only this phone holds, for `patientId` or else for all. */
+/** Selects `{mutationCount, photoCount}` of the unsent data, for `patientId` or for all patients. */
 export function selectUnsentCounts(state, patientId) {
-  const entries = selectPendingMutations(state).filter(
+  const mutations = selectPendingMutations(state).filter(
     mutation =>
       (!patientId || mutation.patientId === patientId) &&
       // A new photo counts as a photo.
@@ -13,7 +13,7 @@ export function selectUnsentCounts(state, patientId) {
       ),
   );
   return {
-    entryCount: entries.length,
+    mutationCount: mutations.length,
     photoCount: selectUnsentPhotoCount(state, patientId),
   };
 }

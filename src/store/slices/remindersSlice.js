@@ -10,7 +10,7 @@ const initialState = {
   bannerSnooze: null,
 };
 
-/** What stands between this device and its notifications. */
+/** The permissions and failures that can prevent this device's notifications. */
 export const remindersSlice = createSlice({
   name: 'reminders',
   initialState,

@@ -38,7 +38,7 @@ test.each([
   expect(formatRecurrence(recurrence)).toBe(text);
 });
 
-test('describeSchedule does not say "once a week" for two times on one weekday', () => {
+test('describeSchedule omits "once a week" for two times on one weekday', () => {
   const schedule = buildSchedule({
     times: ['20:00', '08:00'],
     recurrence: { type: 'weekly', weekdays: [2] },
@@ -48,7 +48,7 @@ test('describeSchedule does not say "once a week" for two times on one weekday',
   );
 });
 
-test("formatNextDates names today's date, so that it cannot merge with the next one", () => {
+test('formatNextDates formats today as a date with a suffix', () => {
   expect(formatNextDates(['2027-01-10', '2027-01-11'], '2027-01-10')).toBe(
     'Next: Jan 10 (today), Jan 11',
   );

@@ -190,7 +190,7 @@ describe('describeFields', () => {
   test.each([
     ['create', []],
     ['update', [{ label: 'Note', text: 'None' }]],
-  ])('a null field of a %s gives %j', (operation, expectedRows) => {
+  ])('describes a null field of a %s as %j', (operation, expectedRows) => {
     const mutation = {
       entityType: 'moodEntry',
       operation,

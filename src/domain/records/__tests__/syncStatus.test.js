@@ -28,8 +28,10 @@ test.each([
     '2 entries and 1 photo have not reached the other caregivers and will be lost.',
   ],
 ])(
-  'describeUnsentLoss with %i entries and %i photos',
-  (entryCount, photoCount, expectedText) => {
-    expect(describeUnsentLoss({ entryCount, photoCount })).toBe(expectedText);
+  'describeUnsentLoss with %i mutations and %i photos',
+  (mutationCount, photoCount, expectedText) => {
+    expect(describeUnsentLoss({ mutationCount, photoCount })).toBe(
+      expectedText,
+    );
   },
 );

@@ -1,0 +1,43 @@
+import { formatDate } from '../../format/dateFormats';
+import { formatNumber } from '../../format/numbers';
+import {
+  COUNT_FIELDS,
+  describeCounts,
+  formatCountReading,
+} from '../../tracking/bloodCounts';
+import {
+  defineField,
+  defineRecordType,
+  formatDateValue,
+} from '../defineRecordType';
+
+function defineCountField(name) {
+  return defineField(COUNT_FIELDS[name].label, (value, { countUnits }) =>
+    formatCountReading(value, countUnits[name]),
+  );
+}
+
+/** @type {import('../defineRecordType').RecordType<import('../../../api/schema').components['schemas']['BloodCount']>} */
+export const bloodCount = defineRecordType({
+  label: 'Blood counts',
+  icon: 'water-outline',
+  getName: ({ drawnAt }) => drawnAt && formatDate(drawnAt),
+  describeRow: (record, { countUnits }) => ({
+    title: 'Blood counts',
+    detail: describeCounts(record, countUnits),
+  }),
+  authorField: 'by',
+  getTimestamp: ({ drawnAt }) => drawnAt,
+  fieldGroups: [{ fields: ['wbc', 'anc', 'neutrophilPct', 'isAncCalculated'] }],
+  fields: {
+    drawnAt: defineField('Date drawn', formatDateValue),
+    anc: defineCountField('anc'),
+    wbc: defineCountField('wbc'),
+    neutrophilPct: defineField(
+      'Neutrophils',
+      percent => `${formatNumber(percent)}%`,
+    ),
+    hemoglobin: defineCountField('hemoglobin'),
+    platelets: defineCountField('platelets'),
+  },
+});

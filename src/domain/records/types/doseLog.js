@@ -1,0 +1,67 @@
+import {
+  ADMINISTRATION_OUTCOME_LABELS,
+  DOSE_STATUSES,
+  formatNameAndAmount,
+} from '../../doses/doseDescriptions';
+import { formatDayAndTime } from '../../format/dateFormats';
+import { formatDose } from '../../format/doseFormats';
+import { joinDetails } from '../../format/text';
+import {
+  defineField,
+  defineRecordType,
+  formatYesOrNo,
+} from '../defineRecordType';
+
+function getName({ medicationName, scheduledAt, givenAt }, context) {
+  const instant = scheduledAt ?? givenAt;
+  return joinDetails([
+    medicationName,
+    instant && formatDayAndTime(instant, context),
+  ]);
+}
+
+function describeRow(record) {
+  const { label, icon, tone } = DOSE_STATUSES[record.status];
+  return {
+    title: formatNameAndAmount(record),
+    detail: joinDetails([
+      record.scheduledAt ? label : `${label}, as needed`,
+      ADMINISTRATION_OUTCOME_LABELS[record.administrationOutcome],
+    ]),
+    icon,
+    tone,
+  };
+}
+
+/** @type {import('../defineRecordType').RecordType<import('../../../api/schema').components['schemas']['DoseLog']>} */
+export const doseLog = defineRecordType({
+  label: 'Dose',
+  icon: 'pill',
+  getName,
+  describeRow,
+  authorField: 'loggedBy',
+  authoredAtField: 'loggedAt',
+  getTimestamp: ({ scheduledAt, givenAt, loggedAt }) =>
+    scheduledAt ?? givenAt ?? loggedAt,
+  fields: {
+    status: defineField('Logged as', status => DOSE_STATUSES[status].label),
+    doseAmount: defineField('Amount', (amount, _context, { doseUnit }) =>
+      formatDose(amount, doseUnit),
+    ),
+    scheduledAt: defineField('Due', formatDayAndTime),
+    givenAt: defineField('Time given', formatDayAndTime),
+    administrationOutcome: defineField(
+      'What happened',
+      outcome => ADMINISTRATION_OUTCOME_LABELS[outcome],
+      'Nothing noted',
+    ),
+    duplicateOfLogId: defineField(
+      'Logged twice, given once',
+      (_id, _context, { isDuplicateConfirmed }) =>
+        formatYesOrNo(!isDuplicateConfirmed),
+      'No',
+    ),
+    isDuplicateConfirmed: defineField('Given twice', formatYesOrNo, 'No'),
+    note: defineField('Note'),
+  },
+});

@@ -1,0 +1,29 @@
+import { MEDICATION_ROUTES } from '../../../config/labels';
+import { formatDayAndTime } from '../../format/dateFormats';
+import {
+  formatSchedulePair,
+  formatSchedules,
+} from '../../format/scheduleListFormats';
+import { defineField, defineRecordType } from '../defineRecordType';
+
+/** @type {import('../defineRecordType').RecordType<import('../../../api/schema').components['schemas']['Medication']>} */
+export const medication = defineRecordType({
+  label: 'Medication',
+  icon: 'pill',
+  getName: ({ name }) => name,
+  fieldGroups: [
+    { fields: ['asNeeded', 'schedules'] },
+    { fields: ['active', 'stoppedAt'] },
+    { fields: ['name', 'pubchemCid'], triggers: ['name'] },
+  ],
+  fields: {
+    name: defineField('Name'),
+    route: defineField('Route', route => MEDICATION_ROUTES[route].label),
+    schedules: {
+      ...defineField('Dose and schedule', formatSchedules),
+      formatPair: formatSchedulePair,
+    },
+    instructions: defineField('Instructions'),
+    stoppedAt: defineField('Stopped', formatDayAndTime, 'Not stopped'),
+  },
+});
