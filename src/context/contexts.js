@@ -12,7 +12,7 @@ export const TimeZoneContext = createContext(null);
 /** The patient whose screens are rendered. */
 export const PatientContext = createContext(null);
 
-/** `openDialog(dialog)`, which resolves to the answer. */
+/** `{openDialog, cancelDialogs}`. `openDialog({type, props, patient?})` resolves to the answer. */
 export const DialogContext = createContext(null);
 
 /** `{showSnackbar, hideSnackbar, setSnackbarOffset}`. */

@@ -7,7 +7,7 @@ import { getErrorMessage } from '../domain/errors';
  * meanwhile, and shows a failure in a dialog that stays until it is dismissed.
  */
 export function useAction() {
-  const openDialog = useContext(DialogContext);
+  const { openDialog } = useContext(DialogContext);
   const isRunningRef = useRef(false);
   const [isRunning, setIsRunning] = useState(false);
 

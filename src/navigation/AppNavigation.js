@@ -7,30 +7,11 @@ import { useEffect, useMemo, useRef, useState } from 'react';
 import { useSelector, useStore } from 'react-redux';
 import { DASHBOARD_STATE, PATIENTS_STATE } from '../config/navigationStates';
 import { useAppTheme } from '../hooks/useAppTheme';
-import { useServices } from '../hooks/useServices';
-import { selectCurrentPatient, selectPatients } from '../store/selectors';
+import { selectCurrentPatient } from '../store/selectors';
 import { selectAccessLevel } from '../store/selectors/navigationSelectors';
 import { RootStack } from './RootStack';
+import { useNotificationNavigation } from './useNotificationNavigation';
 import { useSnackbarPlacement } from './useSnackbarPlacement';
-
-/** Opens Home of the child whose notification was pressed, or Patients if that child is unknown. */
-function useNotificationNavigation(navigationRef, isEnabled) {
-  const { notifications, patients } = useServices();
-  const store = useStore();
-  useEffect(() => {
-    if (isEnabled) {
-      return notifications.subscribeToPresses(({ patientId }) => {
-        const isKnown = selectPatients(store.getState()).some(
-          ({ id }) => id === patientId,
-        );
-        if (isKnown) {
-          patients.openPatient(patientId);
-        }
-        navigationRef.resetRoot(isKnown ? DASHBOARD_STATE : PATIENTS_STATE);
-      });
-    }
-  }, [isEnabled, navigationRef, notifications, patients, store]);
-}
 
 /** Returns to Patients when the open patient leaves the phone. */
 function usePatientRemovalNavigation(navigationRef, isEnabled) {

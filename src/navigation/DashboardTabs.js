@@ -1,7 +1,9 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useLayoutEffect, useState } from 'react';
 import { useSelector } from 'react-redux';
 import { DuplicateDoseWatcher } from '../components/doses/DuplicateDoseWatcher';
 import { PatientProvider } from '../components/providers/PatientProvider';
+import { useServices } from '../hooks/useServices';
 import { HomeScreen } from '../screens/home/HomeScreen';
 import { ReportsScreen } from '../screens/reports/ReportsScreen';
 import { ScheduleScreen } from '../screens/schedule/ScheduleScreen';
@@ -33,8 +35,24 @@ function renderTabBar(props) {
   return <TabBar {...props} />;
 }
 
+/** Makes `patientId`, if given, the current patient before the first paint. Returns whether it is done. */
+function useInitialPatient(patientId) {
+  const { patients } = useServices();
+  const [isReady, setIsReady] = useState(!patientId);
+  useLayoutEffect(() => {
+    if (!isReady) {
+      patients.openPatient(patientId);
+      setIsReady(true);
+    }
+  }, [isReady, patientId, patients]);
+  return isReady;
+}
+
 /** The current patient's five tabs. Switching patient keeps the selected tab. */
-export function DashboardTabs() {
+export function DashboardTabs({ route }) {
+  if (!useInitialPatient(route.params?.patientId)) {
+    return null;
+  }
   return (
     <>
       <DuplicateDoseWatcher />

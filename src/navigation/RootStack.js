@@ -17,16 +17,18 @@ const SCOPES_BY_ACCESS_LEVEL = {
 };
 
 /** Keeps the patient that the screen was opened for, so a form never saves to another child. */
-function OpenedPatientProvider({ children }) {
+function OpenedPatientProvider({ route, children }) {
   const store = useStore();
   const [patientId] = useState(
-    () => selectCurrentPatient(store.getState())?.id,
+    () => route.params?.patientId ?? selectCurrentPatient(store.getState())?.id,
   );
   return <PatientProvider patientId={patientId}>{children}</PatientProvider>;
 }
 
-function renderPatientLayout({ children }) {
-  return <OpenedPatientProvider>{children}</OpenedPatientProvider>;
+function renderPatientLayout({ route, children }) {
+  return (
+    <OpenedPatientProvider route={route}>{children}</OpenedPatientProvider>
+  );
 }
 
 /** The routes that the user's access level allows. The first of them is the initial one. */

@@ -1,4 +1,4 @@
-import { Platform, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Modal from 'react-native-modal';
 import { SCRIM_OPACITY } from '../../config/theme';
 import { useAppTheme } from '../../hooks/useAppTheme';
@@ -12,16 +12,14 @@ export function DialogModal({ label, isVisible, onClose, onHidden, children }) {
   const { colors } = useAppTheme();
   // The library reads 0 as "use the default duration".
   const duration = useReducedMotion() ? 1 : ANIMATION_MILLISECONDS;
-  // On iOS, `onModalHide` precedes the dismissal of the view controller, during which nothing
-  // else can be presented. Android has no `onDismiss`.
-  const hiddenProps =
-    Platform.OS === 'ios' ? { onDismiss: onHidden } : { onModalHide: onHidden };
   return (
     <Modal
-      aria-label={label}
+      // Not a native modal: UIKit refuses one while the share sheet, the in-app browser or the
+      // photo picker is presented, and then reports neither a presentation nor a dismissal.
+      coverScreen={false}
       isVisible={isVisible}
       onBackButtonPress={onClose}
-      {...hiddenProps}
+      onModalHide={onHidden}
       // The default backdrop is an unlabeled button to screen readers.
       customBackdrop={
         <View style={[styles.backdrop, { backgroundColor: colors.scrim }]} />
@@ -33,16 +31,17 @@ export function DialogModal({ label, isVisible, onClose, onHidden, children }) {
       // These two props prevent the backdrop from flickering on close.
       backdropTransitionOutTiming={1}
       hideModalContentWhileAnimating
-      statusBarTranslucent
-      navigationBarTranslucent
       style={styles.modal}
     >
-      <SheetFrame onClose={onClose}>{children}</SheetFrame>
+      <View role="dialog" aria-modal aria-label={label} style={styles.dialog}>
+        <SheetFrame onClose={onClose}>{children}</SheetFrame>
+      </View>
     </Modal>
   );
 }
 
 const styles = StyleSheet.create({
   modal: { margin: 0 },
+  dialog: { flex: 1 },
   backdrop: { flex: 1 },
 });

@@ -6,20 +6,23 @@ import { SubmitFormContext } from '../../context/contexts';
 import { useAppTheme } from '../../hooks/useAppTheme';
 import { AppButton } from '../common/AppButton';
 import { Banner } from '../common/Banner';
+import { EditorNotices } from './EditorNotices';
 import { FieldScrollView } from './FieldScrollView';
 import { useFormSubmission } from './useFormSubmission';
 import { useKeyboardVisibility } from './useKeyboardVisibility';
 
 /**
  * Scrolling fields with the submit button pinned below them. `summary` sits above the button while
- * the keyboard is closed. `form`, `onSubmit`, `onSaved` and `shouldConfirmDiscard` go to
- * `useFormSubmission`.
+ * the keyboard is closed. `editor` is the result of `useRecordEditor`, if the form has one. `form`,
+ * `onSubmit`, `onSaved` and `shouldConfirmDiscard` go to `useFormSubmission`.
  */
 export function FormBody({
   form,
   onSubmit,
   onSaved,
-  shouldConfirmDiscard,
+  editor,
+  shouldConfirmDiscard = !editor?.isDeleted,
+  heading,
   submitLabel,
   submitVariant,
   summary,
@@ -40,7 +43,11 @@ export function FormBody({
   return (
     <FormProvider {...form}>
       <SubmitFormContext value={submitForm}>
-        <FieldScrollView style={styles.fields}>{children}</FieldScrollView>
+        <FieldScrollView style={styles.fields}>
+          {heading}
+          {editor && <EditorNotices editor={editor} />}
+          {children}
+        </FieldScrollView>
       </SubmitFormContext>
       <View
         style={[

@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SPACING } from '../../config/theme';
 import { AppText } from '../common/AppText';
 import { IconButton } from '../common/IconButton';
+import { PatientCaption } from './PatientCaption';
 
 /** A pushed screen's back or close button, its title and an optional `action`. */
 export function ScreenHeader({ title, action, isModal = false }) {
@@ -17,9 +18,12 @@ export function ScreenHeader({ title, action, isModal = false }) {
         color="onSurface"
         onPress={navigation.goBack}
       />
-      <AppText variant="sectionTitle" numberOfLines={2} style={styles.title}>
-        {title}
-      </AppText>
+      <View style={styles.title}>
+        <AppText variant="sectionTitle" numberOfLines={2}>
+          {title}
+        </AppText>
+        <PatientCaption />
+      </View>
       {action}
     </View>
   );

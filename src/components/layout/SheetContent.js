@@ -3,6 +3,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SPACING } from '../../config/theme';
 import { AppText } from '../common/AppText';
 import { IconTile } from '../common/IconTile';
+import { SheetTitle } from './SheetTitle';
 
 /** The scrolling content of a sheet or dialog: an optional icon tile, a title, a message, `children`. */
 export function SheetContent({ icon, tone, title, message, children }) {
@@ -15,7 +16,7 @@ export function SheetContent({ icon, tone, title, message, children }) {
       ]}
     >
       {icon && <IconTile icon={icon} tone={tone} size={56} />}
-      <AppText variant="sheetTitle">{title}</AppText>
+      <SheetTitle title={title} />
       {message ? <AppText>{message}</AppText> : null}
       {children}
     </ScrollView>

@@ -1,7 +1,9 @@
 import uniqueId from 'lodash/uniqueId';
-import { useCallback, useState } from 'react';
-import { Keyboard, Platform } from 'react-native';
-import { DialogContext } from '../../context/contexts';
+import { useCallback, useEffect, useMemo, useState } from 'react';
+import { Keyboard, Platform, StyleSheet, View } from 'react-native';
+import { useSelector } from 'react-redux';
+import { DialogContext, PatientContext } from '../../context/contexts';
+import { selectPatientSyncState } from '../../store/selectors';
 import { ConfirmDialog } from '../dialogs/ConfirmDialog';
 import { DialogModal } from '../dialogs/DialogModal';
 import { ErrorDialog } from '../dialogs/ErrorDialog';
@@ -40,36 +42,76 @@ function ActiveDialog({ type, props, onFinish }) {
 }
 
 /**
- * Shows dialogs one at a time, and resolves each only after it has closed: iOS cannot present a
- * second modal, or the camera, while one is on screen.
+ * Shows dialogs one at a time, and resolves each after it has closed. A dialog resolves to null if
+ * its `patient` leaves the phone, or on `cancelDialogs()`, which keeps only error messages.
  */
 export function DialogProvider({ children }) {
   const [queue, setQueue] = useState([]);
-  const openDialog = useCallback(dialog => {
-    Keyboard.dismiss();
-    return new Promise(resolve => {
-      const entry = { ...dialog, id: uniqueId(), resolve };
-      setQueue(entries => [...entries, entry]);
-    });
-  }, []);
+  const controls = useMemo(
+    () => ({
+      openDialog(dialog) {
+        Keyboard.dismiss();
+        return new Promise(resolve =>
+          setQueue(dialogs => [
+            ...dialogs,
+            { ...dialog, id: uniqueId(), resolve },
+          ]),
+        );
+      },
+      cancelDialogs: () =>
+        setQueue(dialogs =>
+          dialogs.map(dialog => ({
+            ...dialog,
+            isCancelled: dialog.type !== 'error',
+          })),
+        ),
+    }),
+    [],
+  );
 
-  const [activeEntry] = queue;
-  function finishDialog(value) {
-    setQueue(entries => entries.filter(entry => entry !== activeEntry));
-    activeEntry.resolve(value);
-  }
+  const [dialog] = queue;
+  const isPatientRemoved = useSelector(
+    state =>
+      Boolean(dialog?.patient) &&
+      !selectPatientSyncState(state, dialog.patient.id),
+  );
+  const isCancelled = dialog?.isCancelled || isPatientRemoved;
+  const finishDialog = useCallback(
+    value => {
+      setQueue(dialogs => dialogs.filter(({ id }) => id !== dialog.id));
+      dialog.resolve(value);
+    },
+    [dialog],
+  );
+  useEffect(() => {
+    if (isCancelled) {
+      finishDialog(null);
+    }
+  }, [isCancelled, finishDialog]);
 
   return (
-    <DialogContext value={openDialog}>
-      {children}
-      {activeEntry && (
-        <ActiveDialog
-          key={activeEntry.id}
-          type={activeEntry.type}
-          props={activeEntry.props}
-          onFinish={finishDialog}
-        />
+    <DialogContext value={controls}>
+      <View
+        aria-hidden={Boolean(dialog)}
+        // Fabric would otherwise move all children when `aria-hidden` ends this view's flattening.
+        collapsable={false}
+        style={styles.content}
+      >
+        {children}
+      </View>
+      {dialog && !isCancelled && (
+        <PatientContext key={dialog.id} value={dialog.patient}>
+          <ActiveDialog
+            type={dialog.type}
+            props={dialog.props}
+            onFinish={finishDialog}
+          />
+        </PatientContext>
       )}
     </DialogContext>
   );
 }
+
+const styles = StyleSheet.create({
+  content: { flex: 1 },
+});

@@ -1,45 +1,40 @@
 import { useRoute } from '@react-navigation/native';
-import { useState } from 'react';
 import { ENTRY_TYPES } from '../../config/entryTypes';
 import { useAction } from '../../hooks/useAction';
 import { useAdapters } from '../../hooks/useAdapters';
-import { usePatient } from '../../hooks/usePatient';
-import { useRecord } from '../../hooks/useRecords';
 import { useServices } from '../../hooks/useServices';
 import { useSnackbar } from '../../hooks/useSnackbar';
+import { useRecordEditor } from '../forms/useRecordEditor';
 
 /**
- * Backs the form of a mood, side effect or blood count. `record` is the route's `entryId` as it was
- * when the form opened. `saveEntry(fields, {isWarning})` updates it, or creates an entry with Undo.
+ * `useRecordEditor` for the route's `entryId`, with the feedback of a tracked entry:
+ * `saveEntry(fields, {isWarning})` gives a haptic, and Undo if it created the entry.
  */
 export function useEntryEditor(entityType) {
   const { params } = useRoute();
-  const [record] = useState(useRecord(entityType, params?.entryId));
-  const { id: patientId } = usePatient();
+  const editor = useRecordEditor(entityType, params?.entryId);
   const { records } = useServices();
   const { hapticFeedback } = useAdapters();
   const { showSnackbar } = useSnackbar();
   const [runAction] = useAction();
   const { label } = ENTRY_TYPES[entityType];
 
-  async function createEntry(fields) {
-    const id = await records.createRecord({ patientId, entityType, fields });
-    showSnackbar(`${label} saved`, {
-      label: 'Undo',
-      onPress: () =>
-        runAction(async () => {
-          await records.deleteRecord({ entityType, record: { id, patientId } });
-          showSnackbar(`${label} removed`);
-        }),
+  function undoCreation(record) {
+    return runAction(async () => {
+      await records.deleteRecord({ entityType, record });
+      showSnackbar(`${label} removed`);
     });
   }
 
   async function saveEntry(fields, { isWarning = false } = {}) {
-    if (record) {
-      await records.updateRecord({ entityType, record, fields });
+    const record = await editor.saveRecord(fields);
+    if (record.id === editor.record?.id) {
       showSnackbar('Changes saved');
     } else {
-      await createEntry(fields);
+      showSnackbar(`${label} saved`, {
+        label: 'Undo',
+        onPress: () => undoCreation(record),
+      });
     }
     if (isWarning) {
       hapticFeedback.notifyWarning();
@@ -48,5 +43,5 @@ export function useEntryEditor(entityType) {
     }
   }
 
-  return { record, saveEntry };
+  return { ...editor, saveEntry };
 }

@@ -1,15 +1,11 @@
-import { useState } from 'react';
-import { v4 as createUuid } from 'uuid';
 import { AppButton } from '../../components/common/AppButton';
 import { FormScreen } from '../../components/forms/FormScreen';
 import { SwitchField } from '../../components/forms/SwitchField';
 import { TextField } from '../../components/forms/TextField';
-import { useFormDeletion } from '../../components/forms/useFormDeletion';
+import { useRecordEditor } from '../../components/forms/useRecordEditor';
 import { useSchemaForm } from '../../components/forms/useSchemaForm';
-import { ConflictNotice } from '../../components/sync/ConflictNotice';
 import { findOnCallProvider } from '../../domain/team/careTeam';
-import { usePatient } from '../../hooks/usePatient';
-import { useRecord, useRecords } from '../../hooks/useRecords';
+import { useRecords } from '../../hooks/useRecords';
 import { useServices } from '../../hooks/useServices';
 import { useSnackbar } from '../../hooks/useSnackbar';
 import {
@@ -24,30 +20,19 @@ export function ProviderFormScreen({ route }) {
   const { providerId, isOnCall } = route.params ?? {};
   const { records } = useServices();
   const { showSnackbar } = useSnackbar();
-  const patient = usePatient();
-  const [id] = useState(() => providerId ?? createUuid());
-  const [record] = useState(useRecord(entityType, providerId));
+  const editor = useRecordEditor(entityType, providerId);
+  const { record } = editor;
   const otherProviders = useRecords(entityType).filter(
-    provider => provider.id !== id,
+    provider => provider.id !== providerId,
   );
   const otherOnCallName = findOnCallProvider(otherProviders)?.name;
   const form = useSchemaForm(
     createProviderFormSchema(),
     toProviderFormValues(record, { isOnCall }),
   );
-  const { deleteRecord, isDeleted } = useFormDeletion(entityType, record);
 
   async function saveProvider(fields) {
-    if (record) {
-      await records.updateRecord({ entityType, record, fields });
-    } else {
-      await records.createRecord({
-        patientId: patient.id,
-        entityType,
-        id,
-        fields,
-      });
-    }
+    await editor.saveRecord(fields);
     // After the new on-call number is saved, so that the family is never without one.
     if (fields.isOnCall && !record?.isOnCall) {
       for (const other of otherProviders) {
@@ -62,7 +47,7 @@ export function ProviderFormScreen({ route }) {
   }
 
   function deleteProvider() {
-    deleteRecord({
+    editor.deleteRecord({
       title: `Delete ${record.name}?`,
       message: record.isOnCall
         ? 'This is the on-call number. It is removed from fever alerts for every caregiver.'
@@ -76,10 +61,9 @@ export function ProviderFormScreen({ route }) {
       title={record ? 'Edit provider' : 'Add a provider'}
       form={form}
       submitLabel="Save provider"
-      shouldConfirmDiscard={!isDeleted}
+      editor={editor}
       onSubmit={saveProvider}
     >
-      <ConflictNotice entityType={entityType} entityId={id} />
       <TextField
         name="name"
         label="Name"
@@ -111,7 +95,7 @@ export function ProviderFormScreen({ route }) {
         }
       />
       <TextField name="notes" label="Notes (optional)" multiline />
-      {record && (
+      {editor.isStored && (
         <AppButton
           label="Delete provider"
           icon="delete-outline"

@@ -1,8 +1,9 @@
+import pick from 'lodash/pick';
 import { useState } from 'react';
-import { v4 as createUuid } from 'uuid';
 import { Banner } from '../../components/common/Banner';
 import { FormScreen } from '../../components/forms/FormScreen';
 import { TextField } from '../../components/forms/TextField';
+import { useRecordEditor } from '../../components/forms/useRecordEditor';
 import { useSchemaForm } from '../../components/forms/useSchemaForm';
 import { FormSummary } from '../../components/medications/form/FormSummary';
 import { NameField } from '../../components/medications/form/NameField';
@@ -17,8 +18,6 @@ import { useMedicationPhotos } from '../../components/photos/useMedicationPhotos
 import { UserFacingError, getErrorMessage } from '../../domain/errors';
 import { useAction } from '../../hooks/useAction';
 import { useFormatters } from '../../hooks/useFormatters';
-import { usePatient } from '../../hooks/usePatient';
-import { useRecord } from '../../hooks/useRecords';
 import { useServices } from '../../hooks/useServices';
 import { useSnackbar } from '../../hooks/useSnackbar';
 import {
@@ -27,6 +26,7 @@ import {
   toMedicationFormValues,
 } from '../../schemas/medication';
 
+const PLAN_FIELD_NAMES = ['schedules', 'active', 'stoppedAt'];
 const SAVE_LABELS = { submitLabel: 'Save medication' };
 const MODE_LABELS = {
   create: { ...SAVE_LABELS, title: 'Add medication' },
@@ -35,14 +35,14 @@ const MODE_LABELS = {
   restart: { title: 'Restart medication', submitLabel: 'Restart medication' },
 };
 
-function MedicationForm({ medication, medicationId, mode }) {
-  const { id: patientId } = usePatient();
+function MedicationForm({ editor, mode }) {
+  const medication = editor.record;
   const services = useServices();
   const { showSnackbar } = useSnackbar();
   const { today, uses24HourClock } = useFormatters();
   const [runAction] = useAction();
   const confirmSave = useSaveConfirmation(medication);
-  const storedPhotos = useMedicationPhotos(medicationId);
+  const storedPhotos = useMedicationPhotos(medication?.id);
   // Fixed when the form opens, so that midnight does not turn a prefilled date into an error.
   const [context] = useState({
     mode,
@@ -55,7 +55,7 @@ function MedicationForm({ medication, medicationId, mode }) {
     toMedicationFormValues(medication, context),
   );
 
-  async function savePhotos(photos) {
+  async function savePhotos({ patientId, id: medicationId }, photos) {
     const keptIds = photos.map(photo => photo.id);
     try {
       for (const photo of context.photos.filter(
@@ -78,16 +78,22 @@ function MedicationForm({ medication, medicationId, mode }) {
     if (!(await confirmSave(fields))) {
       return false;
     }
-    await (medication
-      ? services.medications.updateMedication({ medication, fields })
-      : services.medications.createMedication({
-          patientId,
-          id: medicationId,
-          fields,
-        }));
+    const storedMedication = await editor.saveRecord(fields, {
+      createRecord: creation =>
+        services.medications.createMedication({
+          ...creation,
+          // The details form has no schedules, so a deleted medication returns as it had ended.
+          fields:
+            mode === 'details'
+              ? { ...fields, ...pick(medication, PLAN_FIELD_NAMES) }
+              : fields,
+        }),
+      updateRecord: () =>
+        services.medications.updateMedication({ medication, fields }),
+    });
     // The medication is saved, so the form closes even if a photo fails.
-    await runAction(() => savePhotos(photos));
-    showSnackbar(`${fields.name} saved`);
+    await runAction(() => savePhotos(storedMedication, photos));
+    showSnackbar(`${storedMedication.name} saved`);
   }
 
   const hasSchedules = mode !== 'details';
@@ -95,6 +101,7 @@ function MedicationForm({ medication, medicationId, mode }) {
     <FormScreen
       {...MODE_LABELS[mode]}
       form={form}
+      editor={editor}
       onSubmit={saveMedication}
       summary={<FormSummary medication={medication} />}
     >
@@ -131,15 +138,14 @@ function getMode(status, isRestart) {
 /** Adds, edits or restarts a medication. Params: `{medicationId?, isRestart?}`. */
 export function MedicationFormScreen({ route }) {
   const { medicationId, isRestart } = route.params ?? {};
-  const medication = useRecord('medication', medicationId);
+  const editor = useRecordEditor('medication', medicationId);
   const getStatus = useMedicationStatus();
-  // The form keeps the record as it was when it opened, so that only the user's changes are sent.
-  const [formProps] = useState(() => {
-    if (!medicationId) {
-      return { medicationId: createUuid(), mode: 'create' };
-    }
-    const mode = medication && getMode(getStatus(medication), isRestart);
-    return medication && { medication, medicationId, mode };
-  });
-  return formProps ? <MedicationForm {...formProps} /> : <MedicationMissing />;
+  const [mode] = useState(() =>
+    editor.record ? getMode(getStatus(editor.record), isRestart) : 'create',
+  );
+  return medicationId && !editor.record ? (
+    <MedicationMissing />
+  ) : (
+    <MedicationForm editor={editor} mode={mode} />
+  );
 }

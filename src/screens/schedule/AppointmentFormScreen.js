@@ -1,29 +1,24 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 import { AppButton } from '../../components/common/AppButton';
-import { Banner } from '../../components/common/Banner';
 import { ChipField } from '../../components/forms/ChipField';
 import { DateTimeField } from '../../components/forms/DateTimeField';
 import { FormScreen } from '../../components/forms/FormScreen';
 import { SelectField } from '../../components/forms/SelectField';
 import { TextField } from '../../components/forms/TextField';
-import { useFormDeletion } from '../../components/forms/useFormDeletion';
+import { useRecordEditor } from '../../components/forms/useRecordEditor';
 import { useSchemaForm } from '../../components/forms/useSchemaForm';
-import { ConflictNotice } from '../../components/sync/ConflictNotice';
 import { APPOINTMENT_TYPES } from '../../config/labels';
 import { addMinutes, countMinutesBetween } from '../../domain/time/dates';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useNow } from '../../hooks/useNow';
 import { usePatient } from '../../hooks/usePatient';
-import { useRecord, useRecords } from '../../hooks/useRecords';
-import { useServices } from '../../hooks/useServices';
+import { useRecords } from '../../hooks/useRecords';
 import { useSnackbar } from '../../hooks/useSnackbar';
 import {
   createAppointmentFormSchema,
   toAppointmentFormValues,
 } from '../../schemas/appointment';
 
-const entityType = 'appointment';
 const FORM_SCHEMA = createAppointmentFormSchema();
 const TYPE_OPTIONS = Object.entries(APPOINTMENT_TYPES).map(([value, type]) => ({
   value,
@@ -60,19 +55,12 @@ function ProviderField() {
 /** The `AppointmentForm` route: adds an appointment on `date`, or edits `appointmentId`. */
 export function AppointmentFormScreen({ route }) {
   const { appointmentId, date } = route.params ?? {};
-  const { id: patientId, timeZone } = usePatient();
-  const { records } = useServices();
+  const { timeZone } = usePatient();
   const { showSnackbar } = useSnackbar();
   const { formatDayAndTime } = useFormatters();
   const now = useNow();
-  const storedAppointment = useRecord(entityType, appointmentId);
-  const [appointment] = useState(storedAppointment);
-  const { deleteRecord, isDeleting, isDeleted } = useFormDeletion(
-    entityType,
-    appointment,
-  );
-  const isDeletedElsewhere =
-    appointment && !storedAppointment && !isDeleting && !isDeleted;
+  const editor = useRecordEditor('appointment', appointmentId);
+  const appointment = editor.record;
   const form = useSchemaForm(
     FORM_SCHEMA,
     toAppointmentFormValues(appointment, { date, now, timeZone }),
@@ -87,16 +75,12 @@ export function AppointmentFormScreen({ route }) {
   }
 
   async function saveAppointment(fields) {
-    if (storedAppointment) {
-      await records.updateRecord({ entityType, record: appointment, fields });
-    } else {
-      await records.createRecord({ patientId, entityType, fields });
-    }
-    showSnackbar(`Appointment saved: ${formatDayAndTime(fields.start)}`);
+    const { start } = await editor.saveRecord(fields);
+    showSnackbar(`Appointment saved: ${formatDayAndTime(start)}`);
   }
 
   function deleteAppointment() {
-    deleteRecord({
+    editor.deleteRecord({
       title: 'Delete this appointment?',
       message: `${appointment.title} (${formatDayAndTime(appointment.start)}) will be deleted for everyone on the team.`,
       snackbarMessage: 'Appointment deleted',
@@ -108,17 +92,9 @@ export function AppointmentFormScreen({ route }) {
       title={appointment ? 'Edit appointment' : 'Add appointment'}
       form={form}
       onSubmit={saveAppointment}
-      shouldConfirmDiscard={!isDeleted}
+      editor={editor}
       submitLabel="Save appointment"
     >
-      <ConflictNotice entityType={entityType} entityId={appointmentId} />
-      {isDeletedElsewhere && (
-        <Banner
-          tone="warning"
-          message="Another caregiver deleted this appointment. Saving adds it again."
-          isAnnounced
-        />
-      )}
       <TextField name="title" label="Title" placeholder="What is it for?" />
       <ChipField name="type" label="Type" options={TYPE_OPTIONS} />
       <DateTimeField name="start" label="Starts" onChange={moveEnd} />
@@ -130,7 +106,7 @@ export function AppointmentFormScreen({ route }) {
       />
       <ProviderField />
       <TextField name="notes" label="Notes (optional)" multiline />
-      {storedAppointment && (
+      {editor.isStored && (
         <AppButton
           label="Delete appointment"
           icon="delete-outline"

@@ -27,7 +27,8 @@ export function BloodCountFormScreen() {
   const patient = usePatient();
   const today = useToday();
   const { askCountUnit, confirmAncAboveWbc } = useCountQuestions();
-  const { record, saveEntry } = useEntryEditor('bloodCount');
+  const editor = useEntryEditor('bloodCount');
+  const { record, saveEntry } = editor;
   const [countUnits] = useState(useCountUnits());
   const context = { today, countUnits, record };
   const schema = createBloodCountFormSchema(context);
@@ -79,6 +80,7 @@ export function BloodCountFormScreen() {
           : `Blood counts for ${getFirstName(patient.name)}`
       }
       form={form}
+      editor={editor}
       onSubmit={saveCounts}
       submitLabel="Save counts"
     >

@@ -17,7 +17,8 @@ import {
 export function MoodFormSheet() {
   const { clock } = useAdapters();
   const firstName = getFirstName(usePatient().name);
-  const { record, saveEntry } = useEntryEditor('moodEntry');
+  const editor = useEntryEditor('moodEntry');
+  const { record, saveEntry } = editor;
   const form = useSchemaForm(
     createMoodEntryFormSchema({ now: useNow(), record }),
     toMoodEntryFormValues(record, { now: clock.getNow() }),
@@ -27,6 +28,7 @@ export function MoodFormSheet() {
     <FormSheet
       title={`How ${record ? 'was' : 'is'} ${firstName} feeling?`}
       form={form}
+      editor={editor}
       onSubmit={saveEntry}
       submitLabel="Save mood"
     >

@@ -32,7 +32,8 @@ const SEVERITY_OPTIONS = SEVERITIES.map(value => ({
 export function SideEffectFormScreen() {
   const { clock } = useAdapters();
   const patient = usePatient();
-  const { record, saveEntry } = useEntryEditor('sideEffect');
+  const editor = useEntryEditor('sideEffect');
+  const { record, saveEntry } = editor;
   const [temperatureUnit] = useState(useTemperatureUnit());
   const context = { now: useNow(), temperatureUnit, record };
   const form = useSchemaForm(
@@ -48,6 +49,7 @@ export function SideEffectFormScreen() {
           : `Side effect for ${getFirstName(patient.name)}`
       }
       form={form}
+      editor={editor}
       onSubmit={fields =>
         saveEntry(fields, {
           isWarning: isFever(fields, patient.feverThresholdC),

@@ -72,10 +72,10 @@ export function createMedicationService({ adapters, store, records }) {
       entityType: 'medication',
       id,
       fields: {
+        active: true,
         ...fields,
         ...toScheduleFields(fields.schedules),
         pubchemCid: null,
-        active: true,
       },
     });
     attachPubchemCid({ patientId, id, name: fields.name });
@@ -87,11 +87,6 @@ export function createMedicationService({ adapters, store, records }) {
    */
   async function updateMedication({ medication, fields }) {
     const { patientId, id } = medication;
-    if (!getRecord(patientId, 'medication', id)) {
-      throw new UserFacingError(
-        'Another caregiver deleted this medication, so your changes weren’t saved.',
-      );
-    }
     const { schedules, ...details } = fields;
     const isRenamed = details.name !== medication.name;
     await updateFields(medication, {
