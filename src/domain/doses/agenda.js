@@ -7,12 +7,17 @@ import { findDoseSchedule } from '../medications/schedules';
 import { addDays, getIsoWeekday } from '../time/dates';
 import { getCycleDayIndex } from './doses';
 
+/** @typedef {import('../../api/schema').components['schemas']} Schemas */
+
 /** Returns the Sunday on or before `date`. */
 export function getWeekStart(date) {
   return addDays(date, -(getIsoWeekday(date) % 7));
 }
 
-/** Lists the appointments that cover any part of `date` in `timeZone`. */
+/**
+ * Lists the appointments that cover any part of `date` in `timeZone`.
+ * @param {Schemas['Appointment'][]} appointments
+ */
 export function listAppointmentsOnDate(appointments, date, timeZone) {
   const { startsAt, endsAt } = getDayPeriod(date, timeZone);
   return appointments.filter(
@@ -20,7 +25,10 @@ export function listAppointmentsOnDate(appointments, date, timeZone) {
   );
 }
 
-/** Returns the appointment that is in progress at `now`, else the next to start. */
+/**
+ * Returns the appointment that is in progress at `now`, else the next to start.
+ * @param {Schemas['Appointment'][]} appointments
+ */
 export function findNextAppointment(appointments, now) {
   return minBy(
     appointments.filter(({ end }) => end > now),
@@ -43,7 +51,10 @@ export function listAgendaItems({ doses, appointments }) {
   );
 }
 
-/** Returns "Day 4 of 5", "Once a week" or "Every day" for a dose, or null if no schedule has it. */
+/**
+ * Returns "Day 4 of 5", "Once a week" or "Every day" for a dose, or null if no schedule has it.
+ * @param {Schemas['Medication']} medication
+ */
 export function describeDosePattern(dose, medication) {
   const { scheduledDate, scheduledTime } = dose;
   if (!scheduledTime) {

@@ -8,6 +8,8 @@ import { formatDose } from '../format/doseFormats';
 import { toLocalDate } from '../time/timeZones';
 import { getLogTime } from './doseLogs';
 
+/** @typedef {import('../../api/schema').components['schemas']} Schemas */
+
 // `context` is `{today, timeZone, uses24HourClock}` throughout.
 
 export const DOSE_STATUSES = {
@@ -65,7 +67,10 @@ export function formatTimePhrase(instant, context) {
   return `${isRelativeDay ? day.toLowerCase() : `on ${day}`} ${time}`;
 }
 
-/** Returns "Given 8:04 AM by Dana" or "Skipped by Dana". A day other than the dose's is named. */
+/**
+ * Returns "Given 8:04 AM by Dana" or "Skipped by Dana". A day other than the dose's is named.
+ * @param {Schemas['DoseLog']} doseLog
+ */
 export function describeDoseLog(doseLog, caregiverName, context) {
   if (doseLog.status === 'skipped') {
     return `Skipped by ${caregiverName}`;
@@ -80,7 +85,10 @@ export function describeDoseLog(doseLog, caregiverName, context) {
   return `Given ${when} by ${caregiverName}`;
 }
 
-/** Returns "Dana gave Ondansetron 4 mg at 8:04 AM." `context` also holds `getCaregiverName(userId)`. */
+/**
+ * Returns "Dana gave Ondansetron 4 mg at 8:04 AM." `context` also holds `getCaregiverName(userId)`.
+ * @param {Schemas['DoseLog']} doseLog
+ */
 export function describeAdministration(doseLog, context) {
   const caregiverName = context.getCaregiverName(doseLog.loggedBy);
   const when = formatTimePhrase(doseLog.givenAt, context);

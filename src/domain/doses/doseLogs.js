@@ -1,17 +1,28 @@
 import sortBy from 'lodash/sortBy';
 import { toLocalDate } from '../time/timeZones';
 
-/** Returns when the dose was given, or when it was logged if it was skipped. */
+/** @typedef {import('../../api/schema').components['schemas']} Schemas */
+
+/**
+ * Returns when the dose was given, or when it was logged if it was skipped.
+ * @param {Schemas['DoseLog']} doseLog
+ */
 export function getLogTime(doseLog) {
   return doseLog.givenAt ?? doseLog.loggedAt;
 }
 
-/** Returns the date of the log's dose: for an as-needed log, the day on which it was given. */
+/**
+ * Returns the date of the log's dose: for an as-needed log, the day on which it was given.
+ * @param {Schemas['DoseLog']} doseLog
+ */
 export function getDoseDate(doseLog, timeZone) {
   return doseLog.scheduledDate ?? toLocalDate(getLogTime(doseLog), timeZone);
 }
 
-/** Sorts logs by `(givenAt, id)`, which is deterministic across phones. */
+/**
+ * Sorts logs by `(givenAt, id)`, which is deterministic across phones.
+ * @param {Schemas['DoseLog'][]} doseLogs
+ */
 export function sortDoseLogs(doseLogs) {
   return sortBy(doseLogs, [getLogTime, 'id']);
 }
@@ -19,6 +30,7 @@ export function sortDoseLogs(doseLogs) {
 /**
  * Lists the Given logs that each represent an administration, in time order. A log that was
  * answered with "given once" is excluded while the log that it duplicates exists.
+ * @param {Schemas['DoseLog'][]} doseLogs
  */
 export function listAdministrations(doseLogs) {
   const givenLogs = sortDoseLogs(
@@ -34,7 +46,10 @@ export function listAdministrations(doseLogs) {
   return givenLogs.filter(log => remainingIds.has(log.id));
 }
 
-/** Returns the log that determines a dose's status and amount. Given takes precedence over Skipped. */
+/**
+ * Returns the log that determines a dose's status and amount. Given takes precedence over Skipped.
+ * @param {Schemas['DoseLog'][]} doseLogs
+ */
 export function findPrimaryLog(doseLogs) {
   return listAdministrations(doseLogs)[0] ?? sortDoseLogs(doseLogs)[0];
 }
@@ -47,6 +62,7 @@ function isOrderedRepeat(doseLog) {
 /**
  * Returns `{doseLog, earlierLog}` for the latest administration of one dose that is not
  * confirmed as a repeat, or null. Two logs of the same ordered repeat also require an answer.
+ * @param {Schemas['DoseLog'][]} doseLogs
  */
 export function findUnansweredDuplicate(doseLogs) {
   const administrations = listAdministrations(doseLogs);

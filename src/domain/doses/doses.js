@@ -15,6 +15,8 @@ import {
   sortDoseLogs,
 } from './doseLogs';
 
+/** @typedef {import('../../api/schema').components['schemas']} Schemas */
+
 /** An unlogged dose is late once more than this many minutes have passed. */
 export const LATE_AFTER_MINUTES = 60;
 
@@ -47,7 +49,10 @@ export function getDoseReference(dose) {
   return { medicationId, scheduledDate, scheduledTime, doseLogId };
 }
 
-/** Returns the route parameters of the dose that `doseLog` belongs to. */
+/**
+ * Returns the route parameters of the dose that `doseLog` belongs to.
+ * @param {Schemas['DoseLog']} doseLog
+ */
 export function getLogReference(doseLog, timeZone) {
   return getDoseReference(createLoggedDose({ doseLogs: [doseLog], timeZone }));
 }
@@ -77,7 +82,10 @@ export function isScheduleInForce({ startDate, endDate }, date) {
   return startDate <= date && (!endDate || date <= endDate);
 }
 
-/** Lists the dates from `fromDate` to `toDate` on which `schedule` has doses. */
+/**
+ * Lists the dates from `fromDate` to `toDate` on which `schedule` has doses.
+ * @param {Schemas['Schedule']} schedule
+ */
 export function listScheduleDates(schedule, fromDate, toDate) {
   const { startDate, endDate, recurrence } = schedule;
   const firstDate = [fromDate, startDate, recurrence?.anchorDate ?? startDate]
@@ -89,7 +97,10 @@ export function listScheduleDates(schedule, fromDate, toDate) {
   );
 }
 
-/** Returns a hold of the medication that covers `instant`, if there is one. */
+/**
+ * Returns a hold of the medication that covers `instant`, if there is one.
+ * @param {Schemas['MedicationHold'][]} medicationHolds
+ */
 export function findHoldAt(medicationHolds, medicationId, instant) {
   return medicationHolds.find(
     hold =>

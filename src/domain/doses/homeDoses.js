@@ -1,6 +1,8 @@
 import { listAsNeededSchedules } from '../medications/schedules';
 import { countMinutesBetween } from '../time/dates';
 
+/** @typedef {import('../../api/schema').components['schemas']} Schemas */
+
 const CARRY_OVER_MINUTES = 12 * 60;
 
 /** Returns whether the dose is today's, or is in the past by at most 12 hours. */
@@ -33,6 +35,7 @@ export function getDoseProgress(doses, today) {
 /**
  * Lists one loggable dose for each as-needed schedule that is in force today. Such a dose has no
  * date or time until it is logged.
+ * @param {Schemas['Medication'][]} medications
  */
 export function listAsNeededDoses(medications, today) {
   return medications

@@ -2,6 +2,8 @@ import { formatDay, formatDayAndTime } from '../format/dateFormats';
 import { addDays } from '../time/dates';
 import { toInstant, toLocalDate } from '../time/timeZones';
 
+/** @typedef {import('../../api/schema').components['schemas']} Schemas */
+
 /** Returns `{startsAt, endsAt}` of a hold that covers exactly `date`. */
 export function getDayPeriod(date, timeZone) {
   return {
@@ -26,7 +28,10 @@ export function formatHoldPeriod({ startsAt, endsAt }, context) {
     : `${start} until resumed`;
 }
 
-/** Returns whether one of `holds` covers all of `date`. */
+/**
+ * Returns whether one of `holds` covers all of `date`.
+ * @param {Schemas['MedicationHold'][]} holds
+ */
 export function isDayHeld(holds, date, timeZone) {
   const { startsAt, endsAt } = getDayPeriod(date, timeZone);
   return holds.some(

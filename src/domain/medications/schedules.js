@@ -8,6 +8,8 @@ import { LIMITS } from '../../config/limits';
 import { isScheduleInForce, listScheduleDates } from '../doses/doses';
 import { addDays } from '../time/dates';
 
+/** @typedef {import('../../api/schema').components['schemas']} Schemas */
+
 const MAXIMUM_PATTERN_DAY_COUNT = 3660;
 
 /** Returns the number of days after which the schedule's pattern repeats. */
@@ -25,7 +27,10 @@ function getGreatestCommonDivisor(first, second) {
     : getGreatestCommonDivisor(second, first % second);
 }
 
-/** Returns the schedule in one canonical form, so that equal schedules are deeply equal. */
+/**
+ * Returns the schedule in one canonical form, so that equal schedules are deeply equal.
+ * @param {Schemas['Schedule']} schedule
+ */
 export function normalizeSchedule(schedule) {
   const { doseAmount, doseUnit, times, startDate, endDate, recurrence } =
     schedule;
@@ -41,7 +46,10 @@ export function normalizeSchedule(schedule) {
   };
 }
 
-/** Returns the parts of `schedules` from `fromDate` to `toDate`; either may be null for no limit. */
+/**
+ * Returns the parts of `schedules` from `fromDate` to `toDate`; either may be null for no limit.
+ * @param {Schemas['Schedule'][]} schedules
+ */
 export function clipSchedules(schedules, fromDate, toDate) {
   return schedules
     .map(schedule => ({
@@ -52,7 +60,10 @@ export function clipSchedules(schedules, fromDate, toDate) {
     .filter(schedule => isScheduleInForce(schedule, schedule.startDate));
 }
 
-/** Joins schedules that differ only in their dates and follow each other without a gap. */
+/**
+ * Joins schedules that differ only in their dates and follow each other without a gap.
+ * @param {Schemas['Schedule'][]} schedules
+ */
 export function joinAdjacentSchedules(schedules) {
   const getPattern = schedule => omit(schedule, 'startDate', 'endDate');
   const joinedSchedules = [];
@@ -71,19 +82,28 @@ export function joinAdjacentSchedules(schedules) {
   return joinedSchedules;
 }
 
-/** Lists the schedules that end last. A null `endDate` sorts last. */
+/**
+ * Lists the schedules that end last. A null `endDate` sorts last.
+ * @param {Schemas['Schedule'][]} schedules
+ */
 export function listLastSchedules(schedules) {
   const getEnd = schedule => schedule.endDate ?? LIMITS.maximumDate;
   const lastEnd = max(schedules.map(getEnd));
   return schedules.filter(schedule => getEnd(schedule) === lastEnd);
 }
 
-/** Returns whether `schedule` has timed doses on `date`. */
+/**
+ * Returns whether `schedule` has timed doses on `date`.
+ * @param {Schemas['Schedule']} schedule
+ */
 export function hasDosesOn(schedule, date) {
   return listScheduleDates(schedule, date, date).length > 0;
 }
 
-/** Returns the schedule of `medication` that yields `dose`, if there is one. */
+/**
+ * Returns the schedule of `medication` that yields `dose`, if there is one.
+ * @param {Schemas['Medication']} medication
+ */
 export function findDoseSchedule(dose, medication) {
   return medication?.schedules.find(
     schedule =>
@@ -92,14 +112,20 @@ export function findDoseSchedule(dose, medication) {
   );
 }
 
-/** Lists the as-needed ones of `schedules` that are in force on `date`. */
+/**
+ * Lists the as-needed ones of `schedules` that are in force on `date`.
+ * @param {Schemas['Schedule'][]} schedules
+ */
 export function listAsNeededSchedules(schedules, date) {
   return schedules.filter(
     schedule => !schedule.recurrence && isScheduleInForce(schedule, date),
   );
 }
 
-/** Lists the first `count` dates from `fromDate` on which any of `schedules` has doses. */
+/**
+ * Lists the first `count` dates from `fromDate` on which any of `schedules` has doses.
+ * @param {Schemas['Schedule'][]} schedules
+ */
 export function listNextDates(schedules, fromDate, count) {
   const dates = schedules.flatMap(schedule => {
     const firstDate = getFirstDate(schedule, fromDate);
@@ -113,6 +139,7 @@ export function listNextDates(schedules, fromDate, count) {
  * Lists `{date, index}`, by date, for the days with doses of each of `schedules`. From `fromDate`
  * and from each later start, it covers one repetition of the combined pattern (ten years at most)
  * and a further week, which includes every combination of the schedules' days.
+ * @param {Schemas['Schedule'][]} schedules
  */
 export function listPatternDays(schedules, fromDate) {
   const period = schedules
