@@ -22,7 +22,9 @@ function describeRepetition(doseLog, dose) {
   if (doseLog.status !== 'given') {
     return null;
   }
-  const index = listAdministrations(dose.doseLogs).indexOf(doseLog);
+  const index = listAdministrations(dose.doseLogs).findIndex(
+    ({ id }) => id === doseLog.id,
+  );
   if (index === -1) {
     return 'The same dose, counted once';
   }

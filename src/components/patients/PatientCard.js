@@ -50,11 +50,11 @@ function listAttentionChips({
   ].filter(Boolean);
 }
 
-function describeNextItem(entry, context, phoneTimeZone) {
-  if (!entry) {
+function describeNextItem(item, context, phoneTimeZone) {
+  if (!item) {
     return { icon: 'calendar-blank-outline', text: 'Nothing coming up' };
   }
-  const { at, dose, appointment } = entry;
+  const { at, dose, appointment } = item;
   const details = joinDetails([
     dose?.medicationName ?? appointment.title,
     formatDayAndTime(at, context),

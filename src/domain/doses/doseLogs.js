@@ -1,4 +1,6 @@
+import compact from 'lodash/compact';
 import sortBy from 'lodash/sortBy';
+import uniq from 'lodash/uniq';
 import { toLocalDate } from '../time/timeZones';
 
 /** @typedef {import('../../api/schema').components['schemas']} Schemas */
@@ -27,23 +29,46 @@ export function sortDoseLogs(doseLogs) {
   return sortBy(doseLogs, [getLogTime, 'id']);
 }
 
+/** Returns the most serious outcome of `doseLogs`: vomited, partial or null. */
+function getWorstOutcome(doseLogs) {
+  const outcomes = doseLogs.map(log => log.administrationOutcome);
+  return ['vomited', 'partial'].find(item => outcomes.includes(item)) ?? null;
+}
+
+/** Returns vomited or partial if any log of `dose` has that outcome, else null. */
+export function getDoseOutcome(dose) {
+  return getWorstOutcome(dose.doseLogs);
+}
+
+/** Returns `doseLog` with the outcome and note of `duplicate`, a log of the same administration. */
+function mergeDuplicate(doseLog, duplicate) {
+  const doseLogs = [doseLog, duplicate];
+  return {
+    ...doseLog,
+    administrationOutcome: getWorstOutcome(doseLogs),
+    note: uniq(compact(doseLogs.map(log => log.note))).join('\n') || null,
+  };
+}
+
 /**
  * Lists the Given logs that each represent an administration, in time order. A log that was
- * answered with "given once" is excluded while the log that it duplicates exists.
+ * answered with "given once" is merged into the log that it duplicates, as long as that one exists.
  * @param {Schemas['DoseLog'][]} doseLogs
  */
 export function listAdministrations(doseLogs) {
   const givenLogs = sortDoseLogs(
     doseLogs.filter(log => log.status === 'given'),
   );
-  const remainingIds = new Set(givenLogs.map(log => log.id));
+  const logsById = new Map(givenLogs.map(log => [log.id, log]));
   // Latest first, so that two logs that duplicate each other leave the earlier one.
   for (const log of [...givenLogs].reverse()) {
-    if (!log.isDuplicateConfirmed && remainingIds.has(log.duplicateOfLogId)) {
-      remainingIds.delete(log.id);
+    const target = logsById.get(log.duplicateOfLogId);
+    if (target && !log.isDuplicateConfirmed) {
+      logsById.set(target.id, mergeDuplicate(target, logsById.get(log.id)));
+      logsById.delete(log.id);
     }
   }
-  return givenLogs.filter(log => remainingIds.has(log.id));
+  return [...logsById.values()];
 }
 
 /**

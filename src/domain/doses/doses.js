@@ -30,7 +30,7 @@ export const LATE_AFTER_MINUTES = 60;
  * @property {string} scheduledAt For an as-needed dose, when it was given.
  * @property {number} doseAmount
  * @property {string} doseUnit
- * @property {'due'|'late'|'held'|'given'|'skipped'} status
+ * @property {'due'|'late'|'held'|'untracked'|'given'|'skipped'} status
  * @property {object[]} doseLogs In time order.
  * @property {boolean} isUnscheduled True for an as-needed log and for one that no schedule yields.
  */
@@ -131,8 +131,11 @@ function listOccurrences(medication, { fromDate, toDate, timeZone }) {
   );
 }
 
-function getUnloggedStatus(occurrence, { medicationHolds, now }) {
+function getUnloggedStatus(occurrence, medication, { medicationHolds, now }) {
   const { medicationId, scheduledAt } = occurrence;
+  if (medication.trackedFrom && scheduledAt < medication.trackedFrom) {
+    return 'untracked';
+  }
   if (findHoldAt(medicationHolds, medicationId, scheduledAt)) {
     return 'held';
   }
@@ -202,7 +205,11 @@ export function generateDoses({
     .map(([key, occurrence]) => ({
       key,
       ...occurrence,
-      status: getUnloggedStatus(occurrence, { medicationHolds, now }),
+      status: getUnloggedStatus(
+        occurrence,
+        medicationsById[occurrence.medicationId],
+        { medicationHolds, now },
+      ),
       doseLogs: [],
       isUnscheduled: false,
     }));

@@ -126,6 +126,19 @@ describe('status', () => {
     expect(dose.status).toBe(expectedStatus);
   });
 
+  test('unlogged doses before trackedFrom are untracked', () => {
+    const trackedFrom = parseLocalTime('2027-01-10 00:00');
+    const doses = generateTestDoses({
+      medications: [{ ...steroid, trackedFrom }],
+      doseLogs: [buildDoseLog(steroid, '2027-01-08 08:00')],
+      fromDate: '2027-01-08',
+      toDate: '2027-01-10',
+      now: parseLocalTime('2027-01-10 12:00'),
+    });
+
+    expect(listValues(doses, 'status')).toEqual(['given', 'untracked', 'late']);
+  });
+
   test('doses inside a Monday-to-Friday hold stay held after it has ended', () => {
     const doses = generateTestDoses({
       medications: [buildMedication('Famotidine', { times: ['12:00'] })],

@@ -1,0 +1,67 @@
+import pick from 'lodash/pick';
+import {
+  clipSchedules,
+  findDoseSchedule,
+  listAsNeededSchedules,
+} from '../medications/schedules';
+import { toLocalDate } from '../time/timeZones';
+
+const REPLACED_SCHEDULES_LIMIT = 20;
+
+/** Returns the `{doseAmount, doseUnit}` of a schedule, a dose or a log. */
+export function pickAmount(source) {
+  return pick(source, 'doseAmount', 'doseUnit');
+}
+
+/**
+ * Returns the `replacedSchedules` to store with an edit of `medication.schedules` at `now`.
+ * Schedules change by whole days, so this field retains the part of the day before the edit.
+ */
+export function recordReplacedSchedules(medication, { now, timeZone }) {
+  const today = toLocalDate(now, timeZone);
+  const schedules = clipSchedules(medication.schedules, today, today);
+  return [
+    ...(medication.replacedSchedules ?? []),
+    { replacedAt: now, schedules },
+  ].slice(-REPLACED_SCHEDULES_LIMIT);
+}
+
+/** Returns the schedules that governed `date` as of `instant`. */
+export function getSchedulesAt(medication, { date, instant, timeZone }) {
+  // A value that was corrected after `createdAt` was never in force before it.
+  if (instant < medication.createdAt) {
+    return medication.schedules;
+  }
+  const replacement = medication.replacedSchedules?.find(
+    ({ replacedAt }) =>
+      replacedAt > instant && toLocalDate(replacedAt, timeZone) === date,
+  );
+  return (replacement ?? medication).schedules;
+}
+
+/**
+ * Returns the `{doseAmount, doseUnit}` in force for `dose` if it is given at `instant`. A dose that
+ * is given on a later day keeps the amount of its own day, unless an edit lies in between.
+ */
+export function getAmountAt({ dose, medication, instant, timeZone }) {
+  if (!medication) {
+    return pickAmount(dose);
+  }
+  const { scheduledTime, scheduledAt } = dose;
+  const isEditedSince = medication.replacedSchedules?.some(
+    ({ replacedAt }) => scheduledAt < replacedAt && replacedAt <= instant,
+  );
+
+  function findScheduleOn(date) {
+    const schedules = getSchedulesAt(medication, { date, instant, timeZone });
+    return scheduledTime
+      ? findDoseSchedule({ scheduledDate: date, scheduledTime }, { schedules })
+      : listAsNeededSchedules(schedules, date)[0];
+  }
+
+  const dates = [
+    (isEditedSince || !scheduledTime) && toLocalDate(instant, timeZone),
+    scheduledTime && dose.scheduledDate,
+  ].filter(Boolean);
+  return pickAmount(dates.map(findScheduleOn).find(Boolean) ?? dose);
+}
