@@ -11,7 +11,7 @@ const PARSE_ERROR_MESSAGES = {
 };
 
 /**
- * Reads the text of a `NumberField` as `{value}` or `{message}`. For a schema whose options depend
+ * Reads the text of a `NumberField` as `{value}` or `{message}`. It serves a schema whose options depend
  * on another field; otherwise use `createDecimalSchema`.
  *
  * @param {string} text

@@ -3,7 +3,7 @@ import { createInstantSchema, createOptionalTextSchema } from './fields';
 
 /**
  * Returns the schema of the dose log form. Its output is the log's fields, with `repeatReason` for
- * a repeat. `doseLog` is the log being edited, whose time stays valid even if a fast clock set it.
+ * a repeat. `doseLog` is the log being edited, whose time stays valid even if it is after `now`.
  */
 export function createDoseLogFormSchema({ doseLog, isRepeat, getNow }) {
   const note = createOptionalTextSchema();

@@ -24,7 +24,7 @@ export function createMedicationHoldFormSchema() {
     }));
 }
 
-/** Returns the form's initial values: a hold from `now` until someone resumes the medication. */
+/** Returns the form's initial values: a hold from `now` without an end. */
 export function toMedicationHoldFormValues(hold, { now }) {
   const startsAt = hold?.startsAt ?? now;
   return {

@@ -31,12 +31,12 @@ const startDateSchema = createDateSchema('Choose the first day.');
 const endDateSchema = createDateSchema('Choose the last day.').nullable();
 const anchorDateSchema = createDateSchema('Choose day 1 of the cycle.');
 
-/** Returns the `parseDecimal` options of a dose: "1.200 units" may well mean 1,200. */
+/** Returns the `parseDecimal` options of a dose: "1.200 units" is ambiguous with 1,200. */
 export function getDoseParseOptions(doseUnit) {
   return { isDotGroupingLikely: doseUnit === 'units' };
 }
 
-/** Reads the fields of `draft`. An invalid field yields undefined and an entry in `messages`. */
+/** Reads the fields of `draft`. An invalid field yields undefined and a key in `messages`. */
 function createDraftReader(draft) {
   const messages = {};
   const recordMessage = (name, message) => {

@@ -9,7 +9,7 @@ import { isFinished } from './statuses';
 import { useHoldActions } from './useHoldActions';
 import { useStopAndDelete } from './useStopAndDelete';
 
-/** The buttons that fit a medication's `status`: hold and skip, resume, or restart. */
+/** The buttons for a medication's `status`: hold and skip, resume, or restart. */
 export function MedicationActions({ medication, status }) {
   const navigation = useNavigation();
   const today = useToday();
@@ -57,7 +57,7 @@ export function MedicationActions({ medication, status }) {
   );
 }
 
-/** The header's buttons: Edit, and a menu with the rarer actions. */
+/** The header's buttons: Edit, and a menu with Stop, Delete and a further hold. */
 export function MedicationMenu({ medication, status }) {
   const navigation = useNavigation();
   const { chooseOption } = useDialogs();

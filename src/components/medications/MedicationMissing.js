@@ -3,7 +3,7 @@ import { AppButton } from '../common/AppButton';
 import { EmptyState } from '../common/EmptyState';
 import { Screen } from '../layout/Screen';
 
-/** The screen in place of a medication that has been deleted. */
+/** The fallback screen for a deleted medication. */
 export function MedicationMissing() {
   const navigation = useNavigation();
   return (

@@ -6,7 +6,7 @@ export const MEDICATION_STATUSES = {
   ended: { label: 'Ended', icon: 'flag-checkered', tone: 'neutral' },
 };
 
-/** Returns whether a medication with `status` has no doses to come. */
+/** Returns whether a medication with `status` has no future doses. */
 export function isFinished(status) {
   return status === 'stopped' || status === 'ended';
 }

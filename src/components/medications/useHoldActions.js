@@ -17,7 +17,7 @@ import { useHoldCreation } from './useHoldCreation';
 
 const OFFERED_DAY_COUNT = 4;
 
-/** Returns `skipDay()`, `cancelHold(hold)` and `resumeDoses()`, each with its question and feedback. */
+/** Returns `skipDay()`, `cancelHold(hold)` and `resumeDoses()`, each with its confirmation and snackbar. */
 export function useHoldActions(medication) {
   const { patientId, id: medicationId, name, schedules } = medication;
   const { medications } = useServices();

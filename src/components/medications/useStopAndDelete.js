@@ -7,7 +7,7 @@ import { useServices } from '../../hooks/useServices';
 import { useSnackbar } from '../../hooks/useSnackbar';
 import { useEarlierUnloggedDoses } from './useEarlierUnloggedDoses';
 
-/** Returns `stopMedication()` and `deleteMedication()`, each with its question and feedback. */
+/** Returns `stopMedication()` and `deleteMedication()`, each with its confirmation and snackbar. */
 export function useStopAndDelete(medication) {
   const { patientId, id: medicationId, name } = medication;
   const navigation = useNavigation();

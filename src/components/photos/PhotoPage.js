@@ -8,7 +8,7 @@ import { Icon } from '../common/Icon';
 import { usePhotoFile } from './usePhotoFile';
 import { ZoomableImage } from './ZoomableImage';
 
-/** One photo record in the viewer: its image, or why there is none, and a retry after a failure. */
+/** One photo record in the viewer: its image or its transfer status, with a retry button after a failure. */
 export function PhotoPage({ photo, label }) {
   const { photos } = useServices();
   const getCaregiverName = useCaregiverName();

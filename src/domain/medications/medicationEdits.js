@@ -44,8 +44,8 @@ function listNearestTimes(times, otherTimes, count) {
 }
 
 /**
- * Returns today's schedules when `addedTimes` must wait until tomorrow. A moved dose keeps its old
- * time and takes its new amount; an extra dose is left out. The day therefore never has more doses
+ * Returns today's schedules when `addedTimes` are deferred to tomorrow. A moved dose keeps its old
+ * time and takes its new amount; an extra dose is omitted. The day therefore never has more doses
  * than either the old or the new schedules give it.
  */
 function createTransitionSchedules({
@@ -139,7 +139,7 @@ export function isLatestScheduleAsNeeded(schedules) {
  * @param {object} options
  * @param {object} options.medication The record as it is now, which supplies the earlier days.
  * @param {object} [options.baseMedication] The record as it was when the form opened. Schedules
- *   that the user left as they were there do not revert another caregiver's edit.
+ *   that equal its schedules do not revert another caregiver's edit.
  * @returns {?{schedules: object[], areNewTimesDeferred: boolean}}
  */
 export function planScheduleEdit({

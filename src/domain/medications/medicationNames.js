@@ -33,15 +33,15 @@ function hasWords(text, words) {
   return ` ${text} `.includes(` ${words} `);
 }
 
-/** Lists the generic names that `name` mentions. A longer term hides the terms that it contains. */
+/** Lists the generic names that `name` mentions. A term contained in a longer match is excluded. */
 const listGenericNames = memoize(name => {
   const text = normalizeName(name);
   const terms = TERMS.filter(term => hasWords(text, term.text));
-  const isHidden = term =>
+  const isContained = term =>
     terms.some(
       other => other.text !== term.text && hasWords(other.text, term.text),
     );
-  return terms.filter(term => !isHidden(term)).map(term => term.genericName);
+  return terms.filter(term => !isContained(term)).map(term => term.genericName);
 });
 
 /** Returns whether two names are equal or mention the same drug, such as "6-MP" and "Purixan 20 mg/mL". */
@@ -53,7 +53,7 @@ export function isSameMedicationName(name, otherName) {
   );
 }
 
-/** Returns whether two doses or logs are of one medication, or of two entries for the same drug. */
+/** Returns whether two doses or logs are of one medication, or of two medications of the same drug. */
 export function isSameDrug(dose, otherDose) {
   return (
     dose.medicationId === otherDose.medicationId ||

@@ -46,8 +46,8 @@ export function findSameNameMedication({ medication, medications, today }) {
 
 /**
  * Returns why `medication`, as it would be saved, needs a confirmation as oral methotrexate:
- * `{type: 'asNeeded'}`, `{type: 'closeDays', dates}` with the dose days of the week that has most, or null.
- * It counts the schedules of other active entries and the `doseLogs` of the past week.
+ * `{type: 'asNeeded'}`, `{type: 'closeDays', dates}` with the dose days of the densest week, or null.
+ * It counts the schedules of other active medications and the `doseLogs` of the past week.
  */
 export function findMethotrexateWarning(context) {
   const { medication, today } = context;

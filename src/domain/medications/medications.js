@@ -4,7 +4,7 @@ import { generateDoses, isAwaitingLog } from '../doses/doses';
 import { toLocalDate } from '../time/timeZones';
 import { clipSchedules, listLastSchedules, listNextDates } from './schedules';
 
-/** How many days with doses are searched for one that is neither held nor logged. */
+/** The number of dose days that are searched for one that is neither held nor logged. */
 const NEXT_DOSE_DAY_COUNT = 14;
 
 /** Lists the schedules that are in force on `date` or later, by start date. */
@@ -79,7 +79,7 @@ export function listShownSchedules(medication, { today, timeZone }) {
     : listLastSchedules(medication.schedules);
 }
 
-/** Returns a medication's first due or late dose from today on, or undefined if none is near. */
+/** Returns a medication's first due or late dose from today on, or undefined if the searched days have none. */
 export function findNextDose({ medication, ...context }) {
   const today = toLocalDate(context.now, context.timeZone);
   const dates = listNextDates(medication.schedules, today, NEXT_DOSE_DAY_COUNT);

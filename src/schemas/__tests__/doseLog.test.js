@@ -39,7 +39,7 @@ test('rejects a givenAt in the future', () => {
   expect(parseLog({ givenAt: LATER }).success).toBe(false);
 });
 
-test('accepts an unchanged givenAt that a fast clock set', () => {
+test('accepts an unchanged givenAt that is in the future', () => {
   const doseLog = { status: 'given', givenAt: LATER };
 
   expect(parseLog({ givenAt: LATER }, { doseLog }).success).toBe(true);

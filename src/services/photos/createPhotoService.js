@@ -17,7 +17,7 @@ export function createPhotoService(dependencies) {
   const files = createPhotoFiles({ store, ...adapters });
   const transfers = createPhotoTransfers({ ...dependencies, files });
 
-  /** Removes the files of deleted photos. A patient who is being pulled again keeps all of them. */
+  /** Removes the files of deleted photos. The files of a patient whose full pull is in progress are kept. */
   function removeUnusedFiles() {
     return files.runExclusive(async () => {
       const patientIds = selectPatients(store.getState()).map(({ id }) => id);
@@ -78,7 +78,7 @@ export function createPhotoService(dependencies) {
   lifecycle.addListener('backgroundRun', transfers.runTransfers);
   lifecycle.addListener('pollSuccess', () => {
     transfers.recordPoll();
-    // Not awaited: a slow transfer must not hold up the next poll.
+    // Not awaited: a slow transfer must not delay the next poll.
     transfers.runTransfers();
     return removeUnusedFiles();
   });

@@ -12,7 +12,7 @@ import { AppText } from '../../common/AppText';
 import { Card } from '../../common/Card';
 import { useSchedulePreview } from './useSchedulePreview';
 
-// The summary is pinned above Save, so very large text would leave no room for the fields.
+// The summary is pinned above Save, so very large text would cover the fields.
 const MAXIMUM_PINNED_TEXT_SCALE = 1.3;
 
 function describeEdit({ plan, remainingSchedules }, { formatClockTime }) {
@@ -32,7 +32,7 @@ function describeEdit({ plan, remainingSchedules }, { formatClockTime }) {
   return `A dose is already logged today, so new times start tomorrow. ${remainder}`;
 }
 
-/** A dose that was given before the medication was entered would otherwise be prompted unannounced. */
+/** Returns the note on today's times before `now`, which become due on saving, or null. */
 function describePassedTimes({ remainingSchedules }, formatters, now) {
   const { today, timeZone, formatClockTime } = formatters;
   const passedTimes = remainingSchedules

@@ -5,7 +5,7 @@ import { ListCard } from '../../common/ListCard';
 import { ListRow } from '../../common/ListRow';
 import { TextField } from '../../forms/TextField';
 
-/** The medication's name. Suggestions follow the typing, and only a press on one changes the name. */
+/** The medication's name. Suggestions update on input, and only pressing one changes the name. */
 export function NameField({ nextName }) {
   const { field } = useController({ name: 'name' });
   const [settledName, setSettledName] = useState(field.value);

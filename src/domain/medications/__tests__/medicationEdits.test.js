@@ -71,7 +71,7 @@ describe('planScheduleEdit', () => {
     expect(listDoses(TUESDAY)).toEqual(['10:00 3 due']);
   });
 
-  test('ignores another medication’s log when it dates new times', () => {
+  test('ignores another medication’s log when it decides to defer new times', () => {
     const log = buildDoseLog(buildMedication('Senna'), `${TUESDAY} 08:00`);
     const { plan } = editOnTuesday(
       buildMedication('Famotidine'),
@@ -93,7 +93,7 @@ describe('planScheduleEdit', () => {
       ['08:00 3 given', '20:00 2 due'],
     ],
     [
-      'an extra time is left out',
+      'an extra time is omitted',
       { times: ['08:00', '14:00', '20:00'] },
       ['08:00 3 given', '20:00 3 due'],
     ],
@@ -129,7 +129,7 @@ describe('planScheduleEdit', () => {
     ]);
   });
 
-  test('removes an as-needed schedule today when the timed one beside it moves', () => {
+  test('removes an as-needed schedule today when the time of a concurrent timed schedule changes', () => {
     const medication = buildMedication(
       'Morphine',
       { doseAmount: 1, times: [], recurrence: null },

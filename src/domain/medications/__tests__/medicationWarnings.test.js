@@ -64,13 +64,13 @@ describe('findMethotrexateWarning', () => {
     expect(findWarning(medication).dates).toEqual(['2027-06-01', '2027-06-04']);
   });
 
-  test('counts the schedule of another active entry', () => {
+  test('counts the schedule of another active medication', () => {
     const medications = [buildMedication('Xatmep', buildWeekly(2))];
     const medication = buildMedication('Methotrexate', buildWeekly(5));
     expect(findWarning(medication, { medications })?.type).toBe('closeDays');
   });
 
-  test('counts a log of a deleted entry', () => {
+  test('counts a log of a deleted medication', () => {
     const doseLogs = [buildDoseLog(buildMedication('MTX'), '2027-01-12 08:00')];
     const medication = buildMedication('Methotrexate', {
       ...buildWeekly(4),

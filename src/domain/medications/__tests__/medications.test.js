@@ -58,7 +58,7 @@ test.each([
   ).toBe(status);
 });
 
-test('getDayPeriod spans 23 hours on the day that clocks go forward', () => {
+test('getDayPeriod spans 23 hours on the day that daylight saving time starts', () => {
   expect(getDayPeriod('2027-03-14', TIME_ZONE)).toEqual({
     startsAt: '2027-03-14T05:00:00.000Z',
     endsAt: '2027-03-15T04:00:00.000Z',
@@ -101,7 +101,7 @@ describe('findNextDose', () => {
     });
   });
 
-  test('passes over held days', () => {
+  test('skips held days', () => {
     expect(findDose('2027-01-10', '2027-01-11').scheduledDate).toBe(
       '2027-01-12',
     );

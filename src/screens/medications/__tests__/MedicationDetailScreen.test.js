@@ -125,7 +125,7 @@ describe('stop, restart and delete', () => {
     ]);
   });
 
-  test('a restart leaves the stopped days out of the schedules', async () => {
+  test('a restart excludes the stopped days from the schedules', async () => {
     const { getRecords } = await renderMedicationDetail({
       ...SENNA,
       active: false,
@@ -166,18 +166,27 @@ describe('dose history', () => {
     ).toHaveTextContent(/by Dana/);
   });
 
-  test('reaches a dose that is older than the first page on request', async () => {
+  describe('with a dose older than the first page', () => {
     const medication = buildMedication('Ondansetron', {
       startDate: '2026-11-01',
       times: [],
       recurrence: null,
     });
-    await renderMedicationDetail(medication, {
-      doseLog: [buildDoseLog(medication, '2026-12-01 10:00')],
+
+    beforeEach(() =>
+      renderMedicationDetail(medication, {
+        doseLog: [buildDoseLog(medication, '2026-12-01 10:00')],
+      }),
+    );
+
+    test('omits it initially', () => {
+      expect(screen.queryByText(/Dec 1, 2026/)).toBeNull();
     });
-    expect(screen.queryByText(/Dec 1, 2026/)).toBeNull();
-    await press('Show earlier doses');
-    expect(screen.getByText(/Dec 1, 2026/)).toBeOnTheScreen();
+
+    test('shows it on request', async () => {
+      await press('Show earlier doses');
+      expect(screen.getByText(/Dec 1, 2026/)).toBeOnTheScreen();
+    });
   });
 });
 

@@ -49,7 +49,7 @@ describe('a new medication', () => {
     ]);
   });
 
-  test('takes a suggested name on a press', async () => {
+  test('uses a suggested name when it is pressed', async () => {
     await openNewForm();
     await fill('Name', 'zof');
     await press(/Ondansetron/);
@@ -67,7 +67,7 @@ describe('a new medication', () => {
     expect(screen.getByText('Next: Jan 12, Jan 19, Jan 26')).toBeOnTheScreen();
   });
 
-  test('says that a time which has passed today will be due', async () => {
+  test('states that an elapsed time of today will be due', async () => {
     await openNewForm();
     await fillDailyMedication('Senna');
     await pickValue('Add a time', '20:00');
@@ -146,8 +146,8 @@ describe('a new medication', () => {
 });
 
 describe('confirmations', () => {
-  test('daily oral methotrexate is not saved when the user goes back', async () => {
-    const { getRecords } = await openNewForm();
+  test('daily oral methotrexate requires confirmation', async () => {
+    await openNewForm();
     await fillDailyMedication('MTX');
     await press('Save medication');
     expect(
@@ -155,6 +155,12 @@ describe('confirmations', () => {
         /7 days in one week.*Check the label or ask your care team before saving\./,
       ),
     ).toBeOnTheScreen();
+  });
+
+  test('a declined confirmation saves nothing', async () => {
+    const { getRecords } = await openNewForm();
+    await fillDailyMedication('MTX');
+    await press('Save medication');
     await press('Go back');
     expect(getRecords('medication')).toEqual([]);
   });
@@ -170,7 +176,7 @@ describe('confirmations', () => {
     expect(getRecords('medication')).toHaveLength(2);
   });
 
-  test('the confirming button is disabled when the question appears', async () => {
+  test('the confirming button is disabled when the dialog opens', async () => {
     await openNewForm({ medication: [buildMedication('Ondansetron')] });
     await fillDailyMedication('Zofran');
     await press('Save medication');
@@ -199,14 +205,14 @@ describe('an edit', () => {
     times: ['08:00', '20:00'],
   });
 
-  test('of the amount says that it applies today', async () => {
+  test('of the amount states that it applies today', async () => {
     await renderMedicationDetail(medication);
     await press('Edit');
     await fill('Dose', '2');
     expect(screen.getByText(/^Applies from today/)).toBeOnTheScreen();
   });
 
-  test('of a time after a logged dose says what is left today', async () => {
+  test('of a time after a logged dose lists today’s remaining doses', async () => {
     await renderMedicationDetail(medication, {
       doseLog: [buildDoseLog(medication, `${TODAY} 08:00`)],
     });
@@ -218,25 +224,36 @@ describe('an edit', () => {
     ).toBeOnTheScreen();
   });
 
-  test('clears an overlap error when another field resolves it', async () => {
+  describe('that makes two schedules collide', () => {
     const buildWeekly = weekday => ({
       recurrence: { type: 'weekly', weekdays: [weekday] },
     });
-    await renderMedicationDetail(
-      buildMedication('Senna', buildWeekly(1), buildWeekly(2)),
-    );
-    await press('Edit');
     const toggleTuesday = () =>
       fireEvent.press(screen.getAllByRole('checkbox', { name: 'Tuesday' })[0]);
-    toggleTuesday();
-    await press('Save medication');
-    expect(screen.getByText(/already has a dose on Jan 12/)).toBeOnTheScreen();
-    toggleTuesday();
-    await advanceTime();
-    expect(screen.queryByText(/already has a dose/)).toBeNull();
+
+    beforeEach(async () => {
+      await renderMedicationDetail(
+        buildMedication('Senna', buildWeekly(1), buildWeekly(2)),
+      );
+      await press('Edit');
+      toggleTuesday();
+      await press('Save medication');
+    });
+
+    test('names the first shared day', () => {
+      expect(
+        screen.getByText(/already has a dose on Jan 12/),
+      ).toBeOnTheScreen();
+    });
+
+    test('clears the error when another field resolves it', async () => {
+      toggleTuesday();
+      await advanceTime();
+      expect(screen.queryByText(/already has a dose/)).toBeNull();
+    });
   });
 
-  test('of the times asks first when the amount was changed since the form opened', async () => {
+  test('of the times requires confirmation when the amount was changed since the form opened', async () => {
     const { services, getRecords } = await renderMedicationDetail(medication);
     await press('Edit');
     await pickValue('Change 8:00 PM', '21:00');
