@@ -28,27 +28,34 @@ async function turnSyncOn(phone) {
 }
 
 for (const platform of ['ios', 'android']) {
-  test(`acceptance check 7 on ${platform}: an appointment's event appears, and goes when sync is turned off`, async ({
-    openPhone,
-  }) => {
-    const phone = await openNewFamilyPhone(openPhone, { platform });
-    await turnSyncOn(phone);
-    await phone.press('Back');
+  test.describe(`a saved appointment on ${platform}`, () => {
+    let phone;
 
-    await phone.openTab('Schedule');
-    await phone.press('Add an appointment');
-    await phone.fill('Title', 'Clinic visit');
-    await phone.press('Save appointment');
-    await expect
-      .poll(() => getEvents(phone))
-      .toMatchObject([{ calendarId: '2', title: 'Sam: Clinic visit' }]);
+    test.beforeEach(async ({ openPhone }) => {
+      phone = await openNewFamilyPhone(openPhone, { platform });
+      await turnSyncOn(phone);
+      await phone.press('Back');
+      await phone.openTab('Schedule');
+      await phone.press('Add an appointment');
+      await phone.fill('Title', 'Clinic visit');
+      await phone.press('Save appointment');
+    });
 
-    await openFromMore(phone, 'Settings');
-    await getToggle(phone).click();
-    await expect.poll(() => getEvents(phone)).toEqual([]);
+    test('has an event in the chosen calendar', async () => {
+      await expect
+        .poll(() => getEvents(phone))
+        .toMatchObject([{ calendarId: '2', title: 'Sam: Clinic visit' }]);
+    });
+
+    test('loses its event when sync is turned off', async () => {
+      await openFromMore(phone, 'Settings');
+      await phone.getText('1 appointment').first().waitFor();
+      await getToggle(phone).click();
+      await expect.poll(() => getEvents(phone)).toEqual([]);
+    });
   });
 
-  test(`acceptance check 8 on ${platform}: a denied permission returns the toggle to off with a note`, async ({
+  test(`on ${platform}, a denied permission returns the toggle to off with a note`, async ({
     openPhone,
   }) => {
     const phone = await openNewFamilyPhone(openPhone, {

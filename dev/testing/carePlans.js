@@ -33,7 +33,7 @@ export async function pullChanges({ services }) {
   await flushPromises();
 }
 
-/** Ends the app on `phone` and launches it again with the same storage and device state. */
+/** Terminates the app on `phone` and launches it again with the same storage and device state. */
 export async function restartPhone(family, phone) {
   await phone.services.lifecycle.dispose();
   const { adapters } = phone;

@@ -1,4 +1,4 @@
-/** A native failure that callers distinguish by `code`. Its message is never shown to the family. */
+/** A native failure that callers distinguish by `code`. Its message is never shown to the user. */
 export class AdapterError extends Error {
   /**
    * @param {string} code

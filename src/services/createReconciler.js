@@ -6,7 +6,7 @@ import {
 import { coalesceCalls } from './sync/coalesceCalls';
 
 /**
- * Keeps something on the device in line with the care plans. It calls `runReconciliation`, one call
+ * Reconciles device state with the care plans. It calls `runReconciliation`, one call
  * at a time, when a care plan or the result of `selectInputs(state)` changes, each hour, on
  * foreground and in the background task. After a result of false, it calls it again each minute.
  *

@@ -1,6 +1,6 @@
 import { Platform } from 'react-native';
 import BackgroundFetch from 'react-native-background-fetch';
-import { createDeferred } from '../../../dev/testing/promises';
+import { createDeferred, flushPromises } from '../../../dev/testing/promises';
 import { createBackgroundScheduler } from '../backgroundScheduler';
 
 jest.mock('react-native-background-fetch', () => ({
@@ -32,13 +32,16 @@ test('the task keeps running after termination and after a reboot', async () => 
   });
 });
 
-test('a fetch event is finished only after the task resolves', async () => {
-  const completion = createDeferred();
-  const { emitFetch } = await scheduleTask(() => completion.promise);
-  const run = emitFetch('task-1');
+test('a fetch event is not finished while the task is pending', async () => {
+  const { emitFetch } = await scheduleTask(() => createDeferred().promise);
+  emitFetch('task-1');
+  await flushPromises();
   expect(BackgroundFetch.finish).not.toHaveBeenCalled();
-  completion.resolve();
-  await run;
+});
+
+test('a fetch event is finished when the task resolves', async () => {
+  const { emitFetch } = await scheduleTask();
+  await emitFetch('task-1');
   expect(BackgroundFetch.finish).toHaveBeenCalledWith('task-1');
 });
 

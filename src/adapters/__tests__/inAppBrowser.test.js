@@ -56,7 +56,7 @@ test('the browser opens again after it was closed', async () => {
 });
 
 test.each(['http://resources.invalid', 'tel:5550102030'])(
-  '%s is refused',
+  '%s is rejected',
   async url => {
     await expect(createInAppBrowser().openUrl(url)).rejects.toThrow('HTTPS');
   },

@@ -58,7 +58,7 @@ const PROBLEMS = {
   },
 };
 
-/** Says what stops calendar sync, and offers the one action that can solve it. */
+/** Describes `problem`, which blocks calendar sync, with the action that resolves it. */
 export function CalendarProblemBanner({ problem, onChooseCalendar }) {
   const { systemLinks } = useAdapters();
   const { calendar } = useServices();

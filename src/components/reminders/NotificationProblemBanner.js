@@ -51,7 +51,7 @@ const PROBLEMS = {
   },
 };
 
-/** Says why a notification may not arrive, with the action that solves it. `onSnooze` adds "Not now". */
+/** Describes a notification `problem`, with the action that resolves it. `onSnooze` adds "Not now". */
 export function NotificationProblemBanner({ problem, onSnooze }) {
   const { localNotifications, systemLinks } = useAdapters();
   const { reminders } = useServices();

@@ -27,7 +27,7 @@ export function getCalendarWindow(now) {
   };
 }
 
-/** Returns whether `reference` stands for a dose time rather than an appointment. */
+/** Returns whether `reference` identifies a dose time rather than an appointment. */
 export function isDoseReference(reference) {
   return reference.entityId.startsWith(DOSE_ENTITY_PREFIX);
 }

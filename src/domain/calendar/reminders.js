@@ -10,7 +10,7 @@ import { addDays, addMinutes } from '../time/dates';
 import { hasSameOffset, toInstant, toLocalDate } from '../time/timeZones';
 
 // A reminder can appear on a locked screen, so it holds no drug name and no appointment title. It
-// can also fire before the phone learns of another caregiver's log, so it never says "give".
+// can also fire before the phone has pulled another caregiver's log, so it never says "give".
 
 /** iOS keeps 64 scheduled notifications, and Android is reliable up to 50. */
 const SCHEDULED_REMINDER_LIMIT = 50;
@@ -119,7 +119,7 @@ function appendRefillReminder({ carePlans, reminders }) {
  * @param {object} options
  * @param {{timeZone: string, uses24HourClock: boolean}} options.phone
  * @returns {{upcoming: object[], elapsed: object[]}} `upcoming` is in time order and has at most
- *   50 entries. `elapsed` are the reminders whose time has come and that still apply.
+ *   50 reminders. `elapsed` are the reminders whose time has come and that still apply.
  */
 export function planReminders({ carePlans, phone, now }) {
   const allReminders = carePlans.flatMap(carePlan =>

@@ -67,8 +67,8 @@ export async function syncEvents({ isFullSearch, ...run }) {
 }
 
 /**
- * Removes every linked event. Without links it does not touch the device.
- * @returns {Promise<string | null>} The problem that left events behind.
+ * Removes every linked event. Without links it makes no device call.
+ * @returns {Promise<string | null>} The problem code if events remain.
  */
 export async function removeAllEvents(run) {
   const { deviceCalendar, linkStorage } = run;

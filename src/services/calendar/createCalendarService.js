@@ -13,7 +13,7 @@ import { selectDesiredCalendar } from './selectDesiredCalendar';
 const SETTING_NAMES = ['calendarSync', 'calendarId', 'showMedicationNames'];
 const LONG_RUN_CHANGE_COUNT = 8;
 
-/** Keeps the phone's calendar equal to the care plans while the setting is on. */
+/** Reconciles the phone's calendar with the care plans while the setting is on. */
 export function createCalendarService({
   adapters: { deviceCalendar, keyValueStorage, clock },
   store,

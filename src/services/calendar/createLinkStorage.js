@@ -10,7 +10,7 @@ const KEY_PREFIX = 'calendar/links/';
 
 const sortLinks = links => sortBy(links, [formatMarker, 'deviceEventId']);
 
-// The first comparison settles the past months, whose links are the same objects in each run.
+// The first comparison is a fast path for past months, whose links are the same objects in each run.
 function hasSameLinks(links, otherLinks) {
   return (
     isEqual(links, otherLinks) ||
@@ -45,7 +45,7 @@ export function createLinkStorage(keyValueStorage) {
       (shard, key) => !hasSameLinks(shard, storedShards[key]),
     );
     const emptyKeys = Object.keys(storedShards).filter(key => !shards[key]);
-    // If a write below fails, the next load reads what did reach the disk.
+    // If a write below fails, the next load reads the stored values again.
     cachedShards = null;
     if (Object.keys(changedShards).length > 0) {
       await keyValueStorage.setMany(

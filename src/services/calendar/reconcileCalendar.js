@@ -30,7 +30,7 @@ function partitionLinks({ links, desired, targetId, now }) {
 }
 
 /**
- * Brings the device's calendars in line with `desired`, a result of `selectDesiredCalendar`. With a
+ * Reconciles the device's calendars with `desired`, a result of `selectDesiredCalendar`. With a
  * null `targetId` it only removes events.
  *
  * @returns {Promise<{links: object[], failureCount: number}>} The links that it checked.

@@ -32,7 +32,7 @@ export function createNotificationService({
   let unclaimedPress = null;
 
   async function loadHandledIds() {
-    // A second display of an alert is better than none, so a failed read is not fatal.
+    // A failed read is not fatal: at worst, an alert is displayed twice.
     const storedIds = await keyValueStorage
       .getItem(HANDLED_IDS_KEY)
       .catch(() => null);

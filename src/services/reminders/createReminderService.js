@@ -13,7 +13,7 @@ import { reconcileReminders } from './reconcileReminders';
 const BANNER_SNOOZE_KEY = 'reminders/bannerSnooze';
 const BANNER_SNOOZE_MINUTES = 7 * 24 * 60;
 
-/** Keeps the scheduled reminders equal to the care plans, and tracks the notification permission. */
+/** Reconciles the scheduled reminders with the care plans, and tracks the notification permission. */
 export function createReminderService({
   adapters: { localNotifications, keyValueStorage, clock },
   store,

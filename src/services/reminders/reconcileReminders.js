@@ -4,8 +4,8 @@ import keyBy from 'lodash/keyBy';
 const CHANNEL = 'reminders';
 
 /**
- * Brings the scheduled and displayed reminders in line with `plan`, a result of `planReminders`.
- * It leaves the reminders of `loadingPatientIds` as they are.
+ * Reconciles the scheduled and displayed reminders with `plan`, a result of `planReminders`.
+ * The reminders of `loadingPatientIds` are not changed.
  *
  * @returns {Promise<number>} The number of reminders that could not be scheduled.
  */

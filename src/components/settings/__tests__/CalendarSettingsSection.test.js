@@ -75,18 +75,23 @@ describe('turning sync on', () => {
     expect(deviceCalendar.getEvents()).toEqual([]);
   });
 
-  test('a denied permission reverts the toggle and offers device settings', async () => {
+  test('a denied permission reverts the toggle with a note', async () => {
     await openSettings({ permissionAnswer: 'denied' });
     await pressToggle();
     expect(getToggle()).not.toBeChecked();
+    expect(screen.getByText(/can’t use your calendar/)).toBeOnTheScreen();
+  });
+
+  test('the denial note opens the device settings', async () => {
+    await openSettings({ permissionAnswer: 'denied' });
+    await pressToggle();
     await press('Open device settings');
     expect(phone.adapters.systemLinks.getCalls()).toHaveLength(1);
   });
 
-  test('the note goes when the permission is granted in device settings', async () => {
+  test('the note is cleared when the permission is granted in device settings', async () => {
     await openSettings({ permissionAnswer: 'denied' });
     await pressToggle();
-    expect(screen.getByText(/can’t use your calendar/)).toBeOnTheScreen();
     deviceCalendar.setPermissionAnswer('granted');
     await returnToApp();
     expect(screen.queryByText(/can’t use your calendar/)).toBeNull();

@@ -67,7 +67,7 @@ test('an idle poll starts no run', async () => {
   expect(await recordLibraryCalls(() => pullChanges(phone))).toEqual([]);
 });
 
-test('an entry of another type starts no run', async () => {
+test('a record of another type starts no run', async () => {
   await enableCalendarSync(phone);
   family.addRecord('moodEntry', { score: 4, at: family.clock.getNow() });
   expect(await recordLibraryCalls(() => pullChanges(phone))).toEqual([]);
@@ -85,7 +85,7 @@ test('a run with nothing changed writes nothing', async () => {
   expect(listLinkWrites()).toEqual(writesBefore);
 });
 
-test('a long run reports its progress, and clears it', async () => {
+test('a long run reports its progress', async () => {
   const progressValues = new Set();
   phone.store.subscribe(() =>
     progressValues.add(selectCalendarState(phone.store.getState()).progress),
@@ -95,6 +95,10 @@ test('a long run reports its progress, and clears it', async () => {
     completedCount: 13,
     totalCount: 14,
   });
+});
+
+test('a finished run clears its progress', async () => {
+  await enableCalendarSync(phone);
   expect(selectCalendarState(phone.store.getState()).progress).toBeNull();
 });
 

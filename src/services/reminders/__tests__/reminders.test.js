@@ -113,25 +113,28 @@ describe('cancellation', () => {
     await launchPhone();
   });
 
-  test('two drugs at one time keep both reminders until both are given', async () => {
-    const other = family.addRecord(
-      'medication',
-      buildMedication('Ondansetron', ONE_DOSE),
-    );
+  test('a dose time keeps its reminders while one of its doses is unlogged', async () => {
+    family.addRecord('medication', buildMedication('Ondansetron', ONE_DOSE));
     await setNow(at('07:55'));
     logDoseAsLuis(medication);
     await pullChanges(phone);
     expect(listTimes()).toEqual([at('08:00'), at('09:01')]);
+  });
 
-    logDoseAsLuis(other);
+  test("another caregiver's log cancels both reminders", async () => {
+    logDoseAsLuis(medication);
     await pullChanges(phone);
     expect(listTimes()).toEqual([]);
   });
 
+  test('an unlogged dose keeps its displayed reminder', async () => {
+    await setNow(at('08:05'));
+    await phone.services.lifecycle.runBackgroundTask();
+    expect(getDisplayed()).toHaveLength(1);
+  });
+
   test('a log in the background task removes the displayed reminder and the late one', async () => {
     await setNow(at('08:05'));
-    expect(getDisplayed()).toHaveLength(1);
-
     logDoseAsLuis(medication);
     await phone.services.lifecycle.runBackgroundTask();
     expect([...getDisplayed(), ...getScheduled()]).toEqual([]);
@@ -268,21 +271,31 @@ describe('cost and failures', () => {
     expect(scheduleSpy).not.toHaveBeenCalled();
   });
 
-  test('a failed reminder is reported, does not stop the rest, and is retried', async () => {
-    jest
-      .spyOn(localNotifications, 'scheduleNotification')
-      .mockRejectedValueOnce(new Error('Too many alarms'));
-    family.addRecord(
-      'medication',
-      buildMedication('Ondansetron', { ...ONE_DOSE, times: ['12:00'] }),
-    );
-    await pullChanges(phone);
-    expect(getScheduled()).toHaveLength(3);
-    expect(getProblem()).toBe('schedulingFailed');
+  describe('after one reminder fails', () => {
+    beforeEach(async () => {
+      jest
+        .spyOn(localNotifications, 'scheduleNotification')
+        .mockRejectedValueOnce(new Error('Too many alarms'));
+      family.addRecord(
+        'medication',
+        buildMedication('Ondansetron', { ...ONE_DOSE, times: ['12:00'] }),
+      );
+      await pullChanges(phone);
+    });
 
-    family.clock.advanceMinutes(1);
-    await flushPromises();
-    expect(getScheduled()).toHaveLength(4);
-    expect(getProblem()).toBeNull();
+    test('the others are scheduled', () => {
+      expect(getScheduled()).toHaveLength(3);
+    });
+
+    test('the failure is reported', () => {
+      expect(getProblem()).toBe('schedulingFailed');
+    });
+
+    test('it is retried a minute later', async () => {
+      family.clock.advanceMinutes(1);
+      await flushPromises();
+      expect(getScheduled()).toHaveLength(4);
+      expect(getProblem()).toBeNull();
+    });
   });
 });
