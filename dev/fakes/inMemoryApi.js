@@ -1,16 +1,17 @@
 import { AxiosError } from 'axios';
 import { v4 as createUuid } from 'uuid';
-import { HttpError } from './inMemoryApi/HttpError';
+import { ApiError } from '../../server/src/errors.js';
 import {
   createAccountRoutes,
   normalizeEmail,
 } from './inMemoryApi/accountRoutes';
 import { createDatabase } from './inMemoryApi/createDatabase';
+import {
+  assertDocumentedResponse,
+  getOperation,
+} from './inMemoryApi/documentedResponses';
 import { createPatientRoutes } from './inMemoryApi/patientRoutes';
 import { createTeamRoutes } from './inMemoryApi/teamRoutes';
-
-const PUBLIC_ROUTE_PATTERN =
-  /^POST \/auth\/(code|verify|passkey\/authentication)/;
 
 /** Returns the path parameters if `requestLine` matches `route`, such as `GET /patients/:id`. */
 function matchRoute(route, requestLine) {
@@ -23,16 +24,24 @@ function matchRoute(route, requestLine) {
   );
 }
 
+function toErrorResponse(error) {
+  if (!(error instanceof ApiError)) {
+    throw error;
+  }
+  const { status, code, message, fields, details } = error;
+  return { status, body: { error: { code, message, fields }, ...details } };
+}
+
 /**
- * A stand-in for the API in screen tests, as an axios adapter. It checks tokens and membership,
- * but not input, roles or conflicts: those rules are tested against the real server.
+ * A fake of the API for the app's tests, as an axios adapter. Its errors, record types and merge
+ * rules are the server's, and its responses are checked against openapi.json. It checks tokens and
+ * membership, but not input or roles: those rules are tested against the real server.
  */
 export function createInMemoryApi({ clock }) {
   const database = createDatabase(clock);
   const codes = new Map();
   const serverState = {
     databaseEpoch: createUuid(),
-    notifications: [],
     resources: [],
   };
   const context = { database, clock, codes, serverState };
@@ -44,13 +53,14 @@ export function createInMemoryApi({ clock }) {
   };
   const overrides = new Map();
   const requestLines = [];
+  const defects = [];
   let isOnline = true;
 
   function authorizeRequest(config, route, params) {
     const token = config.headers.Authorization?.replace('Bearer ', '');
     const user = database.users.get(database.userIdsByToken.get(token));
-    if (!user && !PUBLIC_ROUTE_PATTERN.test(route)) {
-      throw new HttpError(401, 'unauthenticated', 'Please sign in again.');
+    if (!user && getOperation(route).security.length > 0) {
+      throw new ApiError('unauthenticated');
     }
     if (!params.patientId) {
       return { token, user };
@@ -59,22 +69,22 @@ export function createInMemoryApi({ clock }) {
       .listPatients(user.id)
       .find(({ id }) => id === params.patientId);
     if (!patient) {
-      throw new HttpError(
-        403,
-        'not_a_member',
-        'You are not on this child’s team.',
-      );
+      throw new ApiError('not_a_member');
     }
     return { token, user, patient };
   }
 
-  function handleRequest(config, requestLine) {
+  function findRoute(requestLine) {
     const route = [...overrides.keys(), ...Object.keys(routes)].find(known =>
       matchRoute(known, requestLine),
     );
     if (!route) {
-      throw new HttpError(404, 'not_found', 'Not found.');
+      throw new Error(`The in-memory API has no route for ${requestLine}.`);
     }
+    return route;
+  }
+
+  async function callHandler(config, route, requestLine) {
     const params = matchRoute(route, requestLine);
     return (overrides.get(route) ?? routes[route])({
       ...authorizeRequest(config, route, params),
@@ -85,6 +95,16 @@ export function createInMemoryApi({ clock }) {
     });
   }
 
+  async function handleRequest(config, requestLine) {
+    const route = findRoute(requestLine);
+    const response = await callHandler(config, route, requestLine).then(
+      body => ({ status: body ? 200 : 204, body }),
+      toErrorResponse,
+    );
+    assertDocumentedResponse(route, response);
+    return response;
+  }
+
   async function httpAdapter(config) {
     // An absolute URL is another host's, such as PubChem's.
     if (!isOnline || !config.url.startsWith('/')) {
@@ -93,15 +113,11 @@ export function createInMemoryApi({ clock }) {
     const requestLine = `${config.method.toUpperCase()} ${config.url}`;
     requestLines.push(requestLine);
     try {
-      const body = await handleRequest(config, requestLine);
-      const data = JSON.stringify(body) ?? '';
-      return { status: body ? 200 : 204, data, headers: {}, config };
+      const { status, body } = await handleRequest(config, requestLine);
+      return { status, data: JSON.stringify(body) ?? '', headers: {}, config };
     } catch (error) {
-      if (!(error instanceof HttpError)) {
-        throw error;
-      }
-      const data = JSON.stringify(error.body);
-      return { status: error.status, data, headers: {}, config };
+      defects.push(error.message);
+      throw error;
     }
   }
 
@@ -121,13 +137,8 @@ export function createInMemoryApi({ clock }) {
     addRecord: database.addRecord,
     updateRecord: database.updateRecord,
     getRecords: database.getRecords,
-    deleteRecord: ({ patientId, entityType, id }) =>
-      database.writeMutation({
-        operation: 'delete',
-        patientId,
-        entityType,
-        entityId: id,
-      }),
+    deleteRecord: database.deleteRecord,
+    addNotification: database.addNotification,
     getLastCode: email => codes.get(normalizeEmail(email)),
     /** Returns the requests received, such as `GET /patients`. */
     getRequests: () => [...requestLines],
@@ -135,22 +146,15 @@ export function createInMemoryApi({ clock }) {
       isOnline = value;
     },
     setRoute,
-    /** Answers `route` with an API error; returns a function that undoes it. */
-    failRoute: (route, { status, code, message, fields }) =>
+    /** Returns this fake's own failures, which the app would take for network errors. */
+    getDefects: () => [...defects],
+    /** Answers `route` with the server's error `code`; returns a function that undoes it. */
+    failRoute: (route, { code, ...options }) =>
       setRoute(route, () => {
-        throw new HttpError(status, code, message, fields);
+        throw new ApiError(code, options);
       }),
     setResources(resources) {
       serverState.resources = resources;
-    },
-    /** Lists `{userId, type, patientId, title, body, data}` in that user's polls. */
-    addNotification(notification) {
-      const defaults = {
-        id: createUuid(),
-        createdAt: clock.getNow(),
-        data: {},
-      };
-      serverState.notifications.push({ ...defaults, ...notification });
     },
     expireSessions: () => database.userIdsByToken.clear(),
     changeDatabaseEpoch() {

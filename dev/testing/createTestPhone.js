@@ -13,6 +13,11 @@ afterEach(() =>
   Promise.all(openLifecycles.splice(0).map(lifecycle => lifecycle.dispose())),
 );
 
+const openApis = [];
+afterEach(() => {
+  expect(openApis.splice(0).flatMap(api => api.getDefects())).toEqual([]);
+});
+
 /**
  * Returns an in-memory API that holds Sam, with the owner Dana and the caregiver Luis.
  * `addRecord(entityType, fields, author = dana)` stores a record of Sam's on it.
@@ -28,6 +33,7 @@ export function createTestFamily({
     uses24HourClock: false,
   });
   const api = createInMemoryApi({ clock });
+  openApis.push(api);
   const dana = api.addUser({ email: 'dana@example.com', displayName: 'Dana' });
   const luis = api.addUser({ email: 'luis@example.com', displayName: 'Luis' });
   const patientId = api.addPatient({

@@ -1,9 +1,10 @@
 import { readBody } from './createApiClient';
 
-/** @typedef {import('./schema').components['schemas']} Schemas */
+/** @import { Schemas } from './types' */
 
 /**
  * Renames the signed-in user.
+ * @param {Schemas['User']['displayName']} displayName
  * @returns {Promise<Schemas['User']>}
  */
 export async function updateDisplayName(apiClient, displayName) {

@@ -1,26 +1,29 @@
 import { formatAuthorization, readBody } from './createApiClient';
 
-/** @typedef {import('./schema').components['schemas']} Schemas */
+/** @import { RequestBody, Schemas } from './types' */
 
-/** Asks the server to e-mail a sign-in code. */
+/**
+ * Requests an e-mailed sign-in code.
+ * @param {Schemas['User']['email']} email
+ */
 export async function requestCode(apiClient, email) {
   await apiClient.post('/auth/code', { email });
 }
 
 /**
  * Exchanges an e-mailed code for a session.
+ * @param {RequestBody<'/auth/verify', 'post'>} verification
  * @returns {Promise<Schemas['SignInResult']>}
  */
-export async function verifyCode(apiClient, { email, code, deviceToken }) {
-  const response = await apiClient.post('/auth/verify', {
-    email,
-    code,
-    deviceToken,
-  });
+export async function verifyCode(apiClient, verification) {
+  const response = await apiClient.post('/auth/verify', verification);
   return readBody(response, body => body.token && body.user);
 }
 
-/** Revokes `token`, which need not be the current one. */
+/**
+ * Revokes `token`, which need not be the current one.
+ * @param {Schemas['SignInResult']['token']} token
+ */
 export async function revokeToken(apiClient, token) {
   await apiClient.post('/auth/sign-out', undefined, {
     headers: { Authorization: formatAuthorization(token) },

@@ -1,6 +1,8 @@
 import axios from 'axios';
 import { ApiError, createNetworkError } from './ApiError';
 
+/** @import { Schemas } from './types' */
+
 const TIMEOUT_MILLISECONDS = 15000;
 const ERROR_CODE_PATTERN = /^[a-z][a-z_]*$/;
 
@@ -17,6 +19,7 @@ export function readBody(response, isValid) {
   return response.data;
 }
 
+/** @returns {body is Schemas['ErrorResponse']} */
 function isApiErrorBody(body) {
   return (
     typeof body?.error?.message === 'string' &&

@@ -1,4 +1,9 @@
-/** Confirms that the notifications with `ids` were handled, so the poll omits them. */
+/** @import { Schemas } from './types' */
+
+/**
+ * Confirms that the notifications with `ids` were handled, so the poll omits them.
+ * @param {Schemas['Notification']['id'][]} ids
+ */
 export async function acknowledgeNotifications(apiClient, ids) {
   await apiClient.post('/notifications/acknowledge', { ids });
 }

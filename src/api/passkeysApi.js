@@ -1,14 +1,23 @@
 import { readBody } from './createApiClient';
 
+/** @import { RequestBody, Schemas } from './types' */
+
 const PASSKEY_PATH = '/auth/passkey';
 
-/** Resolves to `{challengeId, options}` for a WebAuthn registration. */
+/**
+ * Starts a WebAuthn registration.
+ * @returns {Promise<Schemas['PasskeyOptions']>}
+ */
 export async function requestRegistrationOptions(apiClient) {
   const response = await apiClient.post(`${PASSKEY_PATH}/registration-options`);
   return readBody(response, body => body.options);
 }
 
-/** Sends `{challengeId, credential, name}` and resolves to the stored passkey. */
+/**
+ * Stores a new passkey.
+ * @param {RequestBody<'/auth/passkey/registration', 'post'>} registration
+ * @returns {Promise<Schemas['Passkey']>}
+ */
 export async function submitRegistration(apiClient, registration) {
   const response = await apiClient.post(
     `${PASSKEY_PATH}/registration`,
@@ -17,7 +26,10 @@ export async function submitRegistration(apiClient, registration) {
   return readBody(response, body => body.id);
 }
 
-/** Resolves to `{challengeId, options}` for a WebAuthn assertion. */
+/**
+ * Starts a WebAuthn assertion.
+ * @returns {Promise<Schemas['PasskeyOptions']>}
+ */
 export async function requestAuthenticationOptions(apiClient) {
   const response = await apiClient.post(
     `${PASSKEY_PATH}/authentication-options`,
@@ -25,7 +37,11 @@ export async function requestAuthenticationOptions(apiClient) {
   return readBody(response, body => body.options);
 }
 
-/** Sends `{challengeId, credential, deviceToken}` and resolves to `{token, user}`. */
+/**
+ * Exchanges a WebAuthn assertion for a session.
+ * @param {RequestBody<'/auth/passkey/authentication', 'post'>} assertion
+ * @returns {Promise<Schemas['SignInResult']>}
+ */
 export async function submitAuthentication(apiClient, assertion) {
   const response = await apiClient.post(
     `${PASSKEY_PATH}/authentication`,
@@ -34,13 +50,19 @@ export async function submitAuthentication(apiClient, assertion) {
   return readBody(response, body => body.token && body.user);
 }
 
-/** Resolves to the user's passkeys as `{id, name, createdAt, lastUsedAt}`. */
+/**
+ * Fetches the user's passkeys.
+ * @returns {Promise<Schemas['Passkey'][]>}
+ */
 export async function fetchPasskeys(apiClient) {
   const response = await apiClient.get(`${PASSKEY_PATH}/credentials`);
   return readBody(response, body => body.passkeys).passkeys;
 }
 
-/** Deletes one of the user's passkeys from the server. */
+/**
+ * Deletes one of the user's passkeys from the server.
+ * @param {Schemas['Passkey']['id']} passkeyId
+ */
 export async function deletePasskey(apiClient, passkeyId) {
   await apiClient.delete(
     `${PASSKEY_PATH}/credentials/${encodeURIComponent(passkeyId)}`,

@@ -1,6 +1,6 @@
 import { readBody } from './createApiClient';
 
-/** @typedef {import('./schema').components['schemas']} Schemas */
+/** @import { Schemas } from './types' */
 
 // Shorter than the default, because the next poll waits for this one.
 const POLL_TIMEOUT_MILLISECONDS = 8000;
@@ -29,7 +29,10 @@ export async function createPatient(apiClient, patient) {
   return readBody(response, body => body.id);
 }
 
-/** Deletes a patient with all records. */
+/**
+ * Deletes a patient with all records.
+ * @param {Schemas['Patient']['id']} patientId
+ */
 export async function deletePatient(apiClient, patientId) {
   await apiClient.delete(`/patients/${patientId}`);
 }

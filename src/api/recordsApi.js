@@ -1,9 +1,9 @@
 import { readBody } from './createApiClient';
 
-/** @typedef {import('./schema').components['schemas']} Schemas */
+/** @import { Schemas } from './types' */
 
 // A large page needs longer on a hospital's guest network. A small one keeps the default timeout,
-// since a stalled request delays the other caregivers' entries.
+// since a stalled request delays the other caregivers' records.
 const LARGE_PAGE_CHANGE_COUNT = 100;
 const LARGE_PAGE_TIMEOUT_MILLISECONDS = 60000;
 

@@ -1,8 +1,10 @@
 import { readBody } from './createApiClient';
 
+/** @import { Schemas } from './types' */
+
 /**
  * Fetches the curated list of articles and organizations.
- * @returns {Promise<import('./schema').components['schemas']['Resource'][]>}
+ * @returns {Promise<Schemas['Resource'][]>}
  */
 export async function fetchResources(apiClient) {
   const response = await apiClient.get('/resources');

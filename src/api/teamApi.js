@@ -1,6 +1,6 @@
 import { readBody } from './createApiClient';
 
-/** @typedef {import('./schema').components['schemas']} Schemas */
+/** @import { PathParameters, Schemas } from './types' */
 
 function readRecord(response) {
   return readBody(response, body => body.record).record;
@@ -8,6 +8,7 @@ function readRecord(response) {
 
 /**
  * Invites an e-mail address to the patient's team.
+ * @param {Pick<Schemas['Invitation'], 'patientId' | 'email'>} invitation
  * @returns {Promise<Schemas['Invitation']>}
  */
 export async function createInvitation(apiClient, { patientId, email }) {
@@ -18,6 +19,7 @@ export async function createInvitation(apiClient, { patientId, email }) {
 
 /**
  * Sends an invitation's e-mail again and extends its expiry.
+ * @param {PathParameters<'/patients/{patientId}/invitations/{invitationId}/resend', 'post'>} parameters
  * @returns {Promise<Schemas['Invitation']>}
  */
 export async function resendInvitation(apiClient, { patientId, invitationId }) {
@@ -28,13 +30,17 @@ export async function resendInvitation(apiClient, { patientId, invitationId }) {
   );
 }
 
-/** Revokes a pending invitation. */
+/**
+ * Revokes a pending invitation.
+ * @param {PathParameters<'/patients/{patientId}/invitations/{invitationId}', 'delete'>} parameters
+ */
 export async function revokeInvitation(apiClient, { patientId, invitationId }) {
   await apiClient.delete(`/patients/${patientId}/invitations/${invitationId}`);
 }
 
 /**
  * Accepts an invitation that the user received.
+ * @param {Schemas['ReceivedInvitation']['id']} invitationId
  * @returns {Promise<Schemas['PatientHead']>}
  */
 export async function acceptInvitation(apiClient, invitationId) {
@@ -42,17 +48,26 @@ export async function acceptInvitation(apiClient, invitationId) {
   return readBody(response, body => body.id);
 }
 
-/** Declines an invitation that the user received. */
+/**
+ * Declines an invitation that the user received.
+ * @param {Schemas['ReceivedInvitation']['id']} invitationId
+ */
 export async function declineInvitation(apiClient, invitationId) {
   await apiClient.post(`/invitations/${invitationId}/decline`);
 }
 
-/** Removes a caregiver, or the user, from the patient's team. */
+/**
+ * Removes a caregiver, or the user, from the patient's team.
+ * @param {Pick<Schemas['Membership'], 'patientId' | 'userId'>} membership
+ */
 export async function removeMember(apiClient, { patientId, userId }) {
   await apiClient.delete(`/patients/${patientId}/members/${userId}`);
 }
 
-/** Makes another caregiver the patient's owner. */
+/**
+ * Makes another caregiver the patient's owner.
+ * @param {Pick<Schemas['Membership'], 'patientId' | 'userId'>} membership
+ */
 export async function transferOwnership(apiClient, { patientId, userId }) {
   await apiClient.post(`/patients/${patientId}/ownership`, { userId });
 }

@@ -1,12 +1,34 @@
 import { v4 as createUuid } from 'uuid';
-import { applyMutation } from '../../../src/domain/records/mutations';
+import { createFieldVersions } from '../../../server/src/domain/fieldMerge.js';
+import { ENTITY_TYPES } from '../../../server/src/schemas/entityTypes.js';
+import { assertDocumentedRecord } from './documentedResponses';
+
+const COMMON_FIELD_NAMES = [
+  'id',
+  'patientId',
+  'createdAt',
+  'updatedAt',
+  'updatedBy',
+];
+
+/** Returns `values` with exactly the fields that the server returns for `entityType`. */
+function serializeRecord(entityType, values) {
+  const { fieldNames, defaults } = ENTITY_TYPES[entityType];
+  return Object.fromEntries(
+    [...COMMON_FIELD_NAMES, ...fieldNames].map(name => [
+      name,
+      values[name] ?? defaults[name] ?? null,
+    ]),
+  );
+}
 
 /** The users, sessions and revisioned records behind the in-memory API. */
 export function createDatabase(clock) {
   const users = new Map();
   const userIdsByToken = new Map();
-  // By patient id: `{id, headRevision, changes: Map<recordId, {entityType, record}>}`.
+  // By patient id: `{id, headRevision, changes: Map<recordId, {entityType, record, fieldVersions}>}`.
   const patients = new Map();
+  const notifications = new Map();
 
   function addUser({ email, displayName = null }) {
     const user = { id: createUuid(), email, displayName };
@@ -20,20 +42,25 @@ export function createDatabase(clock) {
     return { token, user: { ...users.get(userId) } };
   }
 
-  function putRecord(entityType, content) {
+  function putChange({ entityType, record: content, fieldVersions }) {
     const patient = patients.get(content.patientId);
-    patient.headRevision += 1;
-    const record = { ...content, revision: patient.headRevision };
-    delete record.isPending;
-    delete record.baseRevision;
+    const record = { ...content, revision: patient.headRevision + 1 };
+    if (!record.deletedAt) {
+      assertDocumentedRecord(entityType, record);
+    }
+    patient.headRevision = record.revision;
     // Reinserted, so that the map stays in revision order.
     patient.changes.delete(record.id);
-    patient.changes.set(record.id, { entityType, record });
+    patient.changes.set(record.id, { entityType, record, fieldVersions });
     return record;
   }
 
+  function getChange({ patientId, id }) {
+    return patients.get(patientId).changes.get(id);
+  }
+
   function findRecord(patientId, id) {
-    return patients.get(patientId).changes.get(id)?.record;
+    return getChange({ patientId, id })?.record;
   }
 
   function getRecords(patientId, entityType) {
@@ -43,38 +70,60 @@ export function createDatabase(clock) {
       .filter(record => !record.deletedAt);
   }
 
-  /** Applies a mutation without conflict detection. `extraFields` override the result. */
-  function writeMutation(mutation, extraFields) {
-    const { patientId, entityType, entityId: id } = mutation;
-    const record = applyMutation(findRecord(patientId, id), mutation);
-    return putRecord(
-      entityType,
-      record
-        ? { ...record, ...extraFields }
-        : { id, patientId, deletedAt: clock.getNow() },
-    );
-  }
-
   /** Adds a record by `userId` (the owner by default). `fields` may set `id` and server fields. */
-  function addRecord({ patientId, entityType, fields, userId }) {
-    return writeMutation(
-      {
-        operation: 'create',
-        patientId,
-        entityType,
-        entityId: fields.id ?? createUuid(),
-        userId: userId ?? findRecord(patientId, patientId)?.ownerId,
-        updatedAt: clock.getNow(),
-        fields,
-      },
-      fields,
-    );
+  function addRecord({
+    patientId,
+    entityType,
+    fields,
+    userId = findRecord(patientId, patientId).ownerId,
+    version = { revision: 0, userId, updatedAt: clock.getNow() },
+  }) {
+    const { updatedAt } = version;
+    const record = serializeRecord(entityType, {
+      id: createUuid(),
+      createdAt: clock.getNow(),
+      updatedAt,
+      updatedBy: userId,
+      by: userId,
+      loggedBy: userId,
+      loggedAt: updatedAt,
+      ...fields,
+      patientId,
+    });
+    const fieldVersions = createFieldVersions(version);
+    return putChange({ entityType, record, fieldVersions });
   }
 
-  /** Merges `fields` into a record, as another caregiver's edit would. */
-  function updateRecord({ patientId, id, fields }) {
-    const { entityType, record } = patients.get(patientId).changes.get(id);
-    return putRecord(entityType, { ...record, ...fields });
+  /** Merges `fields` into a record, without conflict detection or write hooks. */
+  function updateRecord({ patientId, id, fields, fieldVersions }) {
+    const change = getChange({ patientId, id });
+    const { entityType, record } = change;
+    return putChange({
+      entityType,
+      record: serializeRecord(entityType, { ...record, ...fields }),
+      fieldVersions: fieldVersions ?? change.fieldVersions,
+    });
+  }
+
+  /** Replaces a record with its tombstone. */
+  function deleteRecord({ patientId, id }) {
+    return putChange({
+      entityType: getChange({ patientId, id }).entityType,
+      record: { id, patientId, deletedAt: clock.getNow() },
+    });
+  }
+
+  /** Lists `{userId, type, patientId, title, body, data}` in that user's polls. */
+  function addNotification(values) {
+    const notification = {
+      id: createUuid(),
+      title: '',
+      body: '',
+      data: {},
+      createdAt: clock.getNow(),
+      ...values,
+    };
+    notifications.set(notification.id, notification);
   }
 
   function findMembership(patientId, userId) {
@@ -88,7 +137,7 @@ export function createDatabase(clock) {
     const joinedAt = clock.getNow();
     const fields = {
       userId,
-      displayName,
+      displayName: displayName ?? 'Caregiver',
       email,
       role,
       joinedAt,
@@ -119,11 +168,8 @@ export function createDatabase(clock) {
       fields: {
         name: 'Sam',
         dateOfBirth: '2016-03-02',
-        diagnosis: null,
         allergies: [],
         timeZone: clock.getTimeZone(),
-        feverInstructions: null,
-        feverThresholdC: 38,
         ...fields,
         id,
         ownerId,
@@ -147,6 +193,7 @@ export function createDatabase(clock) {
     users,
     userIdsByToken,
     patients,
+    notifications,
     addUser,
     createSession,
     addPatient,
@@ -158,6 +205,8 @@ export function createDatabase(clock) {
     updateRecord,
     findRecord,
     getRecords,
-    writeMutation,
+    deleteRecord,
+    getFieldVersions: record => getChange(record).fieldVersions,
+    addNotification,
   };
 }

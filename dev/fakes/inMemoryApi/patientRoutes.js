@@ -1,25 +1,25 @@
-import { HttpError } from './HttpError';
+import omit from 'lodash/omit';
+import { ApiError } from '../../../server/src/errors.js';
+import { applyMutation } from './applyMutation';
 import { listReceivedInvitations } from './teamRoutes';
 
 const PAGE_SIZE = 1000;
 
 /** Returns the handlers for the poll, patients, sync pages and mutations. */
-export function createPatientRoutes({ database, serverState }) {
-  const appliedMutationIds = new Set();
+export function createPatientRoutes({ database, clock, serverState }) {
+  const conflictsByMutationId = new Map();
 
   return {
     'GET /patients': ({ user }) => ({
       patients: database.listPatients(user.id),
       invitations: listReceivedInvitations(database, user),
-      notifications: serverState.notifications.filter(
-        ({ userId }) => userId === user.id,
-      ),
+      notifications: [...database.notifications.values()]
+        .filter(({ userId }) => userId === user.id)
+        .map(notification => omit(notification, 'userId')),
       databaseEpoch: serverState.databaseEpoch,
     }),
     'POST /notifications/acknowledge': ({ body }) => {
-      serverState.notifications = serverState.notifications.filter(
-        ({ id }) => !body.ids.includes(id),
-      );
+      body.ids.forEach(id => database.notifications.delete(id));
     },
     'POST /patients': ({ user, body }) => {
       if (!database.patients.has(body.id)) {
@@ -34,29 +34,39 @@ export function createPatientRoutes({ database, serverState }) {
       const { headRevision, changes } = database.patients.get(params.patientId);
       const cursor = Math.min(headRevision, since + PAGE_SIZE);
       return {
-        changes: [...changes.values()].filter(
-          ({ record }) => record.revision > since && record.revision <= cursor,
-        ),
+        changes: [...changes.values()]
+          .filter(
+            ({ record }) =>
+              record.revision > since && record.revision <= cursor,
+          )
+          .map(({ entityType, record }) => ({ entityType, record })),
         cursor,
         hasMore: cursor < headRevision,
       };
     },
-    'POST /patients/:patientId/entries': ({ user, params, body }) => {
+    'POST /patients/:patientId/entries': ({ user, token, params, body }) => {
       const { patientId } = params;
-      const { mutationId, operation, entityType, entityId } = body;
-      if (!appliedMutationIds.has(mutationId)) {
-        const stored = database.findRecord(patientId, entityId);
-        if (operation === 'update' && (!stored || stored.deletedAt)) {
-          throw new HttpError(
-            409,
-            'record_deleted',
-            'Another caregiver deleted this entry.',
-          );
-        }
-        database.writeMutation({ ...body, patientId, userId: user.id });
-        appliedMutationIds.add(mutationId);
+      const { mutationId, entityType, entityId } = body;
+      if (!conflictsByMutationId.has(mutationId)) {
+        const scope = {
+          database,
+          patient: database.findRecord(patientId, patientId),
+          userId: user.id,
+          now: clock.getNow(),
+        };
+        conflictsByMutationId.set(
+          mutationId,
+          applyMutation(scope, body, token),
+        );
       }
-      return { entityType, record: database.findRecord(patientId, entityId) };
+      const conflicts = conflictsByMutationId.get(mutationId);
+      const record = database.findRecord(patientId, entityId);
+      if (conflicts.length > 0) {
+        throw new ApiError('edit_conflict', {
+          details: { entityType, record, conflicts },
+        });
+      }
+      return { entityType, record };
     },
   };
 }

@@ -133,7 +133,7 @@ export function createLifecycleService({
     }
   }
 
-  /** Stops all timers, requests and writes for good. */
+  /** Stops all timers, requests and writes permanently. */
   async function dispose() {
     isDisposed = true;
     updatePolling();

@@ -13,18 +13,18 @@ export function createTeamService({
   patientRegistry,
   sync,
 }) {
-  /** Wraps `action` to refresh after it, and after a refusal, which means the team changed. */
-  function withRefresh(action) {
+  /** Wraps `action` to poll and pull after it, and after a refusal, which means the team changed. */
+  function withPollAndPull(action) {
     return async parameters => {
       try {
         await action(parameters);
       } catch (error) {
         if (isRefusal(error)) {
-          await sync.refresh();
+          await sync.pollAndPull();
         }
         throw error;
       }
-      await sync.refresh();
+      await sync.pollAndPull();
     };
   }
 
@@ -50,29 +50,29 @@ export function createTeamService({
   }
 
   return {
-    inviteCaregiver: withRefresh(parameters =>
+    inviteCaregiver: withPollAndPull(parameters =>
       storeInvitation(teamApi.createInvitation, parameters),
     ),
-    resendInvitation: withRefresh(parameters =>
+    resendInvitation: withPollAndPull(parameters =>
       storeInvitation(teamApi.resendInvitation, parameters),
     ),
-    revokeInvitation: withRefresh(parameters =>
+    revokeInvitation: withPollAndPull(parameters =>
       teamApi.revokeInvitation(apiClient, parameters),
     ),
-    acceptInvitation: withRefresh(async invitationId => {
+    acceptInvitation: withPollAndPull(async invitationId => {
       await patientRegistry.joinPatient(() =>
         teamApi.acceptInvitation(apiClient, invitationId),
       );
       await removeReceivedInvitation(invitationId);
     }),
-    declineInvitation: withRefresh(async invitationId => {
+    declineInvitation: withPollAndPull(async invitationId => {
       await teamApi.declineInvitation(apiClient, invitationId);
       await removeReceivedInvitation(invitationId);
     }),
-    removeCaregiver: withRefresh(parameters =>
+    removeCaregiver: withPollAndPull(parameters =>
       teamApi.removeMember(apiClient, parameters),
     ),
-    transferOwnership: withRefresh(parameters =>
+    transferOwnership: withPollAndPull(parameters =>
       teamApi.transferOwnership(apiClient, parameters),
     ),
     leaveTeam: patientId =>

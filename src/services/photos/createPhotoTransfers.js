@@ -1,4 +1,4 @@
-import { downloadPhoto, uploadPhoto } from '../../api/photos';
+import { downloadPhoto, uploadPhoto } from '../../api/photosApi';
 import { selectIsSignedIn, selectRecord } from '../../store/selectors';
 import {
   selectAllPhotos,

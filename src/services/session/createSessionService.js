@@ -24,7 +24,7 @@ export function createSessionService({
   runCleanups,
   sync,
 }) {
-  // If the stored user was unreadable, the queue still tells whose data this is.
+  // If the stored user was unreadable, the queued mutations identify the data's owner.
   function getDataOwnerId() {
     const state = store.getState();
     return (
@@ -83,8 +83,8 @@ export function createSessionService({
         store.dispatch(userUpdated(user));
       }
     });
-    // The name on entries comes from the user's membership records.
-    await sync.refresh();
+    // A record's author name comes from the user's membership records.
+    await sync.pollAndPull();
   }
 
   /** Clears the phone, also offline. A token that cannot be revoked expires on the server. */

@@ -5,7 +5,7 @@ import {
   selectPendingMutations,
 } from '../../store/selectors';
 import { noticeAdded } from '../../store/slices/noticesSlice';
-import { patientListed } from '../../store/slices/patientsSlice';
+import { patientUpserted } from '../../store/slices/patientsSlice';
 import { patientRemoved } from '../../store/slices/sharedActions';
 
 /** Adds patients to this phone and removes them from it. */
@@ -20,10 +20,10 @@ export function createPatientRegistry({
   const departingPatientIds = new Set();
 
   /** Adds or updates a patient from `{id, role, headRevision}`. */
-  function listPatient(summary) {
+  function upsertPatient(summary) {
     const known = selectPatientSyncState(store.getState(), summary.id);
     const cacheId = known?.cacheId ?? createUuid();
-    store.dispatch(patientListed({ ...summary, cacheId }));
+    store.dispatch(patientUpserted({ ...summary, cacheId }));
   }
 
   /** Runs the request by which the user creates or joins a patient, then adds the patient. */
@@ -34,7 +34,7 @@ export function createPatientRegistry({
       if (token === credentials.getToken()) {
         // A 403 in flight predates this membership.
         requestGuard.invalidate();
-        listPatient(summary);
+        upsertPatient(summary);
       }
     });
     return summary;
@@ -57,7 +57,7 @@ export function createPatientRegistry({
     }
   }
 
-  /** Deletes all of a patient's data, unless the response that demands it is stale. */
+  /** Deletes all of a patient's data, unless the response that reported the removal is stale. */
   async function removePatient(patientId, applyResponse) {
     await applyResponse(() => discardPatient(patientId));
     await runCleanups();
@@ -79,5 +79,5 @@ export function createPatientRegistry({
     }
   }
 
-  return { listPatient, joinPatient, removePatient, departFromPatient };
+  return { upsertPatient, joinPatient, removePatient, departFromPatient };
 }

@@ -66,7 +66,7 @@ export function createPoller({
         if (isServerRestored(response, stateAtRequest)) {
           replaceCaches();
         }
-        patients.forEach(patientRegistry.listPatient);
+        patients.forEach(patientRegistry.upsertPatient);
         store.dispatch(pollReceived({ invitations, databaseEpoch }));
       });
       if (isApplied) {

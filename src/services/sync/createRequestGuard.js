@@ -1,6 +1,6 @@
 /**
- * Discards responses that were overtaken by a sign-out, a removal or a server restore. A discarded
- * request is simply made again if it still applies, since all of them are idempotent.
+ * Discards responses whose request predates a sign-out, a removal or a server restore. The request
+ * is repeated if it still applies, since all requests are idempotent.
  */
 export function createRequestGuard(persistence) {
   let generation = 0;

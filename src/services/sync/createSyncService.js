@@ -47,7 +47,7 @@ export function createSyncService(core) {
   }
 
   /** Polls and pulls, and resolves to whether the poll succeeded. */
-  async function refresh() {
+  async function pollAndPull() {
     const wasOffline = !store.getState().sync.isOnline;
     const result = await poll().catch(reportFailure);
     if (!result) {
@@ -72,7 +72,7 @@ export function createSyncService(core) {
   async function syncOnTimer() {
     retrySchedule.recordTick();
     sendQueue().catch(reportFailure);
-    if (await refresh()) {
+    if (await pollAndPull()) {
       await events.emit('pollSuccess');
     }
   }
@@ -80,11 +80,11 @@ export function createSyncService(core) {
   /** Sends the whole queue, polls and pulls. It never rejects. */
   async function syncNow() {
     const queue = selectPendingMutations(store.getState());
-    // Concurrent, so that a slow write cannot delay other caregivers' entries.
-    let [isPollSuccessful] = await Promise.all([refresh(), sendNow()]);
+    // Concurrent, so that a slow write cannot delay other caregivers' records.
+    let [isPollSuccessful] = await Promise.all([pollAndPull(), sendNow()]);
     // The writes may have caused changes or alerts that the first poll missed.
     if (queue !== selectPendingMutations(store.getState())) {
-      isPollSuccessful = await refresh();
+      isPollSuccessful = await pollAndPull();
     }
     if (isPollSuccessful) {
       await events.emit('pollSuccess');
@@ -97,5 +97,12 @@ export function createSyncService(core) {
     );
   }
 
-  return { syncNow, syncOnTimer, sendNow, refresh, pullPatient, dismissNotice };
+  return {
+    syncNow,
+    syncOnTimer,
+    sendNow,
+    pollAndPull,
+    pullPatient,
+    dismissNotice,
+  };
 }

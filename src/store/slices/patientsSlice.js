@@ -18,7 +18,7 @@ export const patientsSlice = createSlice({
     databaseEpoch: null,
   },
   reducers: {
-    patientListed(state, { payload: { id, role, headRevision, cacheId } }) {
+    patientUpserted(state, { payload: { id, role, headRevision, cacheId } }) {
       state.byId[id] ??= { id, ...createEmptyCache(cacheId) };
       Object.assign(state.byId[id], { role, headRevision });
     },
@@ -62,7 +62,7 @@ export const patientsSlice = createSlice({
 });
 
 export const {
-  patientListed,
+  patientUpserted,
   pollReceived,
   invitationAnswered,
   cursorMoved,

@@ -1,5 +1,7 @@
 import { createNetworkError } from './ApiError';
 
+/** @import { Schemas } from './types' */
+
 const TIMEOUT_MILLISECONDS = 60000;
 const JPEG_SIGNATURE = [0xff, 0xd8, 0xff];
 
@@ -7,7 +9,11 @@ function getPhotoUrl({ patientId, id }) {
   return `/patients/${patientId}/photos/${id}`;
 }
 
-/** Uploads the JPEG `bytes` (a Uint8Array) of a medicationPhoto record. A repeat changes nothing. */
+/**
+ * Uploads the JPEG of a photo. A repeat changes nothing.
+ * @param {Schemas['MedicationPhoto']} photo
+ * @param {Uint8Array} bytes
+ */
 export async function uploadPhoto(apiClient, photo, bytes) {
   // axios sends a view's whole buffer, so the bytes are copied to a buffer of their exact size.
   await apiClient.put(getPhotoUrl(photo), new Uint8Array(bytes).buffer, {
@@ -16,7 +22,11 @@ export async function uploadPhoto(apiClient, photo, bytes) {
   });
 }
 
-/** Resolves to the JPEG bytes of a medicationPhoto record. */
+/**
+ * Downloads the JPEG of a photo.
+ * @param {Schemas['MedicationPhoto']} photo
+ * @returns {Promise<Uint8Array>}
+ */
 export async function downloadPhoto(apiClient, photo) {
   const { data, status } = await apiClient.get(getPhotoUrl(photo), {
     responseType: 'arraybuffer',

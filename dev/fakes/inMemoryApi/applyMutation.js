@@ -1,0 +1,127 @@
+import { changeAllergies } from '../../../server/src/domain/allergies.js';
+import {
+  correctMutationTime,
+  mergeFields,
+} from '../../../server/src/domain/fieldMerge.js';
+import { ApiError } from '../../../server/src/errors.js';
+import { ENTITY_TYPES } from '../../../server/src/schemas/entityTypes.js';
+import { WRITE_HOOKS } from './writeHooks';
+
+function requireLiveRecord(record) {
+  if (!record) {
+    throw new ApiError('not_found');
+  }
+  if (record.deletedAt) {
+    throw new ApiError('record_deleted');
+  }
+}
+
+function applyCreate(scope, { entityType, entityId, fields, version }, stored) {
+  if (stored) {
+    requireLiveRecord(stored);
+    return [];
+  }
+  const hooks = WRITE_HOOKS[entityType];
+  const record = scope.database.addRecord({
+    patientId: scope.patient.id,
+    entityType,
+    userId: scope.userId,
+    version,
+    fields: {
+      ...fields,
+      ...hooks?.prepareWrite?.(scope, { previous: null, fields }),
+      id: entityId,
+    },
+  });
+  hooks?.finishWrite?.(scope, { operation: 'create', previous: null, record });
+  return [];
+}
+
+function notifyOverwrittenUsers(scope, { entityType, entityId }, overwrites) {
+  for (const { version, conflict } of overwrites) {
+    scope.database.addNotification({
+      userId: version.userId,
+      patientId: scope.patient.id,
+      type: 'editConflict',
+      data: { entityType, entityId, conflicts: [conflict] },
+    });
+  }
+}
+
+function applyUpdate(scope, mutation, previous) {
+  requireLiveRecord(previous);
+  const { entityType, baseRevision, version } = mutation;
+  const { addAllergies, removeAllergies, ...sentFields } = mutation.fields;
+  const { fieldGroups, derivedFields } = ENTITY_TYPES[entityType];
+  const hooks = WRITE_HOOKS[entityType];
+  const { appliedFields, fieldVersions, conflicts, overwrites } = mergeFields({
+    record: previous,
+    fieldVersions: scope.database.getFieldVersions(previous),
+    fields: sentFields,
+    baseRevision,
+    version,
+    fieldGroups,
+    derivedFields,
+  });
+  if (addAllergies || removeAllergies) {
+    appliedFields.allergies = changeAllergies(previous.allergies, {
+      addAllergies,
+      removeAllergies,
+    });
+  }
+  if (Object.keys(appliedFields).length === 0) {
+    return conflicts;
+  }
+  const fields = { ...previous, ...appliedFields };
+  const record = scope.database.updateRecord({
+    patientId: previous.patientId,
+    id: previous.id,
+    fieldVersions,
+    fields: {
+      ...appliedFields,
+      ...hooks?.prepareWrite?.(scope, { previous, fields }),
+      updatedAt: version.updatedAt,
+      updatedBy: scope.userId,
+    },
+  });
+  notifyOverwrittenUsers(scope, mutation, overwrites);
+  hooks?.finishWrite?.(scope, { operation: 'update', previous, record });
+  return conflicts;
+}
+
+function applyDelete(scope, { entityType }, previous) {
+  if (previous?.deletedAt) {
+    return [];
+  }
+  requireLiveRecord(previous);
+  const record = scope.database.deleteRecord(previous);
+  WRITE_HOOKS[entityType]?.finishWrite?.(scope, {
+    operation: 'delete',
+    previous,
+    record,
+  });
+  return [];
+}
+
+const OPERATIONS = {
+  create: applyCreate,
+  update: applyUpdate,
+  delete: applyDelete,
+};
+
+/** Applies `mutation` with the server's merge rules, and returns the conflicts that it lost. */
+export function applyMutation(scope, mutation, deviceToken) {
+  const { database, patient, userId, now } = scope;
+  const version = {
+    revision: database.patients.get(patient.id).headRevision + 1,
+    userId,
+    deviceToken,
+    updatedAt: correctMutationTime(mutation, now),
+  };
+  const stored = database.findRecord(patient.id, mutation.entityId);
+  return OPERATIONS[mutation.operation](
+    scope,
+    { ...mutation, version },
+    stored,
+  );
+}
