@@ -125,7 +125,7 @@ describe.each([
   });
 });
 
-test('overwriting a pulled value that an unsent edit was hiding notifies its author', async () => {
+test('overwriting a pulled value that a queued edit masked notifies its author', async () => {
   const { phones, createSharedRecord, editRecord } = await createFamily(server);
   const [dana, luis] = phones;
   const id = await createSharedRecord('moodEntry');

@@ -20,7 +20,7 @@ function removeCaregiver({ phones: [owner, caregiver], patientId }) {
   });
 }
 
-/** Removes Luis while he has a queued write and a sync response on its way. */
+/** Removes Luis while he has a queued write and a sync response in flight. */
 async function removeDuringSync() {
   const family = await createFamily(server);
   const [dana, luis] = family.phones;

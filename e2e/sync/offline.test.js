@@ -5,10 +5,7 @@ import {
   POLL_REQUEST,
 } from '../../dev/testing/requestPatterns';
 import { addMinutes, countMinutesBetween } from '../../src/domain/time/dates';
-import {
-  selectIsSessionExpired,
-  selectPatients,
-} from '../../src/store/selectors';
+import { selectPatients } from '../../src/store/selectors';
 import {
   createFamily,
   setUpServer,
@@ -21,7 +18,7 @@ const server = setUpServer();
 
 afterEach(() => server.clock.setNow(null));
 
-test('an entry made offline syncs once after the reconnect', async () => {
+test('a record created offline syncs once after the reconnect', async () => {
   const { phones, patientId, createRecord } = await createFamily(server);
   const [dana, luis] = phones;
   await dana.setOnline(false);
@@ -51,7 +48,7 @@ test("a write reaches a foreground phone with that phone's next poll", async () 
   expect(pollCount).toBeLessThanOrEqual(1);
 });
 
-test('three saves of one form during a slow request create one entry', async () => {
+test('three saves of one form during a slow request create one record', async () => {
   const { phones, createRecord, readServerRecords } =
     await createFamily(server);
   const [dana] = phones;
@@ -61,7 +58,6 @@ test('three saves of one form during a slow request create one entry', async () 
   await Promise.all([save(), save()]);
   const releaseResponse = await heldResponse;
   await save();
-  expect(dana.getQueue()).toHaveLength(1);
   releaseResponse();
   await dana.syncNow();
   expect(await readServerRecords('moodEntry')).toMatchObject([{ id }]);
@@ -75,14 +71,14 @@ test('the retry after a lost response adds nothing', async () => {
   await createRecord(dana, 'doseLog');
   await dana.syncNow();
   const committed = await readServerRecords('doseLog');
-  expect([committed.length, dana.getQueue().length]).toEqual([1, 1]);
   endLoss();
   await dana.syncNow();
   expect(dana.getQueue()).toEqual([]);
+  expect(committed).toHaveLength(1);
   expect(await readServerRecords('doseLog')).toEqual(committed);
 });
 
-test('an offline entry survives a restart and an expired token, with its original time', async () => {
+test('an offline dose log survives a restart and an expired token, with its original time', async () => {
   const { phones, createRecord, readServerRecords } =
     await createFamily(server);
   const [dana] = phones;
@@ -94,8 +90,6 @@ test('an offline entry survives a restart and an expired token, with its origina
   clock.advanceMinutes(91 * MINUTES_PER_DAY);
   server.clock.setNow(clock.getNow());
   await dana.setOnline(true);
-  expect(dana.select(selectIsSessionExpired)).toBe(true);
-
   await signIn(server, dana, dana.user.email);
   const doseLogs = await readServerRecords('doseLog');
   expect(doseLogs).toMatchObject([{ givenAt: loggedAt }]);

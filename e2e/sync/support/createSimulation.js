@@ -26,11 +26,15 @@ export function createSimulation(server, family) {
     addMinutes(server.clock.getNow(), -dayCount * MINUTES_PER_DAY);
 
   async function logWrite(write, save) {
-    const entry = { ...write, value: `value ${writes.length}`, isSaved: false };
-    writes.push(entry);
+    const loggedWrite = {
+      ...write,
+      value: `value ${writes.length}`,
+      isSaved: false,
+    };
+    writes.push(loggedWrite);
     try {
-      await save(entry.value);
-      entry.isSaved = true;
+      await save(loggedWrite.value);
+      loggedWrite.isSaved = true;
     } catch (error) {
       if (!(error instanceof StorageError)) {
         throw error;

@@ -35,6 +35,7 @@ describe('invitations', () => {
   async function openExpiredInvitationMenu() {
     family.addRecord('invitation', {
       email: 'rose@example.com',
+      inviterId: family.dana.id,
       status: 'expired',
       expiresAt: '2027-01-01T00:00:00.000Z',
     });

@@ -129,9 +129,13 @@ describe('editing a patient', () => {
     expect(getStoredSam().feverThresholdC).toBe(37.8);
   });
 
-  test('saves a new time zone after previewing the next dose', async () => {
+  test('previews the next dose in a new time zone', async () => {
     await saveChicagoTime();
     expect(screen.getByText('1 h later')).toBeOnTheScreen();
+  });
+
+  test('saves a new time zone after confirmation', async () => {
+    await saveChicagoTime();
     await press('Change time zone');
     expect(getStoredSam().timeZone).toBe('America/Chicago');
   });

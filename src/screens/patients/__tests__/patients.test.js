@@ -137,11 +137,19 @@ describe('an invitation', () => {
     expect(screen.queryByText(/Noor/)).toBeNull();
   });
 
-  test('stays and shows the error when accepted offline', async () => {
+  async function acceptOffline() {
     await openPatients();
     family.api.setOnline(false);
     await press('Accept the invitation for Noor');
+  }
+
+  test('shows an error when accepted offline', async () => {
+    await acceptOffline();
     expect(screen.getByText(/Check your connection/)).toBeOnTheScreen();
+  });
+
+  test('stays after a failed acceptance', async () => {
+    await acceptOffline();
     await press('OK');
     expect(
       screen.getByText('Priya invited you to help care for Noor'),
@@ -149,15 +157,26 @@ describe('an invitation', () => {
   });
 });
 
-test('a failed first load shows a retry in place of the empty state', async () => {
-  const { services } = await renderApp(family, { user: null });
-  family.api.setOnline(false);
-  services.session.completeSignIn(family.api.createSession(family.dana.id));
-  await advanceTime();
-  expect(
-    screen.queryByText('Add your child or accept an invitation.'),
-  ).toBeNull();
-  family.api.setOnline(true);
-  await press('Try again');
-  expect(getSamCard()).toBeOnTheScreen();
+describe('a failed first load', () => {
+  async function signInOffline() {
+    const { services } = await renderApp(family, { user: null });
+    family.api.setOnline(false);
+    services.session.completeSignIn(family.api.createSession(family.dana.id));
+    await advanceTime();
+  }
+
+  test('does not show the empty state', async () => {
+    await signInOffline();
+    expect(screen.getByRole('button', { name: 'Try again' })).toBeOnTheScreen();
+    expect(
+      screen.queryByText('Add your child or accept an invitation.'),
+    ).toBeNull();
+  });
+
+  test('can be retried', async () => {
+    await signInOffline();
+    family.api.setOnline(true);
+    await press('Try again');
+    expect(getSamCard()).toBeOnTheScreen();
+  });
 });

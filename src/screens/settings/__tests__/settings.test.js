@@ -62,7 +62,7 @@ describe('signing out', () => {
     expect(screen.getByLabelText('E-mail address')).toHaveDisplayValue('');
   });
 
-  test('warns of an unsent entry, which a cancellation keeps', async () => {
+  async function requestSignOutWithQueuedMutation() {
     const { services, store } = await openSettings();
     family.api.setOnline(false);
     services.records.createRecord({
@@ -72,14 +72,23 @@ describe('signing out', () => {
     });
     await advanceTime();
     await press('Sign out');
+    return store;
+  }
+
+  test('warns of a queued mutation', async () => {
+    await requestSignOutWithQueuedMutation();
     expect(screen.getByText(/^1 entry has not reached/)).toBeOnTheScreen();
+  });
+
+  test('keeps the queue after a cancellation', async () => {
+    const store = await requestSignOutWithQueuedMutation();
     await press('Stay signed in');
     expect(selectPendingMutations(store.getState())).toHaveLength(1);
   });
 });
 
 describe('deleting the account', () => {
-  test('leads an owner with other caregivers to Care Team', async () => {
+  test('opens Care Team for an owner with other caregivers', async () => {
     await openSettings();
     await press('Delete account');
     await press('Open Care Team');

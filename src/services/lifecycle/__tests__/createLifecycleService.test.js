@@ -62,14 +62,25 @@ test("one listener's failure does not stop another", async () => {
   expect(listener).toHaveBeenCalled();
 });
 
-test('a locked keychain makes the session unavailable until the next launch', async () => {
-  const { phone } = await createSyncScenario();
-  phone.adapters.secureStorage.setLocked(true);
-  await phone.restart();
-  expect(phone.select(selectSessionStatus)).toBe('unavailable');
-  phone.adapters.secureStorage.setLocked(false);
-  await phone.services.lifecycle.launch();
-  expect(phone.select(selectSessionStatus)).toBe('signedIn');
+describe('a locked keychain', () => {
+  async function restartWithLockedKeychain() {
+    const { phone } = await createSyncScenario();
+    phone.adapters.secureStorage.setLocked(true);
+    await phone.restart();
+    return phone;
+  }
+
+  test('makes the session unavailable', async () => {
+    const phone = await restartWithLockedKeychain();
+    expect(phone.select(selectSessionStatus)).toBe('unavailable');
+  });
+
+  test('is read again by the next launch', async () => {
+    const phone = await restartWithLockedKeychain();
+    phone.adapters.secureStorage.setLocked(false);
+    await phone.services.lifecycle.launch();
+    expect(phone.select(selectSessionStatus)).toBe('signedIn');
+  });
 });
 
 describe('the background task', () => {

@@ -87,7 +87,7 @@ test('declineInvitation removes the invitation even if the next poll fails', asy
   expect(phone.select(selectInvitations)).toEqual([]);
 });
 
-test('a refused action refreshes the store before it rejects', async () => {
+test('a refused action polls before it rejects', async () => {
   const { phone, api, invitation } = await createInvitedScenario();
   api.updateRecord({ ...invitation, fields: { status: 'revoked' } });
   await expect(
@@ -105,7 +105,7 @@ test('transferOwnership resolves with the new role in the store', async () => {
   ]);
 });
 
-test('leaveTeam adds no notice when a poll sees the removal first', async () => {
+test('leaveTeam adds no notice when a poll reports the removal first', async () => {
   const { phone, patientId } = await createSyncScenario();
   const heldResponse = phone.holdNextResponse(LEAVE_REQUEST);
   const departure = phone.services.team.leaveTeam(patientId);

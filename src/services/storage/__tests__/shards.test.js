@@ -35,11 +35,15 @@ async function createScenario() {
   };
 }
 
-test('launch loads the recent months first and the older ones afterwards', async () => {
-  const { phone, getIds, loadHistory } = await createScenario();
+test('launch loads only the recent months', async () => {
+  const { phone, getIds } = await createScenario();
   await phone.restart();
   expect(getIds()).toEqual(['recent']);
-  await loadHistory();
+});
+
+test('the older months load after launch', async () => {
+  const { getIds, reloadFromStorage } = await createScenario();
+  await reloadFromStorage();
   expect(getIds()).toEqual(['old', 'recent']);
 });
 

@@ -16,7 +16,7 @@ jest.useFakeTimers();
 const MOOD = { score: 3, at: TEST_NOW };
 
 describe('full storage', () => {
-  test("still shows another caregiver's entry, with a notice", async () => {
+  test("still shows another caregiver's record, with a notice", async () => {
     const { phone, storage, addRecord, getMoods } = await createSyncScenario();
     storage.setFull(true);
     addRecord('moodEntry', MOOD);
@@ -153,7 +153,7 @@ describe('a corrupt shard', () => {
   });
 });
 
-test('a corrupt queue adds a notice about unsent entries', async () => {
+test('a corrupt queue adds a notice about the lost mutations', async () => {
   const { phone, storage } = await createSyncScenario();
   await storage.setItem('core/queue', '[{');
   await phone.restart();

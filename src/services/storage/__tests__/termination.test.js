@@ -43,7 +43,7 @@ async function expectConvergence(scenario) {
   );
 }
 
-test('a saved entry stays visible and syncs once after a stop at any step', async () => {
+test('a saved record stays visible and syncs once after a termination at any step', async () => {
   const stepCount = await terminateAtEachStep({
     async act({ phone, saveMood }, progress) {
       await saveMood({}, 'second');
@@ -60,7 +60,7 @@ test('a saved entry stays visible and syncs once after a stop at any step', asyn
   expect(stepCount).toBeGreaterThanOrEqual(10);
 });
 
-test('a pull of a moved record converges after a stop at any step', async () => {
+test('a pull of a moved record converges after a termination at any step', async () => {
   const stepCount = await terminateAtEachStep({
     act({ phone, api, patientId }) {
       api.updateRecord({ patientId, id: 'first', fields: { at: TEST_NOW } });
@@ -71,7 +71,7 @@ test('a pull of a moved record converges after a stop at any step', async () => 
   expect(stepCount).toBeGreaterThanOrEqual(6);
 });
 
-test('a resync for a new epoch converges after a stop at any step', async () => {
+test('a resync for a new epoch converges after a termination at any step', async () => {
   const stepCount = await terminateAtEachStep({
     act({ phone, api }) {
       api.changeDatabaseEpoch();
@@ -82,7 +82,7 @@ test('a resync for a new epoch converges after a stop at any step', async () => 
   expect(stepCount).toBeGreaterThanOrEqual(10);
 });
 
-test('a removal leaves nothing of the patient after a stop at any step', async () => {
+test('a removal leaves nothing of the patient after a termination at any step', async () => {
   const stepCount = await terminateAtEachStep({
     act({ phone, api, patientId, luis }) {
       api.removeMember({ patientId, userId: luis.id });
@@ -96,7 +96,7 @@ test('a removal leaves nothing of the patient after a stop at any step', async (
   expect(stepCount).toBeGreaterThanOrEqual(8);
 });
 
-test('a sign-out is all or nothing after a stop at any step', async () => {
+test('a sign-out is atomic after a termination at any step', async () => {
   const stepCount = await terminateAtEachStep({
     act: ({ phone }) => phone.services.session.signOut(),
     async verify({ phone, patientId }) {
@@ -115,7 +115,7 @@ test('a sign-out is all or nothing after a stop at any step', async () => {
   expect(stepCount).toBeGreaterThanOrEqual(8);
 });
 
-test("another user's sign-in never sends the queue after a stop at any step", async () => {
+test("another user's sign-in never sends the queue after a termination at any step", async () => {
   const stepCount = await terminateAtEachStep({
     async act({ api, dana, saveMood, signIn }) {
       api.expireSessions();

@@ -47,7 +47,7 @@ describe('an idle poll', () => {
   });
 });
 
-test('a pull keeps an unsent edit on top of the pulled record', async () => {
+test('a pull applies an unsent edit to the pulled record', async () => {
   const { phone, api, patientId, addRecord, editMood, getMoods } =
     await createSyncScenario();
   const { id } = addRecord('moodEntry', MOOD);
@@ -70,26 +70,39 @@ test('an acknowledged write does not move the cursor past an unpulled record', a
   expect(getMoods()).toHaveLength(2);
 });
 
-test('a patient is hidden, with progress, until the first pull is complete', async () => {
-  const { phone, api, luis } = await createSyncScenario();
-  const patientId = api.addPatient({ ownerId: luis.id, name: 'Mateo' });
-  times(1998, () =>
-    api.addRecord({ patientId, entityType: 'moodEntry', fields: MOOD }),
-  );
-  const endFailures = phone.intercept(SYNC_REQUEST, ({ config, forward }) =>
-    config.params.since === 0 ? forward() : Promise.reject(new Error('Lost.')),
-  );
-  await phone.syncNow();
-  expect(phone.select(selectLoadingPatients)).toEqual([
-    { id: patientId, progress: 0.5 },
-  ]);
-  expect(phone.select(selectPatients)).toMatchObject([{ name: 'Sam' }]);
-  endFailures();
-  await phone.syncNow();
-  expect(phone.select(selectPatients)).toMatchObject([
-    { name: 'Mateo' },
-    { name: 'Sam' },
-  ]);
+describe('a first pull that fails after its first page', () => {
+  async function createScenario() {
+    const { phone, api, luis } = await createSyncScenario();
+    const patientId = api.addPatient({ ownerId: luis.id, name: 'Mateo' });
+    times(1998, () =>
+      api.addRecord({ patientId, entityType: 'moodEntry', fields: MOOD }),
+    );
+    const endFailures = phone.intercept(SYNC_REQUEST, ({ config, forward }) =>
+      config.params.since === 0
+        ? forward()
+        : Promise.reject(new Error('Lost.')),
+    );
+    await phone.syncNow();
+    return { phone, patientId, endFailures };
+  }
+
+  test('hides the patient and reports its progress', async () => {
+    const { phone, patientId } = await createScenario();
+    expect(phone.select(selectLoadingPatients)).toEqual([
+      { id: patientId, progress: 0.5 },
+    ]);
+    expect(phone.select(selectPatients)).toMatchObject([{ name: 'Sam' }]);
+  });
+
+  test('is completed by the next sync', async () => {
+    const { phone, endFailures } = await createScenario();
+    endFailures();
+    await phone.syncNow();
+    expect(phone.select(selectPatients)).toMatchObject([
+      { name: 'Mateo' },
+      { name: 'Sam' },
+    ]);
+  });
 });
 
 test("one patient's stalled pull does not delay another's", async () => {

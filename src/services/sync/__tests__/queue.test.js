@@ -62,7 +62,7 @@ test.each([
   expect(phone.getQueue()).toHaveLength(1);
 });
 
-test('retry delays double up to one minute and never end', async () => {
+test('retry delays double up to one minute, without a retry limit', async () => {
   const { phone, saveMood } = await createSyncScenario();
   await phone.services.lifecycle.enterForeground();
   const attempts = failMutations(phone, 'mood', SERVER_ERROR);
@@ -95,19 +95,23 @@ test('the first successful poll after an outage ends the retry delay', async () 
   expect(getServerMoods()).toHaveLength(1);
 });
 
-test('other records go ahead only after three failures', async () => {
-  const { phone, saveMood, getServerMoods } = await createSyncScenario();
-  await phone.services.lifecycle.enterForeground();
-  failMutations(phone, 'failing', SERVER_ERROR);
-  await saveMood({}, 'failing');
-  await saveMood({}, 'later');
-  await jest.advanceTimersByTimeAsync(5000);
-  expect(getServerMoods()).toEqual([]);
-  await jest.advanceTimersByTimeAsync(60000);
-  expect(getServerMoods()).toMatchObject([{ id: 'later' }]);
-});
+test.each([
+  ['blocks other records before', 5000, []],
+  ['unblocks other records after', 65000, ['later']],
+])(
+  'a failing mutation %s its third failure',
+  async (title, milliseconds, expectedIds) => {
+    const { phone, saveMood, getServerMoods } = await createSyncScenario();
+    await phone.services.lifecycle.enterForeground();
+    failMutations(phone, 'failing', SERVER_ERROR);
+    await saveMood({}, 'failing');
+    await saveMood({}, 'later');
+    await jest.advanceTimersByTimeAsync(milliseconds);
+    expect(getServerMoods().map(({ id }) => id)).toEqual(expectedIds);
+  },
+);
 
-test('an edit never overtakes the failing create of its record', async () => {
+test('an edit is never sent before the failing create of its record', async () => {
   const { phone, saveMood, editMood } = await createSyncScenario();
   await phone.services.lifecycle.enterForeground();
   const attempts = failMutations(phone, 'mood', SERVER_ERROR);
@@ -118,7 +122,7 @@ test('an edit never overtakes the failing create of its record', async () => {
   );
 });
 
-test('a refused create takes its edits into one notice', async () => {
+test('a refused create and its edits become one notice', async () => {
   const { phone, saveMood, editMood } = await createSyncScenario();
   await phone.setOnline(false);
   await editMood(await saveMood({ score: 2 }, 'mood'), { note: 'Tired' });
@@ -144,16 +148,27 @@ test("a refused update restores the server's version", async () => {
   expect(getMoods()).toMatchObject([{ score: 2 }]);
 });
 
-test('a notice survives restarts until it is dismissed', async () => {
-  const { phone, saveMood } = await createSyncScenario();
-  failMutations(phone, 'mood', REFUSAL);
-  await saveMood({}, 'mood');
-  await flushPromises();
-  await phone.restart();
-  const [notice] = phone.getNotices();
-  await phone.services.sync.dismissNotice(notice.id);
-  await phone.restart();
-  expect(phone.getNotices()).toEqual([]);
+describe('a notice', () => {
+  async function createPhoneWithNotice() {
+    const { phone, saveMood } = await createSyncScenario();
+    failMutations(phone, 'mood', REFUSAL);
+    await saveMood({}, 'mood');
+    await flushPromises();
+    return phone;
+  }
+
+  test('survives a restart', async () => {
+    const phone = await createPhoneWithNotice();
+    await phone.restart();
+    expect(phone.getNotices()).toHaveLength(1);
+  });
+
+  test('stays dismissed after a restart', async () => {
+    const phone = await createPhoneWithNotice();
+    await phone.services.sync.dismissNotice(phone.getNotices()[0].id);
+    await phone.restart();
+    expect(phone.getNotices()).toEqual([]);
+  });
 });
 
 test('a late response does not replace a newer pulled revision', async () => {

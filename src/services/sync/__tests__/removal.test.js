@@ -35,7 +35,7 @@ test("a removal keeps another patient's records and queue", async () => {
   expect(getServerMoods()).toHaveLength(1);
 });
 
-test('a patient missing from the poll stays while sync still answers', async () => {
+test('a patient missing from the poll stays if its pull succeeds', async () => {
   const { phone } = await createSyncScenario();
   phone.intercept(POLL_REQUEST, async ({ forward }) => {
     const response = await forward();
