@@ -224,12 +224,17 @@ test('resumeMedication ends every current hold and keeps a planned one', async (
 test('deleteMedication deletes its holds and photos and keeps its logs', async () => {
   const scenario = await createScenario();
   const entityTypes = ['medicationHold', 'medicationPhoto', 'doseLog'];
-  entityTypes.forEach(entityType =>
-    scenario.addRecord(entityType, {
-      medicationId: 'senna',
-      loggedAt: TEST_NOW,
-    }),
-  );
+  const medicationId = 'senna';
+  scenario.addRecord('medicationHold', { medicationId, startsAt: TEST_NOW });
+  scenario.addRecord('medicationPhoto', { medicationId, isUploaded: true });
+  scenario.addRecord('doseLog', {
+    medicationId,
+    medicationName: 'Senna',
+    status: 'given',
+    givenAt: TEST_NOW,
+    doseAmount: 1,
+    doseUnit: 'tablet',
+  });
   await scenario.syncNow();
   await scenario.deleteMedication(scenario.getMedication('senna'));
   expect(entityTypes.map(type => scenario.getRecords(type).length)).toEqual([
