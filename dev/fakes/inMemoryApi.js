@@ -11,6 +11,7 @@ import {
   getOperation,
 } from './inMemoryApi/documentedResponses';
 import { createPatientRoutes } from './inMemoryApi/patientRoutes';
+import { createPhotoRoutes } from './inMemoryApi/photoRoutes';
 import { createTeamRoutes } from './inMemoryApi/teamRoutes';
 
 /** Returns the path parameters if `requestLine` matches `route`, such as `GET /patients/:id`. */
@@ -48,6 +49,7 @@ export function createInMemoryApi({ clock }) {
   const routes = {
     ...createAccountRoutes(context),
     ...createPatientRoutes(context),
+    ...createPhotoRoutes(context),
     ...createTeamRoutes(context),
     'GET /resources': () => ({ resources: serverState.resources }),
   };
@@ -114,7 +116,9 @@ export function createInMemoryApi({ clock }) {
     requestLines.push(requestLine);
     try {
       const { status, body } = await handleRequest(config, requestLine);
-      return { status, data: JSON.stringify(body) ?? '', headers: {}, config };
+      const data =
+        body instanceof Uint8Array ? body.buffer : JSON.stringify(body);
+      return { status, data: data ?? '', headers: {}, config };
     } catch (error) {
       defects.push(error.message);
       throw error;

@@ -1,4 +1,3 @@
-import { addPhotoRoutes } from '../../../../dev/fakes/inMemoryApi/addPhotoRoutes';
 import {
   createTestFamily,
   createTestPhone,
@@ -19,7 +18,7 @@ function createScenario() {
   const family = createTestFamily();
   const { patientId } = family;
   family.addRecord('medication', buildMedication('Senna'));
-  const sendRequest = addPhotoRoutes(family.api);
+  const sendRequest = family.api.httpAdapter;
   let photoHandler = null;
   const httpAdapter = config =>
     photoHandler && config.url.includes('/photos/')
