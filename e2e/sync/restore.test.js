@@ -5,7 +5,7 @@ import { join } from 'node:path';
 import { promisify } from 'node:util';
 import { expect, onTestFinished, test } from 'vitest';
 import { getDatabaseUrl } from '../../server/dev/databases.js';
-import { rotateDatabaseEpoch } from '../../server/src/services/poll.js';
+import { rotateDatabaseEpoch } from '../../server/src/repositories/pollRepository.js';
 import { createFamily, setUpServer, syncAll } from './support/createFamily';
 
 const runCommand = promisify(execFile);

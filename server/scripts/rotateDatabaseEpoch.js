@@ -1,4 +1,4 @@
-import { rotateDatabaseEpoch } from '../src/services/poll.js';
+import { rotateDatabaseEpoch } from '../src/repositories/pollRepository.js';
 import { runDatabaseCommand } from './runDatabaseCommand.js';
 
 await runDatabaseCommand(async database => {

@@ -1,4 +1,5 @@
 import { Hono } from 'hono';
+import { requestId } from 'hono/request-id';
 import { ApiError } from './errors.js';
 import { handleError } from './middlewares/handleError.js';
 import { logRequest } from './middlewares/logRequest.js';
@@ -17,7 +18,8 @@ export function createApp(dependencies) {
     context.set('dependencies', dependencies);
     return next();
   });
-  app.use(logRequest, setSecurityHeaders);
+  // Without a header name the middleware ignores a client's own id, which would reach the log.
+  app.use(requestId({ headerName: '' }), logRequest, setSecurityHeaders);
   app.route('/', apiRoutes);
   app.notFound(context => handleError(new ApiError('not_found'), context));
   app.onError(handleError);

@@ -1,3 +1,4 @@
+import pg from 'pg';
 import { beforeEach, describe, expect, onTestFinished, test, vi } from 'vitest';
 import { PAGE_REVISION_COUNT } from '../src/services/changeFeed.js';
 import { buildDelete, buildUpdate } from './support/apiClient.js';
@@ -144,16 +145,16 @@ describe('poll', () => {
     ]);
   });
 
-  test('runs one SQL statement when idle', async () => {
+  test('runs one statement besides authentication when idle', async () => {
     await server.dependencies.emailOutbox.stop();
-    const spies = [
-      vi.spyOn(server.database.statementPool, 'query'),
-      vi.spyOn(server.database.sequelize, 'query'),
-    ];
-    onTestFinished(() => vi.restoreAllMocks());
+    const query = vi.spyOn(pg.Client.prototype, 'query');
+    onTestFinished(() => query.mockRestore());
 
     await owner.poll();
 
-    expect(spies.flatMap(spy => spy.mock.calls)).toHaveLength(1);
+    expect(query.mock.calls.map(([statement]) => statement.name)).toEqual([
+      'findSession',
+      'findPollResult',
+    ]);
   });
 });

@@ -20,7 +20,12 @@ beforeEach(async () => {
 
 function enqueue(transaction, recipients = [createEmailAddress()]) {
   return outbox.enqueue(
-    { patient: { id: patientId }, now: server.clock.getNow(), transaction },
+    {
+      ...server.dependencies,
+      patient: { id: patientId },
+      now: server.clock.getNow(),
+      transaction,
+    },
     recipients,
     MESSAGE,
   );
@@ -34,14 +39,14 @@ async function enqueueAndDeliver(recipients) {
 }
 
 async function retryNow() {
-  await server.database.statementPool.query(
+  await server.database.sequelize.query(
     'UPDATE outgoing_emails SET next_attempt_at = now()',
   );
   await outbox.deliverDueEmails();
 }
 
 async function getRetrySeconds() {
-  const { rows } = await server.database.statementPool.query(
+  const [rows] = await server.database.sequelize.query(
     'SELECT extract(epoch FROM next_attempt_at - now())::float AS seconds FROM outgoing_emails',
   );
   return rows[0].seconds;

@@ -18,7 +18,7 @@ beforeEach(() => {
   entries.length = 0;
 });
 
-test('each request is logged with only its route pattern, status, duration and time', async () => {
+test('each request is logged with only its id, route pattern, status, duration and time', async () => {
   for (const routeName of ROUTE_NAMES) {
     const sample = await createRouteSample(
       routeName,
@@ -32,7 +32,14 @@ test('each request is logged with only its route pattern, status, duration and t
     new Set(ROUTE_NAMES.map(routeName => routeName.replace(/{(\w+)}/g, ':$1'))),
   );
   expect(new Set(entries.flatMap(Object.keys))).toEqual(
-    new Set(['level', 'message', 'status', 'durationMs', 'timestamp']),
+    new Set([
+      'level',
+      'message',
+      'requestId',
+      'status',
+      'durationMs',
+      'timestamp',
+    ]),
   );
 });
 
@@ -58,6 +65,20 @@ test('a database error is logged with its code and without the row’s values', 
     expect.objectContaining({ level: 'error', errorCode: '22P02' }),
   );
   expect(JSON.stringify([entries, body])).not.toContain('Secret');
+});
+
+test('a 500 response carries the request id of its log lines', async () => {
+  const { owner } = await server.createTeam();
+  vi.spyOn(server.database.models.user, 'findOne').mockRejectedValue(
+    new Error(),
+  );
+  onTestFinished(() => vi.restoreAllMocks());
+
+  const { body } = await owner.request('GET', '/me');
+
+  expect(
+    entries.filter(entry => entry.requestId === body.error.requestId),
+  ).toMatchObject([{ level: 'error' }, { message: 'GET /me', status: 500 }]);
 });
 
 test('an SMTP rejection is logged with its status and without the address', async () => {

@@ -82,10 +82,10 @@ test('an elapsed rate limit is purged', async () => {
 
   await purgeExpiredData(server.dependencies);
 
-  expect(
-    (await server.database.statementPool.query('SELECT * FROM rate_limits'))
-      .rows,
-  ).toEqual([]);
+  const [rows] = await server.database.sequelize.query(
+    'SELECT * FROM rate_limits',
+  );
+  expect(rows).toEqual([]);
 });
 
 test('an overdue invitation gets the status expired once, also from concurrent runs', async () => {

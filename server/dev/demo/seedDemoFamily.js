@@ -1,6 +1,6 @@
 import { createFieldVersions } from '../../src/domain/fieldMerge.js';
 import { isFever } from '../../src/domain/fever.js';
-import { ENTITY_TYPES } from '../../src/schemas/entityTypes.js';
+import { RECORD_TYPES } from '../../src/schemas/records/index.js';
 import { validateRecord } from '../../src/schemas/validateRecord.js';
 import { HISTORY_DAY_COUNT } from './doseLogs.js';
 import { createMateoEntries, MATEO } from './mateo.js';
@@ -18,12 +18,12 @@ function toRow(
   { entityType, id, userId, createdAt, fields },
   { patientId, revision, now },
 ) {
-  const values = ENTITY_TYPES[entityType].isWritable
+  const values = RECORD_TYPES[entityType].isWritable
     ? validateRecord(entityType, fields, now)
     : fields;
   const hasFever =
     entityType === 'sideEffect' &&
-    isFever(values, ENTITY_TYPES.patient.defaults.feverThresholdC);
+    isFever(values, RECORD_TYPES.patient.defaults.feverThresholdC);
   return {
     ...values,
     id,
@@ -38,12 +38,12 @@ function toRow(
       deviceToken: null,
       updatedAt: createdAt,
     }),
-    // Each model stores only the server fields that it has.
-    ownerId: userId,
-    by: userId,
-    loggedBy: userId,
-    loggedAt: createdAt,
-    feverReportedAt: hasFever ? createdAt : null,
+    ...RECORD_TYPES[entityType].getAuthorValues({
+      userId,
+      updatedAt: createdAt,
+    }),
+    ...(entityType === 'patient' && { ownerId: userId }),
+    ...(hasFever && { feverReportedAt: createdAt }),
   };
 }
 

@@ -1,5 +1,10 @@
-import { Op } from 'sequelize';
 import { addDays } from '../domain/time.js';
+import { deleteStaleEmails } from '../repositories/emailRepository.js';
+import { deleteStaleNotifications } from '../repositories/notificationRepository.js';
+import { deleteExpiredChallenges } from '../repositories/passkeyRepository.js';
+import { deleteExpiredRateLimits } from '../repositories/rateLimitRepository.js';
+import { deleteExpiredSessions } from '../repositories/sessionRepository.js';
+import { deleteExpiredSignInCodes } from '../repositories/signInCodeRepository.js';
 import { expireInvitations } from '../services/invitations.js';
 
 const CAREGIVER_UPDATE_RETENTION_DAYS = 2;
@@ -7,36 +12,15 @@ const UNDELIVERED_MESSAGE_RETENTION_DAYS = 30;
 
 /** Deletes expired credentials and delivered or stale messages. Processes may run it concurrently. */
 export async function purgeExpiredData(dependencies) {
-  const { sequelize, models } = dependencies.database;
   const now = dependencies.clock.getNow();
-  const isOlderThan = dayCount => ({
-    createdAt: { [Op.lt]: addDays(now, -dayCount) },
-  });
+  const cutoff = addDays(now, -UNDELIVERED_MESSAGE_RETENTION_DAYS);
+  const updateCutoff = addDays(now, -CAREGIVER_UPDATE_RETENTION_DAYS);
 
-  for (const model of [
-    models.signInCode,
-    models.passkeyChallenge,
-    models.session,
-  ]) {
-    await model.destroy({ where: { expiresAt: { [Op.lte]: now } } });
-  }
-  await models.notification.destroy({
-    where: {
-      [Op.or]: [
-        { acknowledgedAt: { [Op.not]: null } },
-        {
-          type: 'caregiverUpdate',
-          ...isOlderThan(CAREGIVER_UPDATE_RETENTION_DAYS),
-        },
-        isOlderThan(UNDELIVERED_MESSAGE_RETENTION_DAYS),
-      ],
-    },
-  });
-  await models.outgoingEmail.destroy({
-    where: isOlderThan(UNDELIVERED_MESSAGE_RETENTION_DAYS),
-  });
-  await sequelize.query('DELETE FROM rate_limits WHERE expire <= $1', {
-    bind: [Date.parse(now)],
-  });
+  await deleteExpiredSignInCodes(dependencies, now);
+  await deleteExpiredChallenges(dependencies, now);
+  await deleteExpiredSessions(dependencies, now);
+  await deleteExpiredRateLimits(dependencies, now);
+  await deleteStaleNotifications(dependencies, { updateCutoff, cutoff });
+  await deleteStaleEmails(dependencies, cutoff);
   await expireInvitations(dependencies);
 }

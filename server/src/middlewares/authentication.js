@@ -2,7 +2,7 @@ import { ApiError } from '../errors.js';
 import { authenticate } from '../services/sessions.js';
 
 /** Returns the request's bearer token. Throws `unauthenticated`. */
-export function getBearerToken(context) {
+function getBearerToken(context) {
   const token = /^Bearer (\S+)$/i.exec(
     context.req.header('Authorization') ?? '',
   )?.[1];

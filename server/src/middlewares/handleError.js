@@ -13,7 +13,7 @@ function isDatabaseUnavailable(error) {
   );
 }
 
-function toApiError(error, logger) {
+function toApiError(error, { dependencies, requestId }) {
   if (error instanceof ApiError) {
     return error;
   }
@@ -23,7 +23,10 @@ function toApiError(error, logger) {
       message: 'The request could not be read, because it is not valid JSON.',
     });
   }
-  logger.error('Request failed', describeError(error));
+  dependencies.logger.error('Request failed', {
+    requestId,
+    ...describeError(error),
+  });
   return new ApiError(
     isDatabaseUnavailable(error) ? 'service_unavailable' : 'internal_error',
   );
@@ -33,10 +36,11 @@ function toApiError(error, logger) {
 export function handleError(error, context) {
   const { code, message, fields, details, status, headers } = toApiError(
     error,
-    context.var.dependencies.logger,
+    context.var,
   );
+  const requestId = status >= 500 ? context.var.requestId : undefined;
   return context.json(
-    { error: { code, message, fields }, ...details },
+    { error: { code, message, fields, requestId }, ...details },
     status,
     headers,
   );

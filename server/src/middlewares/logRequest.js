@@ -7,6 +7,7 @@ export async function logRequest(context, next) {
   context.var.dependencies.logger.log({
     level: 'http',
     message: `${context.req.method} ${routePath(context)}`,
+    requestId: context.var.requestId,
     status: context.res.status,
     durationMs: Math.round(performance.now() - startTime),
   });

@@ -1,4 +1,3 @@
-import pg from 'pg';
 import { Sequelize } from 'sequelize';
 import { SetupError } from '../errors.js';
 import { defineAccountModels } from './accountModels.js';
@@ -9,12 +8,7 @@ const CONNECTION_TIMEOUT_MS = 10000;
 // A process that hangs inside a transaction must not hold a patient's lock indefinitely.
 const IDLE_TRANSACTION_TIMEOUT_MS = 30000;
 
-/**
- * Connects to PostgreSQL and returns `{sequelize, models, statementPool, close}`.
- *
- * `statementPool` runs the most frequent statements that need no transaction. It exists
- * because Sequelize cannot prepare statements, and planning them costs more than running them.
- */
+/** Connects to PostgreSQL and returns `{sequelize, models, close}`. */
 export async function connectDatabase({ databaseUrl, databasePoolSize = 1 }) {
   const sequelize = new Sequelize(databaseUrl, {
     logging: false,
@@ -38,20 +32,9 @@ export async function connectDatabase({ databaseUrl, databasePoolSize = 1 }) {
     );
   }
 
-  const statementPool = new pg.Pool({
-    connectionString: databaseUrl,
-    max: databasePoolSize,
-    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
-  });
-  // The pool discards an idle connection that fails. Without a listener the event ends the process.
-  statementPool.on('error', () => {});
-
   return {
     sequelize,
     models: sequelize.models,
-    statementPool,
-    async close() {
-      await Promise.all([sequelize.close(), statementPool.end()]);
-    },
+    close: () => sequelize.close(),
   };
 }

@@ -1,4 +1,5 @@
 import { DataTypes } from 'sequelize';
+import { RECORD_TYPES } from '../schemas/records/index.js';
 
 const {
   ARRAY,
@@ -13,90 +14,30 @@ const {
   UUID,
 } = DataTypes;
 
-const ENTITY_ATTRIBUTES = {
-  membership: {
-    userId: UUID,
-    displayName: TEXT,
-    email: TEXT,
-    role: TEXT,
-    joinedAt: DATE,
-    removedAt: DATE,
-  },
-  invitation: { email: TEXT, inviterId: UUID, status: TEXT, expiresAt: DATE },
-  provider: {
-    name: TEXT,
-    specialty: TEXT,
-    phone: TEXT,
-    notes: TEXT,
-    isOnCall: BOOLEAN,
-  },
-  appointment: {
-    title: TEXT,
-    type: TEXT,
-    start: DATE,
-    end: DATE,
-    location: TEXT,
-    providerId: UUID,
-    notes: TEXT,
-  },
-  medication: {
-    name: TEXT,
-    pubchemCid: INTEGER,
-    route: TEXT,
-    asNeeded: BOOLEAN,
-    instructions: TEXT,
-    active: BOOLEAN,
-    stoppedAt: DATE,
-    schedules: JSONB,
-  },
-  medicationHold: {
-    medicationId: UUID,
-    startsAt: DATE,
-    endsAt: DATE,
-    note: TEXT,
-    by: UUID,
-  },
-  medicationPhoto: { medicationId: UUID, isUploaded: BOOLEAN, by: UUID },
-  doseLog: {
-    medicationId: UUID,
-    status: TEXT,
-    scheduledDate: DATEONLY,
-    scheduledTime: TEXT,
-    scheduledAt: DATE,
-    givenAt: DATE,
-    administrationOutcome: TEXT,
-    note: TEXT,
-    duplicateOfLogId: UUID,
-    isDuplicateConfirmed: BOOLEAN,
-    medicationName: TEXT,
-    doseAmount: DOUBLE,
-    doseUnit: TEXT,
-    loggedBy: UUID,
-    loggedAt: DATE,
-  },
-  moodEntry: { score: INTEGER, note: TEXT, at: DATE, by: UUID },
-  sideEffect: {
-    kind: TEXT,
-    severity: INTEGER,
-    temperatureC: DOUBLE,
-    note: TEXT,
-    at: DATE,
-    by: UUID,
-    feverReportedAt: DATE,
-  },
-  bloodCount: {
-    drawnAt: DATEONLY,
-    wbc: DOUBLE,
-    anc: DOUBLE,
-    neutrophilPct: DOUBLE,
-    hemoglobin: DOUBLE,
-    platelets: DOUBLE,
-    isAncCalculated: BOOLEAN,
-    by: UUID,
-  },
-};
+const STRING_FORMAT_TYPES = { guid: UUID, date: DATEONLY, datetime: DATE };
 
-function createRevisionAttributes() {
+/** Returns the column type that stores the values of a field's zod `schema`. */
+function getColumnType(schema) {
+  switch (schema.type) {
+    case 'nullable':
+    case 'default':
+      return getColumnType(schema.unwrap());
+    case 'string':
+      return STRING_FORMAT_TYPES[schema.format] ?? TEXT;
+    case 'enum':
+      return TEXT;
+    case 'number':
+      return schema.isInt ? INTEGER : DOUBLE;
+    case 'boolean':
+      return BOOLEAN;
+    case 'array':
+      return getColumnType(schema.element) === TEXT ? ARRAY(TEXT) : JSONB;
+    default:
+      return JSONB;
+  }
+}
+
+function createAttributes(entityType, { allFields }) {
   return {
     id: { type: UUID, primaryKey: true },
     revision: INTEGER,
@@ -104,30 +45,22 @@ function createRevisionAttributes() {
     updatedAt: DATE,
     updatedBy: UUID,
     fieldVersions: JSONB,
+    ...(entityType === 'patient'
+      ? { headRevision: INTEGER }
+      : { patientId: UUID, deletedAt: DATE }),
+    ...Object.fromEntries(
+      Object.entries(allFields).map(([field, schema]) => [
+        field,
+        getColumnType(schema),
+      ]),
+    ),
   };
 }
 
-/** Defines one model per entity type, under that type's name, and the models that support them. */
+/** Defines one model per record type, from its declaration, and the models that support them. */
 export function defineRecordModels(sequelize) {
-  sequelize.define('patient', {
-    ...createRevisionAttributes(),
-    headRevision: INTEGER,
-    name: TEXT,
-    dateOfBirth: DATEONLY,
-    diagnosis: TEXT,
-    allergies: ARRAY(TEXT),
-    timeZone: TEXT,
-    feverInstructions: TEXT,
-    feverThresholdC: DOUBLE,
-    ownerId: UUID,
-  });
-  for (const [entityType, attributes] of Object.entries(ENTITY_ATTRIBUTES)) {
-    sequelize.define(entityType, {
-      ...createRevisionAttributes(),
-      patientId: UUID,
-      deletedAt: DATE,
-      ...attributes,
-    });
+  for (const [entityType, recordType] of Object.entries(RECORD_TYPES)) {
+    sequelize.define(entityType, createAttributes(entityType, recordType));
   }
   sequelize.define('photoContent', {
     photoId: { type: UUID, primaryKey: true },

@@ -12,6 +12,8 @@ accountRoutes.openapi(
   defineRoute({
     method: 'get',
     path: '/me',
+    operationId: 'getAccount',
+    tags: ['Account'],
     summary: 'Read the account',
     result: userResultSchema,
   }),
@@ -25,6 +27,8 @@ accountRoutes.openapi(
   defineRoute({
     method: 'patch',
     path: '/me',
+    operationId: 'updateAccount',
+    tags: ['Account'],
     summary: 'Change the display name',
     body: z.object({ displayName: displayNameSchema }),
     result: userResultSchema,
@@ -42,6 +46,8 @@ accountRoutes.openapi(
   defineRoute({
     method: 'delete',
     path: '/me',
+    operationId: 'deleteAccount',
+    tags: ['Account'],
     summary: 'Delete the account, and each patient that has no other member',
     errors: ['transfer_required'],
   }),

@@ -2,7 +2,7 @@ import { z } from '@hono/zod-openapi';
 import { limitSignInRate } from '../middlewares/limits.js';
 import { signInResultSchema } from '../schemas/accounts.js';
 import { emailSchema, idSchema } from '../schemas/fields.js';
-import { deleteSession } from '../services/sessions.js';
+import { signOut } from '../services/sessions.js';
 import { sendSignInCode, verifySignInCode } from '../services/signInCodes.js';
 import { createRouter, defineRoute } from './defineRoute.js';
 
@@ -12,6 +12,8 @@ authRoutes.openapi(
   defineRoute({
     method: 'post',
     path: '/auth/code',
+    operationId: 'requestSignInCode',
+    tags: ['Sign-in'],
     summary: 'E-mail a sign-in code, whether or not the address has an account',
     isPublic: true,
     middleware: [limitSignInRate],
@@ -31,6 +33,8 @@ authRoutes.openapi(
   defineRoute({
     method: 'post',
     path: '/auth/verify',
+    operationId: 'verifySignInCode',
+    tags: ['Sign-in'],
     summary: 'Sign in with an e-mailed code',
     isPublic: true,
     middleware: [limitSignInRate],
@@ -58,10 +62,12 @@ authRoutes.openapi(
   defineRoute({
     method: 'post',
     path: '/auth/sign-out',
+    operationId: 'signOut',
+    tags: ['Sign-in'],
     summary: 'Revoke this device’s token',
   }),
   async context => {
-    await deleteSession(context.var.dependencies, context.var.session);
+    await signOut(context.var.dependencies, context.var.session);
     return context.body(null, 204);
   },
 );

@@ -5,7 +5,7 @@ import { requireSession } from '../middlewares/authentication.js';
 import { limitBodySize } from '../middlewares/limits.js';
 import { convertZodError } from '../schemas/inputErrors.js';
 
-export const BEARER_SECURITY = [{ bearerToken: [] }];
+const BEARER_SECURITY = [{ bearerToken: [] }];
 
 export const errorResponseSchema = z
   .object({
@@ -15,6 +15,10 @@ export const errorResponseSchema = z
         .string()
         .openapi({ description: 'Ready to show to the user.' }),
       fields: z.record(z.string(), z.string()).optional(),
+      requestId: z.string().optional().openapi({
+        description:
+          'The id in the server’s log, with a status of 500 or more.',
+      }),
     }),
   })
   .openapi('ErrorResponse');

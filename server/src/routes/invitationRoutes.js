@@ -34,6 +34,8 @@ invitationRoutes.openapi(
   defineRoute({
     method: 'post',
     path: '/patients/{patientId}/invitations',
+    operationId: 'createInvitation',
+    tags: ['Invitations'],
     summary: 'Invite a caregiver by e-mail',
     params: patientParametersSchema,
     body: z.object({ email: emailSchema }),
@@ -55,6 +57,8 @@ invitationRoutes.openapi(
   defineRoute({
     method: 'post',
     path: '/patients/{patientId}/invitations/{invitationId}/resend',
+    operationId: 'resendInvitation',
+    tags: ['Invitations'],
     summary: 'Send an invitation again, with a new expiry',
     params: sentParametersSchema,
     result: invitationResultSchema,
@@ -80,6 +84,8 @@ invitationRoutes.openapi(
   defineRoute({
     method: 'delete',
     path: '/patients/{patientId}/invitations/{invitationId}',
+    operationId: 'revokeInvitation',
+    tags: ['Invitations'],
     summary: 'Revoke an invitation',
     params: sentParametersSchema,
     errors: ['owner_only', 'not_found', 'invitation_not_pending'],
@@ -99,6 +105,8 @@ invitationRoutes.openapi(
   defineRoute({
     method: 'post',
     path: '/invitations/{invitationId}/accept',
+    operationId: 'acceptInvitation',
+    tags: ['Invitations'],
     summary: 'Accept an invitation to the user’s address',
     params: receivedParametersSchema,
     result: patientHeadSchema,
@@ -114,6 +122,8 @@ invitationRoutes.openapi(
   defineRoute({
     method: 'post',
     path: '/invitations/{invitationId}/decline',
+    operationId: 'declineInvitation',
+    tags: ['Invitations'],
     summary: 'Decline an invitation to the user’s address',
     params: receivedParametersSchema,
     errors: ['not_found', 'invitation_not_pending'],

@@ -24,6 +24,8 @@ passkeyRoutes.openapi(
   defineRoute({
     method: 'post',
     path: '/auth/passkey/registration-options',
+    operationId: 'startPasskeyRegistration',
+    tags: ['Passkeys'],
     summary: 'Start adding a passkey',
     middleware: [limitSignInRate],
     result: passkeyOptionsSchema,
@@ -41,6 +43,8 @@ passkeyRoutes.openapi(
   defineRoute({
     method: 'post',
     path: '/auth/passkey/registration',
+    operationId: 'finishPasskeyRegistration',
+    tags: ['Passkeys'],
     summary: 'Finish adding a passkey',
     body: z.object({
       challengeId: idSchema,
@@ -66,6 +70,8 @@ passkeyRoutes.openapi(
   defineRoute({
     method: 'post',
     path: '/auth/passkey/authentication-options',
+    operationId: 'startPasskeyAuthentication',
+    tags: ['Passkeys'],
     summary: 'Start signing in with a passkey',
     isPublic: true,
     middleware: [limitSignInRate],
@@ -80,6 +86,8 @@ passkeyRoutes.openapi(
   defineRoute({
     method: 'post',
     path: '/auth/passkey/authentication',
+    operationId: 'finishPasskeyAuthentication',
+    tags: ['Passkeys'],
     summary: 'Sign in with a passkey',
     isPublic: true,
     middleware: [limitSignInRate],
@@ -104,6 +112,8 @@ passkeyRoutes.openapi(
   defineRoute({
     method: 'get',
     path: '/auth/passkey/credentials',
+    operationId: 'listPasskeys',
+    tags: ['Passkeys'],
     summary: 'List the user’s passkeys',
     result: z.object({ passkeys: z.array(passkeySchema) }),
   }),
@@ -119,6 +129,8 @@ passkeyRoutes.openapi(
   defineRoute({
     method: 'delete',
     path: '/auth/passkey/credentials/{passkeyId}',
+    operationId: 'deletePasskey',
+    tags: ['Passkeys'],
     summary: 'Remove a passkey',
     params: z.object({ passkeyId: idSchema }),
     errors: ['not_found'],

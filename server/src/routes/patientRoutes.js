@@ -16,6 +16,8 @@ patientRoutes.openapi(
   defineRoute({
     method: 'post',
     path: '/patients',
+    operationId: 'createPatient',
+    tags: ['Patients'],
     summary: 'Create a patient; idempotent on id',
     body: newPatientSchema,
     result: patientHeadSchema,
@@ -33,6 +35,8 @@ patientRoutes.openapi(
   defineRoute({
     method: 'delete',
     path: '/patients/{patientId}',
+    operationId: 'deletePatient',
+    tags: ['Patients'],
     summary: 'Delete a patient with all records and photos',
     params: patientParametersSchema,
     errors: ['owner_only'],
@@ -47,6 +51,8 @@ patientRoutes.openapi(
   defineRoute({
     method: 'delete',
     path: '/patients/{patientId}/members/{userId}',
+    operationId: 'removeMember',
+    tags: ['Patients'],
     summary: 'Remove a caregiver, or leave the team',
     params: patientParametersSchema.extend({ userId: idSchema }),
     errors: ['owner_only', 'not_found', 'transfer_required'],
@@ -65,6 +71,8 @@ patientRoutes.openapi(
   defineRoute({
     method: 'post',
     path: '/patients/{patientId}/ownership',
+    operationId: 'transferOwnership',
+    tags: ['Patients'],
     summary: 'Make another member the owner',
     params: patientParametersSchema,
     body: z.object({ userId: idSchema }),

@@ -22,6 +22,8 @@ photoRoutes.openapi(
   defineRoute({
     ...PHOTO_ROUTE,
     method: 'put',
+    operationId: 'uploadPhoto',
+    tags: ['Photos'],
     summary: 'Upload the bytes of a medicationPhoto; idempotent',
     middleware: [limitBodySize(LIMITS.photoBytes)],
     request: { body: { required: true, content: JPEG_CONTENT } },
@@ -39,6 +41,8 @@ photoRoutes.openapi(
   defineRoute({
     ...PHOTO_ROUTE,
     method: 'get',
+    operationId: 'downloadPhoto',
+    tags: ['Photos'],
     summary: 'Download the bytes of a medicationPhoto',
     responses: { 200: { description: 'Success', content: JPEG_CONTENT } },
   }),

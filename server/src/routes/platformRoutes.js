@@ -1,4 +1,5 @@
 import { z } from '@hono/zod-openapi';
+import { pingDatabase } from '../repositories/queries.js';
 import { createRouter, defineRoute } from './defineRoute.js';
 
 const ANDROID_RELATIONS = [
@@ -12,13 +13,15 @@ platformRoutes.openapi(
   defineRoute({
     method: 'get',
     path: '/health',
+    operationId: 'checkHealth',
+    tags: ['Platform'],
     summary: 'Check that the process can query the database',
     isPublic: true,
     result: z.object({ status: z.literal('ok') }),
     errors: ['service_unavailable'],
   }),
   async context => {
-    await context.var.dependencies.database.sequelize.authenticate();
+    await pingDatabase(context.var.dependencies);
     return context.json({ status: 'ok' });
   },
 );
@@ -27,6 +30,8 @@ platformRoutes.openapi(
   defineRoute({
     method: 'get',
     path: '/health/reachability',
+    operationId: 'checkReachability',
+    tags: ['Platform'],
     summary: 'Answer the phone’s connectivity probe, by GET or HEAD',
     isPublic: true,
   }),
@@ -37,6 +42,8 @@ platformRoutes.openapi(
   defineRoute({
     method: 'get',
     path: '/.well-known/apple-app-site-association',
+    operationId: 'getAppleAppSiteAssociation',
+    tags: ['Platform'],
     summary: 'List the iOS apps that may use this domain’s passkeys',
     isPublic: true,
     result: z.object({
@@ -53,6 +60,8 @@ platformRoutes.openapi(
   defineRoute({
     method: 'get',
     path: '/.well-known/assetlinks.json',
+    operationId: 'getAndroidAssetLinks',
+    tags: ['Platform'],
     summary: 'List the Android apps that may use this domain’s passkeys',
     isPublic: true,
     result: z.array(

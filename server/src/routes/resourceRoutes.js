@@ -26,6 +26,8 @@ resourceRoutes.openapi(
   defineRoute({
     method: 'get',
     path: '/resources',
+    operationId: 'listResources',
+    tags: ['Resources'],
     summary: 'List the articles and organizations',
     result: z.object({ resources: resourcesSchema }),
   }),

@@ -1,9 +1,6 @@
 import { z } from '@hono/zod-openapi';
 import { compress } from 'hono/compress';
-import {
-  getBearerToken,
-  getPatientAccess,
-} from '../middlewares/authentication.js';
+import { getPatientAccess } from '../middlewares/authentication.js';
 import { idSchema, revisionParameterSchema } from '../schemas/fields.js';
 import {
   patientParametersSchema,
@@ -20,7 +17,6 @@ import { applyMutation } from '../services/mutations.js';
 import { acknowledgeNotifications } from '../services/notifications.js';
 import { readPollResult } from '../services/poll.js';
 import {
-  BEARER_SECURITY,
   createRouter,
   defineRoute,
   describeJson,
@@ -42,16 +38,14 @@ syncRoutes.openapi(
   defineRoute({
     method: 'get',
     path: '/patients',
+    operationId: 'pollPatients',
+    tags: ['Sync'],
     summary: 'Poll for patients, invitations and notifications',
-    // The poll checks the token in its own SQL statement, instead of in the middleware.
-    isPublic: true,
-    security: BEARER_SECURITY,
     result: pollResultSchema,
-    errors: ['unauthenticated'],
   }),
   async context =>
     context.json(
-      await readPollResult(context.var.dependencies, getBearerToken(context)),
+      await readPollResult(context.var.dependencies, context.var.session),
     ),
 );
 
@@ -59,6 +53,8 @@ syncRoutes.openapi(
   defineRoute({
     method: 'post',
     path: '/notifications/acknowledge',
+    operationId: 'acknowledgeNotifications',
+    tags: ['Sync'],
     summary: 'Mark notifications of this device as delivered',
     body: z.object({
       ids: z.array(idSchema).max(MAXIMUM_ACKNOWLEDGED_ID_COUNT),
@@ -79,6 +75,8 @@ syncRoutes.openapi(
   defineRoute({
     method: 'get',
     path: '/patients/{patientId}/sync',
+    operationId: 'readChanges',
+    tags: ['Sync'],
     summary: 'Read one page of the changes after a revision',
     middleware: [compress()],
     params: patientParametersSchema,
@@ -104,6 +102,8 @@ syncRoutes.openapi(
   defineRoute({
     method: 'post',
     path: '/patients/{patientId}/entries',
+    operationId: 'applyMutation',
+    tags: ['Sync'],
     summary: 'Apply one mutation; idempotent on mutationId',
     params: patientParametersSchema,
     body: mutationSchema,

@@ -83,3 +83,10 @@ export function convertZodError({ issues }) {
     })),
   );
 }
+
+/** Throws the 422 error for `field` unless `isSatisfied`. */
+export function requireCondition(isSatisfied, field, message) {
+  if (!isSatisfied) {
+    throw createFieldError(field, message);
+  }
+}

@@ -1,5 +1,5 @@
 import { z } from '@hono/zod-openapi';
-import { ENTITY_TYPES } from './entityTypes.js';
+import { RECORD_TYPES } from './records/index.js';
 import {
   idSchema,
   instantSchema,
@@ -10,7 +10,7 @@ import { conflictSchema } from './sync.js';
 
 export const patientParametersSchema = z.object({ patientId: idSchema });
 
-export const newPatientSchema = ENTITY_TYPES.patient.fieldsSchema
+export const newPatientSchema = RECORD_TYPES.patient.fieldsSchema
   .partial({ diagnosis: true, feverInstructions: true, feverThresholdC: true })
   .extend({ id: idSchema })
   .openapi('NewPatient');
@@ -43,7 +43,7 @@ const notificationSchema = z
     body: z.string(),
     data: z
       .object({
-        entityType: z.enum(Object.keys(ENTITY_TYPES)),
+        entityType: z.enum(Object.keys(RECORD_TYPES)),
         entityId: idSchema,
         conflicts: z.array(conflictSchema),
       })

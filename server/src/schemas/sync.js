@@ -1,5 +1,5 @@
 import { z } from '@hono/zod-openapi';
-import { ENTITY_TYPES } from './entityTypes.js';
+import { RECORD_TYPES } from './records/index.js';
 import { idSchema, instantSchema, naturalNumberSchema } from './fields.js';
 
 function toComponentName(entityType) {
@@ -18,7 +18,7 @@ const tombstoneSchema = z
 
 /** The response schema of a live record, by entity type. */
 export const RECORD_SCHEMAS = Object.fromEntries(
-  Object.entries(ENTITY_TYPES).map(([entityType, { fields, serverFields }]) => [
+  Object.entries(RECORD_TYPES).map(([entityType, { allFields }]) => [
     entityType,
     z
       .object({
@@ -26,8 +26,7 @@ export const RECORD_SCHEMAS = Object.fromEntries(
         createdAt: instantSchema,
         updatedAt: instantSchema,
         updatedBy: idSchema,
-        ...fields,
-        ...serverFields,
+        ...allFields,
       })
       .openapi(toComponentName(entityType)),
   ]),
@@ -65,7 +64,7 @@ export const conflictSchema = z
   .openapi('Conflict');
 
 const { allergies: allergiesSchema, ...patientFields } =
-  ENTITY_TYPES.patient.fields;
+  RECORD_TYPES.patient.fields;
 
 const PATIENT_MUTATION = {
   operations: ['update'],
@@ -78,7 +77,7 @@ const PATIENT_MUTATION = {
 
 function createMutationSchema(entityType) {
   const { fields, operations = ['create', 'update', 'delete'] } =
-    entityType === 'patient' ? PATIENT_MUTATION : ENTITY_TYPES[entityType];
+    entityType === 'patient' ? PATIENT_MUTATION : RECORD_TYPES[entityType];
   return z
     .object({
       mutationId: idSchema,
@@ -97,8 +96,8 @@ function createMutationSchema(entityType) {
 export const mutationSchema = z
   .discriminatedUnion(
     'entityType',
-    Object.keys(ENTITY_TYPES)
-      .filter(entityType => ENTITY_TYPES[entityType].isWritable)
+    Object.keys(RECORD_TYPES)
+      .filter(entityType => RECORD_TYPES[entityType].isWritable)
       .map(createMutationSchema),
   )
   .openapi('Mutation');

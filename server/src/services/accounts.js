@@ -1,32 +1,36 @@
 import { getFirstName } from '../domain/people.js';
 import { ApiError } from '../errors.js';
+import { deletePatientRow } from '../repositories/patientRepository.js';
+import { runInTransaction } from '../repositories/queries.js';
+import { findLiveRows } from '../repositories/recordRepository.js';
+import { deleteSignInCodes } from '../repositories/signInCodeRepository.js';
+import {
+  deleteUser,
+  findUser,
+  updateUser,
+} from '../repositories/userRepository.js';
 import { endMembership } from './memberships.js';
 import { discardPendingMessages } from './notifications.js';
 import { lockPatient } from './patientLock.js';
-import { destroyPatient } from './patients.js';
 import { deleteRecord, findRecords, updateRecord } from './records.js';
 import { lockUser, serializeUser } from './sessions.js';
 
 const DELETED_ACCOUNT_NAME = 'Former caregiver';
 
 /** Calls `operation(scope)` for the patient of each row. Locking in id order prevents deadlocks. */
-async function lockEachPatient(
-  dependencies,
-  { rows, userId, transaction },
-  operation,
-) {
+async function lockEachPatient(transactionScope, { rows, userId }, operation) {
   for (const patientId of new Set(rows.map(row => row.patientId).sort())) {
     await lockPatient(
-      dependencies,
-      { patientId, userId, transaction },
+      transactionScope,
+      { patientId, userId },
       scope => scope && operation(scope),
     );
   }
 }
 
 /** Returns the API representation of a user. Throws `unauthenticated` for a deleted account. */
-export async function getUser({ database }, userId) {
-  const user = await database.models.user.findByPk(userId, { raw: true });
+export async function getUser(dependencies, userId) {
+  const user = await findUser(dependencies, { id: userId });
   if (!user) {
     throw new ApiError('unauthenticated');
   }
@@ -35,28 +39,20 @@ export async function getUser({ database }, userId) {
 
 /** Sets the display name, on the account and on each current membership, and returns the user. */
 export function renameUser(dependencies, userId, displayName) {
-  const { database } = dependencies;
-  return database.sequelize.transaction(async transaction => {
-    const user = await lockUser(database, userId, transaction);
-    await database.models.user.update(
-      { displayName },
-      { where: { id: userId }, transaction },
-    );
-    const rows = await database.models.membership.findAll({
-      where: { userId, removedAt: null },
-      transaction,
+  return runInTransaction(dependencies, async transactionScope => {
+    const user = await lockUser(transactionScope, userId);
+    await updateUser(transactionScope, userId, { displayName });
+    const rows = await findLiveRows(transactionScope, 'membership', {
+      userId,
+      removedAt: null,
     });
-    await lockEachPatient(
-      dependencies,
-      { rows, userId, transaction },
-      async scope => {
-        if (scope.member && scope.member.displayName !== displayName) {
-          await updateRecord(scope, 'membership', scope.member, {
-            displayName,
-          });
-        }
-      },
-    );
+    await lockEachPatient(transactionScope, { rows, userId }, async scope => {
+      if (scope.member && scope.member.displayName !== displayName) {
+        await updateRecord(scope, 'membership', scope.member, {
+          displayName,
+        });
+      }
+    });
     return serializeUser({ ...user, displayName });
   });
 }
@@ -70,7 +66,7 @@ async function eraseUserFromPatient(scope, { id: userId, email }) {
         message: `Make another caregiver the owner for ${getFirstName(patient.name)} first.`,
       });
     }
-    await destroyPatient(scope);
+    await deletePatientRow(scope, patient.id);
     return;
   }
 
@@ -89,24 +85,17 @@ async function eraseUserFromPatient(scope, { id: userId, email }) {
 
 /** Deletes an account. Throws `transfer_required`, and changes nothing, if it owns a shared patient. */
 export function deleteAccount(dependencies, userId) {
-  const { database } = dependencies;
-  const { models } = database;
-  return database.sequelize.transaction(async transaction => {
-    const user = await lockUser(database, userId, transaction);
+  return runInTransaction(dependencies, async transactionScope => {
+    const user = await lockUser(transactionScope, userId);
+    const { email } = user;
     const rows = [
-      ...(await models.membership.findAll({ where: { userId }, transaction })),
-      ...(await models.invitation.findAll({
-        where: { email: user.email },
-        transaction,
-      })),
+      ...(await findLiveRows(transactionScope, 'membership', { userId })),
+      ...(await findLiveRows(transactionScope, 'invitation', { email })),
     ];
-    await lockEachPatient(dependencies, { rows, userId, transaction }, scope =>
+    await lockEachPatient(transactionScope, { rows, userId }, scope =>
       eraseUserFromPatient(scope, user),
     );
-    await models.signInCode.destroy({
-      where: { email: user.email },
-      transaction,
-    });
-    await models.user.destroy({ where: { id: userId }, transaction });
+    await deleteSignInCodes(transactionScope, email);
+    await deleteUser(transactionScope, userId);
   });
 }

@@ -1,24 +1,15 @@
-import { QueryTypes } from 'sequelize';
 import { describeError } from '../config/logger.js';
+import {
+  claimDueEmail,
+  deleteEmails,
+  insertEmails,
+  postponeEmail,
+} from '../repositories/emailRepository.js';
 
 const LEASE_SECONDS = 120;
 const FIRST_RETRY_SECONDS = 2;
 const MAXIMUM_RETRY_SECONDS = 60;
 const REJECTED_RECIPIENT_RETRY_SECONDS = 60 * 60;
-
-// Claiming moves `next_attempt_at` past the lease. No other process sends the e-mail meanwhile,
-// and it becomes due again if this process dies. The database's clock is common to all processes.
-const CLAIM_EMAIL = `
-  UPDATE outgoing_emails
-  SET attempt_count = attempt_count + 1, next_attempt_at = now() + make_interval(secs => $1)
-  WHERE id = (
-    SELECT id FROM outgoing_emails WHERE next_attempt_at <= now()
-    ORDER BY next_attempt_at LIMIT 1 FOR UPDATE SKIP LOCKED
-  )
-  RETURNING id, recipient, subject, text, html, attempt_count AS "attemptCount"`;
-
-const POSTPONE_EMAIL = `
-  UPDATE outgoing_emails SET next_attempt_at = now() + make_interval(secs => $2) WHERE id = $1`;
 
 function getRetrySeconds(error, attemptCount) {
   const isRecipientRejected =
@@ -32,11 +23,7 @@ function getRetrySeconds(error, attemptCount) {
 }
 
 /** Returns the outbox that stores e-mails with the write that causes them and retries delivery. */
-export function createEmailOutbox({
-  database: { sequelize, models },
-  mailer,
-  logger,
-}) {
+export function createEmailOutbox({ database, mailer, logger }) {
   let deliveries = Promise.resolve();
   let isRunQueued = false;
   let isStopped = false;
@@ -49,21 +36,23 @@ export function createEmailOutbox({
         attemptCount: email.attemptCount,
         ...describeError(error),
       });
-      await sequelize.query(POSTPONE_EMAIL, {
-        bind: [email.id, getRetrySeconds(error, email.attemptCount)],
-      });
+      await postponeEmail(
+        { database },
+        email.id,
+        getRetrySeconds(error, email.attemptCount),
+      );
       return;
     }
-    await models.outgoingEmail.destroy({ where: { id: email.id } });
+    await deleteEmails({ database }, { id: email.id });
   }
 
   async function runDelivery() {
     isRunQueued = false;
     while (!isStopped) {
-      const [email] = await sequelize.query(CLAIM_EMAIL, {
-        bind: [LEASE_SECONDS],
-        type: QueryTypes.SELECT,
-      });
+      const email = await claimDueEmail(
+        { database },
+        { leaseSeconds: LEASE_SECONDS },
+      );
       if (!email) {
         return;
       }
@@ -88,18 +77,18 @@ export function createEmailOutbox({
     deliverDueEmails,
 
     /** Stores `message` for each recipient in the scope's transaction; delivery starts at commit. */
-    async enqueue({ patient, now, transaction }, recipients, message) {
-      await models.outgoingEmail.bulkCreate(
+    async enqueue(scope, recipients, message) {
+      await insertEmails(
+        scope,
         recipients.map(recipient => ({
           ...message,
           recipient,
-          patientId: patient.id,
-          createdAt: now,
+          patientId: scope.patient.id,
+          createdAt: scope.now,
         })),
-        { transaction },
       );
       // Sequelize awaits this hook's result, and the response must not wait for the mail server.
-      transaction.afterCommit(() => {
+      scope.transaction.afterCommit(() => {
         deliverDueEmails();
       });
     },

@@ -1,8 +1,11 @@
 import { randomUUID } from 'node:crypto';
-import { Op } from 'sequelize';
 import { addDays } from '../domain/time.js';
 import { createInvitationEmail } from '../emails/messages.js';
 import { ApiError } from '../errors.js';
+import { findOverdueInvitations } from '../repositories/invitationRepository.js';
+import { runInTransaction } from '../repositories/queries.js';
+import { findLiveRows } from '../repositories/recordRepository.js';
+import { findUser } from '../repositories/userRepository.js';
 import { addMember, getPatientHead } from './memberships.js';
 import {
   discardPendingMessages,
@@ -32,22 +35,16 @@ function requireFound(invitation) {
 }
 
 /** `scope` is null if the patient was deleted before its lock was granted. */
-async function findInvitation(scope, where) {
-  return scope && (await findRecords(scope, 'invitation', where))[0];
-}
-
 async function requireInvitation(scope, where) {
-  return requireFound(await findInvitation(scope, where));
+  return requireFound(
+    scope && (await findRecords(scope, 'invitation', where))[0],
+  );
 }
 
 function requireUnanswered(invitation) {
   if (!UNANSWERED_STATUSES.includes(invitation.status)) {
     throw new ApiError('invitation_not_pending');
   }
-}
-
-function findUserByEmail({ models, transaction }, email) {
-  return models.user.findOne({ where: { email }, transaction });
 }
 
 /** Opens an invitation for 14 days and sends it. An unanswered one to `email` is reused. */
@@ -77,7 +74,7 @@ async function sendInvitation(scope, email) {
     ? updateRecord(scope, 'invitation', unanswered, values)
     : insertRecord(scope, 'invitation', { id: randomUUID(), ...values }));
 
-  const invitee = await findUserByEmail(scope, email);
+  const invitee = await findUser(scope, { email });
   if (invitee) {
     await sendInvitationNotification(scope, invitee.id, invitation.id);
   }
@@ -97,7 +94,7 @@ async function sendInvitation(scope, email) {
 async function closeInvitation(scope, invitation, status) {
   requireUnanswered(invitation);
   await updateRecord(scope, 'invitation', invitation, { status });
-  const invitee = await findUserByEmail(scope, invitation.email);
+  const invitee = await findUser(scope, { email: invitation.email });
   await discardPendingMessages(scope, {
     userId: invitee?.id,
     email: invitation.email,
@@ -132,18 +129,17 @@ export function revokeInvitation(dependencies, access, invitationId) {
 
 /** Calls `operation(scope, invitation, user)` under the patient's lock, for the invitee only. */
 function writeAsInvitee(dependencies, { userId, invitationId }, operation) {
-  const { database } = dependencies;
-  return database.sequelize.transaction(async transaction => {
-    const user = await lockUser(database, userId, transaction);
+  return runInTransaction(dependencies, async transactionScope => {
+    const user = await lockUser(transactionScope, userId);
     const where = { id: invitationId, email: user.email };
-    const { patientId } = requireFound(
-      await database.models.invitation.findOne({ where, transaction }),
+    const [invitation] = await findLiveRows(
+      transactionScope,
+      'invitation',
+      where,
     );
-    return lockPatient(
-      dependencies,
-      { patientId, userId, transaction },
-      async scope =>
-        operation(scope, await requireInvitation(scope, where), user),
+    const { patientId } = requireFound(invitation);
+    return lockPatient(transactionScope, { patientId, userId }, async scope =>
+      operation(scope, await requireInvitation(scope, where), user),
     );
   });
 }
@@ -185,21 +181,22 @@ export function declineInvitation(dependencies, invitee) {
 
 /** Sets the status of overdue invitations to `expired`. Accepting does not depend on this. */
 export async function expireInvitations(dependencies) {
-  const { sequelize, models } = dependencies.database;
-  const where = {
-    status: 'pending',
-    expiresAt: { [Op.lte]: dependencies.clock.getNow() },
-  };
-  for (const { id, patientId, inviterId } of await models.invitation.findAll({
-    where,
-  })) {
-    await sequelize.transaction(transaction =>
+  const now = dependencies.clock.getNow();
+  for (const { id, patientId, inviterId } of await findOverdueInvitations(
+    dependencies,
+    now,
+  )) {
+    await runInTransaction(dependencies, transactionScope =>
       lockPatient(
-        dependencies,
-        { patientId, userId: inviterId, transaction },
+        transactionScope,
+        { patientId, userId: inviterId },
         async scope => {
           // The invitation can be resent or deleted before the lock is granted.
-          const invitation = await findInvitation(scope, { ...where, id });
+          const [invitation] = await findOverdueInvitations(
+            transactionScope,
+            now,
+            { id },
+          );
           if (invitation) {
             await updateRecord(scope, 'invitation', invitation, {
               status: 'expired',

@@ -1,5 +1,4 @@
 import { isDeepStrictEqual } from 'node:util';
-import { Op } from 'sequelize';
 import { changeAllergies } from '../domain/allergies.js';
 import {
   correctMutationTime,
@@ -7,12 +6,19 @@ import {
   mergeFields,
 } from '../domain/fieldMerge.js';
 import { ApiError } from '../errors.js';
-import { insertUnlessPresent } from '../models/statements.js';
-import { ENTITY_TYPES } from '../schemas/entityTypes.js';
+import {
+  eraseMutationConflicts,
+  findAppliedMutation,
+  insertAppliedMutation,
+  updateMutationConflicts,
+} from '../repositories/appliedMutationRepository.js';
+import { deleteRecordNotifications } from '../repositories/notificationRepository.js';
+import { findRowById } from '../repositories/recordRepository.js';
+import { RECORD_TYPES } from '../schemas/records/index.js';
 import { validateRecord } from '../schemas/validateRecord.js';
-import { ENTRY_HOOKS } from './entryHooks.js';
 import { sendEditConflicts } from './notifications.js';
 import { writeAsMember } from './patientLock.js';
+import { RECORD_HOOKS } from './recordHooks/index.js';
 import {
   deleteRecord,
   getNextRevision,
@@ -21,15 +27,9 @@ import {
   updateRecord,
 } from './records.js';
 
-async function findTargetRow(
-  { models, patient, transaction },
-  { entityType, entityId },
-) {
-  const row = await models[entityType].findByPk(entityId, {
-    raw: true,
-    transaction,
-  });
-  if (row && (row.patientId ?? row.id) !== patient.id) {
+async function findTargetRow(scope, { entityType, entityId }) {
+  const row = await findRowById(scope, entityType, entityId);
+  if (row && (row.patientId ?? row.id) !== scope.patient.id) {
     throw new ApiError('id_conflict');
   }
   return row;
@@ -58,7 +58,7 @@ async function resolveTakenId(scope, mutation) {
 
 async function applyCreate(scope, mutation) {
   const { entityType, entityId, fields: sentFields, version } = mutation;
-  const hooks = ENTRY_HOOKS[entityType];
+  const hooks = RECORD_HOOKS[entityType];
   const fields = validateRecord(entityType, sentFields, scope.now);
   const newRow = await insertRecord(scope, entityType, {
     id: entityId,
@@ -68,10 +68,7 @@ async function applyCreate(scope, mutation) {
       previous: null,
       fields,
     })),
-    // Each model stores only the author fields that it has.
-    by: scope.userId,
-    loggedBy: scope.userId,
-    loggedAt: version.updatedAt,
+    ...RECORD_TYPES[entityType].getAuthorValues(version),
     updatedAt: version.updatedAt,
     fieldVersions: createFieldVersions(version),
   });
@@ -79,7 +76,7 @@ async function applyCreate(scope, mutation) {
     return resolveTakenId(scope, mutation);
   }
   const record = serializeRecord(entityType, newRow);
-  await hooks?.finishWrite(scope, {
+  await hooks?.finishWrite?.(scope, {
     entityType,
     operation: 'create',
     previous: null,
@@ -93,8 +90,8 @@ async function applyUpdate(scope, mutation) {
   requireLiveRow(row);
   const { entityType, entityId, baseRevision, version } = mutation;
   const { addAllergies, removeAllergies, ...sentFields } = mutation.fields;
-  const { fieldGroups, derivedFields } = ENTITY_TYPES[entityType];
-  const hooks = ENTRY_HOOKS[entityType];
+  const { fieldGroups, derivedFields } = RECORD_TYPES[entityType];
+  const hooks = RECORD_HOOKS[entityType];
   const previous = serializeRecord(entityType, row);
 
   const { appliedFields, fieldVersions, conflicts, overwrites } = mergeFields({
@@ -135,7 +132,7 @@ async function applyUpdate(scope, mutation) {
       !isDeepStrictEqual(record[field], previous[field]),
   );
   if (hasEnteredChange) {
-    await hooks?.finishWrite(scope, {
+    await hooks?.finishWrite?.(scope, {
       entityType,
       operation: 'update',
       previous,
@@ -146,14 +143,12 @@ async function applyUpdate(scope, mutation) {
 }
 
 /** Erases the stored and undelivered conflicts of a record, since they quote its content. */
-async function eraseConflicts({ models, patient, transaction }, entityId) {
-  await models.appliedMutation.update(
-    { conflicts: null },
-    { where: { entityId, conflicts: { [Op.not]: null } }, transaction },
-  );
-  await models.notification.destroy({
-    where: { patientId: patient.id, type: 'editConflict', data: { entityId } },
-    transaction,
+async function eraseConflicts(scope, entityId) {
+  await eraseMutationConflicts(scope, entityId);
+  await deleteRecordNotifications(scope, {
+    patientId: scope.patient.id,
+    type: 'editConflict',
+    entityId,
   });
 }
 
@@ -168,7 +163,7 @@ async function applyDelete(scope, { entityType, entityId }) {
     await deleteRecord(scope, entityType, row),
   );
   await eraseConflicts(scope, entityId);
-  await ENTRY_HOOKS[entityType]?.finishWrite(scope, {
+  await RECORD_HOOKS[entityType]?.finishWrite?.(scope, {
     entityType,
     operation: 'delete',
     previous: serializeRecord(entityType, row),
@@ -183,31 +178,32 @@ const OPERATIONS = {
   delete: applyDelete,
 };
 
+/** Answers a repeated mutation with the current record and the conflicts of its first response. */
+async function readAppliedResult(scope, mutationKey) {
+  const applied = await findAppliedMutation(scope, mutationKey);
+  return {
+    entityType: applied.entityType,
+    record: serializeRecord(
+      applied.entityType,
+      await findTargetRow(scope, applied),
+    ),
+    conflicts: applied.conflicts ?? [],
+  };
+}
+
 async function applyOnce(scope, mutation, deviceToken) {
-  const { models, patient, userId, now, transaction } = scope;
+  const { patient, userId, now } = scope;
   const { mutationId, entityType, entityId, operation } = mutation;
-  const where = { patientId: patient.id, mutationId };
+  const mutationKey = { patientId: patient.id, mutationId };
 
   // A refusal rolls this row back with the rest of the transaction.
-  const isNew = await insertUnlessPresent(scope, models.appliedMutation, {
-    ...where,
+  const isNew = await insertAppliedMutation(scope, {
+    ...mutationKey,
     entityType,
     entityId,
   });
   if (!isNew) {
-    const applied = await models.appliedMutation.findOne({
-      where,
-      transaction,
-    });
-    const record = serializeRecord(
-      applied.entityType,
-      await findTargetRow(scope, applied),
-    );
-    return {
-      entityType: applied.entityType,
-      record,
-      conflicts: applied.conflicts ?? [],
-    };
+    return readAppliedResult(scope, mutationKey);
   }
 
   const version = {
@@ -221,7 +217,7 @@ async function applyOnce(scope, mutation, deviceToken) {
     version,
   });
   if (conflicts.length > 0) {
-    await models.appliedMutation.update({ conflicts }, { where, transaction });
+    await updateMutationConflicts(scope, mutationKey, conflicts);
   }
   return { entityType, record, conflicts };
 }

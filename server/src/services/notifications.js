@@ -1,11 +1,10 @@
 import { getFirstName } from '../domain/people.js';
 import { createFeverEmail } from '../emails/messages.js';
-
-const ACKNOWLEDGE_STATEMENT = {
-  name: 'acknowledge',
-  text: `UPDATE notifications SET acknowledged_at = $3
-    WHERE session_id = $1 AND id = ANY($2) AND acknowledged_at IS NULL`,
-};
+import { deleteEmails } from '../repositories/emailRepository.js';
+import {
+  deleteUserNotifications,
+  markNotificationsAcknowledged,
+} from '../repositories/notificationRepository.js';
 
 // Notifications appear on lock screens, so their text holds the patient's first name at most.
 
@@ -39,6 +38,18 @@ export function sendCaregiverUpdate(scope, body, data) {
     title: 'Update for',
     body,
     data,
+  });
+}
+
+/** Sends the caregiver update for a record hook's `write`. `bodies` holds the text of each operation. */
+export function announceWrite(
+  scope,
+  { entityType, operation, record },
+  bodies,
+) {
+  return sendCaregiverUpdate(scope, bodies[operation], {
+    entityType,
+    entityId: record.id,
   });
 }
 
@@ -105,38 +116,19 @@ export async function sendEditConflicts(
 }
 
 /** Discards the notifications and e-mails about the patient that wait for one person. */
-export async function discardPendingMessages(
-  { models, patient, transaction },
-  { userId, email },
-) {
-  await models.outgoingEmail.destroy({
-    where: { patientId: patient.id, recipient: email },
-    transaction,
-  });
+export async function discardPendingMessages(scope, { userId, email }) {
+  const patientId = scope.patient.id;
+  await deleteEmails(scope, { patientId, recipient: email });
   if (userId) {
-    const sessions = await models.session.findAll({
-      attributes: ['id'],
-      where: { userId },
-      transaction,
-    });
-    await models.notification.destroy({
-      where: {
-        patientId: patient.id,
-        sessionId: sessions.map(session => session.id),
-      },
-      transaction,
-    });
+    await deleteUserNotifications(scope, { patientId, userId });
   }
 }
 
 /** Marks the session's notifications with `ids` as delivered. Unknown ids are ignored. */
-export async function acknowledgeNotifications(
-  { database, clock },
-  session,
-  ids,
-) {
-  await database.statementPool.query({
-    ...ACKNOWLEDGE_STATEMENT,
-    values: [session.id, ids, clock.getNow()],
+export function acknowledgeNotifications(dependencies, session, ids) {
+  return markNotificationsAcknowledged(dependencies, {
+    sessionId: session.id,
+    ids,
+    now: dependencies.clock.getNow(),
   });
 }

@@ -4,9 +4,16 @@ import {
   verifyAuthenticationResponse,
   verifyRegistrationResponse,
 } from '@simplewebauthn/server';
-import { Op, UniqueConstraintError } from 'sequelize';
 import { addMinutes } from '../domain/time.js';
 import { ApiError } from '../errors.js';
+import {
+  consumeChallenge,
+  deletePasskeyRow,
+  findPasskeys,
+  insertChallenge,
+  insertPasskey,
+  updatePasskey,
+} from '../repositories/passkeyRepository.js';
 import { getUser } from './accounts.js';
 import { createSession } from './sessions.js';
 
@@ -38,35 +45,37 @@ function serializePasskey({ id, name, createdAt, lastUsedAt }) {
   return { id, name, createdAt, lastUsedAt };
 }
 
-async function storeChallenge({ database, clock }, options, userId) {
-  const { id } = await database.models.passkeyChallenge.create({
+async function storeChallenge(dependencies, options, userId) {
+  const challengeId = await insertChallenge(dependencies, {
     userId,
     challenge: options.challenge,
-    expiresAt: addMinutes(clock.getNow(), CHALLENGE_LIFETIME_MINUTES),
+    expiresAt: addMinutes(
+      dependencies.clock.getNow(),
+      CHALLENGE_LIFETIME_MINUTES,
+    ),
   });
-  return { challengeId: id, options };
+  return { challengeId, options };
 }
 
 /** Deletes the challenge, so that it works once, and verifies `credential` against it. */
 async function verifyCredential(
-  { database, clock, config },
+  dependencies,
   { challengeId, userId, credential },
   verify,
 ) {
-  const { passkeyChallenge } = database.models;
-  const where = {
-    id: challengeId,
-    userId,
-    expiresAt: { [Op.gt]: clock.getNow() },
-  };
-  const stored = await passkeyChallenge.findOne({ where });
-  if (!stored || (await passkeyChallenge.destroy({ where })) === 0) {
+  const { clock, config } = dependencies;
+  const challenge = await consumeChallenge(
+    dependencies,
+    { challengeId, userId },
+    clock.getNow(),
+  );
+  if (!challenge) {
     throw new ApiError('passkey_rejected');
   }
   // The library throws a plain Error for every malformed or mismatched response.
   const verification = await verify({
     response: { ...credential, clientExtensionResults: {} },
-    expectedChallenge: stored.challenge,
+    expectedChallenge: challenge,
     expectedOrigin: listExpectedOrigins(config),
     expectedRPID: getRelyingPartyId(config),
     requireUserVerification: true,
@@ -80,9 +89,7 @@ async function verifyCredential(
 /** Returns `{challengeId, options}` for creating a passkey. */
 export async function startPasskeyRegistration(dependencies, userId) {
   const user = await getUser(dependencies, userId);
-  const passkeys = await dependencies.database.models.passkey.findAll({
-    where: { userId },
-  });
+  const passkeys = await findPasskeys(dependencies, { userId });
   const options = await generateRegistrationOptions({
     rpName: 'Goldcrest',
     rpID: getRelyingPartyId(dependencies.config),
@@ -118,25 +125,21 @@ export async function finishPasskeyRegistration(
       }),
   );
   const { id, publicKey, counter, transports } = registrationInfo.credential;
-  try {
-    return serializePasskey(
-      await dependencies.database.models.passkey.create({
-        userId,
-        credentialId: id,
-        publicKey: Buffer.from(publicKey),
-        counter,
-        transports: transports ?? [],
-        name,
-        createdAt: dependencies.clock.getNow(),
-      }),
-    );
-  } catch (error) {
-    throw error instanceof UniqueConstraintError
-      ? new ApiError('passkey_rejected', {
-          message: 'This passkey has already been added.',
-        })
-      : error;
+  const passkey = await insertPasskey(dependencies, {
+    userId,
+    credentialId: id,
+    publicKey: Buffer.from(publicKey),
+    counter,
+    transports: transports ?? [],
+    name,
+    createdAt: dependencies.clock.getNow(),
+  });
+  if (!passkey) {
+    throw new ApiError('passkey_rejected', {
+      message: 'This passkey has already been added.',
+    });
   }
+  return serializePasskey(passkey);
 }
 
 /** Returns `{challengeId, options}` for signing in with a discoverable passkey. */
@@ -153,8 +156,8 @@ export async function finishPasskeyAuthentication(
   dependencies,
   { challengeId, credential, deviceToken },
 ) {
-  const passkey = await dependencies.database.models.passkey.findOne({
-    where: { credentialId: credential.id },
+  const [passkey] = await findPasskeys(dependencies, {
+    credentialId: credential.id,
   });
   if (!passkey) {
     throw new ApiError('passkey_rejected');
@@ -172,7 +175,7 @@ export async function finishPasskeyAuthentication(
         },
       }),
   );
-  await passkey.update({
+  await updatePasskey(dependencies, passkey.id, {
     counter: authenticationInfo.newCounter,
     lastUsedAt: dependencies.clock.getNow(),
   });
@@ -183,21 +186,14 @@ export async function finishPasskeyAuthentication(
 }
 
 /** Returns the user's passkeys, oldest first. */
-export async function listPasskeys({ database }, userId) {
-  const passkeys = await database.models.passkey.findAll({
-    where: { userId },
-    order: ['createdAt'],
-  });
+export async function listPasskeys(dependencies, userId) {
+  const passkeys = await findPasskeys(dependencies, { userId });
   return passkeys.map(serializePasskey);
 }
 
 /** Deletes one of the user's passkeys. Throws `not_found`. */
-export async function deletePasskey({ database }, userId, passkeyId) {
-  if (
-    (await database.models.passkey.destroy({
-      where: { id: passkeyId, userId },
-    })) === 0
-  ) {
+export async function deletePasskey(dependencies, userId, passkeyId) {
+  if (!(await deletePasskeyRow(dependencies, { userId, passkeyId }))) {
     throw new ApiError('not_found', {
       message: 'This passkey has already been removed.',
     });

@@ -1,6 +1,9 @@
 import { changeAllergies } from '../domain/allergies.js';
 import { createFieldVersions } from '../domain/fieldMerge.js';
 import { ApiError } from '../errors.js';
+import { deletePatientRow } from '../repositories/patientRepository.js';
+import { runInTransaction } from '../repositories/queries.js';
+import { insertRow } from '../repositories/recordRepository.js';
 import { validateRecord } from '../schemas/validateRecord.js';
 import { addMember, getPatientHead } from './memberships.js';
 import { lockPatient, writeAsOwner } from './patientLock.js';
@@ -14,8 +17,7 @@ export function createPatient(
   { userId, deviceToken },
   { id, allergies, ...otherFields },
 ) {
-  const { database, clock } = dependencies;
-  const now = clock.getNow();
+  const now = dependencies.clock.getNow();
   const fields = validateRecord(
     'patient',
     {
@@ -41,36 +43,29 @@ export function createPatient(
     }),
   };
 
-  return database.sequelize.transaction(async transaction => {
-    const user = await lockUser(database, userId, transaction);
-    await database.models.patient.bulkCreate([row], {
-      ignoreDuplicates: true,
-      transaction,
-    });
+  return runInTransaction(dependencies, async transactionScope => {
+    const user = await lockUser(transactionScope, userId);
+    const isNew = await insertRow(transactionScope, 'patient', row);
     return lockPatient(
-      dependencies,
-      { patientId: id, userId, transaction },
+      transactionScope,
+      { patientId: id, userId },
       async scope => {
-        if (scope?.member) {
-          return getPatientHead(scope, scope.member.role);
+        if (isNew) {
+          await addMember(scope, user, 'owner');
+          return getPatientHead(scope, 'owner');
         }
-        // A committed patient always has an owner, so only the row inserted above has no members.
-        if (scope?.members.length !== 0) {
+        if (!scope?.member) {
           throw new ApiError('id_conflict');
         }
-        await addMember(scope, user, 'owner');
-        return getPatientHead(scope, 'owner');
+        return getPatientHead(scope, scope.member.role);
       },
     );
   });
 }
 
-/** Deletes the locked patient. Foreign keys delete its records, photos and pending messages. */
-export async function destroyPatient({ models, patient, transaction }) {
-  await models.patient.destroy({ where: { id: patient.id }, transaction });
-}
-
 /** Deletes a patient on its owner's request. */
 export function deletePatient(dependencies, access) {
-  return writeAsOwner(dependencies, access, destroyPatient);
+  return writeAsOwner(dependencies, access, scope =>
+    deletePatientRow(scope, scope.patient.id),
+  );
 }

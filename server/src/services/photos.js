@@ -1,4 +1,9 @@
 import { ApiError } from '../errors.js';
+import {
+  findPhotoContent,
+  insertPhotoContent,
+} from '../repositories/photoRepository.js';
+import { findLiveRows } from '../repositories/recordRepository.js';
 import { createFieldError } from '../schemas/inputErrors.js';
 import { requireMembership, writeAsMember } from './patientLock.js';
 import { findRecords, updateRecord } from './records.js';
@@ -22,27 +27,22 @@ export function storePhoto(dependencies, access, { photoId, bytes }) {
       throw createFieldError('photo', 'This file is not a JPEG picture.');
     }
     if (!photo.isUploaded) {
-      await scope.models.photoContent.create(
-        { photoId, bytes },
-        { returning: false, transaction: scope.transaction },
-      );
+      await insertPhotoContent(scope, photoId, bytes);
       await updateRecord(scope, 'medicationPhoto', photo, { isUploaded: true });
     }
   });
 }
 
 /** Returns the JPEG bytes of a medicationPhoto. */
-export async function readPhoto({ database }, { patientId, userId }, photoId) {
-  const { medicationPhoto, photoContent } = database.models;
-  await requireMembership({ database }, { patientId, userId });
-  const photo = await medicationPhoto.findOne({
-    where: { id: photoId, patientId },
-    raw: true,
+export async function readPhoto(dependencies, access, photoId) {
+  await requireMembership(dependencies, access);
+  const [photo] = await findLiveRows(dependencies, 'medicationPhoto', {
+    id: photoId,
+    patientId: access.patientId,
   });
-  const content =
-    photo && (await photoContent.findByPk(photoId, { raw: true }));
-  if (!content) {
+  const bytes = photo && (await findPhotoContent(dependencies, photoId));
+  if (!bytes) {
     throw createMissingPhotoError();
   }
-  return content.bytes;
+  return bytes;
 }

@@ -1,21 +1,13 @@
-import { RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
+import { RateLimiterRes } from 'rate-limiter-flexible';
 import { ApiError } from '../errors.js';
+import { createRateLimiter } from '../repositories/rateLimitRepository.js';
 import { hashSecret } from './sessions.js';
 
 /** Counts one request of `subject` against `config.rateLimits[limitName]`. Throws `rate_limited`. */
-export async function consumeRateLimit(
-  { database, config },
-  limitName,
-  subject,
-) {
-  const limiter = new RateLimiterPostgres({
-    ...config.rateLimits[limitName],
+export async function consumeRateLimit(scope, limitName, subject) {
+  const limiter = createRateLimiter(scope, {
+    ...scope.config.rateLimits[limitName],
     keyPrefix: limitName,
-    storeClient: database.statementPool,
-    storeType: 'pool',
-    tableName: 'rate_limits',
-    tableCreated: true,
-    clearExpiredByTimeout: false,
   });
   try {
     await limiter.consume(hashSecret(subject));

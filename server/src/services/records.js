@@ -1,5 +1,9 @@
-import { insertUnlessPresent } from '../models/statements.js';
-import { ENTITY_TYPES } from '../schemas/entityTypes.js';
+import {
+  findLiveRows,
+  insertRow,
+  updateRow,
+} from '../repositories/recordRepository.js';
+import { RECORD_TYPES } from '../schemas/records/index.js';
 
 function toJsonValue(value) {
   return value instanceof Date ? value.toISOString() : (value ?? null);
@@ -19,7 +23,7 @@ export function serializeRecord(entityType, row) {
   record.createdAt = toJsonValue(row.createdAt);
   record.updatedAt = toJsonValue(row.updatedAt);
   record.updatedBy = row.updatedBy;
-  for (const field of ENTITY_TYPES[entityType].fieldNames) {
+  for (const field of RECORD_TYPES[entityType].fieldNames) {
     record[field] = toJsonValue(row[field]);
   }
   return record;
@@ -42,15 +46,10 @@ function createRevisionValues(scope) {
 }
 
 /** Returns the patient's rows of `entityType` that match `where`, without tombstones. */
-export function findRecords(
-  { models, patient, transaction },
-  entityType,
-  where,
-) {
-  return models[entityType].findAll({
-    where: { ...where, patientId: patient.id, deletedAt: null },
-    raw: true,
-    transaction,
+export function findRecords(scope, entityType, where) {
+  return findLiveRows(scope, entityType, {
+    ...where,
+    patientId: scope.patient.id,
   });
 }
 
@@ -62,7 +61,7 @@ export async function insertRecord(scope, entityType, values) {
     ...createRevisionValues(scope),
     ...values,
   };
-  if (!(await insertUnlessPresent(scope, scope.models[entityType], row))) {
+  if (!(await insertRow(scope, entityType, row))) {
     return null;
   }
   scope.headRevision = row.revision;
@@ -73,17 +72,14 @@ export async function insertRecord(scope, entityType, values) {
 export async function updateRecord(scope, entityType, row, values) {
   const changes = { ...createRevisionValues(scope), ...values };
   scope.headRevision = changes.revision;
-  await scope.models[entityType].update(changes, {
-    where: { id: row.id },
-    transaction: scope.transaction,
-  });
+  await updateRow(scope, entityType, row.id, changes);
   return { ...row, ...changes };
 }
 
 /** Erases the content of `row` and returns its tombstone. */
 export function deleteRecord(scope, entityType, row) {
   const nullFields = Object.fromEntries(
-    ENTITY_TYPES[entityType].fieldNames.map(field => [field, null]),
+    RECORD_TYPES[entityType].fieldNames.map(field => [field, null]),
   );
   return updateRecord(scope, entityType, row, {
     ...nullFields,

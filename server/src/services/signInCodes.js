@@ -1,9 +1,16 @@
 import { randomInt } from 'node:crypto';
-import { Op } from 'sequelize';
 import { describeError } from '../config/logger.js';
 import { addMinutes } from '../domain/time.js';
 import { createSignInCodeEmail } from '../emails/messages.js';
 import { ApiError } from '../errors.js';
+import { runInTransaction } from '../repositories/queries.js';
+import {
+  deleteSignInCodes,
+  incrementAttemptCount,
+  lockSignInCode,
+  upsertSignInCode,
+} from '../repositories/signInCodeRepository.js';
+import { findUser, insertUser } from '../repositories/userRepository.js';
 import { consumeRateLimit } from './rateLimits.js';
 import { createSession, hashSecret } from './sessions.js';
 
@@ -16,15 +23,14 @@ function hashCode(email, code) {
 
 /** E-mails a new code, which replaces any earlier one. It bypasses the outbox, which stores text. */
 export async function sendSignInCode(dependencies, email) {
-  const { database, mailer, clock, logger } = dependencies;
+  const { mailer, clock, logger } = dependencies;
   await consumeRateLimit(dependencies, 'codesPerEmail', email);
   await consumeRateLimit(dependencies, 'dailyCodesPerEmail', email);
 
   const code = String(randomInt(1000000)).padStart(6, '0');
-  await database.models.signInCode.upsert({
+  await upsertSignInCode(dependencies, {
     email,
     codeHash: hashCode(email, code),
-    attemptCount: 0,
     expiresAt: addMinutes(clock.getNow(), CODE_LIFETIME_MINUTES),
   });
   try {
@@ -48,29 +54,23 @@ export async function verifySignInCode(
   dependencies,
   { email, code, deviceToken },
 ) {
-  const { sequelize, models } = dependencies.database;
   const now = dependencies.clock.getNow();
 
   // A wrong code returns null instead of throwing, so that the attempt count commits.
-  const result = await sequelize.transaction(async transaction => {
-    const signInCode = await models.signInCode.findOne({
-      where: {
-        email,
-        expiresAt: { [Op.gt]: now },
-        attemptCount: { [Op.lt]: MAXIMUM_ATTEMPT_COUNT },
-      },
-      lock: transaction.LOCK.UPDATE,
-      transaction,
-    });
-    if (signInCode?.codeHash !== hashCode(email, code)) {
-      await signInCode?.increment('attemptCount', { transaction });
+  const result = await runInTransaction(dependencies, async scope => {
+    const signInCode = await lockSignInCode(scope, email, now);
+    if (
+      signInCode?.codeHash !== hashCode(email, code) ||
+      signInCode.attemptCount >= MAXIMUM_ATTEMPT_COUNT
+    ) {
+      await incrementAttemptCount(scope, email);
       return null;
     }
-    await signInCode.destroy({ transaction });
+    await deleteSignInCodes(scope, email);
     const user =
-      (await models.user.findOne({ where: { email }, transaction })) ??
-      (await models.user.create({ email, createdAt: now }, { transaction }));
-    return createSession(dependencies, { user, deviceToken, transaction });
+      (await findUser(scope, { email })) ??
+      (await insertUser(scope, { email, createdAt: now }));
+    return createSession(scope, { user, deviceToken });
   });
   if (!result) {
     throw new ApiError('invalid_code');

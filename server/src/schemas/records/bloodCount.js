@@ -1,0 +1,31 @@
+import { z } from '@hono/zod-openapi';
+import { LIMITS } from '../../config/limits.js';
+import { dateSchema } from '../fields.js';
+import { requireCondition } from '../inputErrors.js';
+import { defineRecordType } from './defineRecordType.js';
+
+const bloodCountValueSchema = z
+  .number()
+  .min(0)
+  .max(LIMITS.bloodCount)
+  .nullable();
+
+export const bloodCount = defineRecordType({
+  fields: {
+    drawnAt: dateSchema,
+    wbc: bloodCountValueSchema,
+    anc: bloodCountValueSchema,
+    neutrophilPct: z.number().min(0).max(100).nullable(),
+    hemoglobin: bloodCountValueSchema,
+    platelets: bloodCountValueSchema,
+    isAncCalculated: z.boolean().nullable(),
+  },
+  authorField: 'by',
+  fieldGroups: [['wbc', 'anc', 'neutrophilPct', 'isAncCalculated']],
+  validate({ wbc, anc, neutrophilPct, hemoglobin, platelets }) {
+    const hasValue = [wbc, anc, neutrophilPct, hemoglobin, platelets].some(
+      value => value !== null,
+    );
+    requireCondition(hasValue, 'wbc', 'Enter at least one count.');
+  },
+});

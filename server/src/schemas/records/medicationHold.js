@@ -1,0 +1,21 @@
+import { idSchema, instantSchema, noteSchema } from '../fields.js';
+import { requireCondition } from '../inputErrors.js';
+import { defineRecordType } from './defineRecordType.js';
+
+export const medicationHold = defineRecordType({
+  fields: {
+    medicationId: idSchema,
+    startsAt: instantSchema,
+    endsAt: instantSchema.nullable(),
+    note: noteSchema.nullable(),
+  },
+  authorField: 'by',
+  fieldGroups: [['startsAt', 'endsAt']],
+  validate({ startsAt, endsAt }) {
+    requireCondition(
+      endsAt === null || endsAt >= startsAt,
+      'endsAt',
+      'The end cannot come before the start.',
+    );
+  },
+});

@@ -1,0 +1,39 @@
+import { z } from '@hono/zod-openapi';
+import { LIMITS } from '../../config/limits.js';
+import { addDays } from '../../domain/time.js';
+import {
+  dateSchema,
+  idSchema,
+  nameSchema,
+  noteSchema,
+  shortTextSchema,
+  timeZoneSchema,
+} from '../fields.js';
+import { requireCondition } from '../inputErrors.js';
+import { defineRecordType } from './defineRecordType.js';
+
+export const patient = defineRecordType({
+  fields: {
+    name: nameSchema,
+    dateOfBirth: dateSchema,
+    diagnosis: shortTextSchema.nullable(),
+    allergies: z.array(nameSchema).max(LIMITS.allergyCount),
+    timeZone: timeZoneSchema,
+    feverInstructions: noteSchema.nullable(),
+    feverThresholdC: z
+      .number()
+      .min(LIMITS.minimumFeverThresholdC)
+      .max(LIMITS.maximumFeverThresholdC),
+  },
+  serverFields: { ownerId: idSchema },
+  defaults: { feverThresholdC: LIMITS.maximumFeverThresholdC },
+  validate({ dateOfBirth }, now) {
+    // The family's date can be one day ahead of UTC.
+    const latestDate = addDays(now, 1).slice(0, 10);
+    requireCondition(
+      dateOfBirth <= latestDate,
+      'dateOfBirth',
+      'This cannot be in the future.',
+    );
+  },
+});

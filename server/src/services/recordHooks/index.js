@@ -1,0 +1,26 @@
+import { appointmentHooks } from './appointment.js';
+import { doseLogHooks } from './doseLog.js';
+import { medicationHooks } from './medication.js';
+import { medicationHoldHooks } from './medicationHold.js';
+import { medicationPhotoHooks } from './medicationPhoto.js';
+import { patientHooks } from './patient.js';
+import { sideEffectHooks } from './sideEffect.js';
+
+/**
+ * The optional behavior of a record type during a mutation. Both hooks run in the mutation's
+ * transaction, under the patient's lock. `previous` is null for a create.
+ *
+ * - `prepareWrite(scope, {entityId, previous, fields})` runs before a create or update. It may
+ *   refuse the write and returns server fields to store. It writes no record.
+ * - `finishWrite(scope, {entityType, operation, previous, record})` runs after a write that changed
+ *   what a user entered. It may write other records and send notifications.
+ */
+export const RECORD_HOOKS = {
+  appointment: appointmentHooks,
+  doseLog: doseLogHooks,
+  medication: medicationHooks,
+  medicationHold: medicationHoldHooks,
+  medicationPhoto: medicationPhotoHooks,
+  patient: patientHooks,
+  sideEffect: sideEffectHooks,
+};
