@@ -12,6 +12,7 @@ export function NextDoseBanner({ medication }) {
   const dose = findNextDose({
     medication,
     medicationHolds: useRecords('medicationHold'),
+    hospitalStays: useRecords('hospitalStay'),
     doseLogs: useRecordsInRange('doseLog', formatters.today, null),
     timeZone: formatters.timeZone,
     now: useNow(),

@@ -27,12 +27,14 @@ export function useDoseHistory(medication, status) {
     : today;
   const fromDate = getWeekStart(addDays(lastDate, -pageCount * PAGE_DAY_COUNT));
   const medicationHolds = useRecords('medicationHold');
+  const hospitalStays = useRecords('hospitalStay');
   const doseLogs = useRecordsInRange('doseLog', fromDate, today);
 
   const weeks = useMemo(() => {
     const doses = generateDoses({
       medications: [medication],
       medicationHolds,
+      hospitalStays,
       doseLogs: doseLogs.filter(log => log.medicationId === medication.id),
       timeZone,
       fromDate,
@@ -44,7 +46,16 @@ export function useDoseHistory(medication, status) {
     return Object.entries(
       groupBy(doses, dose => getWeekStart(dose.scheduledDate)),
     ).map(([startDate, weekDoses]) => ({ startDate, doses: weekDoses }));
-  }, [medication, medicationHolds, doseLogs, timeZone, fromDate, today, now]);
+  }, [
+    medication,
+    medicationHolds,
+    hospitalStays,
+    doseLogs,
+    timeZone,
+    fromDate,
+    today,
+    now,
+  ]);
 
   const hasEarlierWeeks = medication.schedules.some(
     schedule => schedule.startDate < fromDate,

@@ -22,6 +22,7 @@ export function useTimeZoneConfirmation() {
     const preview = previewTimeZoneChange({
       medications: listRecords('medication'),
       medicationHolds: listRecords('medicationHold'),
+      hospitalStays: listRecords('hospitalStay'),
       doseLogs: listRecords('doseLog'),
       timeZone,
       nextTimeZone,

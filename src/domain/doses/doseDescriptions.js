@@ -16,6 +16,7 @@ export const DOSE_STATUSES = {
   due: { label: 'Due', icon: 'clock-outline', tone: 'neutral' },
   late: { label: 'Late', icon: 'clock-alert-outline', tone: 'warning' },
   held: { label: 'On hold', icon: 'pause', tone: 'info' },
+  inHospital: { label: 'In hospital', icon: 'hospital-building', tone: 'info' },
   untracked: { label: 'Not tracked', icon: 'minus', tone: 'neutral' },
   given: { label: 'Given', icon: 'check-bold', tone: 'primary' },
   skipped: { label: 'Skipped', icon: 'debug-step-over', tone: 'neutral' },

@@ -1,6 +1,7 @@
 import groupBy from 'lodash/groupBy';
 import keyBy from 'lodash/keyBy';
 import sortBy from 'lodash/sortBy';
+import { isInHospitalAt } from '../team/hospitalStays';
 import {
   countDaysBetween,
   countMinutesBetween,
@@ -30,7 +31,7 @@ export const LATE_AFTER_MINUTES = 60;
  * @property {string} scheduledAt For an as-needed dose, when it was given.
  * @property {number} doseAmount
  * @property {string} doseUnit
- * @property {'due'|'late'|'held'|'untracked'|'given'|'skipped'} status
+ * @property {'due'|'late'|'held'|'inHospital'|'untracked'|'given'|'skipped'} status
  * @property {object[]} doseLogs In time order.
  * @property {boolean} isUnscheduled True for an as-needed log and for one that no schedule yields.
  */
@@ -131,13 +132,20 @@ function listOccurrences(medication, { fromDate, toDate, timeZone }) {
   );
 }
 
-function getUnloggedStatus(occurrence, medication, { medicationHolds, now }) {
+function getUnloggedStatus(
+  occurrence,
+  medication,
+  { medicationHolds, hospitalStays, now },
+) {
   const { medicationId, scheduledAt } = occurrence;
   if (medication.trackedFrom && scheduledAt < medication.trackedFrom) {
     return 'untracked';
   }
   if (findHoldAt(medicationHolds, medicationId, scheduledAt)) {
     return 'held';
+  }
+  if (isInHospitalAt(hospitalStays, scheduledAt)) {
+    return 'inHospital';
   }
   const isLate = countMinutesBetween(scheduledAt, now) > LATE_AFTER_MINUTES;
   return isLate ? 'late' : 'due';
@@ -163,13 +171,14 @@ function createLoggedDose({ key, doseLogs, isUnscheduled, timeZone }) {
 }
 
 /**
- * Derives from schedules, holds and logs the doses from `fromDate` to `toDate`, inclusive, in the
+ * Derives from schedules, holds, stays and logs the doses from `fromDate` to `toDate`, inclusive, in the
  * patient's `timeZone`. Every log of those days is in exactly one dose.
  * @returns {Dose[]} In time order.
  */
 export function generateDoses({
   medications,
   medicationHolds,
+  hospitalStays = [],
   doseLogs,
   timeZone,
   fromDate,
@@ -208,7 +217,7 @@ export function generateDoses({
       status: getUnloggedStatus(
         occurrence,
         medicationsById[occurrence.medicationId],
-        { medicationHolds, now },
+        { medicationHolds, hospitalStays, now },
       ),
       doseLogs: [],
       isUnscheduled: false,

@@ -1,5 +1,6 @@
 import { listAsNeededSchedules } from '../medications/schedules';
 import { countMinutesBetween } from '../time/dates';
+import { isAwaitingLog } from './doses';
 
 /** @typedef {import('../../api/schema').components['schemas']} Schemas */
 
@@ -21,10 +22,12 @@ export function listHomeDoses(doses, { today, now }) {
   );
 }
 
-/** Returns `{givenCount, totalCount}` over today's doses that are not on hold. */
+/** Returns `{givenCount, totalCount}` over today's doses that are logged or await a log. */
 export function getDoseProgress(doses, today) {
   const countedDoses = doses.filter(
-    dose => dose.scheduledDate === today && dose.status !== 'held',
+    dose =>
+      dose.scheduledDate === today &&
+      (dose.doseLogs.length > 0 || isAwaitingLog(dose)),
   );
   return {
     givenCount: countedDoses.filter(dose => dose.status === 'given').length,

@@ -58,6 +58,7 @@ export function selectCarePlanInputs(state, now) {
       patient,
       selectRecords(state, patient.id, 'medication'),
       selectRecords(state, patient.id, 'medicationHold'),
+      selectRecords(state, patient.id, 'hospitalStay'),
       selectRecordsInRange(state, patient.id, 'doseLog', fromDate),
       selectRecordsInRange(state, patient.id, 'appointment', fromDate),
       // The history loads a month at a time, and counts as one change when it is complete.

@@ -28,6 +28,7 @@ export function createDosesSelector() {
     [
       (state, patientId) => selectRecords(state, patientId, 'medication'),
       (state, patientId) => selectRecords(state, patientId, 'medicationHold'),
+      (state, patientId) => selectRecords(state, patientId, 'hospitalStay'),
       (state, patientId, fromDate, toDate) =>
         selectRecordsInRange(state, patientId, 'doseLog', fromDate, toDate),
       selectTimeZone,
@@ -38,6 +39,7 @@ export function createDosesSelector() {
     (
       medications,
       medicationHolds,
+      hospitalStays,
       doseLogs,
       timeZone,
       fromDate,
@@ -48,6 +50,7 @@ export function createDosesSelector() {
         ? generateDoses({
             medications,
             medicationHolds,
+            hospitalStays,
             doseLogs,
             timeZone,
             fromDate,
