@@ -9,3 +9,8 @@ jest.mock(
 const consoleWarn = jest.spyOn(console, 'warn').mockImplementation(() => {});
 Reflect.get(require('react-native'), 'InteractionManager');
 consoleWarn.mockRestore();
+
+// The app's own iOS module, ios/Goldcrest/StatusBarStyle.m.
+require('react-native').NativeModules.StatusBarStyle = {
+  setLightContent: jest.fn(),
+};

@@ -66,15 +66,15 @@ export function App({ store, services, adapters }) {
   return (
     <GestureHandlerRootView style={styles.root}>
       <SafeAreaProvider>
-        <ThemeProvider>
-          <Provider store={store}>
-            <DependencyContext value={dependencies}>
+        <DependencyContext value={dependencies}>
+          <ThemeProvider>
+            <Provider store={store}>
               <ErrorBoundary FallbackComponent={CrashScreen}>
                 <AppContent lifecycle={services.lifecycle} />
               </ErrorBoundary>
-            </DependencyContext>
-          </Provider>
-        </ThemeProvider>
+            </Provider>
+          </ThemeProvider>
+        </DependencyContext>
       </SafeAreaProvider>
     </GestureHandlerRootView>
   );

@@ -13,6 +13,7 @@ import { createFakePhotoPicker } from './photoPicker';
 import { createFakePushGateway } from './pushGateway';
 import { createFakeSecureStorage } from './secureStorage';
 import { createFakeShareSheet } from './shareSheet';
+import { createFakeStatusBar } from './statusBar';
 import { createFakeSystemLinks } from './systemLinks';
 
 /**
@@ -42,6 +43,7 @@ export function createFakeServiceAdapters({
     pushGateway: createFakePushGateway({ keyValueStorage }),
     secureStorage: createFakeSecureStorage(),
     shareSheet: createFakeShareSheet(),
+    statusBar: createFakeStatusBar(),
     systemLinks: createFakeSystemLinks(),
     ...overrides,
   };

@@ -1,19 +1,30 @@
 // Builds both release bundles into output/bundles and checks everything that needs no phone SDK.
 import { execFileSync } from 'node:child_process';
-import { mkdirSync, readFileSync, rmSync, statSync } from 'node:fs';
+import {
+  mkdirSync,
+  readdirSync,
+  readFileSync,
+  rmSync,
+  statSync,
+} from 'node:fs';
 import path from 'node:path';
+import { assertEmpty } from './bundleChecks/assertEmpty.js';
 import {
   checkAndroidPermissions,
   checkAutolinking,
 } from './bundleChecks/nativeLibraries.js';
+import {
+  checkNativeSources,
+  checkXcodeSources,
+} from './bundleChecks/nativeProjects.js';
 import { checkReleaseContents } from './bundleChecks/releaseContents.js';
 
 const PROJECT_DIRECTORY = path.resolve(import.meta.dirname, '../..');
 const OUTPUT_DIRECTORY = 'output/bundles';
 const PLATFORMS = ['ios', 'android'];
-const REACT_NATIVE_CLI = 'node_modules/react-native/cli.js';
-const CODEGEN_SCRIPT =
-  'node_modules/react-native/scripts/generate-codegen-artifacts.js';
+const REACT_NATIVE_DIRECTORY = 'node_modules/react-native';
+const REACT_NATIVE_CLI = `${REACT_NATIVE_DIRECTORY}/cli.js`;
+const CODEGEN_SCRIPT = `${REACT_NATIVE_DIRECTORY}/scripts/generate-codegen-artifacts.js`;
 const HERMESC_PATHS = {
   'darwin-arm64': 'osx-bin/hermesc',
   'darwin-x64': 'osx-bin/hermesc',
@@ -47,13 +58,32 @@ function checkNativeLibraries() {
 
   checkAndroidPermissions(libraries);
   console.log('permissions: the app keeps or removes each library permission');
+}
 
+function checkNativeProjects() {
+  checkNativeSources();
+  checkXcodeSources();
+  console.log('native projects: no known launch, build or permission fault');
+}
+
+function checkCodegen() {
+  const startTime = Date.now();
   runProgram(process.execPath, [
     CODEGEN_SCRIPT,
     '--path=.',
     '--targetPlatform=all',
     `--outputPath=${path.resolve(OUTPUT_DIRECTORY, 'codegen')}`,
+    // React Native's own specifications are otherwise generated into its package.
+    '--forceOutputPath',
   ]);
+  assertEmpty(
+    readdirSync(REACT_NATIVE_DIRECTORY, { recursive: true }).filter(
+      filePath =>
+        statSync(path.join(REACT_NATIVE_DIRECTORY, filePath)).mtimeMs >=
+        startTime,
+    ),
+    `Files that codegen wrote into ${REACT_NATIVE_DIRECTORY}`,
+  );
   console.log('codegen: all native specifications parse');
 }
 
@@ -104,7 +134,9 @@ function buildBundle(platform) {
 try {
   process.chdir(PROJECT_DIRECTORY);
   rmSync(OUTPUT_DIRECTORY, { recursive: true, force: true });
+  checkNativeProjects();
   checkNativeLibraries();
+  checkCodegen();
   PLATFORMS.forEach(buildBundle);
 } catch (error) {
   console.error([error.stdout, error.message].filter(Boolean).join('\n'));

@@ -16,6 +16,7 @@ import { createPhotoPicker } from './photoPicker';
 import { createPushGateway } from './pushGateway';
 import { createSecureStorage } from './secureStorage';
 import { createShareSheet } from './shareSheet';
+import { createStatusBar } from './statusBar';
 import { createSystemLinks } from './systemLinks';
 
 /** Builds the phone's adapters. Call it once: several of them register process-wide handlers. */
@@ -44,6 +45,7 @@ export function createNativeAdapters() {
       getInstallationId: pushGateway.register,
     }),
     shareSheet: createShareSheet(),
+    statusBar: createStatusBar(),
     systemLinks: createSystemLinks(),
   };
 }

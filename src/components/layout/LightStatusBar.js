@@ -1,7 +1,8 @@
 import { useIsFocused } from '@react-navigation/native';
-import { StatusBar } from 'react-native';
+import { useLightStatusBar } from '../../hooks/useLightStatusBar';
 
 /** Light status bar content while this screen is focused, for a screen that is dark at its top. */
 export function LightStatusBar() {
-  return useIsFocused() ? <StatusBar barStyle="light-content" /> : null;
+  useLightStatusBar(useIsFocused());
+  return null;
 }

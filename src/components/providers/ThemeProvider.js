@@ -1,4 +1,4 @@
-import { StatusBar, useColorScheme } from 'react-native';
+import { useColorScheme } from 'react-native';
 import {
   MD3DarkTheme,
   MD3LightTheme,
@@ -7,6 +7,7 @@ import {
 } from 'react-native-paper';
 import { DARK_COLORS, LIGHT_COLORS } from '../../config/colors';
 import { FONTS } from '../../config/theme';
+import { useLightStatusBar } from '../../hooks/useLightStatusBar';
 
 const fonts = configureFonts({ config: { fontFamily: FONTS.regular } });
 const LIGHT_THEME = {
@@ -23,9 +24,9 @@ const DARK_THEME = {
 /** Applies the light or dark theme, as the phone is set. */
 export function ThemeProvider({ children }) {
   const isDark = useColorScheme() === 'dark';
+  useLightStatusBar(isDark);
   return (
     <PaperProvider theme={isDark ? DARK_THEME : LIGHT_THEME}>
-      <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
       {children}
     </PaperProvider>
   );

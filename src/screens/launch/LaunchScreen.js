@@ -1,10 +1,12 @@
-import { StatusBar, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Logo } from '../../components/common/Logo';
 import { useAppTheme } from '../../hooks/useAppTheme';
+import { useLightStatusBar } from '../../hooks/useLightStatusBar';
 
 /** Continues the native launch screen while storage loads. */
 export function LaunchScreen() {
   const { colors } = useAppTheme();
+  useLightStatusBar(true);
   return (
     <View
       accessible
@@ -12,7 +14,6 @@ export function LaunchScreen() {
       aria-label="Opening Goldcrest"
       style={[styles.screen, { backgroundColor: colors.header }]}
     >
-      <StatusBar barStyle="light-content" />
       <Logo size={144} />
     </View>
   );

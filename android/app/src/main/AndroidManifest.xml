@@ -1,23 +1,28 @@
 <manifest xmlns:android="http://schemas.android.com/apk/res/android"
     xmlns:tools="http://schemas.android.com/tools">
 
+    <!--
+      The manifest merger copies a library's maxSdkVersion to the app's permission. background-fetch's
+      Maven dependency would so end SCHEDULE_EXACT_ALARM at Android 13, hence tools:remove on each.
+    -->
+
     <!-- Sync with the server; look up medication names. -->
-    <uses-permission android:name="android.permission.INTERNET" />
+    <uses-permission android:name="android.permission.INTERNET" tools:remove="android:maxSdkVersion" />
     <!-- Send queued entries when the connection returns. -->
-    <uses-permission android:name="android.permission.ACCESS_NETWORK_STATE" />
+    <uses-permission android:name="android.permission.ACCESS_NETWORK_STATE" tools:remove="android:maxSdkVersion" />
     <!-- Calendar sync: list calendars, then add, update and remove the app's own events. -->
-    <uses-permission android:name="android.permission.READ_CALENDAR" />
-    <uses-permission android:name="android.permission.WRITE_CALENDAR" />
+    <uses-permission android:name="android.permission.READ_CALENDAR" tools:remove="android:maxSdkVersion" />
+    <uses-permission android:name="android.permission.WRITE_CALENDAR" tools:remove="android:maxSdkVersion" />
     <!-- Dose reminders, fever alerts and caregiver updates. -->
-    <uses-permission android:name="android.permission.POST_NOTIFICATIONS" />
+    <uses-permission android:name="android.permission.POST_NOTIFICATIONS" tools:remove="android:maxSdkVersion" />
     <!-- Show a dose reminder at its exact time. -->
-    <uses-permission android:name="android.permission.SCHEDULE_EXACT_ALARM" />
+    <uses-permission android:name="android.permission.SCHEDULE_EXACT_ALARM" tools:remove="android:maxSdkVersion" />
     <!-- Restore reminders and background sync after a restart. -->
-    <uses-permission android:name="android.permission.RECEIVE_BOOT_COMPLETED" />
+    <uses-permission android:name="android.permission.RECEIVE_BOOT_COMPLETED" tools:remove="android:maxSdkVersion" />
     <!-- Finish a background sync or a reminder before the processor sleeps. -->
-    <uses-permission android:name="android.permission.WAKE_LOCK" />
+    <uses-permission android:name="android.permission.WAKE_LOCK" tools:remove="android:maxSdkVersion" />
     <!-- Haptic feedback and notification vibration. -->
-    <uses-permission android:name="android.permission.VIBRATE" />
+    <uses-permission android:name="android.permission.VIBRATE" tools:remove="android:maxSdkVersion" />
 
     <!--
       Libraries declare these for features that the app does not use. Photos need no permission:
