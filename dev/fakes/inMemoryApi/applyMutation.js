@@ -4,7 +4,7 @@ import {
   mergeFields,
 } from '../../../server/src/domain/fieldMerge.js';
 import { ApiError } from '../../../server/src/errors.js';
-import { ENTITY_TYPES } from '../../../server/src/schemas/entityTypes.js';
+import { RECORD_TYPES } from '../../../server/src/schemas/records/index.js';
 import { WRITE_HOOKS } from './writeHooks';
 
 function requireLiveRecord(record) {
@@ -52,7 +52,7 @@ function applyUpdate(scope, mutation, previous) {
   requireLiveRecord(previous);
   const { entityType, baseRevision, version } = mutation;
   const { addAllergies, removeAllergies, ...sentFields } = mutation.fields;
-  const { fieldGroups, derivedFields } = ENTITY_TYPES[entityType];
+  const { fieldGroups, derivedFields } = RECORD_TYPES[entityType];
   const hooks = WRITE_HOOKS[entityType];
   const { appliedFields, fieldVersions, conflicts, overwrites } = mergeFields({
     record: previous,

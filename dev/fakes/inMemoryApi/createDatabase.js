@@ -1,6 +1,6 @@
 import { v4 as createUuid } from 'uuid';
 import { createFieldVersions } from '../../../server/src/domain/fieldMerge.js';
-import { ENTITY_TYPES } from '../../../server/src/schemas/entityTypes.js';
+import { RECORD_TYPES } from '../../../server/src/schemas/records/index.js';
 import { assertDocumentedRecord } from './documentedResponses';
 
 const COMMON_FIELD_NAMES = [
@@ -13,7 +13,7 @@ const COMMON_FIELD_NAMES = [
 
 /** Returns `values` with exactly the fields that the server returns for `entityType`. */
 function serializeRecord(entityType, values) {
-  const { fieldNames, defaults } = ENTITY_TYPES[entityType];
+  const { fieldNames, defaults } = RECORD_TYPES[entityType];
   return Object.fromEntries(
     [...COMMON_FIELD_NAMES, ...fieldNames].map(name => [
       name,
@@ -78,15 +78,12 @@ export function createDatabase(clock) {
     userId = findRecord(patientId, patientId).ownerId,
     version = { revision: 0, userId, updatedAt: clock.getNow() },
   }) {
-    const { updatedAt } = version;
     const record = serializeRecord(entityType, {
       id: createUuid(),
       createdAt: clock.getNow(),
-      updatedAt,
+      updatedAt: version.updatedAt,
       updatedBy: userId,
-      by: userId,
-      loggedBy: userId,
-      loggedAt: updatedAt,
+      ...RECORD_TYPES[entityType].getAuthorValues(version),
       ...fields,
       patientId,
     });
