@@ -247,7 +247,7 @@ describe('an edit', () => {
     expect(getOutcome(response)).toBe('edit_conflict');
   });
 
-  test('that lost gives the same edit_conflict when it is repeated', async () => {
+  test('that lost gives the same response when it is repeated', async () => {
     await sendScore(owner, mood, 1);
     const mutation = buildUpdate(
       'moodEntry',
@@ -258,11 +258,18 @@ describe('an edit', () => {
 
     const { body } = await caregiver.send(patientId, mutation);
 
+    expect((await caregiver.send(patientId, mutation)).body).toEqual(body);
+  });
+
+  test('that lost gives "Updated by another caregiver."', async () => {
+    await sendScore(owner, mood, 1);
+
+    const { body } = await sendScore(caregiver, mood, 2, createPastTime(10));
+
     expect(body.error).toEqual({
       code: 'edit_conflict',
       message: 'Updated by another caregiver.',
     });
-    expect((await caregiver.send(patientId, mutation)).body).toEqual(body);
   });
 
   test('that is overwritten is reported only to the device that made it', async () => {

@@ -36,17 +36,21 @@ describe.each(
     client = createApiClient(server.url, { token: fixture.token });
   });
 
-  test('serves the same poll, records and photo to an existing token', async () => {
+  test('serves the same poll to an existing token', async () => {
     expect(await client.poll()).toMatchObject(fixture.pollResult);
+  });
+
+  test('serves the same records', async () => {
     expect(await client.pull(patientId)).toMatchObject(fixture.feed);
-    expect(
-      (
-        await client.request(
-          'GET',
-          `/patients/${patientId}/photos/${fixture.photoId}`,
-        )
-      ).body,
-    ).toEqual(JPEG_BYTES);
+  });
+
+  test('serves the same photo', async () => {
+    const { body } = await client.request(
+      'GET',
+      `/patients/${patientId}/photos/${fixture.photoId}`,
+    );
+
+    expect(body).toEqual(JPEG_BYTES);
   });
 
   test('recognizes a mutation that it had applied', async () => {

@@ -1,4 +1,4 @@
-import { beforeEach, expect, test, vi } from 'vitest';
+import { beforeEach, describe, expect, test, vi } from 'vitest';
 import { createEmailOutbox } from '../src/services/emailOutbox.js';
 import { createEmailAddress } from './support/scenarios.js';
 import { setUpTestServer } from './support/testServer.js';
@@ -96,18 +96,26 @@ test('a recipient that the mail server rejects is retried after an hour', async 
   expect(await getRetrySeconds()).toBeGreaterThan(3500);
 });
 
-test('an e-mail in progress is hidden from other processes until its lease ends', async () => {
-  mailer.send.mockReturnValueOnce(new Promise(() => {}));
-  await server.database.sequelize.transaction(transaction =>
-    enqueue(transaction),
-  );
-  await expect.poll(() => mailer.send.mock.calls).toHaveLength(1);
-  outbox = createEmailOutbox({ ...server.dependencies, mailer });
+describe('an e-mail that another process is sending', () => {
+  beforeEach(async () => {
+    mailer.send.mockReturnValueOnce(new Promise(() => {}));
+    await server.database.sequelize.transaction(transaction =>
+      enqueue(transaction),
+    );
+    await vi.waitUntil(() => mailer.send.mock.calls.length > 0, 20000);
+    outbox = createEmailOutbox({ ...server.dependencies, mailer });
+  });
 
-  await outbox.deliverDueEmails();
-  expect(mailer.send).toHaveBeenCalledTimes(1);
-  await retryNow();
+  test('is not sent during its lease', async () => {
+    await outbox.deliverDueEmails();
 
-  const [[firstAttempt], [secondAttempt]] = mailer.send.mock.calls;
-  expect(secondAttempt.id).toBe(firstAttempt.id);
+    expect(mailer.send).toHaveBeenCalledTimes(1);
+  });
+
+  test('is sent with the same id after its lease', async () => {
+    await retryNow();
+
+    const [[firstAttempt], [secondAttempt]] = mailer.send.mock.calls;
+    expect(secondAttempt.id).toBe(firstAttempt.id);
+  });
 });

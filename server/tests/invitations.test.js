@@ -209,12 +209,17 @@ describe('an expired invitation', () => {
     expect((await invitee.poll()).invitations).toEqual([]);
   });
 
-  test('can be accepted after a resend, which sends a second e-mail', async () => {
+  test('can be accepted after a resend', async () => {
+    await resend();
+
+    expect(getOutcome(await accept())).toBe(200);
+  });
+
+  test('is e-mailed again by a resend', async () => {
     await resend();
 
     await expect
       .poll(() => server.listEmails(invitee.user.email))
       .toHaveLength(2);
-    expect(getOutcome(await accept())).toBe(200);
   });
 });

@@ -6,16 +6,16 @@ import { createRouteSample, ROUTE_NAMES } from './support/routeSamples.js';
 import { createEmailAddress } from './support/scenarios.js';
 import { setUpTestServer } from './support/testServer.js';
 
-const entries = [];
+const logLines = [];
 const stream = new PassThrough().on('data', line =>
-  entries.push(JSON.parse(line)),
+  logLines.push(JSON.parse(line)),
 );
 const server = setUpTestServer({
   logger: createLogger({ level: 'http', stream }),
 });
 
 beforeEach(() => {
-  entries.length = 0;
+  logLines.length = 0;
 });
 
 test('each request is logged with only its id, route pattern, status, duration and time', async () => {
@@ -28,10 +28,10 @@ test('each request is logged with only its id, route pattern, status, duration a
     await sample.send();
   }
 
-  expect(new Set(entries.map(entry => entry.message))).toEqual(
+  expect(new Set(logLines.map(logLine => logLine.message))).toEqual(
     new Set(ROUTE_NAMES.map(routeName => routeName.replace(/{(\w+)}/g, ':$1'))),
   );
-  expect(new Set(entries.flatMap(Object.keys))).toEqual(
+  expect(new Set(logLines.flatMap(Object.keys))).toEqual(
     new Set([
       'level',
       'message',
@@ -46,7 +46,7 @@ test('each request is logged with only its id, route pattern, status, duration a
 test('the path of an unknown route is not logged', async () => {
   await server.anonymous.request('GET', '/dana@example.com');
 
-  expect(entries).toMatchObject([{ message: 'GET /*', status: 404 }]);
+  expect(logLines).toMatchObject([{ message: 'GET /*', status: 404 }]);
 });
 
 test('a database error is logged with its code and without the row’s values', async () => {
@@ -61,10 +61,10 @@ test('a database error is logged with its code and without the row’s values', 
   );
 
   expect(status).toBe(500);
-  expect(entries).toContainEqual(
+  expect(logLines).toContainEqual(
     expect.objectContaining({ level: 'error', errorCode: '22P02' }),
   );
-  expect(JSON.stringify([entries, body])).not.toContain('Secret');
+  expect(JSON.stringify([logLines, body])).not.toContain('Secret');
 });
 
 test('a 500 response carries the request id of its log lines', async () => {
@@ -77,7 +77,7 @@ test('a 500 response carries the request id of its log lines', async () => {
   const { body } = await owner.request('GET', '/me');
 
   expect(
-    entries.filter(entry => entry.requestId === body.error.requestId),
+    logLines.filter(logLine => logLine.requestId === body.error.requestId),
   ).toMatchObject([{ level: 'error' }, { message: 'GET /me', status: 500 }]);
 });
 
@@ -91,8 +91,8 @@ test('an SMTP rejection is logged with its status and without the address', asyn
 
   await server.anonymous.request('POST', '/auth/code', { email });
 
-  expect(entries).toContainEqual(
+  expect(logLines).toContainEqual(
     expect.objectContaining({ level: 'error', smtpStatus: 550 }),
   );
-  expect(JSON.stringify(entries)).not.toContain(email);
+  expect(JSON.stringify(logLines)).not.toContain(email);
 });

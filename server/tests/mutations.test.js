@@ -37,7 +37,7 @@ describe.each(CREATABLE_TYPES)('%s', entityType => {
     ]);
   });
 
-  test('becomes a tombstone whose row holds no content', async () => {
+  test('syncs as a tombstone after a delete', async () => {
     const record = await owner.createRecord(patientId, entityType);
 
     await caregiver.send(patientId, buildDelete(entityType, record));
@@ -50,6 +50,13 @@ describe.each(CREATABLE_TYPES)('%s', entityType => {
         deletedAt: expect.any(String),
       },
     ]);
+  });
+
+  test('has no content in its row after a delete', async () => {
+    const record = await owner.createRecord(patientId, entityType);
+
+    await caregiver.send(patientId, buildDelete(entityType, record));
+
     const row = await server.database.models[entityType].findByPk(record.id, {
       raw: true,
     });
@@ -300,7 +307,7 @@ describe('mutation time', () => {
     );
   }
 
-  test('of an offline entry stays its original time', async () => {
+  test('of an offline write stays its original time', async () => {
     const now = server.clock.getNow();
 
     expect(

@@ -40,9 +40,11 @@ test('another member downloads a photo of the maximum size unchanged', async () 
   expect(headers.get('Content-Type')).toBe('image/jpeg');
 });
 
-test('repeated uploads set isUploaded with one new revision', async () => {
+test('a new photo is not uploaded', () => {
   expect(photo.isUploaded).toBe(false);
+});
 
+test('repeated uploads set isUploaded with one new revision', async () => {
   await Promise.all([upload(), upload()]);
 
   expect(

@@ -20,62 +20,91 @@ async function countAfterPurge(minuteCount, modelName, where) {
 
 const MINUTES_PER_DAY = 24 * 60;
 
-test('a sign-in code is purged once it has expired', async () => {
-  const email = createEmailAddress();
-  await server.requestCode(email);
+test.each([
+  [9, 1],
+  [10, 0],
+])(
+  'a purge after %i minutes leaves %i sign-in codes',
+  async (minuteCount, expected) => {
+    const email = createEmailAddress();
+    await server.requestCode(email);
 
-  expect(await countAfterPurge(9, 'signInCode', { email })).toBe(1);
-  expect(await countAfterPurge(1, 'signInCode', { email })).toBe(0);
+    expect(await countAfterPurge(minuteCount, 'signInCode', { email })).toBe(
+      expected,
+    );
+  },
+);
+
+test.each([
+  [4, 1],
+  [5, 0],
+])(
+  'a purge after %i minutes leaves %i passkey challenges',
+  async (minuteCount, expected) => {
+    const { body } = await server.anonymous.request(
+      'POST',
+      '/auth/passkey/authentication-options',
+    );
+
+    expect(
+      await countAfterPurge(minuteCount, 'passkeyChallenge', {
+        id: body.challengeId,
+      }),
+    ).toBe(expected);
+  },
+);
+
+test.each([
+  [89, 1],
+  [90, 0],
+])('a purge after %i days leaves %i sessions', async (dayCount, expected) => {
+  const where = { userId: owner.user.id };
+
+  expect(
+    await countAfterPurge(dayCount * MINUTES_PER_DAY, 'session', where),
+  ).toBe(expected);
 });
 
-test('a passkey challenge is purged once it has expired', async () => {
-  const { body } = await server.anonymous.request(
-    'POST',
-    '/auth/passkey/authentication-options',
-  );
-
-  expect(
-    await countAfterPurge(4, 'passkeyChallenge', { id: body.challengeId }),
-  ).toBe(1);
-  expect(
-    await countAfterPurge(1, 'passkeyChallenge', { id: body.challengeId }),
-  ).toBe(0);
-});
-
-test('a session is purged once it has expired', async () => {
-  expect(
-    await countAfterPurge(89 * MINUTES_PER_DAY, 'session', {
-      userId: owner.user.id,
-    }),
-  ).toBe(1);
-  expect(
-    await countAfterPurge(MINUTES_PER_DAY, 'session', {
-      userId: owner.user.id,
-    }),
-  ).toBe(0);
-});
-
-test('a notification is purged once it is acknowledged', async () => {
+test('an acknowledged notification is purged', async () => {
   await owner.createRecord(patientId, 'doseLog');
-  expect(await countAfterPurge(0, 'notification', { patientId })).toBe(1);
-
   const [{ id }] = (await caregiver.poll()).notifications;
   await caregiver.request('POST', '/notifications/acknowledge', { ids: [id] });
 
   expect(await countAfterPurge(0, 'notification', { patientId })).toBe(0);
 });
 
-test('an undelivered caregiver update is purged after 2 days, and an alert after 30', async () => {
-  await owner.createRecord(patientId, 'doseLog');
-  await owner.createRecord(patientId, 'sideEffect', { temperatureC: 38.4 });
+test.each([
+  [1, 1],
+  [3, 0],
+])(
+  'a purge after %i days leaves %i undelivered caregiver updates',
+  async (dayCount, expected) => {
+    await owner.createRecord(patientId, 'doseLog');
 
-  expect(
-    await countAfterPurge(3 * MINUTES_PER_DAY, 'notification', { patientId }),
-  ).toBe(1);
-  expect(
-    await countAfterPurge(28 * MINUTES_PER_DAY, 'notification', { patientId }),
-  ).toBe(0);
-});
+    expect(
+      await countAfterPurge(dayCount * MINUTES_PER_DAY, 'notification', {
+        patientId,
+      }),
+    ).toBe(expected);
+  },
+);
+
+test.each([
+  [29, 1],
+  [31, 0],
+])(
+  'a purge after %i days leaves %i undelivered alerts',
+  async (dayCount, expected) => {
+    await owner.createRecord(patientId, 'sideEffect', { temperatureC: 38.4 });
+
+    expect(
+      await countAfterPurge(dayCount * MINUTES_PER_DAY, 'notification', {
+        patientId,
+        type: 'fever',
+      }),
+    ).toBe(expected);
+  },
+);
 
 test('an elapsed rate limit is purged', async () => {
   server.advanceDays(2);

@@ -1,6 +1,6 @@
 import { compileSchedule, toDayIndex } from '../../src/domain/schedules.js';
 import { addMinutes } from '../../src/domain/time.js';
-import { createEntry, listRange } from './timeline.js';
+import { createRecord, listRange } from './timeline.js';
 
 export const HISTORY_DAY_COUNT = 90;
 
@@ -9,7 +9,7 @@ const MINUTES_AFTER_SCHEDULE = [4, 2, 11, 6, 0, 17, 8];
 /** Returns the Given log of an as-needed medication. */
 export function createAsNeededLog(medication, userId, givenAt) {
   const [{ doseAmount, doseUnit }] = medication.fields.schedules;
-  return createEntry('doseLog', userId, givenAt, {
+  return createRecord('doseLog', userId, givenAt, {
     medicationId: medication.id,
     medicationName: medication.fields.name,
     status: 'given',
@@ -58,18 +58,23 @@ export function createScheduledLogs({
           scheduledAt,
           MINUTES_AFTER_SCHEDULE[turn % MINUTES_AFTER_SCHEDULE.length],
         );
-        return createEntry('doseLog', userIds[turn % userIds.length], givenAt, {
-          medicationId: medication.id,
-          medicationName: medication.fields.name,
-          status: 'given',
-          scheduledDate: timeline.getDate(dayOffset),
-          scheduledTime: time,
-          scheduledAt,
+        return createRecord(
+          'doseLog',
+          userIds[turn % userIds.length],
           givenAt,
-          doseAmount: schedule.doseAmount,
-          doseUnit: schedule.doseUnit,
-          ...exception,
-        });
+          {
+            medicationId: medication.id,
+            medicationName: medication.fields.name,
+            status: 'given',
+            scheduledDate: timeline.getDate(dayOffset),
+            scheduledTime: time,
+            scheduledAt,
+            givenAt,
+            doseAmount: schedule.doseAmount,
+            doseUnit: schedule.doseUnit,
+            ...exception,
+          },
+        );
       }),
     );
   });

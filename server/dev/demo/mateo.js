@@ -1,5 +1,5 @@
 import { createScheduledLogs } from './doseLogs.js';
-import { createEntryFactories } from './entryFactories.js';
+import { createRecordFactories } from './recordFactories.js';
 import { listRange } from './timeline.js';
 
 export const MATEO = {
@@ -26,8 +26,8 @@ const SIDE_EFFECTS = [
 const MOOD_SCORES = [4, 5, 3, 4, 4, 5, 2];
 
 /** Returns Mateo's 90 days of history and his upcoming appointments. */
-export function createMateoEntries(timeline, userIds) {
-  const factories = createEntryFactories(timeline, userIds);
+export function createMateoRecords(timeline, userIds) {
+  const factories = createRecordFactories(timeline, userIds);
   const oncologist = factories.createProvider({
     name: 'Dr. Lindqvist',
     specialty: 'Pediatric oncology',

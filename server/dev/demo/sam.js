@@ -1,6 +1,6 @@
 import { HISTORY_DAY_COUNT } from './doseLogs.js';
-import { createEntryFactories } from './entryFactories.js';
-import { createSamMedicationEntries } from './samMedications.js';
+import { createRecordFactories } from './recordFactories.js';
+import { createSamMedicationRecords } from './samMedications.js';
 import { listRange } from './timeline.js';
 
 export const SAM = {
@@ -119,8 +119,8 @@ function listAppointments(providerId) {
 }
 
 /** Returns Sam's 90 days of history and his upcoming appointments. */
-export function createSamEntries(timeline, userIds) {
-  const factories = createEntryFactories(timeline, userIds);
+export function createSamRecords(timeline, userIds) {
+  const factories = createRecordFactories(timeline, userIds);
   const oncologist = factories.createProvider({
     name: 'Dr. Okafor',
     specialty: 'Pediatric oncology',
@@ -140,7 +140,7 @@ export function createSamEntries(timeline, userIds) {
       phone: '(212) 555-0167',
     }),
     ...listAppointments(oncologist.id).map(factories.createAppointment),
-    ...createSamMedicationEntries(timeline, userIds),
+    ...createSamMedicationRecords(timeline, userIds),
     ...listMoods().map(factories.createMood),
     ...SIDE_EFFECTS.map(factories.createSideEffect),
     ...BLOOD_COUNTS.map(factories.createBloodCount),

@@ -1,6 +1,6 @@
 import { createAsNeededLog, createScheduledLogs } from './doseLogs.js';
-import { createEntryFactories } from './entryFactories.js';
-import { createEntry } from './timeline.js';
+import { createRecordFactories } from './recordFactories.js';
+import { createRecord } from './timeline.js';
 
 // The regimen is invented to exercise each kind of schedule. It is not a treatment protocol.
 
@@ -21,9 +21,9 @@ const ONDANSETRON_DOSES = [
 ];
 
 /** Returns Sam's medications, holds and dose logs. Today's 08:00 steroid dose has no log. */
-export function createSamMedicationEntries(timeline, userIds) {
+export function createSamMedicationRecords(timeline, userIds) {
   const { getDate, getInstant } = timeline;
-  const { createMedication } = createEntryFactories(timeline, userIds);
+  const { createMedication } = createRecordFactories(timeline, userIds);
 
   const mercaptopurine = createMedication({
     name: 'Mercaptopurine',
@@ -84,7 +84,7 @@ export function createSamMedicationEntries(timeline, userIds) {
   });
 
   const holds = [mercaptopurine, methotrexate].map(medication =>
-    createEntry('medicationHold', userIds[0], getInstant(-44, '12:00'), {
+    createRecord('medicationHold', userIds[0], getInstant(-44, '12:00'), {
       medicationId: medication.id,
       startsAt: getInstant(-44, '12:00'),
       endsAt: getInstant(-37, '12:00'),

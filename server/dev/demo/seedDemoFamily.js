@@ -3,9 +3,9 @@ import { isFever } from '../../src/domain/fever.js';
 import { RECORD_TYPES } from '../../src/schemas/records/index.js';
 import { validateRecord } from '../../src/schemas/validateRecord.js';
 import { HISTORY_DAY_COUNT } from './doseLogs.js';
-import { createMateoEntries, MATEO } from './mateo.js';
-import { createSamEntries, SAM } from './sam.js';
-import { createEntry, createTimeline, DEMO_TIME_ZONE } from './timeline.js';
+import { createMateoRecords, MATEO } from './mateo.js';
+import { createSamRecords, SAM } from './sam.js';
+import { createRecord, createTimeline, DEMO_TIME_ZONE } from './timeline.js';
 
 export const DEMO_LOGINS = [
   { displayName: 'Dana', email: 'dana@example.com' },
@@ -13,7 +13,7 @@ export const DEMO_LOGINS = [
   { displayName: 'Priya', email: 'priya@example.com' },
 ];
 
-/** Returns the row that the API would have stored for `entry`. It passes the same validation. */
+/** Returns the row that the API would have stored for `record`. It passes the same validation. */
 function toRow(
   { entityType, id, userId, createdAt, fields },
   { patientId, revision, now },
@@ -47,19 +47,19 @@ function toRow(
   };
 }
 
-/** Inserts a patient owned by `users[0]`, with the `entries` that precede now. Returns its id. */
+/** Inserts a patient owned by `users[0]`, with the `records` that precede now. Returns its id. */
 async function insertPatient(
   { models, timeline, transaction },
-  { fields, users, entries },
+  { fields, users, records },
 ) {
   const { now } = timeline;
   const joinedAt = timeline.getInstant(-HISTORY_DAY_COUNT, '05:00');
-  const patient = createEntry('patient', users[0].id, joinedAt, {
+  const patient = createRecord('patient', users[0].id, joinedAt, {
     ...fields,
     timeZone: DEMO_TIME_ZONE,
   });
   const memberships = users.map(({ id: userId, displayName, email }, index) =>
-    createEntry('membership', userId, joinedAt, {
+    createRecord('membership', userId, joinedAt, {
       userId,
       displayName,
       email,
@@ -67,17 +67,17 @@ async function insertPatient(
       role: index === 0 ? 'owner' : 'caregiver',
     }),
   );
-  const history = [patient, ...memberships, ...entries]
-    .filter(entry => entry.createdAt <= now)
-    .sort((entry, otherEntry) =>
-      entry.createdAt.localeCompare(otherEntry.createdAt),
+  const history = [patient, ...memberships, ...records]
+    .filter(record => record.createdAt <= now)
+    .sort((record, otherRecord) =>
+      record.createdAt.localeCompare(otherRecord.createdAt),
     );
 
   const rowsByEntityType = {};
-  for (const [index, entry] of history.entries()) {
-    rowsByEntityType[entry.entityType] ??= [];
-    rowsByEntityType[entry.entityType].push(
-      toRow(entry, { patientId: patient.id, revision: index + 1, now }),
+  for (const [index, record] of history.entries()) {
+    rowsByEntityType[record.entityType] ??= [];
+    rowsByEntityType[record.entityType].push(
+      toRow(record, { patientId: patient.id, revision: index + 1, now }),
     );
   }
   rowsByEntityType.patient[0].headRevision = history.length;
@@ -116,7 +116,7 @@ export function seedDemoFamily({ database: { sequelize, models }, clock }) {
   return sequelize.transaction(async transaction => {
     const context = { models, timeline, transaction };
     const [dana, luis, priya] = await resetUsers(context);
-    const invitation = createEntry(
+    const invitation = createRecord(
       'invitation',
       dana.id,
       timeline.getInstant(-5, '12:00'),
@@ -130,12 +130,12 @@ export function seedDemoFamily({ database: { sequelize, models }, clock }) {
     const sam = await insertPatient(context, {
       fields: SAM,
       users: [dana, luis],
-      entries: [invitation, ...createSamEntries(timeline, [dana.id, luis.id])],
+      records: [invitation, ...createSamRecords(timeline, [dana.id, luis.id])],
     });
     const mateo = await insertPatient(context, {
       fields: MATEO,
       users: [priya, dana],
-      entries: createMateoEntries(timeline, [priya.id, dana.id]),
+      records: createMateoRecords(timeline, [priya.id, dana.id]),
     });
     return { logins: DEMO_LOGINS, patientIds: { sam, mateo } };
   });

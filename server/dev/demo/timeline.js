@@ -17,7 +17,7 @@ export function createTimeline(now) {
     return addDays(today, dayOffset).slice(0, 10);
   }
 
-  // The demo has no entry before 03:00, so the offset at noon holds for each time of a day.
+  // The demo has no record before 03:00, so the offset at noon holds for each time of a day.
   function getInstant(dayOffset, time) {
     const date = getDate(dayOffset);
     if (!utcOffsets.has(date)) {
@@ -37,7 +37,7 @@ export function listRange(first, last) {
   return Array.from({ length: last - first + 1 }, (_, index) => first + index);
 }
 
-/** Returns an entry of the demo history: `userId` created a record with `fields` at `createdAt`. */
-export function createEntry(entityType, userId, createdAt, fields) {
+/** Returns a record of the demo history: `userId` created a record with `fields` at `createdAt`. */
+export function createRecord(entityType, userId, createdAt, fields) {
   return { entityType, userId, createdAt, id: crypto.randomUUID(), fields };
 }

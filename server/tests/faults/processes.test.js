@@ -44,21 +44,32 @@ async function startSuspendedWrite(url, { owner, patientId }) {
 }
 
 describe('SIGKILL', () => {
-  test('inside a transaction stores nothing, and the retry stores the write once', async () => {
-    const team = await server.createTeam();
+  async function killDuringWrite(team) {
     const serverProcess = await startProcess(server);
     const write = await startSuspendedWrite(serverProcess.url, team);
-
     await serverProcess.stop('SIGKILL');
     await write.resume();
+    return write.mutation;
+  }
+
+  test('inside a transaction stores nothing', async () => {
+    const team = await server.createTeam();
+
+    await killDuringWrite(team);
 
     await expectStoredOnce(team, []);
-    await expectStoredOnce(team, [
-      (await team.owner.send(team.patientId, write.mutation)).body.record,
-    ]);
   });
 
-  test('under load loses and doubles no acknowledged write', async () => {
+  test('inside a transaction lets the retry store the write once', async () => {
+    const team = await server.createTeam();
+    const mutation = await killDuringWrite(team);
+
+    const { body } = await team.owner.send(team.patientId, mutation);
+
+    await expectStoredOnce(team, [body.record]);
+  });
+
+  test('under load stores each acknowledged write once', async () => {
     const team = await server.createTeam();
     let serverProcess = await startProcess(server);
     const replacementProcess = await startProcess(server);
@@ -141,7 +152,7 @@ describe('a dropped database connection', () => {
     await expectStoredOnce(team, []);
   });
 
-  test('for the whole pool, under load, loses and doubles no acknowledged write', async () => {
+  test('for the whole pool, under load, stores each acknowledged write once', async () => {
     const team = await server.createTeam();
     const client = await connectClient();
     const { url } = await startProcess(server, { PGAPPNAME: 'fault-target' });

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { addMinutes } from '../../src/domain/time.js';
 import { createSession } from '../../src/services/sessions.js';
 import { createApiClient, requireSuccess } from './apiClient.js';
+import { JPEG_BYTES } from './validationCases.js';
 
 /** Returns an address that no other test uses. */
 export function createEmailAddress() {
@@ -44,8 +45,15 @@ export function createScenarios(server) {
     return caregiver;
   }
 
+  /** Requests a sign-in code and returns it from the caught e-mail. */
+  async function requestCode(email) {
+    requireSuccess(await anonymous.request('POST', '/auth/code', { email }));
+    return /\d{6}/.exec(listEmails(email.trim().toLowerCase()).at(-1).text)[0];
+  }
+
   return {
     anonymous,
+    requestCode,
     listEmails,
     addDevice,
     createUser,
@@ -64,12 +72,28 @@ export function createScenarios(server) {
       return { patientId, owner, caregiver };
     },
 
-    /** Requests a sign-in code and returns it from the caught e-mail. */
-    async requestCode(email) {
-      requireSuccess(await anonymous.request('POST', '/auth/code', { email }));
-      return /\d{6}/.exec(
-        listEmails(email.trim().toLowerCase()).at(-1).text,
-      )[0];
+    /** Adds an uploaded photo, a dose log and an invitation to a patient. Returns the photo. */
+    async addContent(owner, patientId) {
+      const photo = await owner.createRecord(patientId, 'medicationPhoto');
+      await owner.request(
+        'PUT',
+        `/patients/${patientId}/photos/${photo.id}`,
+        JPEG_BYTES,
+      );
+      await owner.createRecord(patientId, 'doseLog');
+      await owner.invite(patientId, createEmailAddress());
+      return photo;
+    },
+
+    /** Signs in with an e-mailed code. */
+    async signIn(email, deviceToken = randomUUID()) {
+      const code = await requestCode(email);
+      const response = await anonymous.request('POST', '/auth/verify', {
+        email,
+        code,
+        deviceToken,
+      });
+      return createApiClient(url, requireSuccess(response));
     },
 
     advanceMinutes: minuteCount =>

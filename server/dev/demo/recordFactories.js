@@ -1,24 +1,27 @@
 import { addMinutes } from '../../src/domain/time.js';
 import { HISTORY_DAY_COUNT } from './doseLogs.js';
-import { createEntry } from './timeline.js';
+import { createRecord } from './timeline.js';
 
-/** Returns functions that build one patient's entries from compact rows. `userIds[0]` is the owner. */
-export function createEntryFactories({ getDate, getInstant }, userIds) {
+/** Returns functions that build one patient's records from compact rows. `userIds[0]` is the owner. */
+export function createRecordFactories({ getDate, getInstant }, userIds) {
   const setupTime = getInstant(-HISTORY_DAY_COUNT, '06:00');
-  const createSetupEntry = (entityType, fields) =>
-    createEntry(entityType, userIds[0], setupTime, fields);
+  const createSetupRecord = (entityType, fields) =>
+    createRecord(entityType, userIds[0], setupTime, fields);
   const getAuthor = dayOffset => userIds[Math.abs(dayOffset) % userIds.length];
 
-  function createTimedEntry(entityType, dayOffset, time, fields) {
+  function createTimedRecord(entityType, dayOffset, time, fields) {
     const at = getInstant(dayOffset, time);
-    return createEntry(entityType, getAuthor(dayOffset), at, { ...fields, at });
+    return createRecord(entityType, getAuthor(dayOffset), at, {
+      ...fields,
+      at,
+    });
   }
 
   return {
-    createProvider: fields => createSetupEntry('provider', fields),
+    createProvider: fields => createSetupRecord('provider', fields),
 
     createMedication: ({ schedules, ...fields }) =>
-      createSetupEntry('medication', {
+      createSetupRecord('medication', {
         route: 'oral',
         ...fields,
         schedules: schedules.map(schedule => ({
@@ -31,7 +34,7 @@ export function createEntryFactories({ getDate, getInstant }, userIds) {
 
     createAppointment([dayOffset, time, minuteCount, fields]) {
       const start = getInstant(dayOffset, time);
-      return createSetupEntry('appointment', {
+      return createSetupRecord('appointment', {
         ...fields,
         start,
         end: addMinutes(start, minuteCount),
@@ -39,7 +42,7 @@ export function createEntryFactories({ getDate, getInstant }, userIds) {
     },
 
     createMood: ([dayOffset, score, note = null]) =>
-      createTimedEntry('moodEntry', dayOffset, '18:40', { score, note }),
+      createTimedRecord('moodEntry', dayOffset, '18:40', { score, note }),
 
     createSideEffect: ([
       dayOffset,
@@ -49,7 +52,7 @@ export function createEntryFactories({ getDate, getInstant }, userIds) {
       note = null,
       temperatureC = null,
     ]) =>
-      createTimedEntry('sideEffect', dayOffset, time, {
+      createTimedRecord('sideEffect', dayOffset, time, {
         kind,
         severity,
         note,
@@ -63,7 +66,7 @@ export function createEntryFactories({ getDate, getInstant }, userIds) {
       hemoglobin,
       platelets,
     ]) =>
-      createEntry('bloodCount', userIds[0], getInstant(dayOffset, '15:20'), {
+      createRecord('bloodCount', userIds[0], getInstant(dayOffset, '15:20'), {
         drawnAt: getDate(dayOffset),
         wbc,
         neutrophilPct,
