@@ -2,6 +2,7 @@ import { createCalendarService } from './services/calendar/createCalendarService
 import { createCore } from './services/createCore';
 import { createDoseService } from './services/doses/createDoseService';
 import { createLifecycleService } from './services/lifecycle/createLifecycleService';
+import { dispatchClockTicks } from './services/lifecycle/dispatchClockTicks';
 import { createMedicationService } from './services/medications/createMedicationService';
 import { createNotificationService } from './services/notifications/createNotificationService';
 import { createPasskeyService } from './services/passkeys/createPasskeyService';
@@ -23,6 +24,7 @@ export function createServices(adapters) {
   const core = createCore(adapters);
   const { store, apiClient } = core;
   const { syncNow, dismissNotice } = core.sync;
+  dispatchClockTicks(core);
 
   const session = createSessionService(core);
   const sharedServices = {

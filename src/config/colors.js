@@ -30,6 +30,18 @@ export const LIGHT_COLORS = {
   inverseOnSurface: '#F7F4EE',
   inversePrimary: '#F0B23E',
   switchThumb: '#FFFFFF',
+  purpleContainer: '#EEE7F8',
+  onPurpleContainer: '#5B3F94',
+  tealContainer: '#DFF0F6',
+  onTealContainer: '#155E75',
+  pinkContainer: '#F9E8F2',
+  onPinkContainer: '#8A2F68',
+  greenContainer: '#EAF2DA',
+  onGreenContainer: '#47621A',
+  blueContainer: '#E6ECF8',
+  onBlueContainer: '#2F4A86',
+  brownContainer: '#F1E9E1',
+  onBrownContainer: '#6B4E36',
 };
 
 export const DARK_COLORS = {
@@ -64,6 +76,18 @@ export const DARK_COLORS = {
   inverseOnSurface: '#1C2522',
   inversePrimary: '#0B5D50',
   switchThumb: '#FFFFFF',
+  purpleContainer: '#30284A',
+  onPurpleContainer: '#D2C2F5',
+  tealContainer: '#16343E',
+  onTealContainer: '#A3DCEC',
+  pinkContainer: '#40233A',
+  onPinkContainer: '#F3BDDF',
+  greenContainer: '#29351A',
+  onGreenContainer: '#C6DF9B',
+  blueContainer: '#222C44',
+  onBlueContainer: '#BCCBF2',
+  brownContainer: '#372C22',
+  onBrownContainer: '#E2C9B0',
 };
 
 /** Face colors for mood scores 1 to 5. */

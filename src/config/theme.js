@@ -37,7 +37,23 @@ export const TONES = {
   info: { background: 'infoContainer', foreground: 'onInfoContainer' },
   accent: { background: 'accent', foreground: 'onAccent' },
   alert: { background: 'alert', foreground: 'onAlert' },
+  purple: { background: 'purpleContainer', foreground: 'onPurpleContainer' },
+  teal: { background: 'tealContainer', foreground: 'onTealContainer' },
+  pink: { background: 'pinkContainer', foreground: 'onPinkContainer' },
+  green: { background: 'greenContainer', foreground: 'onGreenContainer' },
+  blue: { background: 'blueContainer', foreground: 'onBlueContainer' },
+  brown: { background: 'brownContainer', foreground: 'onBrownContainer' },
 };
+
+/** The tones that identify medications and never a status. Records store an index into this list. */
+export const MEDICATION_TONES = [
+  'purple',
+  'teal',
+  'pink',
+  'green',
+  'blue',
+  'brown',
+];
 
 /** The PDF's web view cannot load the app's font files, so it uses the system's. */
 export const PRINT_FONTS = {

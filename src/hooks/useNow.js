@@ -1,10 +1,10 @@
-import { useContext } from 'react';
-import { NowContext } from '../context/contexts';
+import { useSelector } from 'react-redux';
+import { selectNow } from '../store/selectors';
 
 /**
- * Returns the current instant for display. It advances each minute, on foreground and after each
- * local write. A value that is stored comes from `clock.getNow()` instead.
+ * Returns the current instant for display, and so renders each minute and after each local write.
+ * A value that changes less often is selected from `selectNow`; a stored one uses `clock.getNow()`.
  */
 export function useNow() {
-  return useContext(NowContext);
+  return useSelector(selectNow);
 }

@@ -2,6 +2,7 @@ import { combineSlices, configureStore } from '@reduxjs/toolkit';
 import { calendarSlice } from './slices/calendarSlice';
 import { cleanupEventsSlice } from './slices/cleanupEventsSlice';
 import { noticesSlice } from './slices/noticesSlice';
+import { nowSlice } from './slices/nowSlice';
 import { patientsSlice } from './slices/patientsSlice';
 import { photosSlice } from './slices/photosSlice';
 import { queueSlice } from './slices/queueSlice';
@@ -14,6 +15,7 @@ import { accountCleared } from './slices/sharedActions';
 import { syncSlice } from './slices/syncSlice';
 
 const combinedReducer = combineSlices(
+  nowSlice,
   sessionSlice,
   settingsSlice,
   patientsSlice,
@@ -28,11 +30,11 @@ const combinedReducer = combineSlices(
   { records: recordsReducer },
 );
 
-/** Reduces the whole state. `accountCleared` resets every slice but the pending cleanup events. */
+/** Reduces the whole state. `accountCleared` resets every slice except the time and the pending cleanup events. */
 export function rootReducer(state, action) {
   return combinedReducer(
     accountCleared.match(action)
-      ? { cleanupEvents: state.cleanupEvents }
+      ? { now: state.now, cleanupEvents: state.cleanupEvents }
       : state,
     action,
   );

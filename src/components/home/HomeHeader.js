@@ -1,61 +1,18 @@
 import { StyleSheet, View } from 'react-native';
-import { RADII, SPACING, TOUCH_TARGET_SIZE } from '../../config/theme';
-import { joinDetails } from '../../domain/format/text';
-import { formatAge, getFirstName } from '../../domain/team/people';
+import { RADII, SPACING } from '../../config/theme';
 import { useAppTheme } from '../../hooks/useAppTheme';
-import { useFontScale } from '../../hooks/useFontScale';
 import { usePatient } from '../../hooks/usePatient';
-import { useToday } from '../../hooks/useToday';
-import { AppText } from '../common/AppText';
-import { Avatar } from '../common/Avatar';
-import { Icon } from '../common/Icon';
-import { Touchable } from '../common/Touchable';
-import { usePatientSwitcher } from '../layout/usePatientSwitcher';
 import { AllergyChip } from '../patients/AllergyChip';
-import { SyncIndicator } from '../sync/SyncIndicator';
 import { LowAncChip } from '../track/LowAncChip';
+import { PatientBar } from './PatientBar';
 
-/** Home's green header: the child, the sync state, every allergy and a low ANC. */
-export function HomeHeader() {
+/** Home's green header: the `PatientBar` and the chips. `isBarHidden` while a compact bar covers it. */
+export function HomeHeader({ isBarHidden }) {
   const { colors } = useAppTheme();
-  const { name, dateOfBirth, diagnosis, allergies } = usePatient();
-  const { isLargeText } = useFontScale();
-  const switchPatient = usePatientSwitcher();
-  const details = joinDetails([formatAge(dateOfBirth, useToday()), diagnosis]);
-
+  const { allergies } = usePatient();
   return (
     <View style={[styles.header, { backgroundColor: colors.header }]}>
-      <View style={styles.patient}>
-        <Avatar name={name} tone="accent" size={52} />
-        <View style={styles.text}>
-          <View style={styles.nameRow}>
-            <Touchable
-              aria-label={`${name}. Switch child`}
-              onPress={switchPatient}
-              style={styles.switcher}
-              contentStyle={styles.switcherContent}
-            >
-              <AppText
-                variant="screenTitle"
-                color="onHeader"
-                numberOfLines={1}
-                style={styles.name}
-              >
-                {getFirstName(name)}
-              </AppText>
-              <Icon name="chevron-down" color="onHeader" />
-            </Touchable>
-            <SyncIndicator />
-          </View>
-          <AppText
-            variant="secondary"
-            color="onHeaderVariant"
-            style={!isLargeText && styles.details}
-          >
-            {details}
-          </AppText>
-        </View>
-      </View>
+      <PatientBar aria-hidden={isBarHidden} style={styles.bar} />
       <View style={styles.chips}>
         {allergies.map(allergy => (
           <AllergyChip key={allergy} allergy={allergy} />
@@ -68,37 +25,18 @@ export function HomeHeader() {
 
 const styles = StyleSheet.create({
   header: {
-    gap: SPACING.xs,
-    paddingHorizontal: SPACING.lg,
-    paddingBottom: SPACING.lg,
+    paddingBottom: SPACING.md,
     borderBottomLeftRadius: RADII.sheet,
     borderBottomRightRadius: RADII.sheet,
   },
-  patient: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
-  text: { flex: 1 },
-  nameRow: {
+  // Above the chips, into which the sync state's touch target extends.
+  bar: { zIndex: 1 },
+  chips: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    justifyContent: 'space-between',
+    gap: SPACING.sm,
+    paddingTop: 2,
+    paddingHorizontal: SPACING.lg,
   },
-  switcher: {
-    maxWidth: '100%',
-    minWidth: TOUCH_TARGET_SIZE,
-    minHeight: TOUCH_TARGET_SIZE,
-    borderRadius: RADII.control,
-  },
-  switcherContent: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.xs,
-  },
-  name: { flexShrink: 1 },
-  // Moves up into the unused part of the name's touch target.
-  details: {
-    marginTop: -SPACING.sm,
-    paddingBottom: SPACING.sm,
-    pointerEvents: 'none',
-  },
-  chips: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
 });

@@ -4,8 +4,8 @@ import { joinDetails } from '../../domain/format/text';
 import { ListRow } from '../common/ListRow';
 import { PendingBadge } from '../common/PendingBadge';
 
-/** An appointment with `details` below its title; a press opens it. Other props go to the `ListRow`. */
-export function AppointmentRow({ appointment, details, ...props }) {
+/** An appointment with `details` and `children` below its title; a press opens it. Other props go to the `ListRow`. */
+export function AppointmentRow({ appointment, details, children, ...props }) {
   const navigation = useNavigation();
   return (
     <ListRow
@@ -21,6 +21,7 @@ export function AppointmentRow({ appointment, details, ...props }) {
       }
       {...props}
     >
+      {children}
       {appointment.isPending && <PendingBadge />}
     </ListRow>
   );

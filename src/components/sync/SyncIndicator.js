@@ -20,7 +20,7 @@ export function SyncIndicator() {
       style={styles.button}
       contentStyle={styles.content}
     >
-      <Icon name={icon} size={18} color={color} />
+      <Icon name={icon} size={16} color={color} />
       <AppText variant="secondary" color={color} maxFontSizeMultiplier={1.3}>
         {label}
       </AppText>
@@ -29,11 +29,16 @@ export function SyncIndicator() {
 }
 
 const styles = StyleSheet.create({
-  button: { minHeight: TOUCH_TARGET_SIZE, borderRadius: RADII.control },
+  button: {
+    alignSelf: 'flex-start',
+    justifyContent: 'flex-start',
+    minHeight: TOUCH_TARGET_SIZE,
+    borderRadius: RADII.control,
+  },
   content: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.xs,
-    paddingHorizontal: SPACING.xs,
+    paddingRight: SPACING.sm,
   },
 });

@@ -5,6 +5,7 @@ import { formatRecurrence } from '../format/doseFormats';
 import { getDayPeriod } from '../medications/holds';
 import { findDoseSchedule } from '../medications/schedules';
 import { addDays, getIsoWeekday } from '../time/dates';
+import { toLocalDate } from '../time/timeZones';
 import { getCycleDayIndex } from './doses';
 
 /** @typedef {import('../../api/schema').components['schemas']} Schemas */
@@ -34,6 +35,11 @@ export function findNextAppointment(appointments, now) {
     appointments.filter(({ end }) => end > now),
     'start',
   );
+}
+
+/** Returns whether `appointment` starts before the end of tomorrow. */
+export function isSoon(appointment, { today, timeZone }) {
+  return toLocalDate(appointment.start, timeZone) <= addDays(today, 1);
 }
 
 /** Merges a day's doses and appointments into `{key, at, dose}` and `{key, at, appointment}` by time. */

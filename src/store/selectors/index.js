@@ -3,6 +3,9 @@ import { createSelector, lruMemoize } from '@reduxjs/toolkit';
 export * from './patientSelectors';
 export * from './recordSelectors';
 
+/** Selects the current instant. It advances each minute, on foreground and after each local write. */
+export const selectNow = state => state.now;
+
 /** Selects `loading`, `signedOut`, `signedIn`, or `unavailable` if storage cannot be read. */
 export const selectSessionStatus = state => state.session.status;
 

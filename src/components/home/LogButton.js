@@ -3,7 +3,7 @@ import { ENTRY_TYPES } from '../../config/entryTypes';
 import { getFirstName } from '../../domain/team/people';
 import { useDialogs } from '../../hooks/useDialogs';
 import { usePatient } from '../../hooks/usePatient';
-import { FloatingButton } from '../common/FloatingButton';
+import { HeaderButton } from '../common/HeaderButton';
 
 const OPTIONS = Object.values(ENTRY_TYPES).map(
   ({ routeName, label, description, icon }) => ({
@@ -15,8 +15,8 @@ const OPTIONS = Object.values(ENTRY_TYPES).map(
   }),
 );
 
-/** Home's floating button, which offers the mood, side effect and blood count forms. */
-export function LogShortcutButton() {
+/** The Log button of Home's header, which offers a menu of forms. */
+export function LogButton() {
   const navigation = useNavigation();
   const { chooseOption } = useDialogs();
   const patient = usePatient();
@@ -31,5 +31,5 @@ export function LogShortcutButton() {
     }
   }
 
-  return <FloatingButton label="Log" onPress={openChosenForm} />;
+  return <HeaderButton label="Log" onPress={openChosenForm} />;
 }
