@@ -5,7 +5,6 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider, useSelector } from 'react-redux';
 import { DialogProvider } from './components/providers/DialogProvider';
-import { NowProvider } from './components/providers/NowProvider';
 import { SnackbarProvider } from './components/providers/SnackbarProvider';
 import { ThemeProvider } from './components/providers/ThemeProvider';
 import { TimeZoneProvider } from './components/providers/TimeZoneProvider';
@@ -44,15 +43,13 @@ function AppContent({ lifecycle }) {
     );
   }
   return (
-    <NowProvider>
-      <TimeZoneProvider>
-        <DialogProvider>
-          <SnackbarProvider>
-            <AppNavigation />
-          </SnackbarProvider>
-        </DialogProvider>
-      </TimeZoneProvider>
-    </NowProvider>
+    <TimeZoneProvider>
+      <DialogProvider>
+        <SnackbarProvider>
+          <AppNavigation />
+        </SnackbarProvider>
+      </DialogProvider>
+    </TimeZoneProvider>
   );
 }
 

@@ -3,9 +3,6 @@ import { createContext } from 'react';
 /** `{services, adapters}` from the entry point. */
 export const DependencyContext = createContext(null);
 
-/** The current instant. */
-export const NowContext = createContext(null);
-
 /** `{timeZone, today, uses24HourClock}`: the patient's zone in a patient's screens, else the phone's. */
 export const TimeZoneContext = createContext(null);
 
