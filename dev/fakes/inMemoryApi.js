@@ -1,5 +1,5 @@
 import { AxiosError } from 'axios';
-import { v4 as createUuid } from 'uuid';
+import { MINIMUM_APP_VERSION } from '../../server/src/config/versions.js';
 import { ApiError } from '../../server/src/errors.js';
 import {
   createAccountRoutes,
@@ -42,7 +42,7 @@ export function createInMemoryApi({ clock }) {
   const database = createDatabase(clock);
   const codes = new Map();
   const serverState = {
-    databaseEpoch: createUuid(),
+    minimumAppVersion: MINIMUM_APP_VERSION,
     resources: [],
   };
   const context = { database, clock, codes, serverState };
@@ -58,11 +58,18 @@ export function createInMemoryApi({ clock }) {
   const defects = [];
   let isOnline = true;
 
-  function authorizeRequest(config, route, params) {
+  function authorizeRequest(config, { route, params, body }) {
     const token = config.headers.Authorization?.replace('Bearer ', '');
     const user = database.users.get(database.userIdsByToken.get(token));
     if (!user && getOperation(route).security.length > 0) {
-      throw new ApiError('unauthenticated');
+      const revocationReason = database.revocationReasonsByToken.get(token);
+      throw new ApiError('unauthenticated', { details: { revocationReason } });
+    }
+    if (body?.appVersion < serverState.minimumAppVersion) {
+      throw new ApiError('update_required');
+    }
+    if (body?.databaseEpoch && body.databaseEpoch !== database.getEpoch().id) {
+      throw new ApiError('database_restored');
     }
     if (!params.patientId) {
       return { token, user };
@@ -88,12 +95,13 @@ export function createInMemoryApi({ clock }) {
 
   async function callHandler(config, route, requestLine) {
     const params = matchRoute(route, requestLine);
+    const body =
+      typeof config.data === 'string' ? JSON.parse(config.data) : config.data;
     return (overrides.get(route) ?? routes[route])({
-      ...authorizeRequest(config, route, params),
+      ...authorizeRequest(config, { route, params, body }),
       params,
       query: config.params,
-      body:
-        typeof config.data === 'string' ? JSON.parse(config.data) : config.data,
+      body,
     });
   }
 
@@ -161,8 +169,11 @@ export function createInMemoryApi({ clock }) {
       serverState.resources = resources;
     },
     expireSessions: () => database.userIdsByToken.clear(),
-    changeDatabaseEpoch() {
-      serverState.databaseEpoch = createUuid();
+    /** Starts an epoch without losing anything, as a failover does. */
+    changeDatabaseEpoch: database.startEpoch,
+    createBackup: database.createBackup,
+    setMinimumAppVersion(version) {
+      serverState.minimumAppVersion = version;
     },
   };
 }

@@ -5,13 +5,12 @@ import { join } from 'node:path';
 import { promisify } from 'node:util';
 import { expect, onTestFinished, test } from 'vitest';
 import { getDatabaseUrl } from '../../server/dev/databases.js';
-import { rotateDatabaseEpoch } from '../../server/src/repositories/pollRepository.js';
 import { createFamily, setUpServer, syncAll } from './support/createFamily';
 
 const runCommand = promisify(execFile);
 const server = setUpServer();
 
-/** Dumps the database, and returns the function that restores the dump with a new epoch. */
+/** Dumps the database, and returns the function that restores the dump. */
 async function backUpDatabase() {
   const directory = await mkdtemp(join(tmpdir(), 'goldcrest-backup-'));
   onTestFinished(() => rm(directory, { recursive: true }));
@@ -25,7 +24,6 @@ async function backUpDatabase() {
       `--dbname=${url}`,
       dumpPath,
     ]);
-    await rotateDatabaseEpoch(server.database);
   };
 }
 

@@ -16,6 +16,10 @@ export const API_ERRORS = {
     message: 'This entry was deleted, so your change was not saved.',
   },
   edit_conflict: { status: 409, message: 'Updated by another caregiver.' },
+  database_restored: {
+    status: 409,
+    message: 'Goldcrest was restored from a backup. Please try again.',
+  },
   already_member: {
     status: 409,
     field: 'email',
@@ -45,6 +49,7 @@ export const API_ERRORS = {
     status: 422,
     message: 'That passkey did not work. Try again, or use an e-mailed code.',
   },
+  update_required: { status: 426, message: 'Please update Goldcrest.' },
   rate_limited: {
     status: 429,
     message: 'Too many tries. Please wait a while and try again.',

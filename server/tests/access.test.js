@@ -32,6 +32,7 @@ const ACCESS_TABLE = {
   'POST /auth/code': PUBLIC,
   'POST /auth/verify': PUBLIC,
   'POST /auth/sign-out': SIGNED_IN,
+  'POST /auth/sign-out-others': SIGNED_IN,
   'POST /auth/passkey/registration-options': SIGNED_IN,
   // The challenge and the passkey of these two samples belong to the owner.
   'POST /auth/passkey/registration': [
@@ -55,6 +56,7 @@ const ACCESS_TABLE = {
   'PATCH /me': SIGNED_IN,
   'DELETE /me': [NO_SESSION, OK, OK, OK, 'transfer_required'],
   'GET /patients': SIGNED_IN,
+  'GET /epoch': SIGNED_IN,
   'POST /patients': SIGNED_IN,
   'POST /notifications/acknowledge': SIGNED_IN,
   'GET /patients/{patientId}/sync': MEMBERS,

@@ -26,6 +26,13 @@ export function createAccountRoutes({ database, codes }) {
     'POST /auth/sign-out': ({ token }) => {
       database.userIdsByToken.delete(token);
     },
+    'POST /auth/sign-out-others': ({ user, token }) => ({
+      deviceCount: database.revokeSessions({
+        userId: user.id,
+        keptToken: token,
+        reason: 'signed_out_remotely',
+      }),
+    }),
     'GET /auth/passkey/credentials': () => ({ passkeys: [] }),
     'GET /me': ({ user }) => ({ user }),
     'PATCH /me': ({ user, body: { displayName } }) => {
@@ -42,6 +49,7 @@ export function createAccountRoutes({ database, codes }) {
       for (const { id: patientId } of patients) {
         database.removeMember({ patientId, userId: user.id });
       }
+      database.revokeSessions({ userId: user.id, reason: 'account_deleted' });
       database.users.delete(user.id);
     },
   };

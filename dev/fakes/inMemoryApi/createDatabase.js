@@ -1,3 +1,5 @@
+import cloneDeep from 'lodash/cloneDeep';
+import max from 'lodash/max';
 import { v4 as createUuid } from 'uuid';
 import { createFieldVersions } from '../../../server/src/domain/fieldMerge.js';
 import { RECORD_TYPES } from '../../../server/src/schemas/records/index.js';
@@ -29,6 +31,20 @@ export function createDatabase(clock) {
   // By patient id: `{id, headRevision, changes: Map<recordId, {entityType, record, fieldVersions}>}`.
   const patients = new Map();
   const notifications = new Map();
+  const conflictsByMutationId = new Map();
+  const revocationReasonsByToken = new Map();
+  const tables = [
+    users,
+    userIdsByToken,
+    patients,
+    notifications,
+    conflictsByMutationId,
+  ];
+  let epoch = {
+    id: createUuid(),
+    latestJoinedAt: null,
+    headRevisions: new Map(),
+  };
 
   function addUser({ email, displayName = null }) {
     const user = { id: createUuid(), email, displayName };
@@ -103,10 +119,14 @@ export function createDatabase(clock) {
   }
 
   /** Replaces a record with its tombstone. */
-  function deleteRecord({ patientId, id }) {
+  function deleteRecord({
+    patientId,
+    id,
+    deletedBy = findRecord(patientId, patientId).ownerId,
+  }) {
     return putChange({
       entityType: getChange({ patientId, id }).entityType,
-      record: { id, patientId, deletedAt: clock.getNow() },
+      record: { id, patientId, deletedAt: clock.getNow(), deletedBy },
     });
   }
 
@@ -186,7 +206,53 @@ export function createDatabase(clock) {
     });
   }
 
+  /** Revokes the tokens of `userId` except `keptToken`, and returns their number. */
+  function revokeSessions({ userId, keptToken, reason }) {
+    const tokens = [...userIdsByToken.keys()].filter(
+      token => userIdsByToken.get(token) === userId && token !== keptToken,
+    );
+    for (const token of tokens) {
+      userIdsByToken.delete(token);
+      revocationReasonsByToken.set(token, reason);
+    }
+    return tokens.length;
+  }
+
+  function startEpoch() {
+    const memberships = [...patients.keys()].flatMap(id =>
+      getRecords(id, 'membership'),
+    );
+    epoch = {
+      id: createUuid(),
+      latestJoinedAt: max(memberships.map(({ joinedAt }) => joinedAt)) ?? null,
+      headRevisions: new Map(
+        [...patients.values()].map(({ id, headRevision }) => [
+          id,
+          headRevision,
+        ]),
+      ),
+    };
+  }
+
+  /** Copies the database, and returns the function that restores the copy. */
+  function createBackup() {
+    const copies = cloneDeep(tables);
+    return () => {
+      tables.forEach((table, index) => {
+        table.clear();
+        cloneDeep(copies[index]).forEach((row, key) => table.set(key, row));
+      });
+      startEpoch();
+    };
+  }
+
   return {
+    getEpoch: () => epoch,
+    startEpoch,
+    createBackup,
+    revokeSessions,
+    revocationReasonsByToken,
+    conflictsByMutationId,
     users,
     userIdsByToken,
     patients,

@@ -7,7 +7,7 @@ const PAGE_SIZE = 1000;
 
 /** Returns the handlers for the poll, patients, sync pages and mutations. */
 export function createPatientRoutes({ database, clock, serverState }) {
-  const conflictsByMutationId = new Map();
+  const { conflictsByMutationId } = database;
 
   return {
     'GET /patients': ({ user }) => ({
@@ -16,8 +16,20 @@ export function createPatientRoutes({ database, clock, serverState }) {
       notifications: [...database.notifications.values()]
         .filter(({ userId }) => userId === user.id)
         .map(notification => omit(notification, 'userId')),
-      databaseEpoch: serverState.databaseEpoch,
+      databaseEpoch: database.getEpoch().id,
+      minimumAppVersion: serverState.minimumAppVersion,
     }),
+    'GET /epoch': ({ user }) => {
+      const { id, latestJoinedAt, headRevisions } = database.getEpoch();
+      return {
+        databaseEpoch: id,
+        latestJoinedAt,
+        patients: database.listPatients(user.id).map(patient => ({
+          id: patient.id,
+          headRevision: headRevisions.get(patient.id) ?? 0,
+        })),
+      };
+    },
     'POST /notifications/acknowledge': ({ body }) => {
       body.ids.forEach(id => database.notifications.delete(id));
     },

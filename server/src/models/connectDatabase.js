@@ -1,5 +1,6 @@
 import { Sequelize } from 'sequelize';
 import { SetupError } from '../errors.js';
+import { storeClusterIdentity } from '../repositories/epochRepository.js';
 import { defineAccountModels } from './accountModels.js';
 import { defineRecordModels } from './recordModels.js';
 
@@ -12,6 +13,7 @@ const IDLE_TRANSACTION_TIMEOUT_MS = 30000;
 export async function connectDatabase({ databaseUrl, databasePoolSize = 1 }) {
   const sequelize = new Sequelize(databaseUrl, {
     logging: false,
+    hooks: { afterConnect: storeClusterIdentity },
     define: { underscored: true, timestamps: false },
     pool: { max: databasePoolSize, acquire: CONNECTION_TIMEOUT_MS },
     dialectOptions: {

@@ -1,9 +1,8 @@
-import { queryPrepared, queryRows } from './queries.js';
+import { queryPrepared } from './queries.js';
 
 // Alerts come first, so that a backlog of caregiver updates cannot delay one.
 const SELECT_POLL_RESULT = `
   SELECT
-    (SELECT epoch FROM database_epoch) AS "databaseEpoch",
     (SELECT coalesce(json_agg(patient), '[]') FROM (
       SELECT patients.id, role, head_revision AS "headRevision"
       FROM memberships JOIN patients ON patients.id = patient_id
@@ -28,7 +27,7 @@ const SELECT_POLL_RESULT = `
       LIMIT 100
     ) notification) AS notifications`;
 
-/** Returns the `databaseEpoch`, `patients`, `invitations` and `notifications` of a session at `now`. */
+/** Returns the `patients`, `invitations` and `notifications` of a session at `now`. */
 export async function findPollResult(scope, session, now) {
   const { rows } = await queryPrepared(scope, {
     name: 'findPollResult',
@@ -36,12 +35,4 @@ export async function findPollResult(scope, session, now) {
     values: [session.userId, session.id, now],
   });
   return rows[0];
-}
-
-/** Gives the database a new epoch, which makes every phone pull from revision 0. */
-export async function rotateDatabaseEpoch(database) {
-  await queryRows(
-    { database },
-    'UPDATE database_epoch SET epoch = gen_random_uuid()',
-  );
 }

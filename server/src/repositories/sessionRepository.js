@@ -1,4 +1,5 @@
 import { Op } from 'sequelize';
+import { SELECT_CURRENT_EPOCH } from './epochRepository.js';
 import { queryPrepared, queryRows } from './queries.js';
 
 /** Stores a device's session. An existing one gets the new token and keeps its notifications. */
@@ -15,11 +16,12 @@ export async function upsertSession(
   );
 }
 
-/** Returns the session with `tokenHash` that is valid at `now`, or undefined. */
+/** Returns the session with `tokenHash` that is valid at `now`, with the `databaseEpoch`, or undefined. */
 export async function findSession(scope, tokenHash, now) {
   const { rows } = await queryPrepared(scope, {
     name: 'findSession',
-    text: `SELECT id, user_id AS "userId", device_token AS "deviceToken", expires_at AS "expiresAt"
+    text: `SELECT id, user_id AS "userId", device_token AS "deviceToken", expires_at AS "expiresAt",
+        (${SELECT_CURRENT_EPOCH}) AS "databaseEpoch"
       FROM sessions WHERE token_hash = $1 AND expires_at > $2`,
     values: [tokenHash, now],
   });
@@ -44,6 +46,33 @@ export async function deleteSession({ database, transaction }, sessionId) {
     where: { id: sessionId },
     transaction,
   });
+}
+
+/** Deletes a user's sessions, except `keptSessionId`, and stores why. Returns their number. */
+export async function revokeSessions(
+  scope,
+  { userId, keptSessionId = null, reason },
+) {
+  const rows = await queryRows(
+    scope,
+    `WITH deleted AS (
+       DELETE FROM sessions WHERE user_id = $userId AND id IS DISTINCT FROM $keptSessionId
+       RETURNING token_hash
+     )
+     INSERT INTO revoked_tokens SELECT token_hash, $reason FROM deleted RETURNING reason`,
+    { userId, keptSessionId, reason },
+  );
+  return rows.length;
+}
+
+/** Returns the reason that `revokeSessions` stored for `tokenHash`, or undefined. */
+export async function findRevocationReason(scope, tokenHash) {
+  const [row] = await queryRows(
+    scope,
+    'SELECT reason FROM revoked_tokens WHERE token_hash = $tokenHash',
+    { tokenHash },
+  );
+  return row?.reason;
 }
 
 /** Deletes the sessions that have expired at `now`. */

@@ -2,7 +2,7 @@ import { z } from '@hono/zod-openapi';
 import { limitSignInRate } from '../middlewares/limits.js';
 import { signInResultSchema } from '../schemas/accounts.js';
 import { emailSchema, idSchema } from '../schemas/fields.js';
-import { signOut } from '../services/sessions.js';
+import { signOut, signOutOtherDevices } from '../services/sessions.js';
 import { sendSignInCode, verifySignInCode } from '../services/signInCodes.js';
 import { createRouter, defineRoute } from './defineRoute.js';
 
@@ -69,5 +69,23 @@ authRoutes.openapi(
   async context => {
     await signOut(context.var.dependencies, context.var.session);
     return context.body(null, 204);
+  },
+);
+
+authRoutes.openapi(
+  defineRoute({
+    method: 'post',
+    path: '/auth/sign-out-others',
+    operationId: 'signOutOtherDevices',
+    tags: ['Sign-in'],
+    summary:
+      'Revoke the tokens of the user’s other devices, which then erase their data',
+    result: z.object({ deviceCount: z.int() }),
+  }),
+  async context => {
+    const { dependencies, session } = context.var;
+    return context.json({
+      deviceCount: await signOutOtherDevices(dependencies, session),
+    });
   },
 );

@@ -20,6 +20,12 @@ export const errorResponseSchema = z
           'The id in the server’s log, with a status of 500 or more.',
       }),
     }),
+    revocationReason: z
+      .enum(['account_deleted', 'signed_out_remotely'])
+      .optional()
+      .openapi({
+        description: 'With `unauthenticated`: the phone must erase its data.',
+      }),
   })
   .openapi('ErrorResponse');
 

@@ -3,6 +3,7 @@ import { compress } from 'hono/compress';
 import { getPatientAccess } from '../middlewares/authentication.js';
 import { idSchema, revisionParameterSchema } from '../schemas/fields.js';
 import {
+  epochStartSchema,
   patientParametersSchema,
   pollResultSchema,
 } from '../schemas/patients.js';
@@ -13,6 +14,7 @@ import {
   syncPageSchema,
 } from '../schemas/sync.js';
 import { readChanges } from '../services/changeFeed.js';
+import { readEpochStart, requireCurrentSender } from '../services/epochs.js';
 import { applyMutation } from '../services/mutations.js';
 import { acknowledgeNotifications } from '../services/notifications.js';
 import { readPollResult } from '../services/poll.js';
@@ -108,24 +110,36 @@ syncRoutes.openapi(
     params: patientParametersSchema,
     body: mutationSchema,
     result: changeSchema,
-    errors: ['not_found'],
+    errors: ['not_found', 'update_required'],
     responses: {
       409: describeJson(
         z.union([editConflictSchema, errorResponseSchema]),
-        'edit_conflict, id_conflict, record_deleted',
+        'database_restored, edit_conflict, id_conflict, record_deleted',
       ),
     },
   }),
   async context => {
     const { dependencies, session } = context.var;
     const { patientId } = context.req.valid('param');
+    const mutation = context.req.valid('json');
+    requireCurrentSender(session, mutation);
     return context.json(
-      await applyMutation(
-        dependencies,
-        session,
-        patientId,
-        context.req.valid('json'),
-      ),
+      await applyMutation(dependencies, session, patientId, mutation),
     );
+  },
+);
+
+syncRoutes.openapi(
+  defineRoute({
+    method: 'get',
+    path: '/epoch',
+    operationId: 'readEpochStart',
+    tags: ['Sync'],
+    summary: 'Read what the database held after its last restore',
+    result: epochStartSchema,
+  }),
+  async context => {
+    const { dependencies, session } = context.var;
+    return context.json(await readEpochStart(dependencies, session.userId));
   },
 );

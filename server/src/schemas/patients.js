@@ -46,6 +46,8 @@ const notificationSchema = z
         entityType: z.enum(Object.keys(RECORD_TYPES)),
         entityId: idSchema,
         conflicts: z.array(conflictSchema),
+        deletedRecord: z.record(z.string(), z.unknown()),
+        deletedBy: idSchema,
       })
       .partial(),
     createdAt: instantSchema,
@@ -58,5 +60,16 @@ export const pollResultSchema = z
     invitations: z.array(receivedInvitationSchema),
     notifications: z.array(notificationSchema),
     databaseEpoch: idSchema,
+    minimumAppVersion: naturalNumberSchema,
   })
   .openapi('PollResult');
+
+export const epochStartSchema = z
+  .object({
+    databaseEpoch: idSchema,
+    latestJoinedAt: instantSchema.nullable().openapi({
+      description: 'A membership that began later is not in the backup.',
+    }),
+    patients: z.array(patientHeadSchema.pick({ id: true, headRevision: true })),
+  })
+  .openapi('EpochStart');

@@ -13,7 +13,7 @@ const identityFields = {
 };
 
 const tombstoneSchema = z
-  .object({ ...identityFields, deletedAt: instantSchema })
+  .object({ ...identityFields, deletedAt: instantSchema, deletedBy: idSchema })
   .openapi('Tombstone');
 
 /** The response schema of a live record, by entity type. */
@@ -88,6 +88,8 @@ function createMutationSchema(entityType) {
       // These two come from the phone's clock, which may be wrong by any amount.
       updatedAt: z.iso.datetime(),
       sentAt: z.iso.datetime().optional(),
+      appVersion: naturalNumberSchema.optional(),
+      databaseEpoch: idSchema.optional(),
       fields: z.object(fields).partial().default({}),
     })
     .openapi(`${toComponentName(entityType)}Mutation`);

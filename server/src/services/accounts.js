@@ -3,6 +3,7 @@ import { ApiError } from '../errors.js';
 import { deletePatientRow } from '../repositories/patientRepository.js';
 import { runInTransaction } from '../repositories/queries.js';
 import { findLiveRows } from '../repositories/recordRepository.js';
+import { revokeSessions } from '../repositories/sessionRepository.js';
 import { deleteSignInCodes } from '../repositories/signInCodeRepository.js';
 import {
   deleteUser,
@@ -96,6 +97,10 @@ export function deleteAccount(dependencies, userId) {
       eraseUserFromPatient(scope, user),
     );
     await deleteSignInCodes(transactionScope, email);
+    await revokeSessions(transactionScope, {
+      userId,
+      reason: 'account_deleted',
+    });
     await deleteUser(transactionScope, userId);
   });
 }

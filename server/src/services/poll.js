@@ -1,10 +1,14 @@
+import { MINIMUM_APP_VERSION } from '../config/versions.js';
 import { getFirstName } from '../domain/people.js';
 import { findPollResult } from '../repositories/pollRepository.js';
 
 /** Returns what the device of `session` polls for. */
 export async function readPollResult(dependencies, session) {
-  const { patients, invitations, notifications, databaseEpoch } =
-    await findPollResult(dependencies, session, dependencies.clock.getNow());
+  const { patients, invitations, notifications } = await findPollResult(
+    dependencies,
+    session,
+    dependencies.clock.getNow(),
+  );
   // PostgreSQL writes instants in JSON with an offset and a variable number of digits.
   return {
     patients,
@@ -17,6 +21,7 @@ export async function readPollResult(dependencies, session) {
       ...notification,
       createdAt: new Date(notification.createdAt).toISOString(),
     })),
-    databaseEpoch,
+    databaseEpoch: session.databaseEpoch,
+    minimumAppVersion: MINIMUM_APP_VERSION,
   };
 }

@@ -18,6 +18,7 @@ export function serializeRecord(entityType, row) {
   };
   if (row.deletedAt) {
     record.deletedAt = toJsonValue(row.deletedAt);
+    record.deletedBy = row.updatedBy;
     return record;
   }
   record.createdAt = toJsonValue(row.createdAt);

@@ -4,10 +4,13 @@ import { ApiError } from '../errors.js';
 import {
   deleteSession,
   extendSession,
+  findRevocationReason,
   findSession,
+  revokeSessions,
   upsertSession,
 } from '../repositories/sessionRepository.js';
 import { lockUserRow } from '../repositories/userRepository.js';
+import { startEpoch } from './epochs.js';
 
 const SESSION_LIFETIME_DAYS = 90;
 
@@ -36,9 +39,18 @@ export async function createSession(scope, { user, deviceToken }) {
 /** Returns the session of `token` and extends it at most once a day. Throws `unauthenticated`. */
 export async function authenticate(dependencies, token) {
   const now = dependencies.clock.getNow();
-  const session = await findSession(dependencies, hashSecret(token), now);
+  const tokenHash = hashSecret(token);
+  const session = await findSession(dependencies, tokenHash, now);
   if (!session) {
-    throw new ApiError('unauthenticated');
+    const revocationReason = await findRevocationReason(
+      dependencies,
+      tokenHash,
+    );
+    throw new ApiError('unauthenticated', { details: { revocationReason } });
+  }
+  if (!session.databaseEpoch) {
+    await startEpoch(dependencies);
+    return authenticate(dependencies, token);
   }
   if (session.expiresAt <= new Date(addDays(now, SESSION_LIFETIME_DAYS - 1))) {
     await extendSession(
@@ -53,6 +65,15 @@ export async function authenticate(dependencies, token) {
 /** Revokes the session's token and discards its notifications. */
 export function signOut(dependencies, session) {
   return deleteSession(dependencies, session.id);
+}
+
+/** Revokes the user's other sessions, whose phones then erase their data. Returns their number. */
+export function signOutOtherDevices(dependencies, { id, userId }) {
+  return revokeSessions(dependencies, {
+    userId,
+    keptSessionId: id,
+    reason: 'signed_out_remotely',
+  });
 }
 
 /**

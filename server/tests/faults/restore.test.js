@@ -2,7 +2,11 @@ import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { expect, onTestFinished, test } from 'vitest';
-import { buildCreate, createApiClient } from '../support/apiClient.js';
+import {
+  buildCreate,
+  createApiClient,
+  getOutcome,
+} from '../support/apiClient.js';
 import { runProgram, runScript } from '../support/serverProcess.js';
 import { createTemporaryDatabase } from '../support/temporaryDatabase.js';
 import { setUpTestServer } from '../support/testServer.js';
@@ -34,9 +38,6 @@ async function restoreBackup(dumpPath, client) {
     dumpPath,
   ]);
   await runScript('scripts/migrate.js', { DATABASE_URL: database.url });
-  await runScript('scripts/rotateDatabaseEpoch.js', {
-    DATABASE_URL: database.url,
-  });
   return createApiClient((await database.startServer()).url, client);
 }
 
@@ -73,4 +74,39 @@ test('a queue whose mutations arrived before and after the backup is stored once
   expect(await restoredOwner.listRecords(patientId, 'doseLog')).toMatchObject(
     queue.map(({ entityId }) => ({ id: entityId })),
   );
+});
+
+test('the epoch’s start head excludes the writes after the restore', async () => {
+  const { owner, patientId } = await server.createTeam();
+  const { cursor } = await owner.pull(patientId);
+  const restoredOwner = await restoreBackup(await createBackup(), owner);
+  await restoredOwner.createRecord(patientId, 'moodEntry');
+
+  const { body } = await restoredOwner.request('GET', '/epoch');
+
+  expect(body.patients).toEqual([{ id: patientId, headRevision: cursor }]);
+});
+
+test('a mutation of the epoch before the restore is answered with database_restored', async () => {
+  const { owner, patientId } = await server.createTeam();
+  const { databaseEpoch } = await owner.poll();
+  const restoredOwner = await restoreBackup(await createBackup(), owner);
+
+  const response = await restoredOwner.send(
+    patientId,
+    buildCreate('moodEntry', {}, { databaseEpoch }),
+  );
+
+  expect(getOutcome(response)).toBe('database_restored');
+});
+
+test('concurrent first requests after a restore get one epoch', async () => {
+  const { owner } = await server.createTeam();
+  const restoredOwner = await restoreBackup(await createBackup(), owner);
+
+  const results = await Promise.all(
+    Array.from({ length: 8 }, () => restoredOwner.poll()),
+  );
+
+  expect(new Set(results.map(result => result.databaseEpoch)).size).toBe(1);
 });

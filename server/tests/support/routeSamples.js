@@ -82,6 +82,9 @@ const SAMPLE_BUILDERS = {
   'POST /auth/sign-out': async ({ server, owner }) => ({
     client: await server.addDevice(owner.user),
   }),
+  'POST /auth/sign-out-others': async ({ server }) => ({
+    client: await server.createUser(),
+  }),
   'POST /auth/passkey/registration': async ({ owner }) => ({
     body: await buildRegistration(owner, createSoftwareAuthenticator()),
   }),
