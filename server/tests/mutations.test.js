@@ -39,6 +39,7 @@ describe.each(CREATABLE_TYPES)('%s', entityType => {
 
   test('syncs as a tombstone after a delete', async () => {
     const record = await owner.createRecord(patientId, entityType);
+    const { cursor } = await owner.pull(patientId);
 
     await caregiver.send(patientId, buildDelete(entityType, record));
 
@@ -46,7 +47,7 @@ describe.each(CREATABLE_TYPES)('%s', entityType => {
       {
         id: record.id,
         patientId,
-        revision: record.revision + 1,
+        revision: cursor + 1,
         deletedAt: expect.any(String),
       },
     ]);

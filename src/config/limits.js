@@ -9,6 +9,7 @@ export const LIMITS = {
   scheduleCount: 500,
   cycleDayCount: 366,
   photoCount: 5,
+  handoverDayCount: 30,
   doseAmount: 1000000,
   bloodCount: 1000000,
   minimumTemperatureC: 34,

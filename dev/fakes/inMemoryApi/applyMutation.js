@@ -5,6 +5,7 @@ import {
 } from '../../../server/src/domain/fieldMerge.js';
 import { ApiError } from '../../../server/src/errors.js';
 import { RECORD_TYPES } from '../../../server/src/schemas/records/index.js';
+import { recordActivity } from './recordActivity';
 import { WRITE_HOOKS } from './writeHooks';
 
 function requireLiveRecord(record) {
@@ -16,7 +17,22 @@ function requireLiveRecord(record) {
   }
 }
 
-function applyCreate(scope, { entityType, entityId, fields, version }, stored) {
+function finishWrite(
+  scope,
+  { entityType, operation, version },
+  { previous, record },
+) {
+  const write = { entityType, operation, previous, record };
+  WRITE_HOOKS[entityType]?.finishWrite?.(scope, write);
+  recordActivity(scope.database, {
+    ...write,
+    at: version.updatedAt,
+    by: scope.userId,
+  });
+}
+
+function applyCreate(scope, mutation, stored) {
+  const { entityType, entityId, fields, version } = mutation;
   if (stored) {
     requireLiveRecord(stored);
     return [];
@@ -33,7 +49,7 @@ function applyCreate(scope, { entityType, entityId, fields, version }, stored) {
       id: entityId,
     },
   });
-  hooks?.finishWrite?.(scope, { operation: 'create', previous: null, record });
+  finishWrite(scope, mutation, { previous: null, record });
   return [];
 }
 
@@ -85,21 +101,17 @@ function applyUpdate(scope, mutation, previous) {
     },
   });
   notifyOverwrittenUsers(scope, mutation, overwrites);
-  hooks?.finishWrite?.(scope, { operation: 'update', previous, record });
+  finishWrite(scope, mutation, { previous, record });
   return conflicts;
 }
 
-function applyDelete(scope, { entityType }, previous) {
+function applyDelete(scope, mutation, previous) {
   if (previous?.deletedAt) {
     return [];
   }
   requireLiveRecord(previous);
   const record = scope.database.deleteRecord(previous);
-  WRITE_HOOKS[entityType]?.finishWrite?.(scope, {
-    operation: 'delete',
-    previous,
-    record,
-  });
+  finishWrite(scope, mutation, { previous, record });
   return [];
 }
 

@@ -2,6 +2,7 @@ import { ApiError } from '../../../server/src/errors.js';
 import { getFirstName } from '../../../src/domain/team/people';
 import { addMinutes } from '../../../src/domain/time/dates';
 import { assertCanLeave, normalizeEmail } from './accountRoutes';
+import { recordActivity } from './recordActivity';
 
 const INVITATION_LIFETIME_MINUTES = 14 * 24 * 60;
 
@@ -41,6 +42,21 @@ export function createTeamRoutes({ database, clock }) {
     return database.updateRecord({ ...invitation, fields: { status } });
   }
 
+  /** Runs `writeMembership()` and stores its activity event, with `user` as the author. */
+  function changeTeam({ user, patientId, userId }, writeMembership) {
+    const previous = database
+      .getRecords(patientId, 'membership')
+      .find(member => member.userId === userId && !member.removedAt);
+    recordActivity(database, {
+      entityType: 'membership',
+      operation: previous ? 'update' : 'create',
+      previous: previous ?? null,
+      record: writeMembership(),
+      at: clock.getNow(),
+      by: user.id,
+    });
+  }
+
   function updateInvitation({ patientId, invitationId: id }, fields) {
     return database.updateRecord({ patientId, id, fields });
   }
@@ -77,7 +93,8 @@ export function createTeamRoutes({ database, clock }) {
     },
     'POST /invitations/:invitationId/accept': request => {
       const { patientId } = answerInvitation(request, 'accepted');
-      database.addMember({ patientId, userId: request.user.id });
+      const member = { patientId, userId: request.user.id };
+      changeTeam({ ...request, ...member }, () => database.addMember(member));
       return database
         .listPatients(request.user.id)
         .find(({ id }) => id === patientId);
@@ -93,14 +110,16 @@ export function createTeamRoutes({ database, clock }) {
       if (params.userId === user.id) {
         assertCanLeave(database, patient);
       }
-      database.removeMember(params);
+      changeTeam({ user, ...params }, () => database.removeMember(params));
     },
     'POST /patients/:patientId/ownership': ({ user, params, body }) => {
       const { patientId } = params;
       const setRole = (userId, role) =>
         database.updateMember({ patientId, userId, fields: { role } });
       setRole(user.id, 'caregiver');
-      setRole(body.userId, 'owner');
+      changeTeam({ user, patientId, userId: body.userId }, () =>
+        setRole(body.userId, 'owner'),
+      );
       const fields = { ownerId: body.userId };
       database.updateRecord({ patientId, id: patientId, fields });
     },

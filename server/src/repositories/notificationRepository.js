@@ -1,7 +1,10 @@
 import { Op } from 'sequelize';
 import { queryPrepared, queryRows } from './queries.js';
 
-/** Stores a notification for each signed-in device of `userIds`, or only for `deviceToken`. */
+/**
+ * Stores a notification for each signed-in device of `userIds`, or only for `deviceToken`. A
+ * caregiver update replaces the device's earlier one about the same patient.
+ */
 export async function insertNotifications(
   scope,
   { userIds, deviceToken, patientId, type, title, body, data, createdAt },
@@ -10,10 +13,17 @@ export async function insertNotifications(
   // check would fail the write that caused the notification.
   await queryPrepared(scope, {
     name: 'insertNotifications',
-    text: `INSERT INTO notifications (session_id, patient_id, type, title, body, data, created_at)
-      SELECT id, $3, $4, $5, $6, $7, $8 FROM sessions
-      WHERE user_id = ANY($1) AND ($2::uuid IS NULL OR device_token = $2)
-      FOR KEY SHARE`,
+    text: `WITH recipients AS (
+        SELECT id FROM sessions
+        WHERE user_id = ANY($1) AND ($2::uuid IS NULL OR device_token = $2)
+        FOR KEY SHARE
+      ), replaced AS (
+        DELETE FROM notifications
+        WHERE session_id IN (SELECT id FROM recipients) AND acknowledged_at IS NULL
+          AND patient_id = $3 AND type = $4 AND type = 'caregiverUpdate'
+      )
+      INSERT INTO notifications (session_id, patient_id, type, title, body, data, created_at)
+      SELECT id, $3, $4, $5, $6, $7, $8 FROM recipients`,
     values: [
       userIds,
       deviceToken,

@@ -6,10 +6,13 @@ import { findOverdueInvitations } from '../repositories/invitationRepository.js'
 import { runInTransaction } from '../repositories/queries.js';
 import { findLiveRows } from '../repositories/recordRepository.js';
 import { findUser } from '../repositories/userRepository.js';
-import { addMember, getPatientHead } from './memberships.js';
+import {
+  addMember,
+  getPatientHead,
+  recordMembershipChange,
+} from './memberships.js';
 import {
   discardPendingMessages,
-  sendCaregiverUpdate,
   sendInvitationNotification,
 } from './notifications.js';
 import { lockPatient, writeAsOwner } from './patientLock.js';
@@ -161,10 +164,8 @@ export function acceptInvitation(dependencies, invitee) {
         throw new ApiError('invitation_expired');
       }
       await closeInvitation(scope, invitation, 'accepted');
-      await addMember(scope, user, 'caregiver');
-      await sendCaregiverUpdate(scope, 'A caregiver joined the team.', {
-        entityType: 'membership',
-      });
+      const membership = await addMember(scope, user, 'caregiver');
+      await recordMembershipChange(scope, null, membership);
       return getPatientHead(scope, 'caregiver');
     },
   );

@@ -1,11 +1,14 @@
 import { randomUUID } from 'node:crypto';
 import { ApiError } from '../errors.js';
-import {
-  discardPendingMessages,
-  sendCaregiverUpdate,
-} from './notifications.js';
+import { recordActivity } from './activity.js';
+import { discardPendingMessages } from './notifications.js';
 import { requireOwner, writeAsMember, writeAsOwner } from './patientLock.js';
-import { findRecords, insertRecord, updateRecord } from './records.js';
+import {
+  findRecords,
+  insertRecord,
+  serializeRecord,
+  updateRecord,
+} from './records.js';
 
 const UNNAMED_CAREGIVER = 'Caregiver';
 
@@ -24,7 +27,17 @@ export function getPatientHead({ patient, headRevision }, role) {
   return { id: patient.id, role, headRevision };
 }
 
-/** Makes `user` a member. A former member's row is reused, since old entries take its name. */
+/** Records a team change. `previousRow` is null for a caregiver who joined. */
+export function recordMembershipChange(scope, previousRow, row) {
+  return recordActivity(scope, {
+    entityType: 'membership',
+    operation: previousRow ? 'update' : 'create',
+    previous: previousRow && serializeRecord('membership', previousRow),
+    record: serializeRecord('membership', row),
+  });
+}
+
+/** Makes `user` a member and returns the row. A former member's row is reused, since old entries take its name. */
 export async function addMember(scope, user, role) {
   const values = {
     userId: user.id,
@@ -37,24 +50,21 @@ export async function addMember(scope, user, role) {
   const [formerMembership] = await findRecords(scope, 'membership', {
     userId: user.id,
   });
-  await (formerMembership
+  return formerMembership
     ? updateRecord(scope, 'membership', formerMembership, values)
-    : insertRecord(scope, 'membership', { id: randomUUID(), ...values }));
+    : insertRecord(scope, 'membership', { id: randomUUID(), ...values });
 }
 
 /** Ends the membership of a caregiver, with `values` written to it, and tells the remaining team. */
 export async function endMembership(scope, member, values = {}) {
-  await updateRecord(scope, 'membership', member, {
+  const row = await updateRecord(scope, 'membership', member, {
     ...values,
     email: null,
     removedAt: scope.now,
   });
   await discardPendingMessages(scope, member);
   scope.members = scope.members.filter(({ id }) => id !== member.id);
-  await sendCaregiverUpdate(scope, 'A caregiver is no longer on the team.', {
-    entityType: 'membership',
-    entityId: member.id,
-  });
+  await recordMembershipChange(scope, member, row);
 }
 
 /** Removes `memberId` from the team: the owner removes a caregiver, or a caregiver leaves. */
@@ -82,13 +92,12 @@ export function transferOwnership(dependencies, access, newOwnerId) {
     await updateRecord(scope, 'membership', scope.member, {
       role: 'caregiver',
     });
-    await updateRecord(scope, 'membership', newOwner, { role: 'owner' });
+    const row = await updateRecord(scope, 'membership', newOwner, {
+      role: 'owner',
+    });
     await updateRecord(scope, 'patient', scope.patient, {
       ownerId: newOwnerId,
     });
-    await sendCaregiverUpdate(scope, 'The team has a new owner.', {
-      entityType: 'membership',
-      entityId: newOwner.id,
-    });
+    await recordMembershipChange(scope, newOwner, row);
   });
 }

@@ -16,6 +16,7 @@ import { deleteRecordNotifications } from '../repositories/notificationRepositor
 import { findRowById } from '../repositories/recordRepository.js';
 import { RECORD_TYPES } from '../schemas/records/index.js';
 import { validateRecord } from '../schemas/validateRecord.js';
+import { recordActivity } from './activity.js';
 import { sendEditConflicts } from './notifications.js';
 import { writeAsMember } from './patientLock.js';
 import { RECORD_HOOKS } from './recordHooks/index.js';
@@ -56,6 +57,17 @@ async function resolveTakenId(scope, mutation) {
   return { record: serializeRecord(mutation.entityType, row) };
 }
 
+/** Runs what follows a write that changed what a user entered. */
+async function finishWrite(
+  scope,
+  { entityType, operation, version },
+  { previous, record },
+) {
+  const write = { entityType, operation, previous, record };
+  await RECORD_HOOKS[entityType]?.finishWrite?.(scope, write);
+  await recordActivity(scope, write, version.updatedAt);
+}
+
 async function applyCreate(scope, mutation) {
   const { entityType, entityId, fields: sentFields, version } = mutation;
   const hooks = RECORD_HOOKS[entityType];
@@ -76,12 +88,7 @@ async function applyCreate(scope, mutation) {
     return resolveTakenId(scope, mutation);
   }
   const record = serializeRecord(entityType, newRow);
-  await hooks?.finishWrite?.(scope, {
-    entityType,
-    operation: 'create',
-    previous: null,
-    record,
-  });
+  await finishWrite(scope, mutation, { previous: null, record });
   return { record };
 }
 
@@ -132,12 +139,7 @@ async function applyUpdate(scope, mutation) {
       !isDeepStrictEqual(record[field], previous[field]),
   );
   if (hasEnteredChange) {
-    await hooks?.finishWrite?.(scope, {
-      entityType,
-      operation: 'update',
-      previous,
-      record,
-    });
+    await finishWrite(scope, mutation, { previous, record });
   }
   return { record, conflicts };
 }
@@ -152,8 +154,9 @@ async function eraseConflicts(scope, entityId) {
   });
 }
 
-async function applyDelete(scope, { entityType, entityId }) {
-  const row = await findTargetRow(scope, { entityType, entityId });
+async function applyDelete(scope, mutation) {
+  const { entityType, entityId } = mutation;
+  const row = await findTargetRow(scope, mutation);
   if (row?.deletedAt) {
     return { record: serializeRecord(entityType, row) };
   }
@@ -163,9 +166,7 @@ async function applyDelete(scope, { entityType, entityId }) {
     await deleteRecord(scope, entityType, row),
   );
   await eraseConflicts(scope, entityId);
-  await RECORD_HOOKS[entityType]?.finishWrite?.(scope, {
-    entityType,
-    operation: 'delete',
+  await finishWrite(scope, mutation, {
     previous: serializeRecord(entityType, row),
     record,
   });

@@ -31,25 +31,12 @@ function toUserIds(members) {
   return members.map(member => member.userId);
 }
 
-/** Tells the members other than the author about a change. */
-export function sendCaregiverUpdate(scope, body, data) {
+/** Tells the members other than the author to open Activity. It replaces an undelivered update. */
+export function sendCaregiverUpdate(scope) {
   return notifyUsers(scope, toUserIds(listOtherMembers(scope)), {
     type: 'caregiverUpdate',
     title: 'Update for',
-    body,
-    data,
-  });
-}
-
-/** Sends the caregiver update for a record hook's `write`. `bodies` holds the text of each operation. */
-export function announceWrite(
-  scope,
-  { entityType, operation, record },
-  bodies,
-) {
-  return sendCaregiverUpdate(scope, bodies[operation], {
-    entityType,
-    entityId: record.id,
+    body: 'See what was logged or changed, and by whom.',
   });
 }
 

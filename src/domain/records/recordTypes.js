@@ -1,6 +1,10 @@
+import { activityEvent } from './types/activityEvent';
+import { activityReceipt } from './types/activityReceipt';
 import { appointment } from './types/appointment';
 import { bloodCount } from './types/bloodCount';
 import { doseLog } from './types/doseLog';
+import { handover } from './types/handover';
+import { hospitalStay } from './types/hospitalStay';
 import { invitation } from './types/invitation';
 import { medication } from './types/medication';
 import { medicationHold } from './types/medicationHold';
@@ -13,9 +17,13 @@ import { sideEffect } from './types/sideEffect';
 
 /** The declaration of each entity type of the API. */
 export const RECORD_TYPES = {
+  activityEvent,
+  activityReceipt,
   appointment,
   bloodCount,
   doseLog,
+  handover,
+  hospitalStay,
   invitation,
   medication,
   medicationHold,

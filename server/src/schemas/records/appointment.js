@@ -20,6 +20,18 @@ export const appointment = defineRecordType({
     notes: noteSchema.nullable(),
   },
   fieldGroups: [['start', 'end']],
+  activity: {
+    nameFields: ['title', 'start'],
+    changeFields: [
+      'title',
+      'type',
+      'start',
+      'end',
+      'location',
+      'providerId',
+      'notes',
+    ],
+  },
   validate({ start, end }) {
     requireCondition(end > start, 'end', 'The end must come after the start.');
   },

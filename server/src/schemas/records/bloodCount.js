@@ -22,6 +22,7 @@ export const bloodCount = defineRecordType({
   },
   authorField: 'by',
   fieldGroups: [['wbc', 'anc', 'neutrophilPct', 'isAncCalculated']],
+  activity: { nameFields: ['drawnAt'] },
   validate({ wbc, anc, neutrophilPct, hemoglobin, platelets }) {
     const hasValue = [wbc, anc, neutrophilPct, hemoglobin, platelets].some(
       value => value !== null,

@@ -12,6 +12,9 @@ import { idSchema, instantSchema } from '../fields.js';
  * @param {object} [definition.defaults] Values for omitted `fields`. All others default to null.
  * @param {string[][]} [definition.fieldGroups] Fields that win or lose a conflict together.
  * @param {string[]} [definition.derivedFields] See `mergeFields`.
+ * @param {object} [definition.activity] Makes writes produce activity events. `nameFields` identify
+ * the record and survive its deletion. An event holds the former and new values of `changeFields`;
+ * without those, only a delete produces one. `isReported(record)` limits events to some records.
  * @param {Function} [definition.validate] `(fields, now)`: checks the rules that involve several
  * fields or the current time, on the merged record.
  */
@@ -23,6 +26,7 @@ export function defineRecordType({
   defaults = {},
   fieldGroups = [],
   derivedFields = [],
+  activity,
   validate = () => {},
 }) {
   const allFields = {
@@ -39,6 +43,7 @@ export function defineRecordType({
     allFields,
     fieldGroups,
     derivedFields,
+    activity,
     validate,
     defaults: { ...nullFields, ...defaults },
     fieldsSchema: z.object(fields),

@@ -30,6 +30,7 @@ export const doseLog = defineRecordType({
   },
   authorField: 'loggedBy',
   authoredAtField: 'loggedAt',
+  activity: { nameFields: ['medicationName', 'scheduledAt', 'givenAt'] },
   validate({ status, givenAt, scheduledDate, scheduledTime }) {
     requireCondition(
       status !== 'given' || givenAt !== null,

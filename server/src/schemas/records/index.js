@@ -1,6 +1,10 @@
+import { activityEvent } from './activityEvent.js';
+import { activityReceipt } from './activityReceipt.js';
 import { appointment } from './appointment.js';
 import { bloodCount } from './bloodCount.js';
 import { doseLog } from './doseLog.js';
+import { handover } from './handover.js';
+import { hospitalStay } from './hospitalStay.js';
 import { invitation } from './invitation.js';
 import { medication } from './medication.js';
 import { medicationHold } from './medicationHold.js';
@@ -20,9 +24,13 @@ export const RECORD_TYPES = {
   moodEntry,
   sideEffect,
   bloodCount,
+  activityEvent,
+  activityReceipt,
   appointment,
   medication,
   medicationHold,
+  handover,
+  hospitalStay,
   medicationPhoto,
   provider,
   patient,

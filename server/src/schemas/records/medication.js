@@ -35,6 +35,10 @@ export const medication = defineRecordType({
     ['name', 'pubchemCid'],
   ],
   derivedFields: ['pubchemCid'],
+  activity: {
+    nameFields: ['name'],
+    changeFields: ['name', 'route', 'instructions', 'stoppedAt', 'schedules'],
+  },
   validate({ schedules }) {
     const collision = findScheduleCollision(schedules);
     requireCondition(

@@ -11,6 +11,10 @@ export const medicationHold = defineRecordType({
   },
   authorField: 'by',
   fieldGroups: [['startsAt', 'endsAt']],
+  activity: {
+    nameFields: ['medicationId', 'startsAt'],
+    changeFields: ['startsAt', 'endsAt', 'note'],
+  },
   validate({ startsAt, endsAt }) {
     requireCondition(
       endsAt === null || endsAt >= startsAt,

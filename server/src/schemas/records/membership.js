@@ -16,4 +16,5 @@ export const membership = defineRecordType({
     joinedAt: instantSchema,
     removedAt: instantSchema.nullable(),
   },
+  activity: { nameFields: ['userId'], changeFields: ['role', 'removedAt'] },
 });

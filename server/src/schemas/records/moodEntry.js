@@ -9,4 +9,5 @@ export const moodEntry = defineRecordType({
     at: instantSchema,
   },
   authorField: 'by',
+  activity: { nameFields: ['at'] },
 });

@@ -27,6 +27,15 @@ export const patient = defineRecordType({
   },
   serverFields: { ownerId: idSchema },
   defaults: { feverThresholdC: LIMITS.maximumFeverThresholdC },
+  activity: {
+    nameFields: [],
+    changeFields: [
+      'allergies',
+      'timeZone',
+      'feverInstructions',
+      'feverThresholdC',
+    ],
+  },
   validate({ dateOfBirth }, now) {
     // The family's date can be one day ahead of UTC.
     const latestDate = addDays(now, 1).slice(0, 10);

@@ -17,4 +17,9 @@ export const provider = defineRecordType({
     isOnCall: z.boolean(),
   },
   defaults: { isOnCall: false },
+  activity: {
+    nameFields: ['name'],
+    changeFields: ['isOnCall', 'phone'],
+    isReported: ({ isOnCall }) => isOnCall,
+  },
 });

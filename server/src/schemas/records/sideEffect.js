@@ -27,4 +27,5 @@ export const sideEffect = defineRecordType({
   },
   authorField: 'by',
   serverFields: { feverReportedAt: instantSchema.nullable() },
+  activity: { nameFields: ['at'] },
 });

@@ -1,6 +1,9 @@
 import { countUnansweredDuplicates } from '../../domain/duplicateDoses.js';
 import { findGivenLogs } from '../../repositories/doseLogRepository.js';
-import { announceWrite, sendDuplicateDoseAlert } from '../notifications.js';
+import {
+  sendCaregiverUpdate,
+  sendDuplicateDoseAlert,
+} from '../notifications.js';
 
 function isGivenLogOfDose(log, dose) {
   return (
@@ -37,10 +40,6 @@ export const doseLogHooks = {
       await sendDuplicateDoseAlert(scope, write.record.id);
       return;
     }
-    await announceWrite(scope, write, {
-      create: 'A dose was logged.',
-      update: 'A logged dose was changed.',
-      delete: 'A logged dose was removed.',
-    });
+    await sendCaregiverUpdate(scope);
   },
 };

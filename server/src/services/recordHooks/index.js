@@ -1,9 +1,6 @@
-import { appointmentHooks } from './appointment.js';
 import { doseLogHooks } from './doseLog.js';
 import { medicationHooks } from './medication.js';
-import { medicationHoldHooks } from './medicationHold.js';
 import { medicationPhotoHooks } from './medicationPhoto.js';
-import { patientHooks } from './patient.js';
 import { sideEffectHooks } from './sideEffect.js';
 
 /**
@@ -16,11 +13,8 @@ import { sideEffectHooks } from './sideEffect.js';
  *   what a user entered. It may write other records and send notifications.
  */
 export const RECORD_HOOKS = {
-  appointment: appointmentHooks,
   doseLog: doseLogHooks,
   medication: medicationHooks,
-  medicationHold: medicationHoldHooks,
   medicationPhoto: medicationPhotoHooks,
-  patient: patientHooks,
   sideEffect: sideEffectHooks,
 };

@@ -1,5 +1,4 @@
 import { deletePhotoContent } from '../../repositories/photoRepository.js';
-import { announceWrite } from '../notifications.js';
 import { deleteRecord, findRecords } from '../records.js';
 
 async function deletePhotos(scope, medicationId) {
@@ -16,10 +15,5 @@ export const medicationHooks = {
     if (write.operation === 'delete') {
       await deletePhotos(scope, write.record.id);
     }
-    await announceWrite(scope, write, {
-      create: 'A medication was added.',
-      update: 'A medication was changed.',
-      delete: 'A medication was removed.',
-    });
   },
 };

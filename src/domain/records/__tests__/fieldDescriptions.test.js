@@ -1,4 +1,4 @@
-import validationCases from '../../../../server/tests/validationCases.json';
+import validRecords from '../../../../rule-cases/validRecords.json';
 import { resolveCountUnits } from '../../tracking/bloodCounts';
 import { describeConflicts } from '../conflictDescriptions';
 import { describeFields } from '../fieldDescriptions';
@@ -10,6 +10,7 @@ const context = {
   uses24HourClock: false,
   temperatureUnit: 'F',
   countUnits: resolveCountUnits({ anc: 'perMicroliter' }),
+  getCaregiverName: () => 'Rose',
   findRecord: (_entityType, id) =>
     id === 'known' ? { name: 'Dr. Okafor' } : undefined,
 };
@@ -31,7 +32,7 @@ function describeConflict(entityType, field, lostValue, storedValue) {
   );
 }
 
-describe.each(Object.entries(validationCases.validRecords))(
+describe.each(Object.entries(validRecords))(
   'a valid %s',
   (entityType, fields) => {
     test('is described without raw values', () => {
