@@ -63,16 +63,17 @@ test('the exported PDF lists every section', async ({ openPhone }) => {
   const document = await phone.page.context().newPage();
   await document.setContent(html);
   await expect(document.locator('header')).toContainText(
-    /Sam\s*Born March 2, 2016.*penicillin/s,
+    /Sam\s*Born March 2, 2016/,
   );
   await expect(document.getByRole('row')).toContainText([
+    /Allergies.*penicillin/,
     /WBC.*1\.2 ×10³\/µL/,
     /Platelets.*142 ×10³\/µL/,
     /Mercaptopurine.*50 mg every day at 8:00 PM/,
     /Methotrexate.*15 mg once a week, on Tuesdays/,
+    /Good \(4 of 5\)/,
     /Dr\. Okafor.*555 0100/,
     /Dana.*Owner/,
-    /Good \(4 of 5\)/,
   ]);
 });
 

@@ -82,7 +82,7 @@ test('WBC 1.2 and 30% neutrophils store an ANC of 0.36, which is low', async ({
   await openSegment(dana, 'Blood counts');
   await dana.press('Add counts');
   await dana.fill('WBC', '1.2');
-  await dana.fill('Neutrophils', '30');
+  await dana.fill('Neutrophils as a percentage', '30');
   await dana.press('Save counts');
 
   await expect(

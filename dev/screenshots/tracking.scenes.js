@@ -133,7 +133,7 @@ test('blood count form and its questions', async ({ openDemoPhone }) => {
   await phone.press('Save counts');
   await capture(phone, 'blood-count-form-empty');
   await phone.fill('WBC', '1.2');
-  await phone.fill('Neutrophils', '30');
+  await phone.fill('Neutrophils as a percentage', '30');
   await phone.fill('Hemoglobin', '9.4');
   await phone.fill('Platelets', '142,000');
   await phone.press('Save counts');
@@ -141,14 +141,14 @@ test('blood count form and its questions', async ({ openDemoPhone }) => {
   await phone.fill('Platelets', '142000');
   await capture(phone, 'blood-count-form', { hasVariants: true });
 
-  await phone.fill('ANC', '3.6');
+  await phone.fill('Neutrophils as a count (ANC)', '3.6');
   await phone.press('Save counts');
   await capture(phone, 'blood-count-unit-question', { hasVariants: true });
   await phone.page.getByRole('button', { name: /^142,000 per µL/ }).click();
   await expect(phone.getText('ANC is higher than WBC')).toBeVisible();
   await capture(phone, 'blood-count-anc-question');
   await phone.press('Check the numbers');
-  await phone.fill('ANC', '');
+  await phone.fill('Neutrophils as a count (ANC)', '');
   await phone.press('Save counts');
   await capture(phone, 'track-blood-counts-per-microliter', {
     hasVariants: true,

@@ -10,10 +10,10 @@ import { removePath, replaceFile } from './fileOperations';
 const TIMEOUT_MILLISECONDS = 35000;
 // A file name holds at most 255 bytes, and a character takes up to four.
 const MAXIMUM_FILE_NAME_LENGTH = 60;
-// Android ignores these options and takes its margins from the document's `@page` rule.
+// Android ignores these options. The document has its own margins.
 const IOS_PAGE_OPTIONS = {
   bgColor: LIGHT_COLORS.surface,
-  padding: 36,
+  padding: 0,
   shouldPrintBackgrounds: true,
 };
 

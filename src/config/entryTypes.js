@@ -14,13 +14,13 @@ export const ENTRY_TYPES = {
   sideEffect: {
     label: 'Side effect',
     listLabel: 'Side effects',
-    description: 'Fever, nausea, pain and more',
+    description: 'Nausea, pain, rash and more',
     addLabel: 'Add side effect',
     deleteTitle: 'Delete this side effect?',
     emptyTitle: 'No side effects logged',
     emptyMessage:
       'Note a fever, nausea or pain as it happens, and have it ready for the next visit.',
-    icon: 'thermometer',
+    icon: 'heart-pulse',
     routeName: 'SideEffectForm',
   },
   bloodCount: {
@@ -36,3 +36,18 @@ export const ENTRY_TYPES = {
     routeName: 'BloodCountForm',
   },
 };
+
+/** A temperature reading, which is a `sideEffect` with a form of its own. */
+export const TEMPERATURE_ENTRY_TYPE = {
+  label: 'Temperature',
+  description: 'A reading in °F or °C',
+  deleteTitle: 'Delete this temperature?',
+  icon: 'thermometer',
+  routeName: 'TemperatureForm',
+};
+
+/** The entry forms in the order of the Log menu. */
+export const LOG_ENTRY_TYPES = [
+  TEMPERATURE_ENTRY_TYPE,
+  ...Object.values(ENTRY_TYPES),
+];

@@ -26,6 +26,7 @@ import { SyncStatusScreen } from '../screens/sync/SyncStatusScreen';
 import { BloodCountFormScreen } from '../screens/track/BloodCountFormScreen';
 import { MoodFormSheet } from '../screens/track/MoodFormSheet';
 import { SideEffectFormScreen } from '../screens/track/SideEffectFormScreen';
+import { TemperatureFormSheet } from '../screens/track/TemperatureFormSheet';
 import { DashboardTabs } from './DashboardTabs';
 
 /**
@@ -91,6 +92,11 @@ export const ROUTES = [
     presentation: 'sheet',
   },
   { name: 'PhotoViewer', component: PhotoViewerScreen, presentation: 'form' },
+  {
+    name: 'TemperatureForm',
+    component: TemperatureFormSheet,
+    presentation: 'sheet',
+  },
   { name: 'MoodForm', component: MoodFormSheet, presentation: 'sheet' },
   {
     name: 'SideEffectForm',

@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { SEVERITY_LABELS, SIDE_EFFECT_KINDS } from '../config/labels';
 import { LIMITS } from '../config/limits';
 import { formatNumberInput } from '../domain/format/numbers';
+import { TEMPERATURE_READING_FIELDS } from '../domain/tracking/sideEffects';
 import {
   TEMPERATURE_UNITS,
   convertTemperature,
@@ -20,6 +21,10 @@ function formatValidRange(unit) {
   return `${minimum} to ${maximum} ${TEMPERATURE_UNITS[unit]}`;
 }
 
+const REQUIRED_FIELD_MESSAGES = {
+  kind: 'Choose what you noticed.',
+  severity: 'Choose how bad it is.',
+};
 const RANGE_MESSAGE = `Enter a temperature from ${formatValidRange('C')}, or from ${formatValidRange('F')}.`;
 
 function formatTemperatureInput(record, temperatureUnit) {
@@ -46,26 +51,41 @@ export function validateTemperature(text, { record, temperatureUnit }) {
   return value === null ? { message: RANGE_MESSAGE } : { value };
 }
 
-/** The side effect form. `context` is `{now, temperatureUnit, record?}`. */
+function createTemperatureSchema(context) {
+  return z.string().transform((text, { addIssue }) => {
+    const { value, message } = validateTemperature(text, context);
+    if (message) {
+      addIssue({ code: 'custom', message });
+    }
+    return value;
+  });
+}
+
+/**
+ * The side effect form. `context` is `{now, temperatureUnit, record?}`. A temperature without a
+ * severity or another kind is output as a plain reading.
+ */
 export function createSideEffectFormSchema(context) {
   return z
     .object({
-      kind: z.enum(Object.keys(SIDE_EFFECT_KINDS), 'Choose what you noticed.'),
-      severity: z.literal(SEVERITIES, 'Choose how bad it is.'),
-      temperature: z.string().transform((text, { addIssue }) => {
-        const { value, message } = validateTemperature(text, context);
-        if (message) {
-          addIssue({ code: 'custom', message });
-        }
-        return value;
-      }),
+      kind: z.enum(Object.keys(SIDE_EFFECT_KINDS)).nullable(),
+      severity: z.literal(SEVERITIES).nullable(),
+      temperature: createTemperatureSchema(context),
       note: createOptionalTextSchema(),
       at: createEntryTimeSchema(context),
     })
-    .transform(({ temperature, ...fields }) => ({
-      ...fields,
-      temperatureC: temperature,
-    }));
+    .transform(({ temperature: temperatureC, ...fields }, { addIssue }) => {
+      const { kind, severity } = fields;
+      if (temperatureC !== null && !severity && (!kind || kind === 'fever')) {
+        return { ...fields, ...TEMPERATURE_READING_FIELDS, temperatureC };
+      }
+      for (const [name, message] of Object.entries(REQUIRED_FIELD_MESSAGES)) {
+        if (!fields[name]) {
+          addIssue({ code: 'custom', message, path: [name] });
+        }
+      }
+      return { ...fields, temperatureC };
+    });
 }
 
 /** Returns the form values of `record`, or of a new entry at `now`. */
@@ -77,4 +97,13 @@ export function toSideEffectFormValues(record, { now, temperatureUnit }) {
     note: record?.note ?? '',
     at: record?.at ?? now,
   };
+}
+
+/** The temperature form, which has the side effect form's values and requires the temperature. */
+export function createTemperatureFormSchema(context) {
+  return z
+    .looseObject({
+      temperature: z.string().regex(/\S/, 'Enter the temperature.'),
+    })
+    .pipe(createSideEffectFormSchema(context));
 }

@@ -2,7 +2,7 @@ import findLastIndex from 'lodash/findLastIndex';
 import { useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 import { LineChart } from 'react-native-chart-kit/v2';
-import { SPACING, TYPOGRAPHY } from '../../config/theme';
+import { SPACING, TONES, TYPOGRAPHY } from '../../config/theme';
 import { formatDate } from '../../domain/format/dateFormats';
 import { createTrendRows } from '../../domain/tracking/trendAxis';
 import { useAppTheme } from '../../hooks/useAppTheme';
@@ -16,10 +16,11 @@ const SPARSE_SERIES = [{ yKey: 'value', strokeWidth: 2.5 }];
 const DENSE_SERIES = [{ yKey: 'value', strokeWidth: 1.5, curve: 'monotone' }];
 
 /**
- * A line through `points` on a date axis that spans `period`, with the latest point marked. Values
- * below `lowLimit` lie in an amber band. Other props go to chart-kit's `LineChart`.
+ * A line through `points` on a date axis that spans `period`, with the latest point marked. `band`
+ * (`{limit, end, tone}`) tints the values from a dashed `limit` to `end`.
+ * Other props go to chart-kit's `LineChart`.
  */
-export function TrendChart({ points, period, lowLimit, ...props }) {
+export function TrendChart({ points, period, band, ...props }) {
   const { colors } = useAppTheme();
   const theme = useChartTheme(TYPOGRAPHY.caption.fontSize);
   const rows = useMemo(
@@ -27,14 +28,19 @@ export function TrendChart({ points, period, lowLimit, ...props }) {
     [points, period],
   );
   const isDense = points.length > MAXIMUM_DOT_COUNT;
-  const lowRangeProps = lowLimit && {
+  const bandProps = band && {
     referenceBands: [
-      { y1: 0, y2: lowLimit, color: colors.warningContainer, opacity: 1 },
+      {
+        y1: band.limit,
+        y2: band.end,
+        color: colors[TONES[band.tone].background],
+        opacity: 1,
+      },
     ],
     referenceLines: [
       {
-        y: lowLimit,
-        color: colors.onWarningContainer,
+        y: band.limit,
+        color: colors[TONES[band.tone].foreground],
         strokeDasharray: [4, 4],
       },
     ],
@@ -75,7 +81,7 @@ export function TrendChart({ points, period, lowLimit, ...props }) {
             stroke: colors.primary,
             strokeWidth: 2,
           }}
-          {...lowRangeProps}
+          {...bandProps}
           {...props}
         />
       )}

@@ -10,7 +10,7 @@ import { FieldBox } from './FieldBox';
 
 /**
  * The text input of the form value `name`. The return key moves to `nextName`, or submits the
- * form if `isSubmitField`. `icon` and `trailing` sit inside the box, `footer` below it.
+ * form if `isSubmitField`. `icon`, `leading` and `trailing` sit inside the box, `footer` below it.
  * Other props go to the `TextInput`.
  */
 export function TextField({
@@ -18,6 +18,7 @@ export function TextField({
   label,
   hint,
   icon,
+  leading,
   trailing,
   footer,
   nextName,
@@ -59,6 +60,7 @@ export function TextField({
             <Icon name={icon} />
           </View>
         )}
+        {leading}
         <TextInput
           ref={field.ref}
           value={field.value}

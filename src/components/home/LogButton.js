@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import { ENTRY_TYPES } from '../../config/entryTypes';
+import { LOG_ENTRY_TYPES } from '../../config/entryTypes';
 import { getFirstName } from '../../domain/team/people';
 import { useDialogs } from '../../hooks/useDialogs';
 import { usePatient } from '../../hooks/usePatient';
 import { HeaderButton } from '../common/HeaderButton';
 
-const OPTIONS = Object.values(ENTRY_TYPES).map(
+const OPTIONS = LOG_ENTRY_TYPES.map(
   ({ routeName, label, description, icon }) => ({
     value: routeName,
     label,

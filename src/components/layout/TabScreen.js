@@ -2,13 +2,14 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SPACING } from '../../config/theme';
 import { AppText } from '../common/AppText';
+import { FeverStrip } from '../track/FeverStrip';
 import { PatientSwitcher } from './PatientSwitcher';
 
 /**
- * A dashboard tab: its title, the patient switcher and pinned `controls`. `children` are a
- * `ScrollContent` or a virtualized list, then an optional `FloatingButton`.
+ * A dashboard tab: its title, the patient switcher, any active fever and pinned `controls`.
+ * `children` are a `ScrollContent` or a virtualized list, then an optional `FloatingButton`.
  */
-export function TabScreen({ title, controls, children }) {
+export function TabScreen({ title, controls, hasFeverStrip = true, children }) {
   const insets = useSafeAreaInsets();
   return (
     <View style={styles.screen}>
@@ -17,6 +18,7 @@ export function TabScreen({ title, controls, children }) {
           <AppText variant="screenTitle">{title}</AppText>
           <PatientSwitcher />
         </View>
+        {hasFeverStrip && <FeverStrip />}
         {controls}
       </View>
       {children}

@@ -15,15 +15,15 @@ import { TrendCard } from './TrendCard';
 /** The trend of the count `name` in this phone's unit. The ANC's has the Low ANC band. */
 export function CountTrendCard({ name, points, period }) {
   const unit = useCountUnits()[name];
-  const latestValue = points.at(-1).value;
+  const latestCount = points.at(-1);
   // At least 1, so that the axis always includes the Low ANC limit and is never empty.
   const axisMaximum = Math.max(maxBy(points, 'value').value, 1);
   const ancProps = name === 'anc' && {
-    lowLimit: LOW_ANC_LIMIT,
-    badge: <AncChip anc={latestValue} />,
+    band: { limit: LOW_ANC_LIMIT, end: 0, tone: 'warning' },
+    badge: <AncChip anc={latestCount} />,
     legend: (
       <LegendItem
-        label={`Below ${formatCountInBothUnits(LOW_ANC_LIMIT, name, unit)}`}
+        label={`Below ${formatCountInBothUnits({ value: LOW_ANC_LIMIT }, name, unit)}`}
         color="warningContainer"
         borderColor="onWarningContainer"
       />
@@ -32,12 +32,12 @@ export function CountTrendCard({ name, points, period }) {
   return (
     <TrendCard
       title={COUNT_FIELDS[name].label}
-      figure={formatCountValue(latestValue, unit)}
+      figure={formatCountValue(latestCount, unit)}
       unitLabel={COUNT_UNITS[unit].label}
       points={points}
       period={period}
-      formatReading={value => formatCountReading(value, unit)}
-      formatYLabel={value => formatCountValue(value, unit)}
+      formatReading={count => formatCountReading(count, unit)}
+      formatYLabel={value => formatCountValue({ value }, unit)}
       yDomain={{ min: 0, max: axisMaximum, nice: true }}
       {...ancProps}
     />

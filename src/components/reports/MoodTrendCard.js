@@ -21,7 +21,7 @@ export function MoodTrendCard({ points, period }) {
       badge={!isLargeText && <MoodFace score={Math.round(value)} />}
       points={points}
       period={period}
-      formatReading={getMoodLabel}
+      formatReading={point => getMoodLabel(point.value)}
       formatYLabel={getMoodLabel}
       yDomain={SCORE_DOMAIN}
     />

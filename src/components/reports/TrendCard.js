@@ -13,19 +13,22 @@ import { Touchable } from '../common/Touchable';
 
 function ValueTable({ points, formatReading }) {
   const { formatDay, formatClockTime } = useFormatters();
-  return [...points].reverse().map(({ date, time, value }, index) => (
+  return [...points].reverse().map((point, index) => (
     <View key={index} accessible style={styles.row}>
       <AppText color="onSurfaceVariant">
-        {joinDetails([formatDay(date), time && formatClockTime(time)])}
+        {joinDetails([
+          formatDay(point.date),
+          point.time && formatClockTime(point.time),
+        ])}
       </AppText>
-      <AppText variant="button">{formatReading(value)}</AppText>
+      <AppText variant="button">{formatReading(point)}</AppText>
     </View>
   ));
 }
 
 /**
  * A trend: the latest value as `figure`, `unitLabel` and `badge`, the chart with its `legend`, and
- * on request every value as text. `formatReading(value)` formats one value. Other props go to the chart.
+ * on request every value as text. `formatReading(point)` formats one value. Other props go to the chart.
  */
 export function TrendCard({
   title,
@@ -40,8 +43,8 @@ export function TrendCard({
   const { formatShortDate } = useFormatters();
   const [isTableVisible, setIsTableVisible] = useState(false);
   const toggleLabel = isTableVisible ? 'Hide values' : 'Show values';
-  const describePoint = ({ date, value }) =>
-    `${formatReading(value)} on ${formatShortDate(date)}`;
+  const describePoint = point =>
+    `${formatReading(point)} on ${formatShortDate(point.date)}`;
   const chartDescription = [
     `${title} chart`,
     `From ${describePoint(points[0])} to ${describePoint(points.at(-1))}`,

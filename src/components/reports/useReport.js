@@ -1,12 +1,13 @@
 import { useMemo } from 'react';
 import { COUNT_NAMES } from '../../domain/tracking/bloodCounts';
 import {
-  countSideEffects,
   filterEntriesByPeriod,
   getReportPeriod,
   listCountPoints,
   listMoodPoints,
+  listTemperaturePoints,
 } from '../../domain/tracking/reports';
+import { groupSideEffectsByKind } from '../../domain/tracking/sideEffects';
 import { usePatient } from '../../hooks/usePatient';
 import { useRecordsInRange } from '../../hooks/useRecords';
 import { useToday } from '../../hooks/useToday';
@@ -21,11 +22,11 @@ function useEntriesInPeriod(entityType, period) {
 }
 
 /**
- * Returns the last `dayCount` days' `period`, `countTrends` (`{name, points}`), `moodPoints` and
- * `sideEffectCounts`.
+ * Returns the last `dayCount` days' `period`, `countTrends` (`{name, points}`), `moodPoints`,
+ * `temperaturePoints` and `sideEffectCounts`.
  */
 export function useReport(dayCount) {
-  const { timeZone } = usePatient();
+  const { timeZone, feverThresholdC } = usePatient();
   const today = useToday();
   const period = useMemo(
     () => getReportPeriod(today, dayCount),
@@ -43,8 +44,12 @@ export function useReport(dayCount) {
         points: listCountPoints(bloodCounts, name),
       })),
       moodPoints: listMoodPoints(moodEntries, timeZone),
-      sideEffectCounts: countSideEffects(sideEffects),
+      temperaturePoints: listTemperaturePoints(sideEffects, timeZone),
+      sideEffectCounts: groupSideEffectsByKind(
+        sideEffects,
+        feverThresholdC,
+      ).map(({ kind, entries }) => ({ kind, count: entries.length })),
     }),
-    [period, bloodCounts, moodEntries, sideEffects, timeZone],
+    [period, bloodCounts, moodEntries, sideEffects, timeZone, feverThresholdC],
   );
 }

@@ -2,7 +2,7 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../config/theme';
 import { joinDetails } from '../../domain/format/text';
-import { describeCounts } from '../../domain/tracking/bloodCounts';
+import { describeCounts, getCount } from '../../domain/tracking/bloodCounts';
 import { useCaregiverName } from '../../hooks/useCaregiverName';
 import { useFormatters } from '../../hooks/useFormatters';
 import { Card } from '../common/Card';
@@ -30,7 +30,7 @@ export const BloodCountCard = memo(function BloodCountCard({ record }) {
       <ListRow
         title={day}
         subtitle={`Added by ${getCaregiverName(record.by)}`}
-        badge={<AncChip anc={record.anc} />}
+        badge={<AncChip anc={getCount(record, 'anc')} />}
         accessibilityHint="Edits these counts"
         onPress={editEntry}
         action={

@@ -9,19 +9,18 @@ import {
   COUNT_UNITS,
   formatCountReading,
   formatCountValue,
+  getCount,
   isLowAnc,
 } from '../../domain/tracking/bloodCounts';
 import { useFontScale } from '../../hooks/useFontScale';
 import { AppText } from '../common/AppText';
 import { useCountUnits } from './useCountUnits';
 
-function CountFigure({ name, value, unit }) {
+function CountFigure({ name, count, unit }) {
   const { label, shortLabel } = COUNT_FIELDS[name];
   const { isLargeText } = useFontScale();
-  const isLow = name === 'anc' && isLowAnc(value);
-  const reading = isNil(value)
-    ? 'not entered'
-    : formatCountReading(value, unit);
+  const isLow = name === 'anc' && isLowAnc(count);
+  const reading = count ? formatCountReading(count, unit) : 'not entered';
   return (
     <View
       accessible
@@ -30,7 +29,7 @@ function CountFigure({ name, value, unit }) {
       style={[styles.figure, isLargeText && styles.halfWidth]}
     >
       <AppText variant="label">{shortLabel}</AppText>
-      {isNil(value) ? (
+      {count === null ? (
         <AppText variant="figure" color="onSurfaceVariant">
           –
         </AppText>
@@ -40,7 +39,7 @@ function CountFigure({ name, value, unit }) {
             variant="figure"
             color={isLow ? 'onWarningContainer' : undefined}
           >
-            {formatCountValue(value, unit)}
+            {formatCountValue(count, unit)}
           </AppText>
           <AppText variant="caption">{COUNT_UNITS[unit].label}</AppText>
         </>
@@ -64,7 +63,7 @@ export function BloodCountFigures({ bloodCount }) {
           <CountFigure
             key={name}
             name={name}
-            value={bloodCount[name]}
+            count={getCount(bloodCount, name)}
             unit={units[name]}
           />
         ))}

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { SPACING } from '../../config/theme';
-import { hasOtherCaregivers } from '../../domain/team/careTeam';
+import { listActiveMemberships } from '../../domain/team/careTeam';
 import { isFeverAlertPending } from '../../domain/tracking/fever';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useRecords } from '../../hooks/useRecords';
@@ -14,17 +14,28 @@ const PENDING_STATUS = {
   message:
     'The alert has not left this phone yet. Tell the other caregivers yourself.',
 };
+const PENDING_EDIT_STATUS = {
+  icon: 'cloud-upload-outline',
+  message:
+    'Your change has not left this phone yet. Tell the other caregivers yourself.',
+};
 const SENT_STATUS = {
   icon: 'check-circle-outline',
   message: 'Alert sent. The other caregivers may not have seen it yet.',
 };
 
-function findAlertStatus(fevers, userId) {
+function findAlertStatus(fevers, userId, otherMemberships) {
   if (fevers.some(isFeverAlertPending)) {
     return PENDING_STATUS;
   }
+  if (fevers.some(({ isPending }) => isPending)) {
+    return PENDING_EDIT_STATUS;
+  }
   const [{ feverReportedAt, by, updatedBy }] = fevers;
-  return feverReportedAt && [by, updatedBy].includes(userId)
+  const hasRecipient = otherMemberships.some(
+    ({ joinedAt }) => joinedAt <= feverReportedAt,
+  );
+  return feverReportedAt && hasRecipient && [by, updatedBy].includes(userId)
     ? SENT_STATUS
     : null;
 }
@@ -32,10 +43,13 @@ function findAlertStatus(fevers, userId) {
 /** The alert's delivery status, shown to the author of `fevers` if the team has other caregivers. */
 export function FeverAlertStatus({ fevers }) {
   const userId = useSelector(state => selectUser(state)?.id);
-  const memberships = useRecords('membership');
-  const status = hasOtherCaregivers(memberships)
-    ? findAlertStatus(fevers, userId)
-    : null;
+  const otherMemberships = listActiveMemberships(
+    useRecords('membership'),
+  ).filter(membership => membership.userId !== userId);
+  const status =
+    otherMemberships.length > 0
+      ? findAlertStatus(fevers, userId, otherMemberships)
+      : null;
   useAnnouncement(status?.message);
   if (!status) {
     return null;

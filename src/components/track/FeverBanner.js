@@ -1,21 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
-import isNil from 'lodash/isNil';
-import maxBy from 'lodash/maxBy';
 import { useEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { RADII, SPACING } from '../../config/theme';
-import { joinDetails } from '../../domain/format/text';
+import { findOnCallProvider } from '../../domain/team/careTeam';
 import { getFirstName } from '../../domain/team/people';
 import { FEVER_MESSAGE } from '../../domain/tracking/fever';
-import { formatTemperatureInBothUnits } from '../../domain/tracking/temperature';
 import { useAction } from '../../hooks/useAction';
 import { useAppTheme } from '../../hooks/useAppTheme';
-import { useCaregiverName } from '../../hooks/useCaregiverName';
-import { useFormatters } from '../../hooks/useFormatters';
 import { usePatient } from '../../hooks/usePatient';
+import { useRecords } from '../../hooks/useRecords';
 import { useServices } from '../../hooks/useServices';
-import { useTemperatureUnit } from '../../hooks/useTemperatureUnit';
 import { selectPatients } from '../../store/selectors';
 import { useCareTeamCall } from '../careTeam/useCareTeamCall';
 import { AppButton } from '../common/AppButton';
@@ -24,6 +19,7 @@ import { Banner } from '../common/Banner';
 import { ButtonRow } from '../common/ButtonRow';
 import { PatientProvider } from '../providers/PatientProvider';
 import { FeverAlertStatus } from './FeverAlertStatus';
+import { FeverReadings } from './FeverReadings';
 import { useActiveFevers } from './useActiveFevers';
 
 function FeverInstructions({ text }) {
@@ -40,47 +36,39 @@ function FeverInstructions({ text }) {
   );
 }
 
+function OnCallNotes() {
+  const provider = findOnCallProvider(useRecords('provider'));
+  // The line limit keeps the call button on screen. Summary has the whole text.
+  return provider?.notes ? (
+    <AppText variant="secondary" color="onAlert" numberOfLines={4}>
+      {`${provider.name}: ${provider.notes}`}
+    </AppText>
+  ) : null;
+}
+
 function ActiveFeverBanner({ fevers }) {
   const navigation = useNavigation();
   const { feverInstructions } = usePatient();
-  const { formatDayAndTime } = useFormatters();
-  const getCaregiverName = useCaregiverName();
-  const unit = useTemperatureUnit();
   const careTeamCall = useCareTeamCall();
-
-  function describeReading({ temperatureC, at }) {
-    return joinDetails([
-      !isNil(temperatureC) && formatTemperatureInBothUnits(temperatureC, unit),
-      formatDayAndTime(at),
-    ]);
-  }
-
-  const [latestFever] = fevers;
-  const highestFever = maxBy(fevers, 'temperatureC') ?? latestFever;
-  const lines = [
-    describeReading(latestFever),
-    `Logged by ${getCaregiverName(latestFever.by)}`,
-  ];
-  if (highestFever !== latestFever) {
-    lines.push(`Highest: ${describeReading(highestFever)}`);
-  }
-
   return (
-    <Banner
-      tone="alert"
-      icon="thermometer-alert"
-      title={FEVER_MESSAGE}
-      message={lines.join('\n')}
-      isAnnounced
-    >
-      <ButtonRow>
+    <Banner tone="alert" icon="thermometer-alert" title={FEVER_MESSAGE}>
+      <FeverReadings fevers={fevers} />
+      <OnCallNotes />
+      <View style={styles.buttons}>
         <AppButton variant="filledOnAlert" {...careTeamCall} />
-        <AppButton
-          variant="outlinedOnAlert"
-          label="Summary"
-          onPress={() => navigation.navigate('Summary')}
-        />
-      </ButtonRow>
+        <ButtonRow>
+          <AppButton
+            variant="outlinedOnAlert"
+            label="New reading"
+            onPress={() => navigation.navigate('TemperatureForm')}
+          />
+          <AppButton
+            variant="outlinedOnAlert"
+            label="Summary"
+            onPress={() => navigation.navigate('Summary')}
+          />
+        </ButtonRow>
+      </View>
       <FeverAlertStatus fevers={fevers} />
       {feverInstructions ? (
         <FeverInstructions text={feverInstructions} />
@@ -152,5 +140,6 @@ export function FeverBanner({ onNewFever }) {
 }
 
 const styles = StyleSheet.create({
+  buttons: { gap: SPACING.sm },
   instructions: { gap: 2, padding: SPACING.md, borderRadius: RADII.control },
 });

@@ -8,7 +8,7 @@ import { PendingBadge } from '../common/PendingBadge';
 import { SectionHeader } from '../common/SectionHeader';
 import { BloodCountFigures } from './BloodCountFigures';
 import { useCountUnits } from './useCountUnits';
-import { useLatestAnc } from './useLatestAnc';
+import { useLatestCounts } from './useLatestCounts';
 
 /** Home's most recent blood counts by the date drawn. Pressing them opens their list. */
 export function LatestCountsSection() {
@@ -16,7 +16,7 @@ export function LatestCountsSection() {
   const { formatDay, formatShortDate } = useFormatters();
   const units = useCountUnits();
   const [bloodCount] = useLatestRecords('bloodCount', 1);
-  const latestAnc = useLatestAnc();
+  const latestAnc = useLatestCounts().anc;
   if (!bloodCount) {
     return null;
   }
@@ -33,9 +33,9 @@ export function LatestCountsSection() {
         }
       >
         <BloodCountFigures bloodCount={bloodCount} />
-        {latestAnc && latestAnc.id !== bloodCount.id && (
+        {latestAnc && latestAnc.record.id !== bloodCount.id && (
           <AppText variant="secondary">
-            {`Last ANC: ${formatCountReading(latestAnc.anc, units.anc)} on ${formatShortDate(latestAnc.drawnAt)}`}
+            {`Last ANC: ${formatCountReading(latestAnc, units.anc)} on ${formatShortDate(latestAnc.drawnAt)}`}
           </AppText>
         )}
         {bloodCount.isPending && <PendingBadge />}

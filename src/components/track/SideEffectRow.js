@@ -5,6 +5,7 @@ import { SEVERITY_LABELS, SIDE_EFFECT_KINDS } from '../../config/labels';
 import { SPACING } from '../../config/theme';
 import { joinDetails } from '../../domain/format/text';
 import { isFeverEntry } from '../../domain/tracking/fever';
+import { getSideEffectLabel } from '../../domain/tracking/sideEffects';
 import { formatTemperatureInBothUnits } from '../../domain/tracking/temperature';
 import { usePatient } from '../../hooks/usePatient';
 import { useTemperatureUnit } from '../../hooks/useTemperatureUnit';
@@ -16,14 +17,17 @@ export const SideEffectRow = memo(function SideEffectRow({ record }) {
   const { feverThresholdC } = usePatient();
   const unit = useTemperatureUnit();
   const { kind, severity, temperatureC } = record;
-  const { label, icon } = SIDE_EFFECT_KINDS[kind];
+  const { icon } = SIDE_EFFECT_KINDS[kind];
   const isFever = isFeverEntry(record, feverThresholdC);
   const tone = isFever ? 'error' : 'neutral';
   return (
     <EntryRow
       entityType="sideEffect"
       record={record}
-      title={joinDetails([label, SEVERITY_LABELS[severity]])}
+      title={joinDetails([
+        getSideEffectLabel(record, feverThresholdC),
+        SEVERITY_LABELS[severity],
+      ])}
       icon={icon}
       tone={tone}
     >

@@ -10,14 +10,16 @@ import { useRecordEditor } from '../forms/useRecordEditor';
  * `useRecordEditor` for the route's `entryId`, with the feedback of a tracked entry:
  * `saveEntry(fields, {isWarning})` gives a haptic, and Undo if it created the entry.
  */
-export function useEntryEditor(entityType) {
+export function useEntryEditor(
+  entityType,
+  { label } = ENTRY_TYPES[entityType],
+) {
   const { params } = useRoute();
   const editor = useRecordEditor(entityType, params?.entryId);
   const { records } = useServices();
   const { hapticFeedback } = useAdapters();
   const { showSnackbar } = useSnackbar();
   const [runAction] = useAction();
-  const { label } = ENTRY_TYPES[entityType];
 
   function undoCreation(record) {
     return runAction(async () => {

@@ -1,19 +1,14 @@
-import compact from 'lodash/compact';
-import {
-  formatDate,
-  formatShortDate,
-  formatTime,
-  formatTimeZone,
-} from '../format/dateFormats';
-import { getCaregiverName } from '../team/careTeam';
+import { formatDate, formatTime, formatTimeZone } from '../format/dateFormats';
 import { formatAge } from '../team/people';
-import { toLocalDate } from '../time/timeZones';
+import { describeWeight } from '../tracking/weight';
 import { buildMedicationSections } from './medicationSections';
+import { createSummaryFormat, removeBlankText } from './summaryFormat';
 import { buildTeamSections } from './teamSections';
 import {
+  buildAncRow,
   buildCountSection,
-  buildFeverSections,
   buildMoodSection,
+  buildTemperatureSection,
 } from './trackingSections';
 
 /**
@@ -22,54 +17,44 @@ import {
  * @property {?{label: string, tone: string, icon?: string}} [flag]
  * @property {string[]} lines The row's main text.
  * @property {string[]} notes Its secondary text.
+ * @property {string} [tone] Colors `lines` in the PDF.
+ * @property {string[]} [details] Text that the screen shows on request.
  * @property {string} [phone]
  */
 
-// Dates are absolute, because a printed "Today" is wrong on the next day.
-function createFormat({
-  patient: { timeZone },
-  memberships,
-  now,
-  uses24HourClock,
-}) {
-  const today = toLocalDate(now, timeZone);
-  return {
-    today,
-    uses24HourClock,
-    formatDate: date => formatShortDate(date, today),
-    formatInstant: instant =>
-      `${formatShortDate(toLocalDate(instant, timeZone), today)}, ${formatTime(instant, { timeZone, uses24HourClock })}`,
-    getCaregiverName: userId => getCaregiverName(memberships, userId),
-  };
-}
+/**
+ * @typedef {object} SummarySection
+ * @property {string} title
+ * @property {string} [detail]
+ * @property {string} [emptyText]
+ * @property {SummaryRow[]} [rows]
+ * @property {{headerRows: object[][], rows: object[][]}} [table] Cells `{text, tone?}` in place of `rows`.
+ * @property {{date: string, score: ?number}[]} [moodDays] The data of a mood chart.
+ * @property {{points: object[], period: object, unit: string}} [ancTrend] The data of an ANC chart.
+ */
 
-function removeBlankText(section) {
-  const rows = section.rows.map(row => ({
-    ...row,
-    lines: compact(row.lines),
-    notes: compact(row.notes),
-  }));
-  return { ...section, rows };
-}
-
-/** Returns the text of the Summary screen and of the PDF, so that the two cannot differ. */
+/** Returns the text of the Summary screen and of the PDF's first part, so that they cannot differ. */
 export function buildSummary(records) {
   const { patient, now, uses24HourClock } = records;
   const { timeZone, dateOfBirth } = patient;
-  const format = createFormat(records);
+  const format = createSummaryFormat(records);
   return {
     name: patient.name,
     date: format.today,
     birthText: `Born ${formatDate(dateOfBirth, 'MMMM D, YYYY')} (${formatAge(dateOfBirth, format.today)})`,
+    weightText: describeWeight(patient, format.formatDate),
     diagnosis: patient.diagnosis,
     allergies: patient.allergies,
     timeText: `${formatDate(format.today)}, ${formatTime(now, { timeZone, uses24HourClock })} (${formatTimeZone(timeZone)})`,
+    temperatureSection: removeBlankText(
+      buildTemperatureSection(records, format),
+    ),
+    ancRow: buildAncRow(records, format),
     sections: [
-      ...buildFeverSections(records, format),
       buildCountSection(records, format),
       ...buildMedicationSections(records, format),
-      ...buildTeamSections(records),
       buildMoodSection(records, format),
+      ...buildTeamSections(records),
     ].map(removeBlankText),
   };
 }

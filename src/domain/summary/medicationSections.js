@@ -1,20 +1,34 @@
 import groupBy from 'lodash/groupBy';
+import keyBy from 'lodash/keyBy';
 import sortBy from 'lodash/sortBy';
+import uniq from 'lodash/uniq';
 import { MEDICATION_ROUTES } from '../../config/labels';
 import { listAdministrations } from '../doses/doseLogs';
 import { describeSchedule, formatDose } from '../format/doseFormats';
-import { joinDetails } from '../format/text';
+import { formatCount, joinDetails } from '../format/text';
 import {
   getMedicationStatus,
   listCurrentSchedules,
   listOpenHolds,
 } from '../medications/medications';
-import { addMinutes } from '../time/dates';
+import { MINUTES_PER_DAY, countMinutesBetween } from '../time/dates';
 
 /** How far back a medication's last dose is searched. */
 export const LAST_DOSE_DAY_COUNT = 90;
 
-const OUTCOME_LABELS = { vomited: 'vomited', partial: 'only part of the dose' };
+const RECENT_DAY_COUNT = 7;
+
+const OUTCOME_LABELS = { vomited: 'Vomited', partial: 'Only part of the dose' };
+const STATUS_FLAGS = {
+  held: { label: 'On hold', tone: 'info', icon: 'pause-circle-outline' },
+  ended: { label: 'Ended', tone: 'neutral' },
+  stopped: { label: 'Stopped', tone: 'neutral' },
+  deleted: { label: 'Deleted', tone: 'neutral' },
+};
+
+function isRecent({ givenAt }, now) {
+  return countMinutesBetween(givenAt, now) < RECENT_DAY_COUNT * MINUTES_PER_DAY;
+}
 
 function describeScheduleWithDates(schedule, format) {
   const { startDate, endDate, recurrence } = schedule;
@@ -38,88 +52,125 @@ function describeHold({ startsAt, endsAt, note }, format) {
 }
 
 function describeAdministration(doseLog, format) {
-  const { givenAt, loggedBy, administrationOutcome } = doseLog;
-  const outcome = administrationOutcome
-    ? ` (${OUTCOME_LABELS[administrationOutcome]})`
-    : '';
-  return `${format.formatInstant(givenAt)} by ${format.getCaregiverName(loggedBy)}${outcome}`;
+  const { doseAmount, doseUnit, givenAt, loggedBy } = doseLog;
+  const outcome = OUTCOME_LABELS[doseLog.administrationOutcome];
+  const text = `${formatDose(doseAmount, doseUnit)}, ${format.formatAuthoredInstant(givenAt, loggedBy)}`;
+  return outcome ? `${text} (${outcome.toLowerCase()})` : text;
 }
 
 function describeLastDose(doseLog, format) {
   return doseLog
-    ? `Last given: ${formatDose(doseLog.doseAmount, doseLog.doseUnit)}, ${describeAdministration(doseLog, format)}`
+    ? `Last given: ${describeAdministration(doseLog, format)}`
     : `Not logged as given in the last ${LAST_DOSE_DAY_COUNT} days`;
 }
 
-function buildCurrentMedicationRows(
-  { medications, medicationHolds, patient, now },
-  administrations,
-  format,
-) {
-  const administrationsByMedication = groupBy(administrations, 'medicationId');
-  return sortBy(medications, ({ name }) => name.toLowerCase()).flatMap(
-    medication => {
-      const status = getMedicationStatus({
-        medication,
-        medicationHolds,
-        timeZone: patient.timeZone,
-        now,
-      });
-      if (status === 'stopped' || status === 'ended') {
-        return [];
-      }
-      const holds = listOpenHolds({
-        medicationId: medication.id,
-        medicationHolds,
-        now,
-      });
-      return {
-        title: medication.name,
-        flag:
-          status === 'held'
-            ? { label: 'On hold', tone: 'info', icon: 'pause-circle-outline' }
-            : null,
-        lines: listCurrentSchedules(medication, format.today).map(schedule =>
-          describeScheduleWithDates(schedule, format),
-        ),
-        notes: [
-          joinDetails([
-            medication.route !== 'other' &&
-              MEDICATION_ROUTES[medication.route].label,
-            medication.instructions,
-          ]),
-          ...holds.map(hold => describeHold(hold, format)),
-          describeLastDose(
-            administrationsByMedication[medication.id]?.at(-1),
-            format,
-          ),
-        ],
-      };
-    },
-  );
+function getStatus(medication, { medicationHolds, patient, now }) {
+  const { timeZone } = patient;
+  return medication
+    ? getMedicationStatus({ medication, medicationHolds, timeZone, now })
+    : 'deleted';
 }
 
-/** Returns the sections "Current medications" and "Given in the last 24 hours". */
+function buildCurrentRow(medication, lastDoseLog, records, format) {
+  const { medicationHolds, now } = records;
+  const holds = listOpenHolds({
+    medicationId: medication.id,
+    medicationHolds,
+    now,
+  });
+  return {
+    title: medication.name,
+    flag: STATUS_FLAGS[getStatus(medication, records)],
+    lines: listCurrentSchedules(medication, format.today).map(schedule =>
+      describeScheduleWithDates(schedule, format),
+    ),
+    notes: [
+      joinDetails([
+        medication.route !== 'other' &&
+          MEDICATION_ROUTES[medication.route].label,
+        medication.instructions,
+      ]),
+      ...holds.map(hold => describeHold(hold, format)),
+      // A recent dose is in the next section.
+      !(lastDoseLog && isRecent(lastDoseLog, now)) &&
+        describeLastDose(lastDoseLog, format),
+    ],
+  };
+}
+
+/** Returns "10 doses of 3 mg, Jan 4 to Jan 9" for each amount among ascending `doseLogs`. */
+function describeAmounts(doseLogs, format) {
+  const logsByAmount = groupBy(doseLogs, ({ doseAmount, doseUnit }) =>
+    formatDose(doseAmount, doseUnit),
+  );
+  return Object.entries(logsByAmount).map(([amount, logs]) => {
+    const dates = [logs[0], logs.at(-1)].map(({ givenAt }) =>
+      format.formatInstantDate(givenAt),
+    );
+    return `${formatCount(logs.length, 'dose')} of ${amount}, ${uniq(dates).join(' to ')}`;
+  });
+}
+
+function describeOutcomes(doseLogs, format) {
+  return Object.entries(OUTCOME_LABELS).map(([outcome, label]) => {
+    const times = doseLogs
+      .filter(({ administrationOutcome }) => administrationOutcome === outcome)
+      .map(({ givenAt }) => format.formatInstant(givenAt));
+    return times.length > 0 && `${label}: ${times.join('; ')}`;
+  });
+}
+
+function buildGivenRow(doseLogs, records, format) {
+  const { medicationId, medicationName, givenAt, loggedBy } = doseLogs.at(-1);
+  const medication = records.medications.find(({ id }) => id === medicationId);
+  return {
+    title: medication?.name ?? medicationName,
+    flag: STATUS_FLAGS[getStatus(medication, records)],
+    lines: [
+      ...describeAmounts(doseLogs, format),
+      ...describeOutcomes(doseLogs, format),
+    ],
+    notes: [`Last: ${format.formatAuthoredInstant(givenAt, loggedBy)}`],
+    details: doseLogs
+      .map(doseLog => describeAdministration(doseLog, format))
+      .reverse(),
+  };
+}
+
+/**
+ * Returns the sections "Current medications", by name, and "Given in the last 7 days", the most
+ * recently given first. The second includes ended, stopped and deleted medications.
+ */
 export function buildMedicationSections(records, format) {
   const administrations = listAdministrations(records.doseLogs);
-  const cutoff = addMinutes(records.now, -24 * 60);
+  const lastDoseLogs = keyBy(administrations, 'medicationId');
+  const currentMedications = records.medications.filter(medication =>
+    ['active', 'held'].includes(getStatus(medication, records)),
+  );
+  const recentLogsByMedication = groupBy(
+    administrations.filter(doseLog => isRecent(doseLog, records.now)),
+    'medicationId',
+  );
   return [
     {
       title: 'Current medications',
       emptyText: 'No current medications.',
-      rows: buildCurrentMedicationRows(records, administrations, format),
+      rows: sortBy(currentMedications, ({ name }) => name.toLowerCase()).map(
+        medication =>
+          buildCurrentRow(
+            medication,
+            lastDoseLogs[medication.id],
+            records,
+            format,
+          ),
+      ),
     },
     {
-      title: 'Given in the last 24 hours',
+      title: `Given in the last ${RECENT_DAY_COUNT} days`,
       emptyText: 'No doses logged as given.',
-      rows: administrations
-        .filter(doseLog => doseLog.givenAt > cutoff)
+      rows: sortBy(recentLogsByMedication, doseLogs => doseLogs.at(-1).givenAt)
         .reverse()
-        .map(doseLog => ({
-          title: doseLog.medicationName,
-          lines: [formatDose(doseLog.doseAmount, doseLog.doseUnit)],
-          notes: [describeAdministration(doseLog, format)],
-        })),
+        .map(doseLogs => buildGivenRow(doseLogs, records, format)),
     },
   ];
 }

@@ -21,7 +21,10 @@ export function buildTeamSections({ providers, memberships }) {
         flag: provider === onCallProvider ? ON_CALL_FLAG : null,
         phone: provider.phone,
         lines: [provider.phone],
-        notes: [provider.specialty],
+        notes: [
+          provider.specialty,
+          provider === onCallProvider && provider.notes,
+        ],
       })),
     },
     {

@@ -1,4 +1,7 @@
 import isNil from 'lodash/isNil';
+import { calculateAnc, toStoredCount } from './bloodCounts';
+
+const MAXIMUM_ANC_RATIO = 2;
 
 // For each unit and count, the typed numbers that are as likely to be in the count's other unit.
 const AMBIGUOUS_RANGES = {
@@ -26,7 +29,38 @@ export function isUnitAmbiguous({ name, typedValue, unit }) {
   return isFractionalCell || AMBIGUOUS_RANGES[unit][name](typedValue);
 }
 
-/** Returns whether `anc` exceeds `wbc`, of which it is a part. Both are in the stored unit. */
+/**
+ * Returns the unit in which the typed `neutrophilPct` is also a possible absolute count, or null.
+ * A report prints both counts in `wbcUnit`, and no fraction of a cell.
+ */
+export function findAbsoluteCountUnit({ neutrophilPct, wbc }, wbcUnit) {
+  if (!neutrophilPct || !wbc) {
+    return null;
+  }
+  const unit = Number.isInteger(neutrophilPct)
+    ? wbcUnit
+    : 'thousandsPerMicroliter';
+  return toStoredCount(neutrophilPct, unit) <= wbc.value ? unit : null;
+}
+
+/** Returns whether `count` is known to exceed `factor` times `otherCount`. */
+function isGreater(count, otherCount, factor = 1) {
+  return !count.isBound && count.value > otherCount.value * factor;
+}
+
+/** Returns whether the `Count` `anc` exceeds `wbc`, of which it is a part. */
 export function isAncAboveWbc({ anc, wbc }) {
-  return !isNil(anc) && !isNil(wbc) && anc > wbc;
+  return Boolean(anc && wbc) && isGreater(anc, wbc);
+}
+
+/** Returns whether the entered `anc` and the calculated one differ more than twofold. */
+export function isAncInconsistent({ anc, wbc, neutrophilPct }) {
+  if (!anc || !wbc || isNil(neutrophilPct)) {
+    return false;
+  }
+  const calculatedAnc = calculateAnc(wbc, neutrophilPct);
+  return (
+    isGreater(anc, calculatedAnc, MAXIMUM_ANC_RATIO) ||
+    isGreater(calculatedAnc, anc, MAXIMUM_ANC_RATIO)
+  );
 }

@@ -24,9 +24,19 @@ export function isFeverEntry(sideEffect, feverThresholdC) {
   );
 }
 
-/** Returns whether `fever` is still in the queue, so that the server has sent no alert. */
+/** Returns whether a fever measured at `at` is too old to alert when it is entered at `enteredAt`. */
+export function isHistoricalFever(at, enteredAt) {
+  return at < addMinutes(enteredAt, -FEVER_ALERT_MINUTES);
+}
+
+/** Returns whether `fever` is still in the queue and will cause an alert on arrival. */
 export function isFeverAlertPending(fever) {
-  return Boolean(fever.isPending) && !fever.feverReportedAt;
+  if (!fever.isPending || fever.feverReportedAt) {
+    return false;
+  }
+  const isCreateQueued = fever.revision === 0;
+  const enteredAt = isCreateQueued ? fever.createdAt : fever.updatedAt;
+  return !isHistoricalFever(fever.at, enteredAt);
 }
 
 /**

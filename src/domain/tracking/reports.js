@@ -7,6 +7,7 @@ import round from 'lodash/round';
 import { listAdministrations } from '../doses/doseLogs';
 import { addDays } from '../time/dates';
 import { toLocalTime } from '../time/timeZones';
+import { getCount } from './bloodCounts';
 import { getEntryDate, groupEntriesByDay } from './entries';
 
 /**
@@ -14,6 +15,7 @@ import { getEntryDate, groupEntriesByDay } from './entries';
  * @property {string} date In the patient's time zone.
  * @property {?string} time `HH:mm`, or null for a value of the whole day.
  * @property {number} value
+ * @property {boolean} [isBound] See `Count`.
  */
 
 export const MINIMUM_TREND_POINT_COUNT = 2;
@@ -37,12 +39,20 @@ export function filterEntriesByPeriod(entries, { fromDate, toDate }, timeZone) {
 /** Returns the `TrendPoint`s of the count `name`. Zero is a point; a blank is not. */
 export function listCountPoints(bloodCounts, name) {
   return bloodCounts
-    .filter(bloodCount => !isNil(bloodCount[name]))
-    .map(({ drawnAt, [name]: value }) => ({
-      date: drawnAt,
+    .filter(bloodCount => getCount(bloodCount, name))
+    .map(bloodCount => ({
+      date: bloodCount.drawnAt,
       time: null,
-      value,
+      ...getCount(bloodCount, name),
     }));
+}
+
+function toTimedPoint(entry, value, timeZone) {
+  return {
+    date: getEntryDate(entry, timeZone),
+    time: toLocalTime(entry.at, timeZone),
+    value,
+  };
 }
 
 /** Returns a `TrendPoint` for each mood or, above the maximum count, for each day's mean score. */
@@ -56,19 +66,14 @@ export function listMoodPoints(moodEntries, timeZone) {
       }),
     );
   }
-  return moodEntries.map(entry => ({
-    date: getEntryDate(entry, timeZone),
-    time: toLocalTime(entry.at, timeZone),
-    value: entry.score,
-  }));
+  return moodEntries.map(entry => toTimedPoint(entry, entry.score, timeZone));
 }
 
-/** Returns `[{kind, count}]`, the most frequent kind first. */
-export function countSideEffects(sideEffects) {
-  const counts = Object.entries(countBy(sideEffects, 'kind')).map(
-    ([kind, count]) => ({ kind, count }),
-  );
-  return orderBy(counts, ['count', 'kind'], ['desc', 'asc']);
+/** Returns a `TrendPoint` in °C for each side effect that has a temperature. */
+export function listTemperaturePoints(sideEffects, timeZone) {
+  return sideEffects
+    .filter(({ temperatureC }) => !isNil(temperatureC))
+    .map(entry => toTimedPoint(entry, entry.temperatureC, timeZone));
 }
 
 /**

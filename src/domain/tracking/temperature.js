@@ -31,13 +31,18 @@ export function resolveTemperatureC(typedValue) {
 }
 
 /** Returns "38.4 °C" or "101.1 °F". */
-function formatTemperature(temperatureC, unit) {
+export function formatTemperature(temperatureC, unit) {
   const value = convertTemperature(temperatureC, unit).toFixed(1);
   return `${value} ${TEMPERATURE_UNITS[unit]}`;
 }
 
+/** Returns the unit that is not `unit`. */
+export function getOtherTemperatureUnit(unit) {
+  return unit === 'F' ? 'C' : 'F';
+}
+
 /** Returns "101.1 °F (38.4 °C)", with `unit` first. */
 export function formatTemperatureInBothUnits(temperatureC, unit) {
-  const otherUnit = unit === 'F' ? 'C' : 'F';
+  const otherUnit = getOtherTemperatureUnit(unit);
   return `${formatTemperature(temperatureC, unit)} (${formatTemperature(temperatureC, otherUnit)})`;
 }

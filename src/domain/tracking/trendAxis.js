@@ -33,3 +33,11 @@ export function createTrendRows(points, { fromDate, toDate }, tickCount) {
   }));
   return sortBy([...endRows, ...tickRows, ...pointRows], 'position');
 }
+
+/** Returns a function that maps the extent of `values` onto `[start, end]`, or a single value midway. */
+export function createLinearScale(values, [start, end]) {
+  const minimum = Math.min(...values);
+  const extent = Math.max(...values) - minimum;
+  return value =>
+    start + (end - start) * (extent === 0 ? 0.5 : (value - minimum) / extent);
+}

@@ -12,6 +12,7 @@ import { CountTrendCard } from '../../components/reports/CountTrendCard';
 import { DoseTotalsCard } from '../../components/reports/DoseTotalsCard';
 import { MoodTrendCard } from '../../components/reports/MoodTrendCard';
 import { SideEffectFrequencyCard } from '../../components/reports/SideEffectFrequencyCard';
+import { TemperatureTrendCard } from '../../components/reports/TemperatureTrendCard';
 import { useDoseTotals } from '../../components/reports/useDoseTotals';
 import { useReport } from '../../components/reports/useReport';
 import { ExportPdfRow } from '../../components/summary/ExportPdfRow';
@@ -30,8 +31,13 @@ const NO_TREND_MESSAGE = 'Add at least two entries to see a trend.';
 export function ReportsScreen() {
   const navigation = useNavigation();
   const [dayCount, setDayCount] = useState(DEFAULT_DAY_COUNT);
-  const { period, countTrends, moodPoints, sideEffectCounts } =
-    useReport(dayCount);
+  const {
+    period,
+    countTrends,
+    moodPoints,
+    temperaturePoints,
+    sideEffectCounts,
+  } = useReport(dayCount);
   const doseTotals = useDoseTotals(period);
 
   const [shownCountTrends, missingCountTrends] = partition(
@@ -39,6 +45,8 @@ export function ReportsScreen() {
     ({ points }) => points.length >= MINIMUM_TREND_POINT_COUNT,
   );
   const hasMoodTrend = moodPoints.length >= MINIMUM_TREND_POINT_COUNT;
+  const hasTemperatureTrend =
+    temperaturePoints.length >= MINIMUM_TREND_POINT_COUNT;
   const missingTrendLabels = [
     ...missingCountTrends.map(({ name }) => COUNT_FIELDS[name].label),
     ...(hasMoodTrend ? [] : ['Mood']),
@@ -46,6 +54,7 @@ export function ReportsScreen() {
   const isEmpty =
     shownCountTrends.length === 0 &&
     !hasMoodTrend &&
+    !hasTemperatureTrend &&
     sideEffectCounts.length === 0 &&
     doseTotals.length === 0;
 
@@ -66,6 +75,9 @@ export function ReportsScreen() {
         {shownCountTrends.map(trend => (
           <CountTrendCard key={trend.name} period={period} {...trend} />
         ))}
+        {hasTemperatureTrend && (
+          <TemperatureTrendCard points={temperaturePoints} period={period} />
+        )}
         {hasMoodTrend && <MoodTrendCard points={moodPoints} period={period} />}
         {sideEffectCounts.length > 0 && (
           <SideEffectFrequencyCard counts={sideEffectCounts} />

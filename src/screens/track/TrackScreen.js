@@ -24,6 +24,7 @@ export function TrackScreen() {
   return (
     <TabScreen
       title="Track"
+      hasFeverStrip={false}
       controls={
         <SegmentedControl
           label="What to track"

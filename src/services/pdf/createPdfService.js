@@ -1,5 +1,5 @@
 import { UserFacingError } from '../../domain/errors';
-import { renderSummaryHtml } from '../../domain/summary/renderSummaryHtml';
+import { renderPdfHtml } from '../../domain/pdf/renderPdfHtml';
 import { selectSummary } from '../../store/selectors/summarySelectors';
 
 /** Creates the service that renders a patient's summary on the phone and shares it. */
@@ -22,8 +22,8 @@ export function createPdfService({
     try {
       await pdfRenderer.removePdfs();
       const path = await pdfRenderer.renderPdf({
-        html: renderSummaryHtml(summary),
-        fileName: `Care-summary-${summary.date}`,
+        html: renderPdfHtml(summary),
+        fileName: `${summary.name} care summary ${summary.date}`,
       });
       await shareSheet.shareFile({
         path,

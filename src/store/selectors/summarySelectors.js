@@ -1,19 +1,25 @@
 import { createSelector, lruMemoize } from '@reduxjs/toolkit';
 import { buildSummary } from '../../domain/summary/buildSummary';
 import { LAST_DOSE_DAY_COUNT } from '../../domain/summary/medicationSections';
-import { MOOD_DAY_COUNT } from '../../domain/summary/trackingSections';
+import {
+  MOOD_DAY_COUNT,
+  TEMPERATURE_COUNT,
+} from '../../domain/summary/trackingSections';
 import { addDays } from '../../domain/time/dates';
 import { toLocalDate } from '../../domain/time/timeZones';
 import { resolveCountUnits } from '../../domain/tracking/bloodCounts';
 import { listActiveFevers } from '../../domain/tracking/fever';
 import {
-  selectLatestRecords,
   selectRecord,
   selectRecords,
   selectRecordsInRange,
   selectSettings,
 } from '.';
-import { selectLatestAncCount } from './bloodCountSelectors';
+import {
+  selectFevers,
+  selectLatestCounts,
+  selectLatestTemperatures,
+} from './trackingSelectors';
 
 function readSummary(
   state,
@@ -43,13 +49,17 @@ function readSummary(
     memberships: selectAll('membership'),
     doseLogs: selectRecent('doseLog', LAST_DOSE_DAY_COUNT),
     moodEntries: selectRecent('moodEntry', MOOD_DAY_COUNT),
-    fevers: listActiveFevers({
-      sideEffects: selectAll('sideEffect'),
+    latestTemperatures: selectLatestTemperatures(
+      state,
+      patientId,
+      TEMPERATURE_COUNT,
+    ),
+    activeFevers: listActiveFevers({
+      sideEffects: selectFevers(state, patientId),
       feverThresholdC: patient.feverThresholdC,
       now,
     }),
-    latestBloodCount: selectLatestRecords(state, patientId, 'bloodCount', 1)[0],
-    latestAncCount: selectLatestAncCount(state, patientId),
+    latestCounts: selectLatestCounts(state, patientId),
   });
 }
 

@@ -10,6 +10,10 @@ const bloodCountValueSchema = z
   .max(LIMITS.bloodCount)
   .nullable();
 
+const boundSchema = z.boolean().nullable().openapi({
+  description: 'Whether the count is an exclusive upper bound, as in "<0.1".',
+});
+
 export const bloodCount = defineRecordType({
   fields: {
     drawnAt: dateSchema,
@@ -19,9 +23,24 @@ export const bloodCount = defineRecordType({
     hemoglobin: bloodCountValueSchema,
     platelets: bloodCountValueSchema,
     isAncCalculated: z.boolean().nullable(),
+    isWbcBound: boundSchema,
+    isAncBound: boundSchema,
+    isHemoglobinBound: boundSchema,
+    isPlateletsBound: boundSchema,
   },
   authorField: 'by',
-  fieldGroups: [['wbc', 'anc', 'neutrophilPct', 'isAncCalculated']],
+  fieldGroups: [
+    [
+      'wbc',
+      'anc',
+      'neutrophilPct',
+      'isAncCalculated',
+      'isWbcBound',
+      'isAncBound',
+    ],
+    ['hemoglobin', 'isHemoglobinBound'],
+    ['platelets', 'isPlateletsBound'],
+  ],
   activity: { nameFields: ['drawnAt'] },
   validate({ wbc, anc, neutrophilPct, hemoglobin, platelets }) {
     const hasValue = [wbc, anc, neutrophilPct, hemoglobin, platelets].some(

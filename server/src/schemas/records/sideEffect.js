@@ -1,6 +1,7 @@
 import { z } from '@hono/zod-openapi';
 import { LIMITS } from '../../config/limits.js';
 import { instantSchema, noteSchema } from '../fields.js';
+import { requireCondition } from '../inputErrors.js';
 import { defineRecordType } from './defineRecordType.js';
 
 export const sideEffect = defineRecordType({
@@ -16,7 +17,7 @@ export const sideEffect = defineRecordType({
       'rash',
       'other',
     ]),
-    severity: z.int().min(1).max(4),
+    severity: z.int().min(1).max(4).nullable(),
     temperatureC: z
       .number()
       .min(LIMITS.minimumTemperatureC)
@@ -27,5 +28,13 @@ export const sideEffect = defineRecordType({
   },
   authorField: 'by',
   serverFields: { feverReportedAt: instantSchema.nullable() },
+  validate({ kind, severity, temperatureC }) {
+    const isTemperatureReading = kind === 'fever' && temperatureC !== null;
+    requireCondition(
+      severity !== null || isTemperatureReading,
+      'severity',
+      'Choose how bad it is.',
+    );
+  },
   activity: { nameFields: ['at'] },
 });

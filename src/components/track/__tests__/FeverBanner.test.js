@@ -24,9 +24,7 @@ function createFamilyWithFever(patientFields) {
 
 test('shows the reading, its time and its author', async () => {
   await renderTrackTab(createFamilyWithFever(), 'Mood');
-  expect(
-    screen.getByText('38.4 °C (101.1 °F) · Today, 2:10 AM Logged by Luis'),
-  ).toBeOnTheScreen();
+  expect(screen.getByText('101.1 °F · 2:10 AM · Luis')).toBeOnTheScreen();
 });
 
 test("shows the family's fever instructions", async () => {
@@ -39,7 +37,7 @@ test('shows the highest reading after a later, lower fever', async () => {
   const family = createFamilyWithFever();
   family.addRecord('sideEffect', { ...FEVER, temperatureC: 38, at: TEST_NOW });
   await renderTrackTab(family, 'Mood');
-  expect(screen.getByText(/^38.0 °C.*Highest: 38.4 °C/)).toBeOnTheScreen();
+  expect(screen.getByText('Highest: 38.4 °C · 2:10 AM')).toBeOnTheScreen();
 });
 
 async function renderWithFeverOfOtherPatient() {
@@ -108,5 +106,69 @@ test.each([
     act(() => family.clock.advanceMinutes(minutes));
     await advanceTime();
     expect(screen.queryAllByText(FEVER_MESSAGE)).toHaveLength(bannerCount);
+  },
+);
+
+describe('after a recheck below the threshold', () => {
+  beforeEach(async () => {
+    const family = createFamilyWithFever();
+    const reading = { kind: 'fever', severity: null };
+    family.addRecord('sideEffect', {
+      ...reading,
+      temperatureC: 37.7,
+      at: TEST_NOW,
+    });
+    family.addRecord('sideEffect', {
+      ...reading,
+      temperatureC: 36.9,
+      at: '2027-01-10T02:00:00.000Z',
+    });
+    await renderTrackTab(family, 'Mood');
+  });
+
+  test('shows the later reading', () => {
+    expect(screen.getByText('Since then: 37.7 °C · 9:41 AM')).toBeOnTheScreen();
+  });
+
+  test('charts only the last 12 hours', () => {
+    expect(
+      screen.getByLabelText('Readings: 38.4 °C at 2:10 AM, 37.7 °C at 9:41 AM'),
+    ).toBeOnTheScreen();
+  });
+});
+
+test("shows the on-call provider's notes", async () => {
+  const family = createFamilyWithFever();
+  family.addRecord('provider', {
+    name: 'On-call line',
+    phone: '555-0100',
+    notes: 'Press 2.',
+    isOnCall: true,
+  });
+  await renderTrackTab(family, 'Mood');
+  expect(screen.getByText('On-call line: Press 2.')).toBeOnTheScreen();
+});
+
+test("names the patient's time zone on a phone in another zone", async () => {
+  const family = createTestFamily({ phoneTimeZone: 'Europe/Madrid' });
+  family.addRecord('sideEffect', FEVER);
+  await renderTrackTab(family, 'Mood');
+  expect(screen.getByText(/2:10 AM New York time/)).toBeOnTheScreen();
+});
+
+test('New reading opens the temperature form', async () => {
+  await renderTrackTab(createFamilyWithFever(), 'Mood');
+  await press('New reading');
+  expect(screen.getByText('Sam’s temperature')).toBeOnTheScreen();
+});
+
+test.each(['Schedule', 'Reports', 'More'])(
+  'a fever is visible on the %s tab',
+  async tabName => {
+    await renderTrackTab(createFamilyWithFever(), 'Mood');
+    await press(tabName, 'tab');
+    expect(
+      screen.getByText('Fever: Sam · 38.4 °C · 2:10 AM'),
+    ).toBeOnTheScreen();
   },
 );

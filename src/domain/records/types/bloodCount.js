@@ -12,9 +12,12 @@ import {
 } from '../defineRecordType';
 
 function defineCountField(name) {
-  return defineField(COUNT_FIELDS[name].label, (value, { countUnits }) =>
-    formatCountReading(value, countUnits[name]),
-  );
+  const { label, boundField } = COUNT_FIELDS[name];
+  return defineField(label, (value, { countUnits }, record) => {
+    // The flag of `record` does not describe a value that was replaced.
+    const isBound = value === record?.[name] && record[boundField];
+    return formatCountReading({ value, isBound }, countUnits[name]);
+  });
 }
 
 /** @type {import('../defineRecordType').RecordType<import('../../../api/schema').components['schemas']['BloodCount']>} */
@@ -28,7 +31,20 @@ export const bloodCount = defineRecordType({
   }),
   authorField: 'by',
   getTimestamp: ({ drawnAt }) => drawnAt,
-  fieldGroups: [{ fields: ['wbc', 'anc', 'neutrophilPct', 'isAncCalculated'] }],
+  fieldGroups: [
+    {
+      fields: [
+        'wbc',
+        'anc',
+        'neutrophilPct',
+        'isAncCalculated',
+        'isWbcBound',
+        'isAncBound',
+      ],
+    },
+    { fields: ['hemoglobin', 'isHemoglobinBound'] },
+    { fields: ['platelets', 'isPlateletsBound'] },
+  ],
   fields: {
     drawnAt: defineField('Date drawn', formatDateValue),
     anc: defineCountField('anc'),

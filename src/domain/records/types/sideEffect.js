@@ -3,6 +3,10 @@ import { SEVERITY_LABELS, SIDE_EFFECT_KINDS } from '../../../config/labels';
 import { formatDayAndTime } from '../../format/dateFormats';
 import { joinDetails } from '../../format/text';
 import { isFeverEntry } from '../../tracking/fever';
+import {
+  getSideEffectLabel,
+  isTemperatureReading,
+} from '../../tracking/sideEffects';
 import { formatTemperatureInBothUnits } from '../../tracking/temperature';
 import { defineField, defineRecordType } from '../defineRecordType';
 
@@ -14,7 +18,7 @@ function describeRow(record, context) {
   const { kind, severity, temperatureC, patientId } = record;
   const { feverThresholdC } = context.findRecord('patient', patientId);
   return {
-    title: SIDE_EFFECT_KINDS[kind].label,
+    title: getSideEffectLabel(record, feverThresholdC),
     detail: joinDetails([
       SEVERITY_LABELS[severity],
       !isNil(temperatureC) && formatTemperature(temperatureC, context),
@@ -28,10 +32,13 @@ function describeRow(record, context) {
 export const sideEffect = defineRecordType({
   label: 'Side effect',
   icon: 'heart-pulse',
-  getName: ({ kind, at }, context) =>
+  getName: (record, context) =>
     joinDetails([
-      SIDE_EFFECT_KINDS[kind]?.label,
-      at && formatDayAndTime(at, context),
+      record.kind &&
+        (isTemperatureReading(record)
+          ? 'Temperature'
+          : SIDE_EFFECT_KINDS[record.kind].label),
+      record.at && formatDayAndTime(record.at, context),
     ]),
   describeRow,
   authorField: 'by',

@@ -8,19 +8,15 @@ import {
 } from '../bloodCounts';
 
 describe('isLowAnc', () => {
-  test('360 per µL equals 0.36 ×10³/µL and is low', () => {
-    const anc = toStoredCount(360, 'perMicroliter');
-    expect(anc).toBe(toStoredCount(0.36, 'thousandsPerMicroliter'));
-    expect(isLowAnc(anc)).toBe(true);
-  });
-
   test.each([
-    [0.5, false],
-    [0.499, true],
-    [0, true],
+    [{ value: 0.5 }, false],
+    [{ value: 0.499 }, true],
+    [{ value: toStoredCount(360, 'perMicroliter') }, true],
+    [{ value: 0 }, true],
+    [{ value: 0.5, isBound: true }, true],
+    [{ value: 0.6, isBound: true }, false],
     [null, false],
-    [undefined, false],
-  ])('returns for %s: %s', (anc, expected) => {
+  ])('returns for %j: %s', (anc, expected) => {
     expect(isLowAnc(anc)).toBe(expected);
   });
 });
@@ -31,19 +27,27 @@ describe('calculateAnc', () => {
     [2.3, 50, 1.15],
     [0.57, 100, 0.57],
     [1.2, 0, 0],
-  ])('returns for WBC %s and %s percent: %s', (wbc, percent, expected) => {
-    expect(calculateAnc(wbc, percent)).toBe(expected);
+  ])('returns for WBC %s and %s percent: %s', (value, percent, expected) => {
+    expect(calculateAnc({ value }, percent).value).toBe(expected);
   });
 
   test('does not round 0.4998 up to the Low ANC limit', () => {
-    expect(calculateAnc(1.47, 34)).toBe(0.499);
+    expect(calculateAnc({ value: 1.47 }, 34).value).toBe(0.499);
+  });
+
+  test('returns a bound, rounded up, for a WBC that is a bound', () => {
+    expect(calculateAnc({ value: 0.1, isBound: true }, 12.5)).toEqual({
+      value: 0.013,
+      isBound: true,
+    });
   });
 });
 
 describe('resolveAnc', () => {
   test('prefers an entered ANC of 0 to the calculation', () => {
-    expect(resolveAnc({ anc: 0, wbc: 4, neutrophilPct: 50 })).toEqual({
-      anc: 0,
+    const anc = { value: 0 };
+    expect(resolveAnc({ anc, wbc: { value: 4 }, neutrophilPct: 50 })).toEqual({
+      anc,
       isAncCalculated: false,
     });
   });
@@ -67,5 +71,12 @@ test.each([
   [1.005, 'wbc', 'perMicroliter', '1,005 per µL (1.005 ×10³/µL)'],
   [9.4, 'hemoglobin', 'gramsPerLiter', '94 g/L (9.4 g/dL)'],
 ])('formatCountInBothUnits formats %s of %s', (value, name, unit, expected) => {
-  expect(formatCountInBothUnits(value, name, unit)).toBe(expected);
+  expect(formatCountInBothUnits({ value }, name, unit)).toBe(expected);
+});
+
+test('formatCountInBothUnits prefixes a bound in both units', () => {
+  const count = { value: 0.1, isBound: true };
+  expect(formatCountInBothUnits(count, 'anc', 'thousandsPerMicroliter')).toBe(
+    '<0.1 ×10³/µL (<100 per µL)',
+  );
 });

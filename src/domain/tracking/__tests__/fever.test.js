@@ -8,6 +8,13 @@ test.each(feverCases)('$title', feverCase => {
 describe('listActiveFevers', () => {
   const now = '2027-01-10T12:00:00.000Z';
   const lastWeek = '2027-01-03T12:00:00.000Z';
+  const pendingCreate = {
+    feverReportedAt: null,
+    isPending: true,
+    revision: 0,
+    createdAt: now,
+    updatedAt: now,
+  };
   const buildFever = fields => ({
     kind: 'fever',
     temperatureC: 38.4,
@@ -23,7 +30,7 @@ describe('listActiveFevers', () => {
     ['that arrived a week after at', { at: lastWeek, feverReportedAt: now }],
     [
       'whose alert has been pending for a week',
-      { at: lastWeek, feverReportedAt: null, isPending: true },
+      { ...pendingCreate, at: lastWeek, createdAt: lastWeek },
     ],
     [
       'reported under a threshold that was raised since',
@@ -35,6 +42,11 @@ describe('listActiveFevers', () => {
 
   test.each([
     ['24 hours after at', { at: '2027-01-09T12:00:00.000Z' }],
+    ['entered a week after at', { ...pendingCreate, at: lastWeek }],
+    [
+      'from last week that was never reported and has a pending edit',
+      { ...pendingCreate, revision: 7, at: lastWeek, createdAt: lastWeek },
+    ],
     ['that expired and has a pending edit', { at: lastWeek, isPending: true }],
     [
       'whose pending edit corrects temperatureC to 37.0',

@@ -1,10 +1,10 @@
 import {
   countDosesByMedication,
-  countSideEffects,
   filterEntriesByPeriod,
   getReportPeriod,
   listCountPoints,
   listMoodPoints,
+  listTemperaturePoints,
 } from '../reports';
 import { createTrendRows } from '../trendAxis';
 
@@ -34,7 +34,7 @@ test('an ANC of 0 is plotted and a blank is not', () => {
     { drawnAt: '2027-01-07' },
   ];
   expect(listCountPoints(bloodCounts, 'anc')).toEqual([
-    { date: '2027-01-05', time: null, value: 0 },
+    { date: '2027-01-05', time: null, value: 0, isBound: false },
   ]);
 });
 
@@ -60,11 +60,14 @@ describe('listMoodPoints', () => {
   });
 });
 
-test('countSideEffects orders kinds by frequency', () => {
-  const sideEffects = ['fever', 'pain', 'pain'].map(kind => ({ kind }));
-  expect(countSideEffects(sideEffects)).toEqual([
-    { kind: 'pain', count: 2 },
-    { kind: 'fever', count: 1 },
+test('listTemperaturePoints plots a temperature of any kind at its local time', () => {
+  const at = '2027-01-05T07:10:00.000Z';
+  const sideEffects = [
+    { kind: 'vomiting', temperatureC: 39.2, at },
+    { kind: 'fever', temperatureC: null, at },
+  ];
+  expect(listTemperaturePoints(sideEffects, TIME_ZONE)).toEqual([
+    { date: '2027-01-05', time: '02:10', value: 39.2 },
   ]);
 });
 

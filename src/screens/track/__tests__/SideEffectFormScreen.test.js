@@ -84,3 +84,22 @@ test('an edit that adds a fever temperature shows the banner', async () => {
   await press('Save side effect');
   expect(screen.getByText(BANNER_TITLE)).toBeOnTheScreen();
 });
+
+test('a temperature alone is saved as a reading', async () => {
+  const phone = await renderTrackTab(createTestFamily(), 'Side effects');
+  await press('Add side effect');
+  await fill('Temperature (optional)', '101.3');
+  await press('Save side effect');
+  expect(phone.listRecords('sideEffect')).toMatchObject([
+    { severity: null, temperatureC: 38.5 },
+  ]);
+});
+
+test('a side effect without a severity is refused', async () => {
+  await renderTrackTab(createTestFamily(), 'Side effects');
+  await press('Add side effect');
+  await press('Nausea', 'radio');
+  await fill('Temperature (optional)', '101.3');
+  await press('Save side effect');
+  expect(screen.getByText('Choose how bad it is.')).toBeOnTheScreen();
+});

@@ -18,7 +18,7 @@ test('the rendered file is passed to the share sheet', async () => {
 
   expect(adapters.shareSheet.getCalls()).toMatchObject([
     {
-      path: '/cache/pdfs/Care-summary-2027-01-10.pdf',
+      path: '/cache/pdfs/Sam care summary 2027-01-10.pdf',
       mimeType: 'application/pdf',
     },
   ]);

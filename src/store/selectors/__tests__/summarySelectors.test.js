@@ -77,17 +77,22 @@ test('the most recent blood count is chosen by drawnAt, not by creation order', 
   });
 });
 
-test('an ANC from an earlier set is listed with its date', async () => {
+test('a platelets-only set keeps the earlier counts, with their date', async () => {
   const family = createTestFamily();
-  family.addRecord('bloodCount', { drawnAt: '2027-01-04', anc: 0 });
+  family.addRecord('bloodCount', {
+    drawnAt: '2027-01-07',
+    wbc: 1,
+    hemoglobin: 9,
+  });
   family.addRecord('bloodCount', { drawnAt: '2027-01-08', platelets: 40 });
 
   const { rows } = await getSection(family, 'Most recent blood counts');
 
-  expect(rows.at(-1)).toMatchObject({
-    title: 'ANC',
-    notes: ['From an earlier set, drawn Jan 4'],
-  });
+  expect(rows).toMatchObject([
+    { title: 'WBC', notes: ['Drawn earlier, on Jan 7'] },
+    { title: 'Hemoglobin', notes: ['Drawn earlier, on Jan 7'] },
+    { title: 'Platelets', notes: [] },
+  ]);
 });
 
 test.each([
@@ -117,25 +122,116 @@ test('a held medication is flagged and lists its hold', async () => {
   );
 });
 
-test('the last dose shows the logged amount, not the scheduled one', async () => {
-  const family = createTestFamily();
-  const { id } = addMedication(family);
+function addGivenLog(family, medication, fields) {
   family.addRecord(
     'doseLog',
     {
-      medicationId: id,
-      medicationName: 'Mercaptopurine',
+      medicationId: medication.id,
+      medicationName: medication.name,
       status: 'given',
       doseAmount: 25,
       doseUnit: 'mg',
-      givenAt: '2027-01-10T01:04:00.000Z',
+      givenAt: '2027-01-09T07:41:00.000Z',
+      ...fields,
     },
     family.luis,
   );
+}
+
+test('a last dose older than 7 days shows the logged amount, not the scheduled one', async () => {
+  const family = createTestFamily();
+  addGivenLog(family, addMedication(family), {
+    givenAt: '2027-01-02T01:04:00.000Z',
+  });
 
   const [row] = (await getSection(family, 'Current medications')).rows;
 
-  expect(row.notes).toContain('Last given: 25 mg, Jan 9, 8:04 PM by Luis');
+  expect(row.notes).toContain('Last given: 25 mg, Jan 1, 8:04 PM by Luis');
+});
+
+describe('Given in the last 7 days', () => {
+  const listGivenRows = async family =>
+    (await getSection(family, 'Given in the last 7 days')).rows;
+
+  test.each([
+    ['Ended', { schedules: [{ ...DAILY_SCHEDULE, endDate: '2027-01-09' }] }],
+    ['Stopped', { active: false, stoppedAt: '2027-01-09T12:00:00.000Z' }],
+  ])('lists a medication with the flag %s', async (label, fields) => {
+    const family = createTestFamily();
+    addGivenLog(family, addMedication(family, fields));
+
+    expect(await listGivenRows(family)).toMatchObject([
+      { flag: { label }, notes: ['Last: Jan 9, 2:41 AM by Luis'] },
+    ]);
+  });
+
+  test('names a deleted medication from its log', async () => {
+    const family = createTestFamily();
+    addGivenLog(family, { id: family.patientId, name: 'Dexamethasone' });
+
+    expect(await listGivenRows(family)).toMatchObject([
+      { title: 'Dexamethasone', flag: { label: 'Deleted' } },
+    ]);
+  });
+
+  test('marks a vomited dose with its time', async () => {
+    const family = createTestFamily();
+    addGivenLog(family, addMedication(family), {
+      administrationOutcome: 'vomited',
+    });
+
+    const [row] = await listGivenRows(family);
+
+    expect(row.lines).toContain('Vomited: Jan 9, 2:41 AM');
+  });
+
+  test('counts the doses of each amount', async () => {
+    const family = createTestFamily();
+    const medication = addMedication(family);
+    for (const [dayCount, doseAmount] of [
+      [7, 50],
+      [6, 50],
+      [5, 50],
+      [1, 25],
+    ]) {
+      const givenAt = addMinutes(TEST_NOW, -dayCount * DAY_MINUTES);
+      addGivenLog(family, medication, { givenAt, doseAmount });
+    }
+
+    const [row] = await listGivenRows(family);
+
+    expect(row.lines).toEqual([
+      '2 doses of 50 mg, Jan 4 to Jan 5',
+      '1 dose of 25 mg, Jan 9',
+    ]);
+  });
+});
+
+describe('Last temperatures', () => {
+  async function listReadings(temperaturesC, lastAt) {
+    const family = createTestFamily();
+    temperaturesC.forEach((temperatureC, index) => {
+      const at = addMinutes(lastAt, 30 * (index + 1 - temperaturesC.length));
+      family.addRecord('sideEffect', { kind: 'fever', temperatureC, at });
+    });
+    const { rows } = (await getSummary(family)).temperatureSection;
+    return rows.map(({ title, flag }) => [title, flag?.label]);
+  }
+
+  test('lists a fever and its recheck days later, newest first', async () => {
+    expect(
+      await listReadings([38.5, 37.7], '2027-01-07T08:30:00.000Z'),
+    ).toEqual([
+      ['37.7 °C (99.9 °F)', undefined],
+      ['38.5 °C (101.3 °F)', 'Fever'],
+    ]);
+  });
+
+  test('keeps the highest active fever after three later readings', async () => {
+    const readings = await listReadings([40, 38, 37.5, 37], TEST_NOW);
+
+    expect(readings.at(-1)).toEqual(['40.0 °C (104.0 °F)', 'Fever']);
+  });
 });
 
 test('moods older than 14 days are excluded', async () => {
@@ -154,19 +250,37 @@ test('moods older than 14 days are excluded', async () => {
   expect(rows.map(row => row.title)).toEqual(['Good (4 of 5)']);
 });
 
-test('moods are limited to the newest 20', async () => {
-  const family = createTestFamily();
-  for (let index = 0; index < 25; index += 1) {
-    family.addRecord('moodEntry', {
-      score: 3,
-      note: `${index}`,
-      at: addMinutes(TEST_NOW, -index),
-    });
-  }
+describe('with three moods on each of the last 14 days', () => {
+  let section;
 
-  const { rows } = await getSection(family, 'Recent moods');
+  beforeAll(async () => {
+    const family = createTestFamily();
+    for (let index = 0; index < 42; index += 1) {
+      const dayCount = Math.floor(index / 3);
+      family.addRecord('moodEntry', {
+        score: dayCount < 7 ? 4 : 1,
+        note: `${index}`,
+        at: addMinutes(TEST_NOW, -dayCount * DAY_MINUTES - index),
+      });
+    }
+    section = await getSection(family, 'Recent moods');
+  });
 
-  expect(rows.map(row => Number(row.lines[0]))).toEqual([...Array(20).keys()]);
+  test('the rows are the newest 20', () => {
+    expect(section.rows.map(row => Number(row.notes[0]))).toEqual([
+      ...Array(20).keys(),
+    ]);
+  });
+
+  test('the heading states how many are listed', () => {
+    expect(section.detail).toBe('Last 14 days, latest 20 of 42');
+  });
+
+  test('the chart includes the days of the omitted moods', () => {
+    expect(section.moodDays.map(({ score }) => score).join('')).toBe(
+      '11111114444444',
+    );
+  });
 });
 
 test('a removed caregiver is not listed', async () => {
