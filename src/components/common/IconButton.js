@@ -5,14 +5,28 @@ import { Icon } from './Icon';
 import { Touchable } from './Touchable';
 
 /** A round icon-only button. `label` is its accessible name; `tone` adds a tinted background. */
-export function IconButton({ icon, label, onPress, tone, color, style }) {
+export function IconButton({
+  icon,
+  label,
+  onPress,
+  isDisabled = false,
+  tone,
+  color,
+  style,
+}) {
   const { colors } = useAppTheme();
   const { background, foreground } = TONES[tone] ?? {};
   return (
     <Touchable
       onPress={() => onPress()}
+      disabled={isDisabled}
       aria-label={label}
-      style={[styles.button, { backgroundColor: colors[background] }, style]}
+      style={[
+        styles.button,
+        { backgroundColor: colors[background] },
+        isDisabled && styles.disabled,
+        style,
+      ]}
       contentStyle={styles.content}
     >
       <Icon name={icon} size={24} color={color ?? foreground} />
@@ -26,5 +40,6 @@ const styles = StyleSheet.create({
     height: TOUCH_TARGET_SIZE,
     borderRadius: RADII.pill,
   },
+  disabled: { opacity: 0.35 },
   content: { alignItems: 'center', justifyContent: 'center' },
 });

@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
-import { MEDICATION_ROUTES } from '../../config/labels';
 import { SPACING } from '../../config/theme';
 import {
   formatDose,
@@ -19,6 +18,7 @@ import { Card } from '../common/Card';
 import { ListRow } from '../common/ListRow';
 import { PendingBadge } from '../common/PendingBadge';
 import { StatusChip } from '../common/StatusChip';
+import { MedicationIcon } from './MedicationIcon';
 import { MEDICATION_STATUSES, isFinished } from './statuses';
 
 const VISIBLE_SCHEDULE_COUNT = 3;
@@ -68,8 +68,7 @@ export function MedicationCard({ medication, status }) {
   return (
     <Card isPadded={false}>
       <ListRow
-        icon={MEDICATION_ROUTES[medication.route].icon}
-        tone={tone}
+        leading={<MedicationIcon medicationId={medication.id} />}
         title={medication.name}
         accessibilityHint="Opens this medication"
         onPress={() =>

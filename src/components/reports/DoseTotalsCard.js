@@ -1,82 +1,94 @@
+import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { RADII, SPACING } from '../../config/theme';
-import { formatCount } from '../../domain/format/text';
+import { listPastResults } from '../../domain/doses/doseResults';
+import { formatCount, joinDetails } from '../../domain/format/text';
 import { useAppTheme } from '../../hooks/useAppTheme';
 import { AppText } from '../common/AppText';
-import { Card } from '../common/Card';
+import { ListCard } from '../common/ListCard';
+import { ListRow } from '../common/ListRow';
 import { StatusChip } from '../common/StatusChip';
-import { LegendItem } from './LegendItem';
+import { ResultTotals } from '../doses/ResultTotals';
+import { MedicationIcon } from '../medications/MedicationIcon';
 
-const OUTCOMES = [
-  { countName: 'givenCount', label: 'given', color: 'primary' },
-  { countName: 'skippedCount', label: 'skipped', color: 'outline' },
-  { countName: 'unloggedCount', label: 'not logged', color: 'accent' },
-  { countName: 'heldCount', label: 'on hold', color: 'onInfoContainer' },
-];
+const SEGMENT_COLORS = {
+  given: 'primary',
+  partial: 'onWarningContainer',
+  vomited: 'onWarningContainer',
+  skipped: 'outline',
+  unlogged: 'accent',
+  held: 'onInfoContainer',
+  inHospital: 'onInfoContainer',
+};
 
-function OutcomeBar({ total }) {
+function ResultBar({ totals }) {
   const { colors } = useAppTheme();
-  const outcomes = OUTCOMES.filter(({ countName }) => total[countName] > 0);
   return (
-    <>
-      <View style={styles.bar}>
-        {outcomes.map(({ countName, color }) => (
-          <View
-            key={countName}
-            style={[
-              styles.segment,
-              { flexGrow: total[countName], backgroundColor: colors[color] },
-            ]}
-          />
-        ))}
-      </View>
-      <View style={styles.legend}>
-        {outcomes.map(({ countName, label, color }) => (
-          <LegendItem
-            key={countName}
-            label={`${total[countName]} ${label}`}
-            color={color}
-          />
-        ))}
-      </View>
-    </>
+    <View style={styles.bar}>
+      {listPastResults(totals).map(result => (
+        <View
+          key={result}
+          style={[
+            styles.segment,
+            {
+              flexGrow: totals[result],
+              backgroundColor: colors[SEGMENT_COLORS[result]],
+            },
+          ]}
+        />
+      ))}
+    </View>
   );
 }
 
-/** Each medication's doses by outcome. `totals` come from `countDosesByMedication`. */
+function TotalsRow({ history }) {
+  const navigation = useNavigation();
+  const { medicationId, medication, name, isAsNeeded, totals, repeatedCount } =
+    history;
+  const openHistory = () =>
+    navigation.navigate('MedicationDetail', { medicationId });
+  return (
+    <ListRow
+      leading={<MedicationIcon medicationId={medicationId} />}
+      title={name}
+      subtitle={joinDetails([
+        isAsNeeded && 'As needed',
+        !medication && 'Deleted',
+      ])}
+      accessible
+      onPress={medication && openHistory}
+    >
+      {!isAsNeeded && <ResultBar totals={totals} />}
+      <ResultTotals totals={totals} />
+      {repeatedCount > 0 && (
+        <StatusChip
+          label={`${formatCount(repeatedCount, 'dose')} logged more than once`}
+          icon="alert-outline"
+          tone="warning"
+          style={styles.chip}
+        />
+      )}
+    </ListRow>
+  );
+}
+
+/** Each medication's doses by result. `totals` come from `useDoseTotals`; a row opens its history. */
 export function DoseTotalsCard({ totals }) {
   return (
-    <Card style={styles.card}>
-      <AppText variant="rowTitle" role="heading">
+    <ListCard>
+      <AppText variant="rowTitle" role="heading" style={styles.title}>
         Doses
       </AppText>
-      {totals.map(total => (
-        <View key={total.medicationId} accessible style={styles.medication}>
-          <AppText variant="button">{total.name}</AppText>
-          {total.isAsNeeded ? (
-            <AppText variant="secondary">{`${total.givenCount} given, as needed`}</AppText>
-          ) : (
-            <OutcomeBar total={total} />
-          )}
-          {total.repeatedCount > 0 && (
-            <StatusChip
-              label={`${formatCount(total.repeatedCount, 'dose')} logged more than once`}
-              icon="alert-outline"
-              tone="warning"
-              style={styles.chip}
-            />
-          )}
-        </View>
+      {totals.map(history => (
+        <TotalsRow key={history.medicationId} history={history} />
       ))}
-    </Card>
+    </ListCard>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { gap: SPACING.lg },
-  medication: { gap: 6 },
-  bar: { flexDirection: 'row', gap: 2 },
-  segment: { minWidth: 6, height: 10, borderRadius: RADII.pill },
-  legend: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.md },
+  title: { padding: SPACING.lg, paddingBottom: SPACING.md },
+  bar: { flexDirection: 'row', gap: 2, marginVertical: SPACING.xs },
+  segment: { minWidth: 6, height: 8, borderRadius: RADII.pill },
   chip: { alignSelf: 'flex-start' },
 });

@@ -26,6 +26,7 @@ import { clipSchedules, listLastSchedules } from './schedules';
  * @property {object} [record] The hold or the hospital stay.
  * @property {string[]} [amounts] For `amountChange`, formatted, with `previousAmounts`.
  * @property {string[]} [previousAmounts]
+ * @property {boolean} [isLatest] Whether no other amount change follows, in any period.
  */
 
 /**
@@ -91,7 +92,8 @@ function listAmounts(schedules) {
 
 function listAmountChanges(schedules, { fromDate, toDate, timeZone }) {
   return uniq(schedules.map(({ startDate }) => startDate))
-    .filter(date => fromDate <= date && date <= toDate)
+    .filter(date => date >= fromDate)
+    .sort()
     .map(date => ({
       key: `amountChange/${date}`,
       type: 'amountChange',
@@ -107,7 +109,12 @@ function listAmountChanges(schedules, { fromDate, toDate, timeZone }) {
     .filter(
       ({ amounts, previousAmounts }) =>
         previousAmounts.length > 0 && !isEqual(amounts, previousAmounts),
-    );
+    )
+    .map((change, index, changes) => ({
+      ...change,
+      isLatest: index === changes.length - 1,
+    }))
+    .filter(({ date }) => date <= toDate);
 }
 
 function listInterruptions(type, records, { fromDate, toDate, timeZone }) {

@@ -1,6 +1,6 @@
 import { Banner } from '../../components/common/Banner';
 import { Screen } from '../../components/layout/Screen';
-import { DoseHistoryList } from '../../components/medications/DoseHistoryList';
+import { MedicationHistory } from '../../components/medications/history/MedicationHistory';
 import { HoldBanners } from '../../components/medications/HoldBanners';
 import {
   MedicationActions,
@@ -42,26 +42,24 @@ function MedicationDetail({ medication }) {
   return (
     <Screen
       title="Medication"
-      isScrollable={false}
       action={<MedicationMenu medication={medication} status={status} />}
     >
-      <DoseHistoryList medication={medication} status={status}>
-        <MedicationOverview medication={medication} status={status}>
-          <ConflictNotice entityType="medication" entityId={medication.id} />
-          {isFinished(status) ? (
-            <FinishBanner medication={medication} status={status} />
-          ) : (
-            <HoldBanners medicationId={medication.id} onCancel={cancelHold} />
-          )}
-        </MedicationOverview>
-        <MedicationActions medication={medication} status={status} />
-        <PhotoSection medication={medication} />
-      </DoseHistoryList>
+      <MedicationOverview medication={medication} status={status}>
+        <ConflictNotice entityType="medication" entityId={medication.id} />
+        {isFinished(status) ? (
+          <FinishBanner medication={medication} status={status} />
+        ) : (
+          <HoldBanners medicationId={medication.id} onCancel={cancelHold} />
+        )}
+      </MedicationOverview>
+      <MedicationActions medication={medication} status={status} />
+      <MedicationHistory medication={medication} status={status} />
+      <PhotoSection medication={medication} />
     </Screen>
   );
 }
 
-/** One medication with its holds, actions, photos and dose history. Params: `{medicationId}`. */
+/** One medication with its holds, actions, history and photos. Params: `{medicationId}`. */
 export function MedicationDetailScreen({ route }) {
   const medication = useRecord('medication', route.params.medicationId);
   return medication ? (

@@ -4,10 +4,10 @@ import { findNextDose } from '../../domain/medications/medications';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useNow } from '../../hooks/useNow';
 import { useRecords, useRecordsInRange } from '../../hooks/useRecords';
-import { Banner } from '../common/Banner';
+import { InlineNote } from '../doses/InlineNote';
 
 /** A medication's first dose from today on that is neither logged nor held. */
-export function NextDoseBanner({ medication }) {
+export function NextDoseNote({ medication }) {
   const formatters = useFormatters();
   const dose = findNextDose({
     medication,
@@ -26,11 +26,9 @@ export function NextDoseBanner({ medication }) {
   ]);
   const isLate = dose.status === 'late';
   return (
-    <Banner
-      tone={isLate ? 'warning' : 'primary'}
+    <InlineNote
       icon={isLate ? 'clock-alert-outline' : 'clock-outline'}
-      title={isLate ? 'Not logged yet' : 'Next dose'}
-      message={details}
-    />
+      color={isLate ? 'onWarningContainer' : undefined}
+    >{`${isLate ? 'Not logged yet' : 'Next dose'}: ${details}`}</InlineNote>
   );
 }

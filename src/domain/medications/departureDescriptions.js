@@ -1,0 +1,90 @@
+import {
+  formatDoseTime,
+  formatRepetitionCount,
+} from '../doses/doseDescriptions';
+import { findPrimaryLog, listAdministrations } from '../doses/doseLogs';
+import { DOSE_RESULTS } from '../doses/doseResults';
+import { formatDuration, formatShortDate } from '../format/dateFormats';
+import { formatDose, formatScheduleDates } from '../format/doseFormats';
+import { formatCount, formatList, joinDetails } from '../format/text';
+import {
+  MINUTES_PER_DAY,
+  addDays,
+  addMinutes,
+  countMinutesBetween,
+} from '../time/dates';
+import { toLocalDate } from '../time/timeZones';
+
+const RESULT_TITLES = { vomited: 'Given, then vomited' };
+
+function describeAmountChange(change, { today }) {
+  const { date, amounts, previousAmounts, isLatest } = change;
+  const pastVerb = isLatest ? 'Now' : 'Changed to';
+  return {
+    icon: 'swap-horizontal',
+    title: `${date > today ? 'Changes to' : pastVerb} ${formatList(amounts)}`,
+    detail: `Was ${formatList(previousAmounts)} until ${formatShortDate(addDays(date, -1), today)}`,
+  };
+}
+
+function describeInterruption({ date, record }, result, { today, timeZone }) {
+  const { label, icon, tone } = DOSE_RESULTS[result];
+  const { startsAt, endsAt, note, by } = record;
+  const description = { icon, tone, note, userId: by };
+  if (!endsAt) {
+    const preposition = date > today ? 'from' : 'since';
+    const title = `${label} ${preposition} ${formatShortDate(date, today)}`;
+    return { ...description, title, detail: 'No end date' };
+  }
+  const minuteCount = countMinutesBetween(startsAt, endsAt);
+  const dayCount = Math.round(minuteCount / MINUTES_PER_DAY);
+  const duration =
+    dayCount > 0 ? formatCount(dayCount, 'day') : formatDuration(minuteCount);
+  // `endsAt` is exclusive, so one that is midnight ends the day before.
+  const lastDate = toLocalDate(addMinutes(endsAt, -1), timeZone);
+  return {
+    ...description,
+    title: `${label} for ${duration}`,
+    detail: formatScheduleDates({ startDate: date, endDate: lastDate }, today),
+  };
+}
+
+function describeDoseDeparture({ type, dose }, context) {
+  const { doseLogs, doseAmount, doseUnit } = dose;
+  const { label, icon, tone } =
+    type === 'repeated'
+      ? {
+          label: `Logged ${formatRepetitionCount(listAdministrations(doseLogs).length)}`,
+          icon: 'alert-outline',
+          tone: 'warning',
+        }
+      : DOSE_RESULTS[type];
+  return {
+    icon,
+    tone,
+    title: RESULT_TITLES[type] ?? label,
+    detail: joinDetails([
+      formatDoseTime(dose, context),
+      formatDose(doseAmount, doseUnit),
+    ]),
+    note: doseLogs.find(log => log.note)?.note,
+    userId: findPrimaryLog(doseLogs)?.loggedBy,
+  };
+}
+
+/**
+ * Returns `{title, detail, icon, tone?, note?, userId?}` for a `Departure`. `context` is
+ * `{today, timeZone, uses24HourClock}`.
+ */
+export function describeDeparture(departure, context) {
+  switch (departure.type) {
+    case 'amountChange':
+      return describeAmountChange(departure, context);
+    case 'hold':
+      return describeInterruption(departure, 'held', context);
+    case 'hospitalStay':
+      return describeInterruption(departure, 'inHospital', context);
+    default:
+      return describeDoseDeparture(departure, context);
+  }
+}
