@@ -204,6 +204,7 @@ test('schedule', async ({ openDemoPhone }) => {
     .getButton(/Vincristine and labs/)
     .first()
     .click();
+  await phone.press('Edit');
   await capture(phone, 'appointment-form', { ...VARIANTS, height: 1000 });
   await phone.press('Delete appointment');
   await capture(phone, 'appointment-deletion');

@@ -16,7 +16,9 @@ import { PatientFormScreen } from '../screens/patients/PatientFormScreen';
 import { PatientsScreen } from '../screens/patients/PatientsScreen';
 import { TimeZonePickerScreen } from '../screens/patients/TimeZonePickerScreen';
 import { ResourcesScreen } from '../screens/resources/ResourcesScreen';
+import { AppointmentDetailSheet } from '../screens/schedule/AppointmentDetailSheet';
 import { AppointmentFormScreen } from '../screens/schedule/AppointmentFormScreen';
+import { AppointmentRepeatSheet } from '../screens/schedule/AppointmentRepeatSheet';
 import { DisplayNameScreen } from '../screens/settings/DisplayNameScreen';
 import { PasskeysScreen } from '../screens/settings/PasskeysScreen';
 import { PrivacyScreen } from '../screens/settings/PrivacyScreen';
@@ -73,6 +75,16 @@ export const ROUTES = [
   {
     name: 'DuplicateDose',
     component: DuplicateDoseSheet,
+    presentation: 'sheet',
+  },
+  {
+    name: 'AppointmentDetail',
+    component: AppointmentDetailSheet,
+    presentation: 'sheet',
+  },
+  {
+    name: 'AppointmentRepeat',
+    component: AppointmentRepeatSheet,
     presentation: 'sheet',
   },
   {

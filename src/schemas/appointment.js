@@ -3,6 +3,7 @@ import { APPOINTMENT_TYPES } from '../config/labels';
 import { LIMITS } from '../config/limits';
 import { addMinutes } from '../domain/time/dates';
 import { toInstant, toLocalDate, toLocalTime } from '../domain/time/timeZones';
+import { createDecimalSchema } from './decimal';
 import {
   createInstantSchema,
   createOptionalTextSchema,
@@ -11,6 +12,8 @@ import {
 
 const DEFAULT_START_TIME = '09:00';
 const DEFAULT_DURATION_MINUTES = 60;
+const MAXIMUM_REPEAT_WEEK_COUNT = 12;
+const MAXIMUM_REPEAT_COUNT = 26;
 
 /** Returns the schema of the appointment form. Its output is the appointment's fields. */
 export function createAppointmentFormSchema() {
@@ -30,6 +33,30 @@ export function createAppointmentFormSchema() {
       // By default zod skips this check while another field is invalid.
       when: () => true,
     });
+}
+
+function createCountSchema(maximum, message) {
+  return createDecimalSchema({
+    isWholeNumber: true,
+    minimum: 1,
+    maximum,
+    emptyMessage: message,
+    rangeMessage: message,
+  });
+}
+
+/** Returns the schema of the Repeat form. Its output is `{weekCount, repeatCount}`. */
+export function createRepeatFormSchema() {
+  return z.object({
+    weekCount: createCountSchema(
+      MAXIMUM_REPEAT_WEEK_COUNT,
+      `Enter 1 to ${MAXIMUM_REPEAT_WEEK_COUNT} weeks.`,
+    ),
+    repeatCount: createCountSchema(
+      MAXIMUM_REPEAT_COUNT,
+      `Enter 1 to ${MAXIMUM_REPEAT_COUNT}.`,
+    ),
+  });
 }
 
 /** Returns the next whole hour if `date` is today or absent, else the morning of `date`. */

@@ -5,8 +5,11 @@ import { AppText } from '../common/AppText';
 import { IconTile } from '../common/IconTile';
 import { SheetTitle } from './SheetTitle';
 
-/** The scrolling content of a sheet or dialog: an optional icon tile, a title, a message, `children`. */
-export function SheetContent({ icon, tone, title, message, children }) {
+/**
+ * The scrolling content of a sheet or dialog: an optional icon tile, a title, a message, `children`.
+ * Other props go to `SheetTitle`.
+ */
+export function SheetContent({ icon, tone, message, children, ...titleProps }) {
   const insets = useSafeAreaInsets();
   return (
     <ScrollView
@@ -16,7 +19,7 @@ export function SheetContent({ icon, tone, title, message, children }) {
       ]}
     >
       {icon && <IconTile icon={icon} tone={tone} size={56} />}
-      <SheetTitle title={title} />
+      <SheetTitle {...titleProps} />
       {message ? <AppText>{message}</AppText> : null}
       {children}
     </ScrollView>

@@ -15,7 +15,7 @@ export function AppointmentRow({ appointment, details, children, ...props }) {
       subtitle={joinDetails(details)}
       accessibilityHint="Opens this appointment"
       onPress={() =>
-        navigation.navigate('AppointmentForm', {
+        navigation.navigate('AppointmentDetail', {
           appointmentId: appointment.id,
         })
       }

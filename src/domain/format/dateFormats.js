@@ -47,6 +47,14 @@ export function formatDayAndTime(
   return `${day}, ${formatTime(instant, { timeZone, uses24HourClock })}`;
 }
 
+/** Returns "Today, 9:30 AM to 11:00 AM", with the day of `end` if that is another one. */
+export function formatPeriod(start, end, context) {
+  const isSameDay =
+    toLocalDate(start, context.timeZone) === toLocalDate(end, context.timeZone);
+  const formatEnd = isSameDay ? formatTime : formatDayAndTime;
+  return `${formatDayAndTime(start, context)} to ${formatEnd(end, context)}`;
+}
+
 /** Returns "1 h 30 min", "45 min" or "3 days", rounded down. */
 export function formatDuration(minuteCount) {
   const hours = Math.floor(minuteCount / 60);

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { TitleField } from '../../components/appointments/TitleField';
 import { AppButton } from '../../components/common/AppButton';
 import { ChipField } from '../../components/forms/ChipField';
 import { DateTimeField } from '../../components/forms/DateTimeField';
@@ -95,7 +96,7 @@ export function AppointmentFormScreen({ route }) {
       editor={editor}
       submitLabel="Save appointment"
     >
-      <TextField name="title" label="Title" placeholder="What is it for?" />
+      <TitleField hasSuggestions={!appointment} />
       <ChipField name="type" label="Type" options={TYPE_OPTIONS} />
       <DateTimeField name="start" label="Starts" onChange={moveEnd} />
       <DateTimeField name="end" label="Ends" />

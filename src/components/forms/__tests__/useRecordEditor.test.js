@@ -25,6 +25,7 @@ const APPOINTMENT_FORM = {
   async openForm() {
     await press('Schedule', 'tab');
     await press(/Vincristine/);
+    await press('Edit');
   },
   label: 'Notes (optional)',
   fieldName: 'notes',

@@ -156,6 +156,7 @@ describe('appointment form', () => {
   async function openVisit() {
     const family = await openSchedule({ appointment: VISIT });
     await press(/^Vincristine$/);
+    await press('Edit');
     return family;
   }
 
