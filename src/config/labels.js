@@ -11,6 +11,11 @@ export const APPOINTMENT_TYPES = {
 
 export const MEDICATION_ROUTES = {
   oral: { label: 'By mouth', phrase: 'by mouth', icon: 'pill' },
+  feedingTube: {
+    label: 'Feeding tube',
+    phrase: 'by feeding tube',
+    icon: 'stomach',
+  },
   IV: { label: 'IV', phrase: 'by IV', icon: 'iv-bag' },
   injection: { label: 'Injection', phrase: 'by injection', icon: 'needle' },
   topical: {
@@ -19,6 +24,26 @@ export const MEDICATION_ROUTES = {
     icon: 'lotion-outline',
   },
   other: { label: 'Other', phrase: null, icon: 'medication-outline' },
+};
+
+/** `label` is the plural. An amount of a unit that `isDivisible` is written as a fraction. */
+export const DOSE_UNITS = {
+  mg: { label: 'mg', description: 'Milligrams' },
+  mcg: { label: 'mcg', description: 'Micrograms' },
+  g: { label: 'g', description: 'Grams' },
+  mL: { label: 'mL', description: 'Milliliters' },
+  tablet: { label: 'tablets', singular: 'tablet', isDivisible: true },
+  capsule: { label: 'capsules', singular: 'capsule', isDivisible: true },
+  packet: { label: 'packets', singular: 'packet', isDivisible: true },
+  drop: { label: 'drops', singular: 'drop' },
+  puff: { label: 'puffs', singular: 'puff' },
+  patch: { label: 'patches', singular: 'patch', isDivisible: true },
+  application: {
+    label: 'applications',
+    singular: 'application',
+    description: 'For a cream or an ointment',
+  },
+  units: { label: 'units', singular: 'unit' },
 };
 
 export const SIDE_EFFECT_KINDS = {

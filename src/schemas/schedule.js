@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { DOSE_UNITS } from '../config/labels';
 import { LIMITS } from '../config/limits';
 import { formatNumber, formatNumberInput } from '../domain/format/numbers';
 import {
@@ -7,8 +8,6 @@ import {
 } from '../domain/medications/schedules';
 import { validateDecimal } from './decimal';
 import { createDateSchema } from './fields';
-
-export const DOSE_UNITS = ['mg', 'mcg', 'mL', 'units', 'tablet'];
 
 const timesSchema = z
   .array(z.iso.time({ precision: -1, error: 'Choose a time.' }))
@@ -22,7 +21,7 @@ const weekdaysSchema = z
   .array(z.int().min(1).max(7))
   .min(1, 'Choose at least one day.')
   .refine(weekdays => new Set(weekdays).size === weekdays.length);
-const unitSchema = z.enum(DOSE_UNITS, 'Choose a unit.');
+const unitSchema = z.enum(Object.keys(DOSE_UNITS), 'Choose a unit.');
 const frequencySchema = z.enum(
   ['daily', 'weekly', 'cycle', 'asNeeded'],
   'Choose how often it is given.',
@@ -34,6 +33,17 @@ const anchorDateSchema = createDateSchema('Choose day 1 of the cycle.');
 /** Returns the `parseDecimal` options of a dose: "1.200 units" is ambiguous with 1,200. */
 export function getDoseParseOptions(doseUnit) {
   return { isDotGroupingLikely: doseUnit === 'units' };
+}
+
+/** Returns the `validateDecimal` options of a dose's amount. */
+export function getDoseAmountOptions(doseUnit) {
+  return {
+    ...getDoseParseOptions(doseUnit),
+    minimum: Number.MIN_VALUE,
+    maximum: LIMITS.doseAmount,
+    emptyMessage: 'Enter the dose.',
+    rangeMessage: `Enter a dose above 0, up to ${formatNumber(LIMITS.doseAmount)}.`,
+  };
 }
 
 /** Reads the fields of `draft`. An invalid field yields undefined and a key in `messages`. */
@@ -112,15 +122,7 @@ export function parseScheduleDraft(draft, { minimumDate } = {}) {
     reader,
   );
   const schedule = {
-    doseAmount: readNumber('doseAmount', {
-      ...getDoseParseOptions(draft.doseUnit),
-      minimum: Number.MIN_VALUE,
-      maximum: LIMITS.doseAmount,
-      emptyMessage: 'Enter the dose.',
-      rangeMessage: `Enter a dose above 0, up to ${formatNumber(
-        LIMITS.doseAmount,
-      )}.`,
-    }),
+    doseAmount: readNumber('doseAmount', getDoseAmountOptions(draft.doseUnit)),
     doseUnit: readField('doseUnit', unitSchema),
     times: recurrence ? readField('times', timesSchema) : [],
     startDate: readField('startDate', startDateSchema),

@@ -1,8 +1,5 @@
 import { changeAllergies } from '../../../server/src/domain/allergies.js';
-import {
-  correctMutationTime,
-  mergeFields,
-} from '../../../server/src/domain/fieldMerge.js';
+import { correctMutationTime } from '../../../server/src/domain/fieldMerge.js';
 import { ApiError } from '../../../server/src/errors.js';
 import { RECORD_TYPES } from '../../../server/src/schemas/records/index.js';
 import { recordActivity } from './recordActivity';
@@ -68,9 +65,9 @@ function applyUpdate(scope, mutation, previous) {
   requireLiveRecord(previous);
   const { entityType, baseRevision, version } = mutation;
   const { addAllergies, removeAllergies, ...sentFields } = mutation.fields;
-  const { fieldGroups, derivedFields } = RECORD_TYPES[entityType];
+  const { fieldGroups, derivedFields, merge } = RECORD_TYPES[entityType];
   const hooks = WRITE_HOOKS[entityType];
-  const { appliedFields, fieldVersions, conflicts, overwrites } = mergeFields({
+  const { appliedFields, fieldVersions, conflicts, overwrites } = merge({
     record: previous,
     fieldVersions: scope.database.getFieldVersions(previous),
     fields: sentFields,

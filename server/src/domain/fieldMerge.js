@@ -16,11 +16,19 @@ export function correctMutationTime({ updatedAt, sentAt }, now) {
   return new Date(Math.max(time, Date.parse(LIMITS.minimumDate))).toISOString();
 }
 
+/** Returns whether one phone wrote both versions. */
+export function isSameDevice(version, otherVersion) {
+  return (
+    version.userId === otherVersion.userId &&
+    version.deviceToken === otherVersion.deviceToken
+  );
+}
+
 function isConcurrent(storedVersion, version, baseRevision) {
-  const isSameDevice =
-    storedVersion.userId === version.userId &&
-    storedVersion.deviceToken === version.deviceToken;
-  return !isSameDevice && storedVersion.revision > baseRevision;
+  return (
+    !isSameDevice(storedVersion, version) &&
+    storedVersion.revision > baseRevision
+  );
 }
 
 function listTouchedGroups(fields, fieldGroups) {

@@ -50,7 +50,20 @@ export const revisionParameterSchema = z.coerce
   .max(MAXIMUM_POSTGRES_INTEGER);
 export const roleSchema = z.enum(['owner', 'caregiver']);
 export const doseAmountSchema = z.number().positive().max(LIMITS.doseAmount);
-export const doseUnitSchema = z.enum(['mg', 'mcg', 'mL', 'units', 'tablet']);
+export const doseUnitSchema = z.enum([
+  'mg',
+  'mcg',
+  'g',
+  'mL',
+  'units',
+  'tablet',
+  'capsule',
+  'packet',
+  'drop',
+  'puff',
+  'patch',
+  'application',
+]);
 export const clockTimeSchema = z.string().regex(/^([01]\d|2[0-3]):[0-5]\d$/);
 export const dateSchema = z.iso
   .date({ abort: true })

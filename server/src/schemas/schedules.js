@@ -5,6 +5,9 @@ import {
   dateSchema,
   doseAmountSchema,
   doseUnitSchema,
+  idSchema,
+  instantSchema,
+  naturalNumberSchema,
 } from './fields.js';
 
 const recurrenceSchema = z
@@ -65,4 +68,26 @@ export const scheduleSchema = z
   )
   .openapi('Schedule', {
     description: 'An as-needed schedule has no times and a null recurrence.',
+  });
+
+const scheduleListSchema = z.array(scheduleSchema).max(LIMITS.scheduleCount);
+
+export const scheduleReplacementSchema = z
+  .object({ replacedAt: instantSchema, schedules: scheduleListSchema })
+  .openapi('ScheduleReplacement', {
+    description:
+      'The schedules in force on the day of an edit, until that edit.',
+  });
+
+export const scheduleVersionSchema = z
+  .object({
+    revision: naturalNumberSchema,
+    by: idSchema,
+    at: instantSchema,
+    schedules: scheduleListSchema,
+    replacedSchedules: scheduleListSchema,
+  })
+  .openapi('ScheduleVersion', {
+    description:
+      'One of several concurrent edits of `schedules`. `replacedSchedules` are those that its author saw in force that day.',
   });

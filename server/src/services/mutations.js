@@ -3,7 +3,6 @@ import { changeAllergies } from '../domain/allergies.js';
 import {
   correctMutationTime,
   createFieldVersions,
-  mergeFields,
 } from '../domain/fieldMerge.js';
 import { ApiError } from '../errors.js';
 import {
@@ -97,11 +96,11 @@ async function applyUpdate(scope, mutation) {
   requireLiveRow(row);
   const { entityType, entityId, baseRevision, version } = mutation;
   const { addAllergies, removeAllergies, ...sentFields } = mutation.fields;
-  const { fieldGroups, derivedFields } = RECORD_TYPES[entityType];
+  const { fieldGroups, derivedFields, merge } = RECORD_TYPES[entityType];
   const hooks = RECORD_HOOKS[entityType];
   const previous = serializeRecord(entityType, row);
 
-  const { appliedFields, fieldVersions, conflicts, overwrites } = mergeFields({
+  const { appliedFields, fieldVersions, conflicts, overwrites } = merge({
     record: previous,
     fieldVersions: row.fieldVersions,
     fields: sentFields,

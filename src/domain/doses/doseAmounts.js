@@ -1,12 +1,11 @@
 import pick from 'lodash/pick';
+import { LIMITS } from '../../config/limits';
 import {
   clipSchedules,
   findDoseSchedule,
   listAsNeededSchedules,
 } from '../medications/schedules';
 import { toLocalDate } from '../time/timeZones';
-
-const REPLACED_SCHEDULES_LIMIT = 20;
 
 /** Returns the `{doseAmount, doseUnit}` of a schedule, a dose or a log. */
 export function pickAmount(source) {
@@ -23,7 +22,7 @@ export function recordReplacedSchedules(medication, { now, timeZone }) {
   return [
     ...(medication.replacedSchedules ?? []),
     { replacedAt: now, schedules },
-  ].slice(-REPLACED_SCHEDULES_LIMIT);
+  ].slice(-LIMITS.scheduleReplacementCount);
 }
 
 /** Returns the schedules that governed `date` as of `instant`. */

@@ -15,6 +15,7 @@ import {
   getLogTime,
   sortDoseLogs,
 } from './doseLogs';
+import { matchDoseVersions } from './doseVersions';
 
 /** @typedef {import('../../api/schema').components['schemas']} Schemas */
 
@@ -31,6 +32,8 @@ export const LATE_AFTER_MINUTES = 60;
  * @property {string} scheduledAt For an as-needed dose, when it was given.
  * @property {number} doseAmount
  * @property {string} doseUnit
+ * @property {?import('./doseVersions').DoseVersion[]} versions Non-null for an unlogged dose on which
+ *   concurrent edits disagree. `formatDoseAmount` then states every amount.
  * @property {'due'|'late'|'held'|'inHospital'|'untracked'|'given'|'skipped'} status
  * @property {object[]} doseLogs In time order.
  * @property {boolean} isUnscheduled True for an as-needed log and for one that no schedule yields.
@@ -116,6 +119,16 @@ export function isAwaitingLog(dose) {
   return dose.status === 'due' || dose.status === 'late';
 }
 
+/** Returns the `versions` of the medication's dose at `scheduledDate` and `scheduledTime`. */
+export function getDoseVersions(medication, { scheduledDate, scheduledTime }) {
+  return matchDoseVersions(medication, scheduledTime, schedules =>
+    schedules.filter(
+      schedule =>
+        listScheduleDates(schedule, scheduledDate, scheduledDate).length > 0,
+    ),
+  );
+}
+
 function listOccurrences(medication, { fromDate, toDate, timeZone }) {
   return medication.schedules.flatMap(schedule =>
     listScheduleDates(schedule, fromDate, toDate).flatMap(scheduledDate =>
@@ -127,6 +140,7 @@ function listOccurrences(medication, { fromDate, toDate, timeZone }) {
         scheduledAt: toInstant(scheduledDate, scheduledTime, timeZone),
         doseAmount: schedule.doseAmount,
         doseUnit: schedule.doseUnit,
+        versions: getDoseVersions(medication, { scheduledDate, scheduledTime }),
       })),
     ),
   );
@@ -164,6 +178,7 @@ function createLoggedDose({ key, doseLogs, isUnscheduled, timeZone }) {
       : getLogTime(log),
     doseAmount: log.doseAmount,
     doseUnit: log.doseUnit,
+    versions: null,
     status: log.status,
     doseLogs: sortDoseLogs(doseLogs),
     isUnscheduled,

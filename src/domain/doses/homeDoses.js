@@ -1,4 +1,5 @@
 import { listAsNeededSchedules } from '../medications/schedules';
+import { getUntimedDoseVersions } from '../medications/scheduleVersions';
 import { countMinutesBetween } from '../time/dates';
 import { isAwaitingLog } from './doses';
 
@@ -43,14 +44,15 @@ export function getDoseProgress(doses, today) {
 export function listAsNeededDoses(medications, today) {
   return medications
     .filter(medication => medication.active)
-    .flatMap(({ id, name, schedules }) =>
-      listAsNeededSchedules(schedules, today).map(
+    .flatMap(medication =>
+      listAsNeededSchedules(medication.schedules, today).map(
         ({ doseAmount, doseUnit }, index) => ({
-          key: `${id}/asNeeded/${index}`,
-          medicationId: id,
-          medicationName: name,
+          key: `${medication.id}/asNeeded/${index}`,
+          medicationId: medication.id,
+          medicationName: medication.name,
           doseAmount,
           doseUnit,
+          versions: getUntimedDoseVersions(medication, today),
         }),
       ),
     )

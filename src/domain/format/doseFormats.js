@@ -1,6 +1,8 @@
+import uniq from 'lodash/uniq';
+import { DOSE_UNITS } from '../../config/labels';
 import { formatClockTime, formatShortDate } from './dateFormats';
 import { formatMixedNumber, formatNumber } from './numbers';
-import { formatCount, formatList } from './text';
+import { formatList } from './text';
 
 /** The names of the ISO weekdays. */
 export const WEEKDAY_NAMES = {
@@ -15,11 +17,35 @@ export const WEEKDAY_NAMES = {
 
 /** Returns "0.5 mg", "1,000 units" or "1½ tablets". It never rounds. */
 export function formatDose(amount, unit) {
-  if (unit === 'tablet') {
-    return `${formatMixedNumber(amount)} ${amount > 1 ? 'tablets' : 'tablet'}`;
+  const { label, singular = label, isDivisible } = DOSE_UNITS[unit];
+  return isDivisible
+    ? `${formatMixedNumber(amount)} ${amount > 1 ? label : singular}`
+    : `${formatNumber(amount)} ${amount === 1 ? singular : label}`;
+}
+
+/** Returns the amount of a dose or a log: "5 mg", or with `versions` "5 mg or 7.5 mg". */
+export function formatDoseAmount(dose) {
+  const amounts = (dose.versions ?? [dose]).map(({ doseAmount, doseUnit }) =>
+    doseAmount === null ? null : formatDose(doseAmount, doseUnit),
+  );
+  const absence = amounts.includes(null) ? ['no dose'] : [];
+  return [...uniq(amounts.filter(Boolean)), ...absence].join(' or ');
+}
+
+function formatCycle({ activeDayCount, cycleDayCount }) {
+  if (activeDayCount === cycleDayCount) {
+    return 'every day';
   }
-  const isSingleUnit = unit === 'units' && amount === 1;
-  return `${formatNumber(amount)} ${isSingleUnit ? 'unit' : unit}`;
+  if (activeDayCount > 1) {
+    return `for ${activeDayCount} days in every ${cycleDayCount}`;
+  }
+  if (cycleDayCount === 2) {
+    return 'every other day';
+  }
+  const weekCount = cycleDayCount / 7;
+  return weekCount > 1 && Number.isInteger(weekCount)
+    ? `every ${weekCount} weeks`
+    : `every ${cycleDayCount} days`;
 }
 
 function formatWeekdays(weekdays) {
@@ -36,17 +62,15 @@ function formatWeekdays(weekdays) {
   return names.length === 1 ? `once a week, ${phrase}` : phrase;
 }
 
-/** Returns "every day", "once a week, on Tuesdays", "for 5 days in every 28" or, for null, "as needed". */
+/** Returns "every day", "once a week, on Tuesdays", "every other day", "for 5 days in every 28" or, for null, "as needed". */
 export function formatRecurrence(recurrence) {
   switch (recurrence?.type) {
     case 'daily':
       return 'every day';
     case 'weekly':
       return formatWeekdays(recurrence.weekdays);
-    case 'cycle': {
-      const activeDays = formatCount(recurrence.activeDayCount, 'day');
-      return `for ${activeDays} in every ${recurrence.cycleDayCount}`;
-    }
+    case 'cycle':
+      return formatCycle(recurrence);
     default:
       return 'as needed';
   }

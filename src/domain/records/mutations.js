@@ -1,33 +1,13 @@
-import differenceBy from 'lodash/differenceBy';
 import isEqual from 'lodash/isEqual';
-import unionBy from 'lodash/unionBy';
+import { changeAllergies, getAllergyChanges } from './allergies';
 import { getRecordType } from './recordTypes';
 
 /** @typedef {import('../../api/schema').components['schemas']} Schemas */
-
-const toAllergyKey = allergy => allergy.toLowerCase();
 
 /** Copies `value` without null or undefined properties, which both mean "absent". */
 function omitAbsentValues(value) {
   const json = JSON.stringify(value, (key, item) => item ?? undefined);
   return json === undefined ? undefined : JSON.parse(json);
-}
-
-function getAllergyChanges(previousAllergies, nextAllergies) {
-  const addAllergies = differenceBy(
-    nextAllergies,
-    previousAllergies,
-    toAllergyKey,
-  );
-  const removeAllergies = differenceBy(
-    previousAllergies,
-    nextAllergies,
-    toAllergyKey,
-  );
-  return {
-    ...(addAllergies.length > 0 && { addAllergies }),
-    ...(removeAllergies.length > 0 && { removeAllergies }),
-  };
 }
 
 /**
@@ -80,11 +60,10 @@ function applyUpdate(record, mutation) {
     ...record,
     ...fields,
     ...(record.allergies && {
-      allergies: unionBy(
-        differenceBy(record.allergies, removeAllergies, toAllergyKey),
+      allergies: changeAllergies(record.allergies, {
         addAllergies,
-        toAllergyKey,
-      ),
+        removeAllergies,
+      }),
     }),
     updatedAt: mutation.updatedAt,
     updatedBy: mutation.userId,

@@ -1,4 +1,5 @@
 import { z } from '@hono/zod-openapi';
+import { mergeFields } from '../../domain/fieldMerge.js';
 import { idSchema, instantSchema } from '../fields.js';
 
 /**
@@ -12,6 +13,7 @@ import { idSchema, instantSchema } from '../fields.js';
  * @param {object} [definition.defaults] Values for omitted `fields`. All others default to null.
  * @param {string[][]} [definition.fieldGroups] Fields that win or lose a conflict together.
  * @param {string[]} [definition.derivedFields] See `mergeFields`.
+ * @param {Function} [definition.merge] Replaces `mergeFields` for updates of this type.
  * @param {object} [definition.activity] Makes writes produce activity events. `nameFields` identify
  * the record and survive its deletion. An event holds the former and new values of `changeFields`;
  * without those, only a delete produces one. `isReported(record)` limits events to some records.
@@ -26,6 +28,7 @@ export function defineRecordType({
   defaults = {},
   fieldGroups = [],
   derivedFields = [],
+  merge = mergeFields,
   activity,
   validate = () => {},
 }) {
@@ -43,6 +46,7 @@ export function defineRecordType({
     allFields,
     fieldGroups,
     derivedFields,
+    merge,
     activity,
     validate,
     defaults: { ...nullFields, ...defaults },

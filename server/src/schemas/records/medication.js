@@ -1,14 +1,20 @@
 import { z } from '@hono/zod-openapi';
 import { LIMITS } from '../../config/limits.js';
 import { findScheduleCollision } from '../../domain/scheduleCollisions.js';
+import { mergeMedicationFields } from '../../domain/scheduleVersions.js';
 import {
+  idSchema,
   instantSchema,
   nameSchema,
   naturalNumberSchema,
   noteSchema,
 } from '../fields.js';
 import { requireCondition } from '../inputErrors.js';
-import { scheduleSchema } from '../schedules.js';
+import {
+  scheduleReplacementSchema,
+  scheduleSchema,
+  scheduleVersionSchema,
+} from '../schedules.js';
 import { defineRecordType } from './defineRecordType.js';
 
 const COLLISION_MESSAGES = {
@@ -21,23 +27,66 @@ export const medication = defineRecordType({
   fields: {
     name: nameSchema,
     pubchemCid: naturalNumberSchema.nullable(),
-    route: z.enum(['oral', 'IV', 'injection', 'topical', 'other']),
+    route: z.enum([
+      'oral',
+      'feedingTube',
+      'IV',
+      'injection',
+      'topical',
+      'other',
+    ]),
     asNeeded: z.boolean(),
     instructions: noteSchema.nullable(),
     active: z.boolean(),
     stoppedAt: instantSchema.nullable(),
     schedules: z.array(scheduleSchema).min(1).max(LIMITS.scheduleCount),
+    replacedSchedules: z
+      .array(scheduleReplacementSchema)
+      .max(LIMITS.scheduleReplacementCount)
+      .nullable(),
+    resolvedVersionRevision: naturalNumberSchema.nullable(),
+    trackedFrom: instantSchema.nullable(),
+    minimumIntervalMinutes: z
+      .int()
+      .min(1)
+      .max(LIMITS.minimumIntervalMinutes)
+      .nullable(),
+    maximumDailyDoseCount: z
+      .int()
+      .min(1)
+      .max(LIMITS.maximumDailyDoseCount)
+      .nullable(),
+    intendedWithMedicationIds: z
+      .array(idSchema)
+      .max(LIMITS.intendedMedicationCount)
+      .nullable(),
+    toneIndex: z.int().min(0).max(5).nullable(),
   },
+  serverFields: { scheduleVersions: z.array(scheduleVersionSchema).nullable() },
   defaults: { asNeeded: false, active: true },
   fieldGroups: [
-    ['schedules', 'asNeeded'],
+    ['schedules', 'asNeeded', 'replacedSchedules', 'resolvedVersionRevision'],
     ['active', 'stoppedAt'],
     ['name', 'pubchemCid'],
   ],
-  derivedFields: ['pubchemCid'],
+  derivedFields: [
+    'pubchemCid',
+    'replacedSchedules',
+    'resolvedVersionRevision',
+    'scheduleVersions',
+  ],
+  merge: mergeMedicationFields,
   activity: {
     nameFields: ['name'],
-    changeFields: ['name', 'route', 'instructions', 'stoppedAt', 'schedules'],
+    changeFields: [
+      'minimumIntervalMinutes',
+      'maximumDailyDoseCount',
+      'name',
+      'route',
+      'instructions',
+      'stoppedAt',
+      'schedules',
+    ],
   },
   validate({ schedules }) {
     const collision = findScheduleCollision(schedules);

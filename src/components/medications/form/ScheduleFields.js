@@ -1,8 +1,9 @@
 import max from 'lodash/max';
 import { useWatch } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
+import { DOSE_UNITS } from '../../../config/labels';
 import { formatDate } from '../../../domain/format/dateFormats';
-import { DOSE_UNITS, getDoseParseOptions } from '../../../schemas/schedule';
+import { getDoseParseOptions } from '../../../schemas/schedule';
 import { AppText } from '../../common/AppText';
 import { DateField } from '../../forms/DateField';
 import { Field } from '../../forms/Field';
@@ -13,16 +14,9 @@ import { SelectField } from '../../forms/SelectField';
 import { TimesField } from './TimesField';
 import { WeekdaysField } from './WeekdaysField';
 
-const UNIT_DESCRIPTIONS = {
-  mg: 'Milligrams',
-  mcg: 'Micrograms',
-  mL: 'Milliliters',
-};
-const UNIT_OPTIONS = DOSE_UNITS.map(value => ({
-  value,
-  label: value === 'tablet' ? 'tablets' : value,
-  description: UNIT_DESCRIPTIONS[value],
-}));
+const UNIT_OPTIONS = Object.entries(DOSE_UNITS).map(
+  ([value, { label, description }]) => ({ value, label, description }),
+);
 const FREQUENCY_OPTIONS = [
   { value: 'daily', label: 'Daily' },
   { value: 'weekly', label: 'Some days' },

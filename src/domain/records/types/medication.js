@@ -1,5 +1,5 @@
 import { MEDICATION_ROUTES } from '../../../config/labels';
-import { formatDayAndTime } from '../../format/dateFormats';
+import { formatDayAndTime, formatDuration } from '../../format/dateFormats';
 import {
   formatSchedulePair,
   formatSchedules,
@@ -12,7 +12,14 @@ export const medication = defineRecordType({
   icon: 'pill',
   getName: ({ name }) => name,
   fieldGroups: [
-    { fields: ['asNeeded', 'schedules'] },
+    {
+      fields: [
+        'schedules',
+        'asNeeded',
+        'replacedSchedules',
+        'resolvedVersionRevision',
+      ],
+    },
     { fields: ['active', 'stoppedAt'] },
     { fields: ['name', 'pubchemCid'], triggers: ['name'] },
   ],
@@ -23,6 +30,8 @@ export const medication = defineRecordType({
       ...defineField('Dose and schedule', formatSchedules),
       formatPair: formatSchedulePair,
     },
+    minimumIntervalMinutes: defineField('Time between doses', formatDuration),
+    maximumDailyDoseCount: defineField('Most doses in 24 hours', String),
     instructions: defineField('Instructions'),
     stoppedAt: defineField('Stopped', formatDayAndTime, 'Not stopped'),
   },
