@@ -5,8 +5,8 @@ import { usePressGuard } from '../../hooks/usePressGuard';
  * Ignores touches for a moment after `layoutKey` changes, so that the second tap of a double tap
  * cannot reach a control that moved. An enclosing scroll view still scrolls.
  */
-export function PressGuard({ layoutKey, style, children }) {
-  const isGuarded = usePressGuard(layoutKey);
+export function PressGuard({ layoutKey, isInitiallyGuarded, style, children }) {
+  const isGuarded = usePressGuard(layoutKey, { isInitiallyGuarded });
   return (
     <View
       collapsable={false}

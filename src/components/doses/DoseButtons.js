@@ -1,5 +1,5 @@
 import { describeDose } from '../../domain/doses/doseDescriptions';
-import { isEarly } from '../../domain/doses/doseWarnings';
+import { isEarly } from '../../domain/doses/doseTiming';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useNow } from '../../hooks/useNow';
 import { AppButton } from '../common/AppButton';

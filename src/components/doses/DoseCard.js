@@ -4,6 +4,7 @@ import { useFormatters } from '../../hooks/useFormatters';
 import { useRecord } from '../../hooks/useRecords';
 import { DoseButtons } from './DoseButtons';
 import { DoseCardFrame } from './DoseCardFrame';
+import { DoseNotes } from './DoseNotes';
 import { DoseRow } from './DoseRow';
 
 /** A due or late dose with its buttons. `onLog` receives given or skipped. */
@@ -19,6 +20,7 @@ export function DoseCard({ dose, onLog, isDisabled }) {
       medicationId={dose.medicationId}
       row={<DoseRow dose={dose} details={details} />}
     >
+      <DoseNotes dose={dose} />
       <DoseButtons dose={dose} onLog={onLog} isDisabled={isDisabled} />
     </DoseCardFrame>
   );

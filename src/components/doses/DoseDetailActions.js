@@ -2,27 +2,44 @@ import { useNavigation } from '@react-navigation/native';
 import { describeDose } from '../../domain/doses/doseDescriptions';
 import { findPrimaryLog } from '../../domain/doses/doseLogs';
 import { getDoseReference, isAwaitingLog } from '../../domain/doses/doses';
-import { isCurrentDose } from '../../domain/doses/homeDoses';
 import { useFormatters } from '../../hooks/useFormatters';
-import { useNow } from '../../hooks/useNow';
 import { usePressGuard } from '../../hooks/usePressGuard';
 import { useRecord } from '../../hooks/useRecords';
 import { ListCard } from '../common/ListCard';
 import { ListRow } from '../common/ListRow';
 import { DoseButtons } from './DoseButtons';
 import { DoseNotes } from './DoseNotes';
+import { InlineNote } from './InlineNote';
 import { useDoseLogging } from './useDoseLogging';
 
 /** Lists the rows that open the log form, each with the form's `params`. */
-function listFormRows(dose, { isOutdated }) {
+function listFormRows(dose) {
   const isGiven = dose.status === 'given';
+  const primaryLog = findPrimaryLog(dose.doseLogs);
   return [
-    isAwaitingLog(dose) &&
-      !isOutdated && {
-        icon: 'clock-edit-outline',
-        title: 'Given at another time',
-        subtitle: 'Enter the real time or a note',
+    isAwaitingLog(dose) && {
+      icon: 'clock-edit-outline',
+      title: 'Given at another time',
+      subtitle: 'Enter the real time, amount or a note',
+    },
+    isAwaitingLog(dose) && {
+      icon: 'debug-step-over',
+      title: 'Skipped, with a reason',
+      subtitle: 'Enter why',
+      params: { status: 'skipped' },
+    },
+    !primaryLog &&
+      !isAwaitingLog(dose) && {
+        icon: 'check-bold',
+        title: dose.status === 'held' ? 'It was given anyway' : 'It was given',
+        subtitle: 'Enter when',
       },
+    dose.status === 'skipped' && {
+      icon: 'pencil-outline',
+      title: primaryLog.note ? 'Edit the reason' : 'Add a reason',
+      subtitle: 'Why it was skipped',
+      params: { editedLogId: primaryLog.id },
+    },
     dose.status === 'skipped' && {
       icon: 'check-bold',
       title: 'It was given after all',
@@ -31,33 +48,28 @@ function listFormRows(dose, { isOutdated }) {
     isGiven && {
       icon: 'pencil-outline',
       title: 'Edit the details',
-      subtitle: 'Time, vomited, only part, or a note',
-      params: { editedLogId: findPrimaryLog(dose.doseLogs).id },
+      subtitle: 'Time, amount, vomited, or a note',
+      params: { editedLogId: primaryLog.id },
     },
     isGiven &&
       dose.scheduledTime && {
         icon: 'repeat',
         title: 'It was given again',
         subtitle: 'Log a repeat of this dose',
-        params: { isRepeat: true },
       },
   ].filter(Boolean);
 }
 
-/** The actions of the dose detail. A held dose cannot be logged. */
+/** The actions of the dose detail. */
 export function DoseDetailActions({ dose }) {
   const { medicationId } = dose;
   const navigation = useNavigation();
   const formatters = useFormatters();
-  const now = useNow();
   const medication = useRecord('medication', medicationId);
-  const { logDose } = useDoseLogging();
+  const { logGiven, logSkipped } = useDoseLogging();
   // A double tap on the row that opens this sheet must not log the dose.
   const isGuarded = usePressGuard(dose.key, { isInitiallyGuarded: true });
-  const { today } = formatters;
-  const isOutdated =
-    dose.scheduledDate < today && !isCurrentDose(dose, { today, now });
-  const formRows = listFormRows(dose, { isOutdated });
+  const formRows = listFormRows(dose);
 
   function openForm(params) {
     navigation.navigate('DoseLogForm', {
@@ -66,12 +78,9 @@ export function DoseDetailActions({ dose }) {
     });
   }
 
-  function handleLog(status) {
-    // "Now" is not a plausible time for an old dose, so its form asks for the real one.
-    if (status === 'given' && isOutdated) {
-      openForm();
-    } else {
-      logDose(dose, status, navigation.goBack);
+  async function handleLog(status) {
+    if (await (status === 'given' ? logGiven(dose) : logSkipped(dose))) {
+      navigation.goBack();
     }
   }
 
@@ -84,7 +93,12 @@ export function DoseDetailActions({ dose }) {
     <>
       {isAwaitingLog(dose) && (
         <>
-          <DoseNotes medicationId={medicationId} />
+          {medication?.instructions ? (
+            <InlineNote icon="information-outline">
+              {medication.instructions}
+            </InlineNote>
+          ) : null}
+          <DoseNotes dose={dose} />
           <DoseButtons dose={dose} onLog={handleLog} isDisabled={isGuarded} />
         </>
       )}

@@ -11,6 +11,7 @@ import {
 } from '../../domain/doses/doseLogs';
 import { PendingBadge } from '../common/PendingBadge';
 import { StatusChip } from '../common/StatusChip';
+import { useSuspensionLabels } from './useSuspensionLabels';
 
 function getRepetitionLabel(doseLogs) {
   const count = listAdministrations(doseLogs).length;
@@ -21,9 +22,10 @@ function getRepetitionLabel(doseLogs) {
   return `${verb} ${formatRepetitionCount(count)}`;
 }
 
-/** The status chips of `doseLogs`: a repetition, an incomplete dose or a pending mutation. */
-export function DoseFlags({ doseLogs }) {
+/** The status chips of a logged `dose`: a hold or stop, a repetition, an incomplete dose or a pending mutation. */
+export function DoseFlags({ dose: { doseLogs } }) {
   const labels = uniq([
+    ...useSuspensionLabels(doseLogs),
     getRepetitionLabel(doseLogs),
     ...doseLogs.map(
       log => ADMINISTRATION_OUTCOME_LABELS[log.administrationOutcome],

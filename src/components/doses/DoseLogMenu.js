@@ -48,7 +48,7 @@ export function DoseLogMenu({ doseLog, dose, onRemoved }) {
   const options = [
     {
       value: 'edit',
-      label: doseLog.status === 'given' ? 'Edit this log' : 'Edit the note',
+      label: doseLog.status === 'given' ? 'Edit this log' : 'Edit the reason',
       icon: 'pencil-outline',
     },
     hasAnswer && {

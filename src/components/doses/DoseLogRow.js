@@ -15,6 +15,7 @@ import { AppText } from '../common/AppText';
 import { Avatar } from '../common/Avatar';
 import { ListRow } from '../common/ListRow';
 import { PendingBadge } from '../common/PendingBadge';
+import { useSuspensionLabels } from './useSuspensionLabels';
 
 const OFFLINE_AFTER_MINUTES = 2;
 
@@ -44,6 +45,7 @@ export function DoseLogRow({ doseLog, dose, ...props }) {
     amount !== formatDose(dose.doseAmount, dose.doseUnit) && amount,
     ADMINISTRATION_OUTCOME_LABELS[doseLog.administrationOutcome],
     describeRepetition(doseLog, dose),
+    ...useSuspensionLabels([doseLog]),
   ]);
   const when = formatTimePhrase(getLogTime(doseLog), formatters);
 

@@ -1,26 +1,59 @@
-import { useRecord } from '../../hooks/useRecords';
-import { ConflictNotice } from '../sync/ConflictNotice';
+import max from 'lodash/max';
+import { useMemo } from 'react';
+import { useSelector } from 'react-redux';
+import { createUnsavedLog, getDoseFields } from '../../domain/doses/doseLogs';
+import { listLogWarnings } from '../../domain/doses/doseWarnings';
+import { describeLogWarnings } from '../../domain/doses/warningDescriptions';
+import { usePatient } from '../../hooks/usePatient';
+import { useRecords } from '../../hooks/useRecords';
+import { selectNow } from '../../store/selectors';
+import { selectRelatedLogs } from '../../store/selectors/doseWarningSelectors';
+import { useDescriptionContext } from '../sync/useDescriptionContext';
 import { InlineNote } from './InlineNote';
 import { StaleSyncNote } from './StaleSyncNote';
 
-/** The notes of an unlogged dose: instructions, a schedule conflict and a stale sync. */
-export function DoseNotes({ medicationId, instructionLineCount }) {
-  const instructions = useRecord('medication', medicationId)?.instructions;
+function WarningNote({ dose }) {
+  const { id: patientId, timeZone } = usePatient();
+  const context = useDescriptionContext();
+  const medications = useRecords('medication');
+  const medicationHolds = useRecords('medicationHold');
+  const givenAt = useSelector(state =>
+    max([selectNow(state), dose.scheduledAt]),
+  );
+  const doseLogs = useSelector(state =>
+    selectRelatedLogs(state, patientId, givenAt),
+  );
+  const doseLog = useMemo(
+    () => createUnsavedLog({ ...getDoseFields(dose), givenAt }),
+    [dose, givenAt],
+  );
+  const warnings = useMemo(
+    () =>
+      listLogWarnings({
+        doseLog,
+        doseLogs,
+        medications,
+        medicationHolds,
+        timeZone,
+      }),
+    [doseLog, doseLogs, medications, medicationHolds, timeZone],
+  );
+  if (warnings.length === 0) {
+    return null;
+  }
+  const { title, lines } = describeLogWarnings(warnings, doseLog, context);
+  return (
+    <InlineNote icon="alert-outline" color="onWarningContainer">
+      {[`${title}.`, ...lines].join(' ')}
+    </InlineNote>
+  );
+}
+
+/** The facts under an unlogged `dose`: the warnings that giving it would raise, and a stale sync. */
+export function DoseNotes({ dose }) {
   return (
     <>
-      {instructions ? (
-        <InlineNote
-          icon="information-outline"
-          numberOfLines={instructionLineCount}
-        >
-          {instructions}
-        </InlineNote>
-      ) : null}
-      <ConflictNotice
-        entityType="medication"
-        entityId={medicationId}
-        field="schedules"
-      />
+      <WarningNote dose={dose} />
       <StaleSyncNote />
     </>
   );

@@ -51,7 +51,7 @@ export function DoseRow({ dose, details, hasDueChip = true, ...props }) {
           {describeDoseLog(log, getCaregiverName(log.loggedBy), formatters)}
         </AppText>
       )}
-      <DoseFlags doseLogs={dose.doseLogs} />
+      <DoseFlags dose={dose} />
     </ListRow>
   );
 }

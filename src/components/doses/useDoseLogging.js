@@ -1,76 +1,70 @@
-import {
-  DOSE_STATUSES,
-  describeDoseWarnings,
-  formatNameAndAmount,
-} from '../../domain/doses/doseDescriptions';
+import { createUntimedDose } from '../../domain/doses/asNeededDoses';
 import { useAction } from '../../hooks/useAction';
-import { useAdapters } from '../../hooks/useAdapters';
-import { useCaregiverName } from '../../hooks/useCaregiverName';
-import { useDialogs } from '../../hooks/useDialogs';
 import { useFormatters } from '../../hooks/useFormatters';
 import { usePatient } from '../../hooks/usePatient';
 import { useServices } from '../../hooks/useServices';
-import { useSnackbar } from '../../hooks/useSnackbar';
+import { useLogAnnouncement } from './useLogAnnouncement';
+import { useLogQuestions } from './useLogQuestions';
 
 /**
- * Returns the steps of logging a dose:
- * - `confirmGiven(dose, givenAt?)` requests confirmation of any warning, and resolves to whether to log.
- * - `announceLog({dose, status, doseLogId})` triggers the haptic and shows the snackbar with Undo.
- * - `logDose(dose, status, onLogged?)` is the one-tap path through both.
+ * Returns `logGiven(dose)`, `logSkipped(dose)`, `logAllGiven(doses)` and `logAsNeeded(medication)`.
+ * Each asks the questions that apply, offers one Undo, and resolves to whether it logged anything.
  */
 export function useDoseLogging() {
   const { id: patientId } = usePatient();
-  const { doses } = useServices();
-  const { hapticFeedback } = useAdapters();
-  const { confirm } = useDialogs();
-  const { showSnackbar } = useSnackbar();
+  const { doses: doseService } = useServices();
   const formatters = useFormatters();
-  const getCaregiverName = useCaregiverName();
-  const [runLogging] = useAction();
-  const [runUndo] = useAction();
+  const { chooseTime, chooseAmount, confirmWarnings } = useLogQuestions();
+  const announceLogs = useLogAnnouncement();
+  const [runAction] = useAction();
 
-  async function confirmGiven(dose, givenAt) {
-    const warnings = doses.listWarnings({ patientId, dose, givenAt });
-    if (warnings.length === 0) {
-      return true;
-    }
-    hapticFeedback.notifyWarning();
-    return confirm({
-      ...describeDoseWarnings(warnings, dose, {
-        ...formatters,
-        getCaregiverName,
-      }),
-      icon: 'alert-outline',
-      isCautionary: true,
-      confirmLabel: 'Log as given',
-      cancelLabel: 'Don’t log it',
-    });
-  }
-
-  function announceLog({ dose, status, doseLogId }) {
-    hapticFeedback.notifySuccess();
-    showSnackbar(
-      `${DOSE_STATUSES[status].label}: ${formatNameAndAmount(dose)}`,
-      {
-        label: 'Undo',
-        onPress: () =>
-          runUndo(async () => {
-            await doses.removeLog({ patientId, doseLogId });
-            showSnackbar(`Log removed: ${formatNameAndAmount(dose)}`);
-          }),
-      },
+  // `chooseTime` has already asked about a late dose.
+  async function confirmOtherWarnings(warnings, doseLog) {
+    const otherWarnings = warnings.filter(({ type }) => type !== 'late');
+    return (
+      otherWarnings.length === 0 || confirmWarnings(otherWarnings, doseLog)
     );
   }
 
-  function logDose(dose, status, onLogged) {
-    return runLogging(async () => {
-      if (status === 'skipped' || (await confirmGiven(dose))) {
-        const doseLogId = await doses.logDose({ patientId, dose, status });
-        announceLog({ dose, status, doseLogId });
-        onLogged?.();
-      }
-    });
+  async function saveGivenLog(pressedDose) {
+    const { dose, givenAt } = (await chooseTime(pressedDose)) ?? {};
+    const amount = dose && (await chooseAmount(dose, givenAt));
+    return (
+      amount &&
+      doseService.logDose({
+        patientId,
+        dose,
+        status: 'given',
+        fields: { givenAt, ...amount },
+        confirmWarnings: confirmOtherWarnings,
+      })
+    );
   }
 
-  return { confirmGiven, announceLog, logDose };
+  function saveSkippedLog(dose) {
+    return doseService.logDose({ patientId, dose, status: 'skipped' });
+  }
+
+  async function logDoses(doses, saveLog) {
+    const doseLogs = [];
+    await runAction(async () => {
+      // One at a time, so that each dose is checked against the logs before it.
+      for (const dose of doses) {
+        const doseLog = await saveLog(dose);
+        if (doseLog) {
+          doseLogs.push(doseLog);
+        }
+      }
+    });
+    announceLogs(doseLogs, doses.length);
+    return doseLogs.length > 0;
+  }
+
+  return {
+    logGiven: dose => logDoses([dose], saveGivenLog),
+    logSkipped: dose => logDoses([dose], saveSkippedLog),
+    logAllGiven: doses => logDoses(doses, saveGivenLog),
+    logAsNeeded: medication =>
+      logDoses([createUntimedDose(medication, formatters)], saveGivenLog),
+  };
 }

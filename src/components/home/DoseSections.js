@@ -3,7 +3,7 @@ import partition from 'lodash/partition';
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../config/theme';
 import { isAwaitingLog } from '../../domain/doses/doses';
-import { isEarly } from '../../domain/doses/doseWarnings';
+import { isEarly } from '../../domain/doses/doseTiming';
 import {
   getDoseProgress,
   listAsNeededDoses,
@@ -60,7 +60,7 @@ export function DoseSections() {
   const today = useToday();
   const now = useNow();
   const medications = useRecords('medication');
-  const { logDose } = useDoseLogging();
+  const { logGiven, logSkipped, logAsNeeded } = useDoseLogging();
   const doses = useHomeDoses();
   const [awaitingDoses, otherDoses] = partition(doses, isAwaitingLog);
   const asNeededDoses = listAsNeededDoses(medications, today);
@@ -85,7 +85,9 @@ export function DoseSections() {
         key={dose.key}
         dose={dose}
         isDisabled={isGuarded}
-        onLog={status => logDose(dose, status)}
+        onLog={status =>
+          status === 'given' ? logGiven(dose) : logSkipped(dose)
+        }
       />
     );
   }
@@ -128,7 +130,7 @@ export function DoseSections() {
           key={dose.key}
           dose={dose}
           isDisabled={isGuarded}
-          onLog={() => logDose(dose, 'given')}
+          onLog={logAsNeeded}
         />
       ))}
     </>

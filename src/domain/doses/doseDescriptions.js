@@ -1,9 +1,4 @@
-import {
-  formatClockTime,
-  formatDay,
-  formatDuration,
-  formatTime,
-} from '../format/dateFormats';
+import { formatClockTime, formatDay, formatTime } from '../format/dateFormats';
 import { formatDose } from '../format/doseFormats';
 import { toLocalDate } from '../time/timeZones';
 import { getLogTime } from './doseLogs';
@@ -57,16 +52,20 @@ export function describeDose(dose, context) {
   return `${formatNameAndAmount(dose)}, ${formatDoseDayAndTime(dose, context)}`;
 }
 
+/** Returns "today", "yesterday" or "on Fri, Jan 8". */
+export function formatDayPhrase(date, { today }) {
+  const day = formatDay(date, today);
+  const isRelativeDay = !/\d/.test(day);
+  return isRelativeDay ? day.toLowerCase() : `on ${day}`;
+}
+
 /** Returns "at 8:04 AM", "yesterday at 8:04 AM" or "on Fri, Jan 8 at 8:04 AM". */
 export function formatTimePhrase(instant, context) {
   const date = toLocalDate(instant, context.timeZone);
   const time = `at ${formatTime(instant, context)}`;
-  if (date === context.today) {
-    return time;
-  }
-  const day = formatDay(date, context.today);
-  const isRelativeDay = !/\d/.test(day);
-  return `${isRelativeDay ? day.toLowerCase() : `on ${day}`} ${time}`;
+  return date === context.today
+    ? time
+    : `${formatDayPhrase(date, context)} ${time}`;
 }
 
 /**
@@ -95,51 +94,4 @@ export function describeAdministration(doseLog, context) {
   const caregiverName = context.getCaregiverName(doseLog.loggedBy);
   const when = formatTimePhrase(doseLog.givenAt, context);
   return `${caregiverName} gave ${formatNameAndAmount(doseLog)} ${when}.`;
-}
-
-function describeDoseWarning(warning, dose, context) {
-  const name = dose.medicationName;
-  switch (warning.type) {
-    case 'recentDose':
-      return {
-        title: `${name} was given recently`,
-        message: describeAdministration(warning.doseLog, context),
-      };
-    case 'held': {
-      const { by, startsAt, note } = warning.hold;
-      const when = formatTimePhrase(startsAt, context);
-      const noteText = note ? ` Note: “${note}”` : '';
-      return {
-        title: `${name} is on hold`,
-        message: `${context.getCaregiverName(by)} set a hold that began ${when}.${noteText}`,
-      };
-    }
-    case 'stopped':
-      return {
-        title: `${name} was stopped`,
-        message: `It was stopped ${formatTimePhrase(warning.stoppedAt, context)}.`,
-      };
-    default:
-      return {
-        title: `This dose is ${formatDuration(warning.minuteCount)} early`,
-        message: `This dose of ${name} is due ${formatTimePhrase(dose.scheduledAt, context)}.`,
-      };
-  }
-}
-
-/**
- * Returns the `{title, message}` of the question for a result of `listDoseWarnings`. `context` also
- * holds `getCaregiverName(userId)`.
- */
-export function describeDoseWarnings(warnings, dose, context) {
-  const descriptions = warnings.map(warning =>
-    describeDoseWarning(warning, dose, context),
-  );
-  return {
-    title: descriptions[0].title,
-    message: [
-      ...descriptions.map(({ message }) => message),
-      'If you already gave this one, log it. If you are unsure, ask your care team.',
-    ].join(' '),
-  };
 }

@@ -104,3 +104,21 @@ export function findUnansweredDuplicate(doseLogs) {
   }
   return null;
 }
+
+/** Returns the fields that a log copies from its `dose`, which may itself be a log. */
+export function getDoseFields(dose) {
+  const { medicationId, medicationName, doseAmount, doseUnit } = dose;
+  const { scheduledDate, scheduledTime, scheduledAt } = dose;
+  return {
+    medicationId,
+    medicationName,
+    doseAmount,
+    doseUnit,
+    ...(scheduledTime && { scheduledDate, scheduledTime, scheduledAt }),
+  };
+}
+
+/** Returns a log with `fields` that can be checked before it is saved. */
+export function createUnsavedLog(fields) {
+  return { id: 'unsaved', status: 'given', ...fields };
+}

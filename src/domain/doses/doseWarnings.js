@@ -1,109 +1,227 @@
-import maxBy from 'lodash/maxBy';
-import { LIMITS } from '../../config/limits';
+import keyBy from 'lodash/keyBy';
+import memoize from 'lodash/memoize';
+import takeRightWhile from 'lodash/takeRightWhile';
+import uniqBy from 'lodash/uniqBy';
 import { isSameDrug } from '../medications/medicationNames';
 import {
   MINUTES_PER_DAY,
-  addDays,
   addMinutes,
   countMinutesBetween,
 } from '../time/dates';
-import { listAdministrations } from './doseLogs';
 import {
-  LATE_AFTER_MINUTES,
-  findHoldAt,
-  getDoseKey,
-  isScheduleInForce,
-  matchesRecurrence,
-} from './doses';
+  areIntendedTogether,
+  createAdministration,
+  getMinimumGapMinutes,
+} from './administrations';
+import { listAdministrations } from './doseLogs';
+import { findHoldAt } from './doses';
 
-const EARLY_AFTER_MINUTES = 120;
-// Two as-needed logs this close together are more likely one dose than two.
-const AS_NEEDED_REPEAT_MINUTES = 10;
+// One rule set compares Given logs with the plan. Before a log is saved or its time is changed, the
+// warnings that involve it require confirmation, and the log stores their keys. Any warning that
+// no log confirms, because a phone was offline, is an alert on every phone.
 
-/** Returns whether `instant` is more than two hours before the dose's time. */
-export function isEarly(dose, instant) {
-  return countMinutesBetween(instant, dose.scheduledAt) > EARLY_AFTER_MINUTES;
+/**
+ * @typedef {object} DoseWarning
+ * @property {'held'|'stopped'|'sameDose'|'dailyMaximum'|'interval'|'plannedCount'} type
+ * @property {object[]} doseLogs The logs involved, in time order.
+ * @property {string} [causeId] Identifies what the logs conflict with, other than each other.
+ * @property {object} [hold] For `held`.
+ * @property {string} [stoppedAt] For `stopped`.
+ * @property {?number} [limit] The label's minutes or count, or the planned count.
+ */
+
+/** The warning types, by descending severity. */
+export const WARNING_TYPES = [
+  'held',
+  'stopped',
+  'sameDose',
+  'dailyMaximum',
+  'interval',
+  'plannedCount',
+];
+
+const MINIMUM_LOOKBACK_DAY_COUNT = 7;
+
+const listLogs = administrations => administrations.map(item => item.doseLog);
+
+function isStoppedAt(medication, instant) {
+  return Boolean(medication?.stoppedAt) && medication.stoppedAt <= instant;
+}
+
+/** Returns how many minutes apart two logs of `medications` can be and still share a warning. */
+export function getLookbackMinutes(medications) {
+  const halfCycles = medications.flatMap(({ schedules }) =>
+    schedules.map(({ recurrence }) => (recurrence?.cycleDayCount ?? 0) / 2),
+  );
+  return Math.max(MINIMUM_LOOKBACK_DAY_COUNT, ...halfCycles) * MINUTES_PER_DAY;
 }
 
 /**
- * Returns the clock minutes from the previous dose to `dose`, as if the schedules in force on its
- * date had always applied. Without such a schedule it is one day.
+ * Lists the `held` and `stopped` warnings of a Given log. A hold applies if it covers `givenAt`, or
+ * if it already covered the dose's planned time when the dose was given.
+ * @returns {DoseWarning[]}
  */
-export function getUsualIntervalMinutes(schedules, dose) {
-  const { scheduledDate, scheduledTime } = dose;
-  const currentSchedules = schedules.filter(schedule =>
-    isScheduleInForce(schedule, scheduledDate),
-  );
-  for (let dayCount = 0; dayCount <= LIMITS.cycleDayCount; dayCount += 1) {
-    const date = addDays(scheduledDate, -dayCount);
-    const previousTime = currentSchedules
-      .filter(({ recurrence }) => matchesRecurrence(recurrence, date))
-      .flatMap(({ times }) => times)
-      .filter(time => dayCount > 0 || time < scheduledTime)
-      .sort()
-      .at(-1);
-    if (previousTime) {
-      return countMinutesBetween(
-        `${date}T${previousTime}Z`,
-        `${scheduledDate}T${scheduledTime}Z`,
-      );
-    }
-  }
-  return MINUTES_PER_DAY;
-}
-
-/** Returns the exclusive bounds within which another administration is too close to this one. */
-export function getRecentRange({ dose, medication, givenAt }) {
-  if (!dose.scheduledTime) {
-    return {
-      from: addMinutes(givenAt, -AS_NEEDED_REPEAT_MINUTES),
-      to: addMinutes(givenAt, AS_NEEDED_REPEAT_MINUTES),
-    };
-  }
-  const halfInterval =
-    getUsualIntervalMinutes(medication?.schedules ?? [], dose) / 2;
-  const [earlier, later] = [dose.scheduledAt, givenAt].sort();
-  // The margin after `later` covers a backdated log and another phone's clock running ahead.
-  return {
-    from: addMinutes(earlier, -halfInterval),
-    to: addMinutes(later, Math.min(halfInterval, LATE_AFTER_MINUTES)),
-  };
-}
-
-function findRecentLog({ dose, medication, doseLogs, givenAt }) {
-  const { from, to } = getRecentRange({ dose, medication, givenAt });
-  const candidates = doseLogs.filter(
-    log =>
-      from < log.givenAt &&
-      log.givenAt < to &&
-      getDoseKey(log) !== dose.key &&
-      isSameDrug(log, dose),
-  );
-  return maxBy(listAdministrations(candidates), 'givenAt');
-}
-
-/**
- * Lists the warnings that require confirmation to log `dose` at `givenAt`, by descending severity:
- * `{type: 'recentDose', doseLog}`, `{type: 'held', hold}`, `{type: 'stopped', stoppedAt}` and
- * `{type: 'early', minuteCount}`.
- */
-export function listDoseWarnings({
-  dose,
-  medication,
-  medicationHolds,
-  doseLogs,
-  givenAt,
-}) {
-  const doseLog = findRecentLog({ dose, medication, doseLogs, givenAt });
-  const hold = findHoldAt(medicationHolds, dose.medicationId, givenAt);
+export function listSuspensionWarnings(doseLog, medication, medicationHolds) {
+  const { medicationId, givenAt, scheduledAt } = doseLog;
+  const knownHolds = medicationHolds.filter(hold => hold.createdAt <= givenAt);
+  const hold =
+    findHoldAt(medicationHolds, medicationId, givenAt) ??
+    (scheduledAt && findHoldAt(knownHolds, medicationId, scheduledAt));
   const stoppedAt = medication?.stoppedAt;
+  const doseLogs = [doseLog];
   return [
-    doseLog && { type: 'recentDose', doseLog },
-    hold && { type: 'held', hold },
-    stoppedAt && stoppedAt <= givenAt && { type: 'stopped', stoppedAt },
-    isEarly(dose, givenAt) && {
-      type: 'early',
-      minuteCount: countMinutesBetween(givenAt, dose.scheduledAt),
+    hold && { type: 'held', doseLogs, causeId: hold.id, hold },
+    isStoppedAt(medication, givenAt) && {
+      type: 'stopped',
+      doseLogs,
+      causeId: stoppedAt,
+      stoppedAt,
     },
   ].filter(Boolean);
+}
+
+function findPairWarning(earlier, later) {
+  const doseLogs = listLogs([earlier, later]);
+  if (earlier.doseKey === later.doseKey) {
+    return { type: 'sameDose', doseLogs };
+  }
+  const gap = countMinutesBetween(doseLogs[0].givenAt, doseLogs[1].givenAt);
+  const limit = later.isAsNeeded && later.medication?.minimumIntervalMinutes;
+  return (
+    gap < getMinimumGapMinutes(earlier, later) && {
+      type: 'interval',
+      doseLogs,
+      limit: limit || null,
+    }
+  );
+}
+
+function findDailyMaximumWarning(administration, earlierItems) {
+  const limit = administration.medication.maximumDailyDoseCount;
+  const from = addMinutes(administration.doseLog.givenAt, -MINUTES_PER_DAY);
+  const doseLogs = listLogs([...earlierItems, administration]).filter(
+    ({ givenAt }) => givenAt > from,
+  );
+  return (
+    limit &&
+    doseLogs.length > limit && { type: 'dailyMaximum', doseLogs, limit }
+  );
+}
+
+/** Returns whether `other` counts against the plan of `administration`'s medication and day. */
+function isSamePlan(other, administration) {
+  const { medication, doseLog } = other;
+  // A stopped or deleted record of the drug has no plan of its own, so its successor's applies.
+  const isSuperseded =
+    (!medication || isStoppedAt(medication, administration.doseLog.givenAt)) &&
+    !areIntendedTogether(other, administration);
+  return (
+    other.date === administration.date &&
+    !other.isAsNeeded &&
+    (doseLog.medicationId === administration.medication.id || isSuperseded)
+  );
+}
+
+function findPlannedCountWarning(administration, earlierItems) {
+  const { date, doseKey, plannedCount: limit } = administration;
+  const dayItems = earlierItems.filter(item =>
+    isSamePlan(item, administration),
+  );
+  // A further log of one dose has the `sameDose` warning instead.
+  const isNewDose = dayItems.every(item => item.doseKey !== doseKey);
+  const doseItems = uniqBy([...dayItems, administration], 'doseKey');
+  return (
+    isNewDose &&
+    doseItems.length > limit && {
+      type: 'plannedCount',
+      doseLogs: listLogs(doseItems),
+      causeId: date,
+      limit,
+    }
+  );
+}
+
+function listAdministrationWarnings(administration, earlierItems, holds) {
+  const { doseLog, medication, isAsNeeded } = administration;
+  const findCountWarning = isAsNeeded
+    ? findDailyMaximumWarning
+    : findPlannedCountWarning;
+  return [
+    ...listSuspensionWarnings(doseLog, medication, holds),
+    ...earlierItems.map(earlier => findPairWarning(earlier, administration)),
+    medication && findCountWarning(administration, earlierItems),
+  ].filter(Boolean);
+}
+
+/**
+ * Lists the warnings whose latest log was given at or after `from`, confirmed or not. `doseLogs`
+ * must reach `getLookbackMinutes` further back.
+ * @returns {DoseWarning[]}
+ */
+export function listDoseWarnings({
+  doseLogs,
+  medications,
+  medicationHolds,
+  timeZone,
+  from,
+}) {
+  const medicationsById = keyBy(medications, 'id');
+  const getAdministration = memoize(log =>
+    createAdministration(log, medicationsById[log.medicationId], timeZone),
+  );
+  const givenLogs = listAdministrations(doseLogs);
+  return givenLogs.flatMap((doseLog, index) => {
+    if (doseLog.givenAt < from) {
+      return [];
+    }
+    const administration = getAdministration(doseLog);
+    const lookback = getLookbackMinutes(
+      administration.medication ? [administration.medication] : [],
+    );
+    const lookbackStart = addMinutes(doseLog.givenAt, -lookback);
+    const earlierItems = takeRightWhile(
+      givenLogs.slice(0, index),
+      log => log.givenAt > lookbackStart,
+    )
+      .filter(log => isSameDrug(log, doseLog))
+      .map(log => getAdministration(log));
+    return listAdministrationWarnings(
+      administration,
+      earlierItems,
+      medicationHolds,
+    );
+  });
+}
+
+/**
+ * Lists the warnings that `doseLog` would share once it is saved among `doseLogs`, where it replaces
+ * any log with its id. Other options are those of `listDoseWarnings`.
+ */
+export function listLogWarnings({ doseLog, doseLogs, ...options }) {
+  const { id, givenAt } = doseLog;
+  const until = addMinutes(givenAt, getLookbackMinutes(options.medications));
+  const otherLogs = doseLogs.filter(
+    log => log.id !== id && log.givenAt < until && isSameDrug(log, doseLog),
+  );
+  return listDoseWarnings({
+    ...options,
+    doseLogs: [...otherLogs, doseLog],
+    from: givenAt,
+  }).filter(warning => warning.doseLogs.some(log => log.id === id));
+}
+
+/** Lists the `confirmedWarningKeys` with which `doseLog` confirms `warning`. */
+export function listConfirmationKeys(
+  { type, causeId, doseLogs = [] },
+  doseLog,
+) {
+  const otherIds = doseLogs.map(log => log.id).filter(id => id !== doseLog.id);
+  return [causeId, ...otherIds].filter(Boolean).map(id => `${type}/${id}`);
+}
+
+/** Returns whether the author of `doseLog` confirmed `warning`. */
+export function isConfirmedBy(warning, doseLog) {
+  return listConfirmationKeys(warning, doseLog).every(key =>
+    doseLog.confirmedWarningKeys?.includes(key),
+  );
 }

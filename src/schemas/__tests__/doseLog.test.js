@@ -8,6 +8,8 @@ const LATER = '2027-01-10T14:42:00.000Z';
 function parseLog(values, context) {
   return createDoseLogFormSchema({ getNow: () => NOW, ...context }).safeParse({
     givenAt: NOW,
+    doseAmount: '3',
+    doseUnit: 'mg',
     administrationOutcome: 'complete',
     note: '',
     ...values,
@@ -24,15 +26,27 @@ const formCases = validationCases.filter(
 test.each(formCases)('$title, as the server does', ({ fields, isValid }) => {
   const doseLog = { ...validRecords.doseLog, ...fields };
 
-  expect(parseLog(fields, { doseLog }).success).toBe(isValid);
+  expect(parseLog(fields, { status: doseLog.status, doseLog }).success).toBe(
+    isValid,
+  );
 });
 
 test('a complete dose without a note yields null fields', () => {
   expect(parseLog().data).toEqual({
     givenAt: NOW,
+    doseAmount: 3,
+    doseUnit: 'mg',
     administrationOutcome: null,
     note: null,
   });
+});
+
+test('reads an amount with a decimal comma', () => {
+  expect(parseLog({ doseAmount: '2,5' }).data.doseAmount).toBe(2.5);
+});
+
+test.each(['', '0', '3 mg'])('rejects the amount "%s"', doseAmount => {
+  expect(parseLog({ doseAmount }).error.issues[0].path).toEqual(['doseAmount']);
 });
 
 test('rejects a givenAt in the future', () => {

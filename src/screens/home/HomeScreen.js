@@ -2,7 +2,7 @@ import { useScrollToTop } from '@react-navigation/native';
 import { useRef } from 'react';
 import { StaleCalendarRow } from '../../components/calendar/StaleCalendarRow';
 import { DoseSections } from '../../components/home/DoseSections';
-import { DuplicateDoseAlerts } from '../../components/home/DuplicateDoseAlerts';
+import { DoseAlerts } from '../../components/doses/DoseAlerts';
 import {
   LaterAppointment,
   SoonAppointments,
@@ -28,7 +28,7 @@ export function HomeScreen() {
   return (
     <HomeFrame scrollViewRef={scrollViewRef}>
       <FeverBanner onNewFever={scrollToTop} />
-      <DuplicateDoseAlerts />
+      <DoseAlerts />
       <NoticeList />
       <SoonAppointments />
       {isScheduleEmpty ? (

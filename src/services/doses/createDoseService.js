@@ -1,21 +1,25 @@
 import { Mutex } from 'async-mutex';
-import { listAdministrations } from '../../domain/doses/doseLogs';
+import uniq from 'lodash/uniq';
+import { getWarningKey } from '../../domain/doses/doseAlerts';
+import {
+  createUnsavedLog,
+  findUnansweredDuplicate,
+  getDoseFields,
+  listAdministrations,
+} from '../../domain/doses/doseLogs';
 import { getDoseKey } from '../../domain/doses/doses';
 import {
-  getRecentRange,
-  listDoseWarnings,
-} from '../../domain/doses/doseWarnings';
-import {
   selectRecord,
-  selectRecords,
   selectRecordsInRange,
   selectSettings,
   selectUser,
 } from '../../store/selectors';
-import { selectLogsGivenAfter } from '../../store/selectors/doseSelectors';
+import { confirmLog } from './confirmLog';
 
 const entityType = 'doseLog';
-const DISMISSED_KEY_LIMIT = 100;
+const DISMISSED_KEY_LIMIT = 500;
+// The server's limit. A warning whose keys do not fit is an alert, as if it were unconfirmed.
+const CONFIRMED_KEY_LIMIT = 100;
 
 /** Creates the service that writes dose logs. No write is refused for the medication's state. */
 export function createDoseService({
@@ -26,91 +30,119 @@ export function createDoseService({
 }) {
   const mutex = new Mutex();
 
-  function createLog({ patientId, dose, fields }) {
-    const { medicationId, medicationName, doseAmount, doseUnit } = dose;
-    const { scheduledDate, scheduledTime, scheduledAt } = dose;
-    return records.createRecord({
-      patientId,
-      entityType,
-      fields: {
-        medicationId,
-        medicationName,
-        doseAmount,
-        doseUnit,
-        ...(scheduledTime && { scheduledDate, scheduledTime, scheduledAt }),
-        ...fields,
-      },
-    });
-  }
-
-  function findOwnLog({ patientId, dose, status }) {
-    const state = store.getState();
-    const date = dose.scheduledDate;
-    return selectRecordsInRange(state, patientId, entityType, date, date).find(
-      log =>
-        getDoseKey(log) === dose.key &&
-        log.status === status &&
-        log.loggedBy === selectUser(state).id,
-    );
-  }
-
-  /** Lists the warnings that require confirmation to log `dose` at `givenAt`. */
-  function listWarnings({ patientId, dose, givenAt = clock.getNow() }) {
-    const state = store.getState();
-    const medication = selectRecord(
-      state,
-      patientId,
-      'medication',
-      dose.medicationId,
-    );
-    const { from } = getRecentRange({ dose, medication, givenAt });
-    return listDoseWarnings({
-      dose,
-      givenAt,
-      medication,
-      medicationHolds: selectRecords(state, patientId, 'medicationHold'),
-      doseLogs: selectLogsGivenAfter(state, patientId, from),
-    });
+  /** Lists the stored logs of the timed dose that `dose`, or a log of it, identifies. */
+  function listStoredLogs(patientId, dose) {
+    const { scheduledDate: date, scheduledTime } = dose;
+    return scheduledTime
+      ? selectRecordsInRange(
+          store.getState(),
+          patientId,
+          entityType,
+          date,
+          date,
+        ).filter(log => getDoseKey(log) === getDoseKey(dose))
+      : [];
   }
 
   /**
-   * Logs `dose` as given or skipped and resolves to the log's id. `fields` may set `givenAt`, the
-   * outcome and the note. Without them, a repeated call for a timed dose resolves to the user's
-   * existing log.
+   * Resolves to all fields of a new log of `dose`, or of the edited `doseLog`, or to null if the
+   * user refuses. A new or changed `givenAt` goes through `confirmWarnings` (see `confirmLog`).
+   * Without that callback nothing is confirmed, so any warning becomes an alert.
+   *
+   * @param {boolean} [options.isOrderedRepeat] The log repeats a given dose and raises no alert.
    */
-  function logDose({ patientId, dose, status, fields }) {
-    const givenAt = status === 'given' ? clock.getNow() : undefined;
-    return mutex.runExclusive(() => {
-      const ownLog =
-        dose.scheduledTime && !fields
-          ? findOwnLog({ patientId, dose, status })
-          : undefined;
-      return (
-        ownLog?.id ??
-        createLog({ patientId, dose, fields: { status, givenAt, ...fields } })
-      );
-    });
-  }
-
-  /**
-   * Logs a further administration of a given dose and resolves to the log's id. Unless the care
-   * team ordered it (`isOrdered`), it raises the duplicate alert.
-   */
-  function logRepeat({ patientId, dose, isOrdered, fields }) {
-    const repeatFields = isOrdered && {
-      isDuplicateConfirmed: true,
-      duplicateOfLogId: listAdministrations(dose.doseLogs).at(-1)?.id,
+  async function prepareLog({
+    patientId,
+    dose,
+    doseLog,
+    fields: enteredFields,
+    isOrderedRepeat,
+    confirmWarnings,
+  }) {
+    const fields = {
+      ...getDoseFields(doseLog ?? dose),
+      ...enteredFields,
+      ...(isOrderedRepeat && {
+        isDuplicateConfirmed: true,
+        duplicateOfLogId: listAdministrations(dose.doseLogs).at(-1)?.id,
+      }),
     };
-    return createLog({
+    if (
+      !confirmWarnings ||
+      !fields.givenAt ||
+      fields.givenAt === doseLog?.givenAt
+    ) {
+      return fields;
+    }
+    const keys = await confirmLog({
+      store,
+      clock,
       patientId,
-      dose,
-      fields: { status: 'given', ...fields, ...repeatFields },
+      doseLog: createUnsavedLog({ ...doseLog, ...fields }),
+      knownLogs: dose.doseLogs,
+      confirmWarnings,
+    });
+    return (
+      keys && {
+        ...fields,
+        confirmedWarningKeys: keys.slice(0, CONFIRMED_KEY_LIMIT),
+      }
+    );
+  }
+
+  /**
+   * Logs `dose` as given, by default now, or as skipped. Resolves to the log, or to null if the
+   * user refuses. Concurrent calls for one timed dose create one log. Other options are those of
+   * `prepareLog`.
+   */
+  async function logDose({ status, fields: enteredFields, ...options }) {
+    const { patientId, dose } = options;
+    const givenAt = status === 'given' ? clock.getNow() : undefined;
+    const earlierLogs = listStoredLogs(patientId, dose);
+    const isConcurrentLog = log =>
+      log.status === status &&
+      log.loggedBy === selectUser(store.getState()).id &&
+      !earlierLogs.some(({ id }) => id === log.id);
+    const fields = await prepareLog({
+      ...options,
+      fields: { status, givenAt, ...enteredFields },
+    });
+    if (!fields) {
+      return null;
+    }
+    return mutex.runExclusive(async () => {
+      const id =
+        listStoredLogs(patientId, dose).find(isConcurrentLog)?.id ??
+        (await records.createRecord({ patientId, entityType, fields }));
+      return selectRecord(store.getState(), patientId, entityType, id);
     });
   }
 
-  /** Saves corrected `fields` of `doseLog`. */
   function updateLog({ doseLog, fields }) {
     return records.updateRecord({ entityType, record: doseLog, fields });
+  }
+
+  /**
+   * Saves corrected `fields` of `doseLog`. A "given twice" answer is stored on the later log, so
+   * it is first copied to any log that the corrected time makes the later one.
+   */
+  async function correctLog({ doseLog, fields }) {
+    const doseLogs = listStoredLogs(doseLog.patientId, doseLog);
+    const correctedLogs = doseLogs.map(log =>
+      log.id === doseLog.id
+        ? { ...log, givenAt: fields.givenAt ?? log.givenAt }
+        : log,
+    );
+    const reopenedLog =
+      !findUnansweredDuplicate(doseLogs) &&
+      findUnansweredDuplicate(correctedLogs)?.doseLog;
+    if (reopenedLog) {
+      await updateLog({
+        doseLog: reopenedLog,
+        fields: { isDuplicateConfirmed: true },
+      });
+    }
+    await updateLog({ doseLog, fields });
   }
 
   /** Deletes a log, unless it is already deleted. */
@@ -143,25 +175,24 @@ export function createDoseService({
     return updateLog({ doseLog, fields });
   }
 
-  /** Hides the result of `listCloseLogPairs` with `key` on this phone. It changes no log. */
-  function dismissCloseLogPair(key) {
-    const keys = [
-      ...selectSettings(store.getState()).dismissedLogPairKeys,
-      key,
-    ];
+  /** Hides a result of `listDoseAlerts` on this phone only, so that every caregiver sees it. */
+  function dismissAlert({ warnings }) {
+    const keys = uniq([
+      ...selectSettings(store.getState()).dismissedWarningKeys,
+      ...warnings.map(getWarningKey),
+    ]);
     return settings.updateSettings({
-      dismissedLogPairKeys: keys.slice(-DISMISSED_KEY_LIMIT),
+      dismissedWarningKeys: keys.slice(-DISMISSED_KEY_LIMIT),
     });
   }
 
   return {
-    listWarnings,
+    prepareLog,
     logDose,
-    logRepeat,
-    updateLog,
+    correctLog,
     removeLog,
     answerDuplicate,
     reopenDuplicate,
-    dismissCloseLogPair,
+    dismissAlert,
   };
 }

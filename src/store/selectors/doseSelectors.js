@@ -1,12 +1,7 @@
 import { createSelector, lruMemoize, weakMapMemoize } from '@reduxjs/toolkit';
 import groupBy from 'lodash/groupBy';
-import max from 'lodash/max';
 import uniqBy from 'lodash/uniqBy';
-import { listCloseLogPairs } from '../../domain/doses/closeDoseLogs';
-import {
-  findUnansweredDuplicate,
-  listAdministrations,
-} from '../../domain/doses/doseLogs';
+import { findUnansweredDuplicate } from '../../domain/doses/doseLogs';
 import { generateDoses, getDoseKey } from '../../domain/doses/doses';
 import { addDays } from '../../domain/time/dates';
 import {
@@ -14,12 +9,12 @@ import {
   selectRecords,
   selectRecordsByMonth,
   selectRecordsInRange,
-  selectSettings,
 } from '.';
 
-const CLOSE_LOG_DAY_COUNT = 7;
+const NEARBY_DAY_COUNT = 7;
 
-const selectTimeZone = (state, patientId) =>
+/** Selects the patient's time zone, or undefined until the patient is loaded. */
+export const selectTimeZone = (state, patientId) =>
   selectRecord(state, patientId, 'patient', patientId)?.timeZone;
 
 /** Returns a `selectDoses` that memoizes its own last result, for one component. */
@@ -72,40 +67,15 @@ export function createDosesSelector() {
  */
 export const selectDoses = createDosesSelector();
 
-const listUndismissedPairs = weakMapMemoize(
-  (doseLogs, medications, dismissedKeys, timeZone, fromDate, toDate) => {
-    // Only logged doses form pairs, so holds and the current time are irrelevant.
-    const doses = generateDoses({
-      medications,
-      medicationHolds: [],
-      doseLogs,
-      timeZone,
-      fromDate,
-      toDate,
-      now: fromDate,
-    });
-    return listCloseLogPairs({ doses, medications }).filter(
-      ({ key }) => !dismissedKeys.includes(key),
-    );
-  },
-);
-
-/** Selects the results of `listCloseLogPairs` in the past week that this phone has not dismissed. */
-export function selectCloseLogPairs(state, patientId, now) {
-  const utcDate = now.slice(0, 10);
-  const fromDate = addDays(utcDate, -CLOSE_LOG_DAY_COUNT);
-  const toDate = addDays(utcDate, 1);
-  return listUndismissedPairs(
-    selectRecordsInRange(state, patientId, 'doseLog', fromDate, toDate),
-    selectRecords(state, patientId, 'medication'),
-    selectSettings(state).dismissedLogPairKeys,
-    selectTimeZone(state, patientId),
-    fromDate,
-    toDate,
-  );
+/** Selects the doses within a week of `instant`. */
+export function selectNearbyDoses(state, patientId, instant) {
+  const date = instant.slice(0, 10);
+  const fromDate = addDays(date, -NEARBY_DAY_COUNT);
+  const toDate = addDays(date, NEARBY_DAY_COUNT);
+  return selectDoses(state, patientId, fromDate, toDate, instant);
 }
 
-// The selectors below cover the whole history. They work month by month and memoize each month,
+// The search for duplicates covers the whole history. It works month by month and memoizes each month,
 // so a new log costs one or two months however long the history is.
 
 const selectLogsByMonth = (state, patientId) =>
@@ -130,34 +100,4 @@ const listDuplicates = weakMapMemoize(logsByMonth => {
 /** Selects the log that awaits an answer for each dose that was logged twice, newest first. */
 export function selectUnansweredDuplicates(state, patientId) {
   return listDuplicates(selectLogsByMonth(state, patientId));
-}
-
-const filterByMedication = weakMapMemoize((doseLogs, medicationId) =>
-  doseLogs.filter(log => log.medicationId === medicationId),
-);
-
-const listMedicationAdministrations = weakMapMemoize(
-  (logsByMonth, medicationId) =>
-    listAdministrations(
-      logsByMonth.flatMap(logs => filterByMedication(logs, medicationId)),
-    ),
-);
-
-/** Selects the logs of every administration of a medication, in time order. */
-export function selectAdministrations(state, patientId, medicationId) {
-  return listMedicationAdministrations(
-    selectLogsByMonth(state, patientId),
-    medicationId,
-  );
-}
-
-const getLastGivenAt = weakMapMemoize(doseLogs =>
-  max(doseLogs.map(log => log.givenAt)),
-);
-
-/** Selects the logs that were given after `instant`, whichever day their dose belongs to. */
-export function selectLogsGivenAfter(state, patientId, instant) {
-  return selectLogsByMonth(state, patientId)
-    .filter(logs => getLastGivenAt(logs) > instant)
-    .flatMap(logs => logs.filter(log => log.givenAt > instant));
 }

@@ -13,7 +13,7 @@ export const settingsSlice = createSlice({
     temperatureUnit: null,
     countUnits: {},
     hasOfferedPasskey: false,
-    dismissedLogPairKeys: [],
+    dismissedWarningKeys: [],
   },
   reducers: {
     settingsUpdated(state, { payload }) {

@@ -43,6 +43,7 @@ export const doseLog = defineRecordType({
   authoredAtField: 'loggedAt',
   getTimestamp: ({ scheduledAt, givenAt, loggedAt }) =>
     scheduledAt ?? givenAt ?? loggedAt,
+  fieldGroups: [{ fields: ['doseAmount', 'doseUnit'] }],
   fields: {
     status: defineField('Logged as', status => DOSE_STATUSES[status].label),
     doseAmount: defineField('Amount', (amount, _context, { doseUnit }) =>

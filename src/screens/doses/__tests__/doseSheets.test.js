@@ -173,6 +173,7 @@ describe('dose detail', () => {
     await press(/^Edit the details/);
     await pickValue(/^Given at, date/, '2027-01-07');
     await press('Save changes');
+    await press('Log as given');
 
     expect(
       screen.getByText(/^Given on Thu, Jan 7 at 9:00 AM/),

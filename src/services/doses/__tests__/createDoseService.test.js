@@ -15,6 +15,7 @@ import {
   selectDoses,
   selectUnansweredDuplicates,
 } from '../../../store/selectors/doseSelectors';
+import { selectDoseAlerts } from '../../../store/selectors/doseWarningSelectors';
 
 const TODAY = '2027-01-10';
 const steroid = buildMedication('Dexamethasone');
@@ -31,12 +32,19 @@ async function openPhone(family, user) {
     syncNow: services.sync.syncNow,
     listDuplicates: () =>
       selectUnansweredDuplicates(store.getState(), patientId),
-    logGiven: () => services.doses.logDose({ ...getTarget(), status: 'given' }),
-    logRepeat: isOrdered =>
-      services.doses.logRepeat({
+    listAlerts: () => selectDoseAlerts(store.getState(), patientId, TEST_NOW),
+    logGiven: options =>
+      services.doses.logDose({ ...getTarget(), status: 'given', ...options }),
+    correctTime: (doseLogId, givenAt) =>
+      services.doses.correctLog({
+        doseLog: getDose().doseLogs.find(({ id }) => id === doseLogId),
+        fields: { givenAt },
+      }),
+    logRepeat: isOrderedRepeat =>
+      services.doses.logDose({
         ...getTarget(),
-        isOrdered,
-        fields: { givenAt: family.clock.getNow() },
+        status: 'given',
+        isOrderedRepeat,
       }),
     removeLog: doseLogId => services.doses.removeLog({ patientId, doseLogId }),
     answer: wasGivenTwice =>
@@ -97,27 +105,92 @@ test('logDose is not refused for a dose that another caregiver has logged', asyn
   expect(dana.listDuplicates()).toHaveLength(1);
 });
 
-test("listWarnings finds an earlier month's dose that was given only today", async () => {
-  const family = createTestFamily();
-  const { patientId } = family;
-  family.addRecord('medication', steroid);
-  const lateLog = buildDoseLog(steroid, '2026-11-20 08:00', {
-    givenAt: TEST_NOW,
-  });
-  family.addRecord('doseLog', lateLog);
-  const { store, services } = await createTestPhone(family);
-  const [dose] = selectDoses(
-    store.getState(),
-    patientId,
-    TODAY,
-    TODAY,
-    TEST_NOW,
-  );
+describe('confirmWarnings', () => {
+  const listAskedTypes = confirmWarnings =>
+    confirmWarnings.mock.calls.map(([warnings]) =>
+      warnings.map(({ type }) => type),
+    );
 
-  expect(services.doses.listWarnings({ patientId, dose })).toMatchObject([
-    { type: 'recentDose', doseLog: lateLog },
-  ]);
+  async function openHeldPhones() {
+    const phones = await openPhones();
+    phones.family.addRecord('medicationHold', {
+      medicationId: steroid.id,
+      startsAt: `${TODAY}T12:00:00.000Z`,
+    });
+    await phones.dana.syncNow();
+    return phones;
+  }
+
+  test("receives an earlier month's dose that was given only today", async () => {
+    const { family, dana } = await openPhones();
+    family.addRecord(
+      'doseLog',
+      buildDoseLog(steroid, '2026-11-20 08:00', { givenAt: TEST_NOW }),
+    );
+    await dana.syncNow();
+    const confirmWarnings = jest.fn(() => true);
+
+    await dana.logGiven({ confirmWarnings });
+
+    expect(listAskedTypes(confirmWarnings)).toEqual([['interval']]);
+  });
+
+  test('is called again for a log that arrives while it is open', async () => {
+    const { dana, luis } = await openHeldPhones();
+    const confirmWarnings = jest.fn(() => true);
+    confirmWarnings.mockImplementationOnce(async () => {
+      await luis.logGiven();
+      await luis.syncNow();
+      await dana.syncNow();
+      return true;
+    });
+
+    await dana.logGiven({ confirmWarnings });
+
+    expect(listAskedTypes(confirmWarnings)).toEqual([['held'], ['sameDose']]);
+  });
+
+  test('prevents the log by refusing', async () => {
+    const { dana } = await openHeldPhones();
+
+    await dana.logGiven({ confirmWarnings: () => false });
+
+    expect(dana.getDose().doseLogs).toEqual([]);
+  });
+
+  test.each([
+    ['dana', 0],
+    ['luis', 1],
+  ])(
+    'with a hold that only Dana has received, a log of %s leaves %d alerts on both phones',
+    async (name, expectedCount) => {
+      const phones = await openHeldPhones();
+
+      await phones.runConcurrently(() =>
+        phones[name].logGiven({ confirmWarnings: () => true }),
+      );
+
+      expect(
+        [phones.dana, phones.luis].map(phone => phone.listAlerts().length),
+      ).toEqual([expectedCount, expectedCount]);
+    },
+  );
 });
+
+test.each([
+  ['dana', '20'],
+  ['luis', '00'],
+])(
+  'moving the log of %s to minute %s keeps the answer "given twice"',
+  async (name, minute) => {
+    const { dana } = await openPhones(...DUPLICATE_LOGS);
+    await dana.answer(true);
+
+    await dana.correctTime(name, `${TODAY}T13:${minute}:00.000Z`);
+
+    expect(dana.listDuplicates()).toEqual([]);
+  },
+);
 
 test.each(['dana', 'luis'])(
   'the dose stays given when the log of %s is undone during a "given once" answer',
@@ -154,7 +227,7 @@ test.each([
   [true, 0],
   [false, 1],
 ])(
-  'a repeat with isOrdered %s leaves %d unanswered duplicates',
+  'a repeat with isOrderedRepeat %s leaves %d unanswered duplicates',
   async (isOrdered, expectedCount) => {
     const { dana } = await openPhones(['dana', '02']);
 

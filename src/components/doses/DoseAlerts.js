@@ -1,26 +1,24 @@
 import { useSelector } from 'react-redux';
 import { getFirstName } from '../../domain/team/people';
 import { useAction } from '../../hooks/useAction';
-import { useNow } from '../../hooks/useNow';
 import { usePatient } from '../../hooks/usePatient';
 import { useServices } from '../../hooks/useServices';
-import { selectPatients } from '../../store/selectors';
-import {
-  selectCloseLogPairs,
-  selectUnansweredDuplicates,
-} from '../../store/selectors/doseSelectors';
+import { selectNow, selectPatients } from '../../store/selectors';
+import { selectUnansweredDuplicates } from '../../store/selectors/doseSelectors';
+import { selectDoseAlerts } from '../../store/selectors/doseWarningSelectors';
 import { AppButton } from '../common/AppButton';
 import { Banner } from '../common/Banner';
-import { CloseLogsBanner } from '../doses/CloseLogsBanner';
-import { DuplicateDoseBanner } from '../doses/DuplicateDoseBanner';
+import { DoseAlertBanner } from './DoseAlertBanner';
+import { DuplicateDoseBanner } from './DuplicateDoseBanner';
 
 function useDuplicates(patientId) {
   return useSelector(state => selectUnansweredDuplicates(state, patientId));
 }
 
-function useCloseLogPairs(patientId) {
-  const now = useNow();
-  return useSelector(state => selectCloseLogPairs(state, patientId, now));
+function useAlerts(patientId) {
+  return useSelector(state =>
+    selectDoseAlerts(state, patientId, selectNow(state)),
+  );
 }
 
 function OtherPatientAlert({ patient }) {
@@ -28,14 +26,14 @@ function OtherPatientAlert({ patient }) {
   const [runAction] = useAction();
   const firstName = getFirstName(patient.name);
   const duplicates = useDuplicates(patient.id);
-  const closeLogPairs = useCloseLogPairs(patient.id);
-  if (duplicates.length === 0 && closeLogPairs.length === 0) {
+  const alerts = useAlerts(patient.id);
+  if (duplicates.length === 0 && alerts.length === 0) {
     return null;
   }
   const title =
     duplicates.length > 0
       ? `A dose of ${firstName}’s was logged twice`
-      : `Two people logged a medication of ${firstName}’s`;
+      : `A dose of ${firstName}’s needs checking`;
   return (
     <Banner tone="warning" title={title}>
       <AppButton
@@ -46,8 +44,8 @@ function OtherPatientAlert({ patient }) {
   );
 }
 
-/** An alert for each unanswered duplicate dose and each pair of close logs, of any of the user's patients. */
-export function DuplicateDoseAlerts() {
+/** The unanswered duplicates and unconfirmed warnings of all of the user's patients. */
+export function DoseAlerts() {
   const { id: patientId } = usePatient();
   const patients = useSelector(selectPatients);
   return (
@@ -55,8 +53,8 @@ export function DuplicateDoseAlerts() {
       {useDuplicates(patientId).map(doseLog => (
         <DuplicateDoseBanner key={doseLog.id} doseLog={doseLog} />
       ))}
-      {useCloseLogPairs(patientId).map(pair => (
-        <CloseLogsBanner key={pair.key} pair={pair} />
+      {useAlerts(patientId).map(alert => (
+        <DoseAlertBanner key={alert.medicationId} alert={alert} />
       ))}
       {patients
         .filter(({ id }) => id !== patientId)

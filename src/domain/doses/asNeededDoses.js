@@ -1,0 +1,53 @@
+import { isSameDrug } from '../medications/medicationNames';
+import { findHoldAt } from './doses';
+import {
+  MINUTES_PER_DAY,
+  addMinutes,
+  countMinutesBetween,
+} from '../time/dates';
+import { listAdministrations } from './doseLogs';
+import { listShownSchedules } from '../medications/medications';
+import { listAsNeededSchedules } from '../medications/schedules';
+import { pickAmount } from './doseAmounts';
+
+/** Returns a loggable dose of `medication` that has no planned time: as-needed, or an extra dose. */
+export function createUntimedDose(medication, { today, timeZone }) {
+  const [schedule] = [
+    ...listAsNeededSchedules(medication.schedules, today),
+    ...listShownSchedules(medication, { today, timeZone }),
+    ...medication.schedules,
+  ];
+  return {
+    medicationId: medication.id,
+    medicationName: medication.name,
+    ...pickAmount(schedule),
+    doseLogs: [],
+  };
+}
+
+/**
+ * Returns the facts of an as-needed medication at `now`. `lastLog` and `recentCount` (in 24 hours)
+ * cover the `doseLogs` of every record of the drug. The label's limits are null unless entered.
+ */
+export function getAsNeededStatus({
+  medication,
+  medicationHolds,
+  doseLogs,
+  now,
+}) {
+  const drug = { medicationId: medication.id, medicationName: medication.name };
+  const givenLogs = listAdministrations(
+    doseLogs.filter(log => isSameDrug(log, drug)),
+  );
+  const lastLog = givenLogs.at(-1) ?? null;
+  const countedFrom = addMinutes(now, -MINUTES_PER_DAY);
+  return {
+    lastLog,
+    elapsedMinutes:
+      lastLog && Math.max(0, countMinutesBetween(lastLog.givenAt, now)),
+    recentCount: givenLogs.filter(log => log.givenAt > countedFrom).length,
+    minimumIntervalMinutes: medication.minimumIntervalMinutes ?? null,
+    maximumDailyDoseCount: medication.maximumDailyDoseCount ?? null,
+    hold: findHoldAt(medicationHolds, medication.id, now) ?? null,
+  };
+}
