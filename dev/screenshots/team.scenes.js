@@ -126,9 +126,9 @@ test('patient form', async ({ openDemoPhone }) => {
   await pressRow(phone, '100.4');
   await pressRow(phone, 'Time zone');
   await capture(phone, 'time-zone-picker', VARIANTS);
-  await phone.fill('Search for a city', 'Memphis');
+  await phone.fill('City, country or zone', 'Memphis');
   await capture(phone, 'time-zone-picker-empty');
-  await phone.fill('Search for a city', 'Los');
+  await phone.fill('City, country or zone', 'Los');
   await phone.page.getByRole('radio', { name: /^Los Angeles/ }).click();
   await phone.press('Save');
   await capture(phone, 'time-zone-preview', VARIANTS);

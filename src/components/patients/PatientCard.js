@@ -17,6 +17,7 @@ import { useAdapters } from '../../hooks/useAdapters';
 import { useAppTheme } from '../../hooks/useAppTheme';
 import { useFormatters } from '../../hooks/useFormatters';
 import { usePatient } from '../../hooks/usePatient';
+import { useCaregiverList } from '../careTeam/useCaregiverList';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
 import { ChipRow } from '../common/ChipRow';
@@ -68,15 +69,17 @@ function describeNextItem(item, context, phoneTimeZone) {
 }
 
 /** The provided patient as one button: age, the user's role, what needs attention and what is next. */
-export function PatientCard({ onPress }) {
+export function PatientCard({ isDuplicate, onPress }) {
   const { colors } = useAppTheme();
   const { clock } = useAdapters();
   const context = useFormatters();
   const { name, dateOfBirth, role } = usePatient();
   const overview = usePatientOverview();
+  const caregiverList = useCaregiverList();
   const details = joinDetails([
     formatAge(dateOfBirth, context.today),
     ROLE_LABELS[role],
+    isDuplicate && `With ${caregiverList}`,
   ]);
   const chips = listAttentionChips(overview);
   const next = describeNextItem(

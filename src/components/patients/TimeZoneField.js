@@ -8,7 +8,7 @@ import { PickerButton } from '../forms/PickerButton';
 /** The form value `timeZone`. The picker returns its choice as the route's `timeZone` parameter. */
 export function TimeZoneField() {
   const navigation = useNavigation();
-  const pickedTimeZone = useRoute().params.timeZone;
+  const pickedTimeZone = useRoute().params?.timeZone;
   const {
     field: { value, onChange },
     fieldState,

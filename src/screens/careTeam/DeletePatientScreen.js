@@ -1,8 +1,10 @@
+import { useCaregiverList } from '../../components/careTeam/useCaregiverList';
 import { Banner } from '../../components/common/Banner';
 import { FormSheet } from '../../components/forms/FormSheet';
 import { TextField } from '../../components/forms/TextField';
 import { useSchemaForm } from '../../components/forms/useSchemaForm';
 import { OfflineBanner } from '../../components/sync/OfflineBanner';
+import { PATIENTS_STATE } from '../../config/navigationStates';
 import { getFirstName } from '../../domain/team/people';
 import { usePatient } from '../../hooks/usePatient';
 import { useServices } from '../../hooks/useServices';
@@ -10,17 +12,19 @@ import { useSnackbar } from '../../hooks/useSnackbar';
 import { createPatientDeletionFormSchema } from '../../schemas/patient';
 
 /** Deletes the patient for every caregiver, after the owner has typed the child's name. */
-export function DeletePatientScreen() {
+export function DeletePatientScreen({ navigation }) {
   const { patients } = useServices();
   const { showSnackbar } = useSnackbar();
   const patient = usePatient();
   const firstName = getFirstName(patient.name);
+  const caregiverList = useCaregiverList();
   const form = useSchemaForm(createPatientDeletionFormSchema(firstName), {
     typedName: '',
   });
 
   async function deletePatient() {
     await patients.deletePatient(patient.id);
+    navigation.reset(PATIENTS_STATE);
     showSnackbar(`${firstName}’s information was deleted`);
   }
 
@@ -35,7 +39,7 @@ export function DeletePatientScreen() {
     >
       <Banner
         tone="error"
-        message="Every medication, dose, appointment, entry and photo is deleted for all caregivers. This can’t be undone. To keep a summary, export a PDF from Reports first."
+        message={`Every medication, dose, appointment, entry and photo is deleted for ${caregiverList}. This can’t be undone. To keep a summary, export a PDF from Reports first.`}
       />
       <OfflineBanner message="Deleting needs a connection." />
       <TextField

@@ -64,6 +64,7 @@ function NewPatientForm({ navigation }) {
     >
       <OfflineBanner message="Adding a child needs a connection." />
       <PatientFields />
+      <TimeZoneField />
     </FormScreen>
   );
 }

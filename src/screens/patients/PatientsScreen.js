@@ -10,6 +10,7 @@ import {
 } from '../../components/common/FloatingButton';
 import { Skeleton } from '../../components/common/Skeleton';
 import { ScrollContent } from '../../components/layout/ScrollContent';
+import { DuplicatePatientBanner } from '../../components/patients/DuplicatePatientBanner';
 import { InvitationCard } from '../../components/patients/InvitationCard';
 import { LoadingPatientCard } from '../../components/patients/LoadingPatientCard';
 import { PasskeyOffer } from '../../components/patients/PasskeyOffer';
@@ -20,6 +21,7 @@ import { AccountNoticeList } from '../../components/sync/AccountNoticeList';
 import { OfflineBanner } from '../../components/sync/OfflineBanner';
 import { DASHBOARD_STATE } from '../../config/navigationStates';
 import { SPACING } from '../../config/theme';
+import { listDuplicateGroups } from '../../domain/team/duplicatePatients';
 import { useAction } from '../../hooks/useAction';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useServices } from '../../hooks/useServices';
@@ -83,6 +85,7 @@ export function PatientsScreen({ navigation }) {
   const loadingPatients = useSelector(selectLoadingPatients);
   const invitations = useSelector(selectInvitations);
   const hasLoaded = useSelector(selectHasLoadedPatients);
+  const duplicateGroups = listDuplicateGroups(patients);
   const hasPatients = patients.length + loadingPatients.length > 0;
   const bottomPadding = hasPatients ? FLOATING_BUTTON_CLEARANCE : SPACING.lg;
 
@@ -108,9 +111,17 @@ export function PatientsScreen({ navigation }) {
         {invitations.map(invitation => (
           <InvitationCard key={invitation.id} invitation={invitation} />
         ))}
+        {duplicateGroups.map(group => (
+          <DuplicatePatientBanner key={group[0].id} patients={group} />
+        ))}
         {patients.map(({ id }) => (
           <PatientProvider key={id} patientId={id}>
-            <PatientCard onPress={() => openPatient(id)} />
+            <PatientCard
+              isDuplicate={duplicateGroups
+                .flat()
+                .some(patient => patient.id === id)}
+              onPress={() => openPatient(id)}
+            />
           </PatientProvider>
         ))}
         {loadingPatients.map(({ id, progress }) => (

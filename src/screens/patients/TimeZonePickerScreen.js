@@ -16,7 +16,7 @@ import { searchTimeZones } from '../../domain/time/timeZoneSearch';
 import { useAdapters } from '../../hooks/useAdapters';
 import { useNow } from '../../hooks/useNow';
 
-function TimeZoneRow({ timeZone, isSelected, onPress }) {
+function TimeZoneRow({ timeZone, place, isSelected, onPress }) {
   const { clock } = useAdapters();
   const now = useNow();
   // Checked per rendered row, because creating a formatter for every zone is slow on Hermes.
@@ -33,6 +33,7 @@ function TimeZoneRow({ timeZone, isSelected, onPress }) {
       aria-checked={isSelected}
       title={formatTimeZone(timeZone)}
       subtitle={joinDetails([
+        place,
         `${time} now`,
         timeZone === clock.getTimeZone() && 'This phone’s zone',
       ])}
@@ -43,7 +44,7 @@ function TimeZoneRow({ timeZone, isSelected, onPress }) {
   );
 }
 
-/** Searches the time zones by city, and returns the chosen one to the patient form. */
+/** Searches the time zones by city, country or name, and returns the chosen one to the patient form. */
 export function TimeZonePickerScreen({ navigation, route }) {
   const insets = useSafeAreaInsets();
   const { clock } = useAdapters();
@@ -55,26 +56,26 @@ export function TimeZonePickerScreen({ navigation, route }) {
       <Screen title="Time zone" isScrollable={false}>
         <View style={styles.search}>
           <SearchField
-            label="Search for a city"
+            label="City, country or zone"
             value={query}
             onChangeText={setQuery}
           />
         </View>
         <FlatList
           data={searchTimeZones(query, [selectedTimeZone, clock.getTimeZone()])}
-          keyExtractor={timeZone => timeZone}
+          keyExtractor={({ timeZone }) => timeZone}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={{ paddingBottom: insets.bottom }}
           ItemSeparatorComponent={Divider}
           ListEmptyComponent={
             <AppText color="onSurfaceVariant" style={styles.empty}>
-              No zone has that name. Try the largest city that keeps the same
-              time.
+              Nothing has that name. Try your country or the nearest large city.
             </AppText>
           }
-          renderItem={({ item: timeZone }) => (
+          renderItem={({ item: { timeZone, place } }) => (
             <TimeZoneRow
               timeZone={timeZone}
+              place={place}
               isSelected={timeZone === selectedTimeZone}
               onPress={() =>
                 navigation.popTo('PatientForm', { timeZone }, { merge: true })

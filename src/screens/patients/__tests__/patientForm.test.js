@@ -49,6 +49,17 @@ describe('adding a patient', () => {
     });
   });
 
+  test('saves a time zone that was found by a city', async () => {
+    const { store } = await fillNewPatient();
+    await press('Time zone: New York time');
+    await fill('City, country or zone', 'Seattle');
+    await press(/^Los Angeles time/, 'radio');
+    await press('Save');
+    expect(selectCurrentPatient(store.getState()).timeZone).toBe(
+      'America/Los_Angeles',
+    );
+  });
+
   test('opens the dashboard', async () => {
     await fillNewPatient();
     await press('Save');
@@ -90,7 +101,7 @@ describe('editing a patient', () => {
     );
     await openForm();
     await press(/^Time zone/);
-    await fill('Search for a city', 'chicago');
+    await fill('City, country or zone', 'chicago');
     await press(/^Chicago time/, 'radio');
     await press('Save');
   }
