@@ -1,7 +1,7 @@
 import { defineConfig } from 'vitest/config';
 
-// This test runs a PostgreSQL cluster of its own, so it needs the server's programs on this machine.
-const RESTART_TEST = 'tests/faults/postgresRestart.test.js';
+// These tests run PostgreSQL clusters of their own, so they need the server's programs on this machine.
+const CLUSTER_TESTS = 'tests/cluster/*.test.js';
 
 export default defineConfig({
   test: {
@@ -16,10 +16,10 @@ export default defineConfig({
         test: {
           name: 'default',
           include: ['tests/**/*.test.js'],
-          exclude: [RESTART_TEST],
+          exclude: [CLUSTER_TESTS],
         },
       },
-      { extends: true, test: { name: 'restart', include: [RESTART_TEST] } },
+      { extends: true, test: { name: 'cluster', include: [CLUSTER_TESTS] } },
     ],
   },
 });

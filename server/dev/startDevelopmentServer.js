@@ -1,7 +1,7 @@
 import { createApp } from '../src/app.js';
-import { RATE_LIMITS } from '../src/config/limits.js';
 import { createLogger } from '../src/config/logger.js';
 import { parseConfig } from '../src/config/parseConfig.js';
+import { RATE_LIMITS } from '../src/config/rateLimits.js';
 import { createDependencies } from '../src/createDependencies.js';
 import { migrateDatabase } from '../src/models/migrations.js';
 import { startServer } from '../src/startServer.js';
@@ -11,9 +11,9 @@ import { DEMO_LOGINS, seedDemoFamily } from './demo/seedDemoFamily.js';
 import { startMailCatcher } from './mailCatcher.js';
 
 const HIGH_RATE_LIMITS = Object.fromEntries(
-  Object.keys(RATE_LIMITS).map(name => [
+  Object.entries(RATE_LIMITS).map(([name, limit]) => [
     name,
-    { points: 1000000, duration: 60 },
+    { ...limit, points: 1000000, duration: 60 },
   ]),
 );
 
@@ -46,15 +46,18 @@ export async function startDevelopmentServer({
       PUBLIC_URL: publicUrl,
       HOST: host,
       PORT: port,
+      TRUSTED_PROXY_COUNT: 0,
     }),
     rateLimits: HIGH_RATE_LIMITS,
+    // Tests and benchmarks insert years of records in one statement.
+    databaseTimeouts: {},
     ...configOverrides,
   };
+  await migrateDatabase(config.databaseUrl);
   const dependencies = {
     ...(await createDependencies({ config, clock, logger })),
     ...adapters,
   };
-  await migrateDatabase(dependencies.database);
 
   const app = createApp(dependencies);
   app.get('/dev/mail', context =>

@@ -1,8 +1,9 @@
+import { parseDatabaseUrl } from '../src/config/parseConfig.js';
 import { migrateDatabase } from '../src/models/migrations.js';
-import { runDatabaseCommand } from './runDatabaseCommand.js';
+import { runCommand } from '../src/runCommand.js';
 
-await runDatabaseCommand(async database => {
-  const names = await migrateDatabase(database);
+await runCommand(async () => {
+  const names = await migrateDatabase(parseDatabaseUrl(process.env));
   console.log(
     names.length > 0
       ? `Applied ${names.join(', ')}.`

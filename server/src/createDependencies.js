@@ -1,3 +1,4 @@
+import { RateLimiterMemory } from 'rate-limiter-flexible';
 import { createDatabasePushGateway } from './adapters/databasePushGateway.js';
 import { createSmtpMailer } from './adapters/smtpMailer.js';
 import { connectDatabase } from './models/connectDatabase.js';
@@ -15,5 +16,6 @@ export async function createDependencies({ config, clock, logger }) {
     mailer,
     emailOutbox: createEmailOutbox({ database, mailer, logger }),
     pushGateway: createDatabasePushGateway({ database, clock }),
+    writeLimiter: new RateLimiterMemory(config.rateLimits.writesPerUser),
   };
 }

@@ -1,6 +1,6 @@
 import { createSystemClock } from './adapters/systemClock.js';
 import { createApp } from './app.js';
-import { createLogger } from './config/logger.js';
+import { createLogger, redirectConsoleWarnings } from './config/logger.js';
 import { parseConfig } from './config/parseConfig.js';
 import { createDependencies } from './createDependencies.js';
 import { SetupError } from './errors.js';
@@ -11,19 +11,20 @@ import { startServer } from './startServer.js';
 await runCommand(async () => {
   const config = parseConfig(process.env);
   const logger = createLogger({ level: config.logLevel });
-  const dependencies = await createDependencies({
-    config,
-    logger,
-    clock: createSystemClock(),
-  });
+  redirectConsoleWarnings(logger);
 
-  const pendingMigrations = await listPendingMigrations(dependencies.database);
+  const pendingMigrations = await listPendingMigrations(config.databaseUrl);
   if (pendingMigrations.length > 0) {
     throw new SetupError(
       `Pending migrations: ${pendingMigrations.join(', ')}. Run "npm run migrate".`,
     );
   }
 
+  const dependencies = await createDependencies({
+    config,
+    logger,
+    clock: createSystemClock(),
+  });
   const server = await startServer(createApp(dependencies), dependencies);
   stopOnSignal(async () => {
     logger.info('Stopping');

@@ -13,12 +13,12 @@ export async function runCommand(main) {
   }
 }
 
-/** Calls `stop` once, on the first SIGTERM or SIGINT. */
+/** Calls `stop` once, on the first SIGTERM or SIGINT, and then exits even if a socket is still open. */
 export function stopOnSignal(stop) {
   let stopping;
   for (const signal of ['SIGTERM', 'SIGINT']) {
     process.on(signal, () => {
-      stopping ??= stop();
+      stopping ??= stop().then(() => process.exit(0));
     });
   }
 }

@@ -9,12 +9,56 @@ const ENVIRONMENT = {
   PUBLIC_URL: 'https://goldcrest.example.org',
 };
 
-test('the defaults listen on loopback and trust no proxy', () => {
+test('the defaults listen on loopback behind one proxy', () => {
   expect(parseConfig(ENVIRONMENT)).toMatchObject({
     host: '127.0.0.1',
     port: 3000,
-    trustedProxyCount: 0,
+    trustedProxyCount: 1,
   });
+});
+
+test.each([
+  ['0.0.0.0', undefined],
+  ['::', undefined],
+  ['10.0.0.5', ''],
+])(
+  'HOST=%s with TRUSTED_PROXY_COUNT=%j is refused',
+  (HOST, TRUSTED_PROXY_COUNT) => {
+    expect(() =>
+      parseConfig({ ...ENVIRONMENT, HOST, TRUSTED_PROXY_COUNT }),
+    ).toThrow('TRUSTED_PROXY_COUNT');
+  },
+);
+
+test('an explicit TRUSTED_PROXY_COUNT of 0 is kept', () => {
+  expect(
+    parseConfig({ ...ENVIRONMENT, HOST: '0.0.0.0', TRUSTED_PROXY_COUNT: '0' })
+      .trustedProxyCount,
+  ).toBe(0);
+});
+
+test.each([
+  ['postgres://db.example.org/g', '?sslmode=verify-full'],
+  ['postgres://127.0.0.1.example.org/g', '?sslmode=verify-full'],
+  ['postgres://localhost/g?host=db.example.org', '&sslmode=verify-full'],
+  ['postgres://db.example.org/g?sslmode=disable', ''],
+  ['postgres://localhost/g', ''],
+  ['postgres://[::1]/g', ''],
+  ['postgres://%2Frun%2Fpostgresql/g', ''],
+])('DATABASE_URL=%s gets the suffix "%s"', (DATABASE_URL, suffix) => {
+  expect(parseConfig({ ...ENVIRONMENT, DATABASE_URL }).databaseUrl).toBe(
+    DATABASE_URL + suffix,
+  );
+});
+
+test.each([
+  ['smtp://user:p%40ss@smtp.example.org:587', '?requireTLS=true'],
+  ['smtp://smtp.example.org?requireTLS=false', ''],
+  ['smtp://127.0.0.1:25', ''],
+])('SMTP_URL=%s gets the suffix "%s"', (SMTP_URL, suffix) => {
+  expect(parseConfig({ ...ENVIRONMENT, SMTP_URL }).smtpUrl).toBe(
+    SMTP_URL + suffix,
+  );
 });
 
 test.each(Object.keys(ENVIRONMENT))(

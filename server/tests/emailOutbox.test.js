@@ -18,7 +18,11 @@ beforeEach(async () => {
   outbox = createEmailOutbox({ ...server.dependencies, mailer });
 });
 
-function enqueue(transaction, recipients = [createEmailAddress()]) {
+function enqueue(
+  transaction,
+  recipients = [createEmailAddress()],
+  message = MESSAGE,
+) {
   return outbox.enqueue(
     {
       ...server.dependencies,
@@ -27,7 +31,7 @@ function enqueue(transaction, recipients = [createEmailAddress()]) {
       transaction,
     },
     recipients,
-    MESSAGE,
+    message,
   );
 }
 
@@ -95,6 +99,33 @@ test('a recipient that the mail server rejects is retried after an hour', async 
 
   expect(await getRetrySeconds()).toBeGreaterThan(3500);
 });
+
+test.each([
+  ['routine', false],
+  ['urgent', true],
+])(
+  'an urgent e-mail does not wait for four stalled %s ones',
+  async (title, isUrgent) => {
+    mailer.send.mockReturnValue(new Promise(() => {}));
+    await server.database.sequelize.transaction(transaction =>
+      enqueue(transaction, Array.from({ length: 4 }, createEmailAddress), {
+        ...MESSAGE,
+        isUrgent,
+      }),
+    );
+
+    await server.database.sequelize.transaction(transaction =>
+      enqueue(transaction, ['luis@example.com'], {
+        ...MESSAGE,
+        isUrgent: true,
+      }),
+    );
+
+    await expect
+      .poll(() => mailer.send.mock.calls.map(([email]) => email.recipient))
+      .toContain('luis@example.com');
+  },
+);
 
 describe('an e-mail that another process is sending', () => {
   beforeEach(async () => {

@@ -1,6 +1,6 @@
 import { PassThrough } from 'node:stream';
 import { beforeEach, expect, onTestFinished, test, vi } from 'vitest';
-import { createLogger } from '../src/config/logger.js';
+import { createLogger, redirectConsoleWarnings } from '../src/config/logger.js';
 import { buildCreate } from './support/apiClient.js';
 import { createRouteSample, ROUTE_NAMES } from './support/routeSamples.js';
 import { createEmailAddress } from './support/scenarios.js';
@@ -79,6 +79,29 @@ test('a 500 response carries the request id of its log lines', async () => {
   expect(
     logLines.filter(logLine => logLine.requestId === body.error.requestId),
   ).toMatchObject([{ level: 'error' }, { message: 'GET /me', status: 500 }]);
+});
+
+test('Sequelize’s warning about a failed commit is logged without the quoted error', async () => {
+  vi.spyOn(console, 'warn');
+  onTestFinished(() => vi.restoreAllMocks());
+  redirectConsoleWarnings(server.dependencies.logger);
+  const { sequelize } = server.database;
+  const transaction = await sequelize.transaction();
+  await sequelize.query(
+    'CREATE TABLE secrets (id int UNIQUE DEFERRABLE INITIALLY DEFERRED); INSERT INTO secrets VALUES (1), (1)',
+    { transaction },
+  );
+
+  await transaction.commit().catch(() => {});
+
+  expect(logLines).toMatchObject([
+    {
+      level: 'warn',
+      message: expect.stringMatching(
+        /^Committing transaction \S+ failed with error\. /,
+      ),
+    },
+  ]);
 });
 
 test('an SMTP rejection is logged with its status and without the address', async () => {

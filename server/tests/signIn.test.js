@@ -106,7 +106,8 @@ describe('sign-in code', () => {
     const email = createEmailAddress();
     const code = await server.requestCode(email);
 
-    const row = await server.database.models.signInCode.findByPk(email, {
+    const row = await server.database.models.signInCode.findOne({
+      where: { email },
       raw: true,
     });
 

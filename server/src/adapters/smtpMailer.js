@@ -2,6 +2,13 @@ import nodemailer from 'nodemailer';
 
 const SMTP_TIMEOUT_MS = 10000;
 
+/** Returns whether the mail server permanently refused the recipient. Status 5.7.x blames the sender. */
+export function isRecipientRejection({ command, responseCode, response = '' }) {
+  return (
+    command === 'RCPT TO' && responseCode >= 500 && !/\b5\.7\.\d/.test(response)
+  );
+}
+
 /** Returns a mailer. `send` resolves once the SMTP server has accepted the message. */
 export function createSmtpMailer({ smtpUrl, mailFrom, publicUrl }) {
   const transport = nodemailer.createTransport({

@@ -26,15 +26,3 @@ export const LIMITS = {
   minimumDate: '1900-01-01',
   maximumDate: '2200-12-31',
 };
-
-/**
- * Requests (`points`) allowed in `duration` seconds. The IP limit is generous, because all
- * families on a hospital's network share one address.
- */
-export const RATE_LIMITS = {
-  signInPerIp: { points: 1000, duration: 15 * 60 },
-  codesPerEmail: { points: 5, duration: 15 * 60 },
-  dailyCodesPerEmail: { points: 20, duration: 24 * 60 * 60 },
-  invitationsPerUser: { points: 30, duration: 24 * 60 * 60 },
-  invitationsPerUserAndEmail: { points: 5, duration: 60 * 60 },
-};

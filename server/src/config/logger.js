@@ -12,6 +12,11 @@ export function createLogger({ level, stream = process.stdout }) {
   });
 }
 
+/** Sends `console.warn`, which Sequelize calls directly, to `logger`. Quoted error text is omitted. */
+export function redirectConsoleWarnings(logger) {
+  console.warn = message => logger.warn(String(message).replace(/ ".*"/s, ''));
+}
+
 /**
  * Returns the loggable properties of `error`. The message is omitted, because database and SMTP
  * errors quote values and addresses.

@@ -1,6 +1,15 @@
 import { z } from 'zod';
 import { SetupError } from '../errors.js';
-import { RATE_LIMITS } from './limits.js';
+import {
+  isLoopbackHost,
+  requireDatabaseTls,
+  requireSmtpTls,
+} from './connectionUrls.js';
+import { QUOTAS } from './quotas.js';
+import { RATE_LIMITS } from './rateLimits.js';
+
+// A request that meets one timeout, and a second in its rollback, ends within the phone's 15 s.
+const DATABASE_TIMEOUTS = { lockMs: 3000, statementMs: 5000, responseMs: 6000 };
 
 function createListSchema(itemSchema) {
   return z
@@ -21,15 +30,19 @@ function isSecureOrigin(url) {
 }
 
 const environmentSchema = z.object({
-  DATABASE_URL: z.url({
-    protocol: /^postgres(ql)?$/,
-    error: 'expected a postgres:// URL',
-  }),
+  DATABASE_URL: z
+    .url({
+      protocol: /^postgres(ql)?$/,
+      error: 'expected a postgres:// URL',
+    })
+    .transform(requireDatabaseTls),
   DATABASE_POOL_SIZE: z.coerce.number().int().min(1).default(10),
-  SMTP_URL: z.url({
-    protocol: /^smtps?$/,
-    error: 'expected an smtp:// or smtps:// URL',
-  }),
+  SMTP_URL: z
+    .url({
+      protocol: /^smtps?$/,
+      error: 'expected an smtp:// or smtps:// URL',
+    })
+    .transform(requireSmtpTls),
   MAIL_FROM: z.string('expected an e-mail address').includes('@'),
   PUBLIC_URL: z
     .url({
@@ -43,7 +56,7 @@ const environmentSchema = z.object({
     ),
   HOST: z.string().min(1).default('127.0.0.1'),
   PORT: z.coerce.number().int().min(0).max(65535).default(3000),
-  TRUSTED_PROXY_COUNT: z.coerce.number().int().min(0).default(0),
+  TRUSTED_PROXY_COUNT: z.coerce.number().int().min(0).optional(),
   LOG_LEVEL: z.enum(['error', 'warn', 'info', 'http']).default('http'),
   APPLE_APP_IDS: createListSchema(
     z.string().regex(/^[A-Z0-9]{10}\.[\w.-]+$/, 'expected TEAMID.bundleId'),
@@ -61,7 +74,12 @@ const environmentSchema = z.object({
 });
 
 function parseVariables(schema, environment) {
-  const { data, error } = schema.safeParse(environment);
+  // An empty variable is unset. It would otherwise be coerced to the number 0.
+  const { data, error } = schema.safeParse(
+    Object.fromEntries(
+      Object.entries(environment).filter(([, value]) => value !== ''),
+    ),
+  );
   if (error) {
     const causes = error.issues.map(
       ({ path, message }) => `${path[0]}: ${message}`,
@@ -69,6 +87,16 @@ function parseVariables(schema, environment) {
     throw new SetupError(`Invalid environment. ${causes.join('; ')}`);
   }
   return data;
+}
+
+/** Phones reach a loopback address only through a proxy. Elsewhere, no default is safe. */
+function getTrustedProxyCount({ HOST, TRUSTED_PROXY_COUNT }) {
+  if (TRUSTED_PROXY_COUNT === undefined && !isLoopbackHost(HOST)) {
+    throw new SetupError(
+      `Invalid environment. TRUSTED_PROXY_COUNT: expected the number of proxies, because HOST ${HOST} is not a loopback address`,
+    );
+  }
+  return TRUSTED_PROXY_COUNT ?? 1;
 }
 
 /** Returns the validated `DATABASE_URL`, for commands that need no other variable. */
@@ -85,16 +113,18 @@ export function parseConfig(environment) {
   return {
     databaseUrl: variables.DATABASE_URL,
     databasePoolSize: variables.DATABASE_POOL_SIZE,
+    databaseTimeouts: DATABASE_TIMEOUTS,
     smtpUrl: variables.SMTP_URL,
     mailFrom: variables.MAIL_FROM,
     publicUrl: variables.PUBLIC_URL,
     host: variables.HOST,
     port: variables.PORT,
-    trustedProxyCount: variables.TRUSTED_PROXY_COUNT,
+    trustedProxyCount: getTrustedProxyCount(variables),
     logLevel: variables.LOG_LEVEL,
     appleAppIds: variables.APPLE_APP_IDS,
     androidPackageName: variables.ANDROID_PACKAGE_NAME,
     androidCertificateFingerprints: variables.ANDROID_CERTIFICATE_FINGERPRINTS,
     rateLimits: RATE_LIMITS,
+    quotas: QUOTAS,
   };
 }

@@ -1,7 +1,11 @@
-import { getFirstName } from '../domain/people.js';
+import { getFirstName, toPlainName } from '../domain/people.js';
 import { renderEmail } from './renderEmail.js';
 
 // E-mail holds no diagnosis, drug, note or reading, and only the patient's first name.
+
+function formatPatientName({ name }) {
+  return toPlainName(getFirstName(name)) ?? 'a child';
+}
 
 /** Returns the e-mail that carries a sign-in code. */
 export function createSignInCodeEmail({ code, lifetimeMinutes }) {
@@ -14,9 +18,10 @@ export function createSignInCodeEmail({ code, lifetimeMinutes }) {
   });
 }
 
-/** Returns the e-mail that invites a person to a patient's care team. */
-export function createInvitationEmail({ inviterName, patient, lifetimeDays }) {
-  const invitation = `${inviterName} invited you to help care for ${getFirstName(patient.name)}`;
+/** Returns the e-mail that invites a person to a care team. Only the inviter's address is verified. */
+export function createInvitationEmail({ inviter, patient, lifetimeDays }) {
+  const inviterName = toPlainName(inviter.displayName) ?? 'A caregiver';
+  const invitation = `${inviterName} (${inviter.email}) invited you to help care for ${formatPatientName(patient)}`;
   return renderEmail({
     subject: invitation,
     paragraphs: [
@@ -29,7 +34,7 @@ export function createInvitationEmail({ inviterName, patient, lifetimeDays }) {
 
 /** Returns the fever alert e-mail. It gives `measuredAt` in the patient's time zone. */
 export function createFeverEmail({ patient, measuredAt }) {
-  const firstName = getFirstName(patient.name);
+  const firstName = formatPatientName(patient);
   const localTime = new Date(measuredAt).toLocaleString('en-US', {
     timeZone: patient.timeZone,
     weekday: 'long',
@@ -39,11 +44,12 @@ export function createFeverEmail({ patient, measuredAt }) {
     minute: '2-digit',
     timeZoneName: 'short',
   });
-  return renderEmail({
+  const message = renderEmail({
     subject: `Fever alert for ${firstName}`,
     paragraphs: [
       `A caregiver logged a fever for ${firstName}, measured on ${localTime}.`,
       'Follow your care team’s instructions. Open Goldcrest for the details and the number to call.',
     ],
   });
+  return { ...message, isUrgent: true };
 }

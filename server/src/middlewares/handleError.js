@@ -3,13 +3,19 @@ import { ConnectionError } from 'sequelize';
 import { describeError } from '../config/logger.js';
 import { ApiError } from '../errors.js';
 
-// SQLSTATE classes 08 and 57 are connection failures and shutdowns; the others are socket errors.
-const CONNECTION_ERROR_CODE = /^(08|57|ECONN|EPIPE|ETIMEDOUT)/;
+// SQLSTATE 08 is a connection failure, 53 a lack of resources, 57 a shutdown or statement timeout,
+// 55P03 a lock timeout and 25006 a read-only replica. The others are socket errors.
+const UNAVAILABLE_ERROR_CODE = /^(08|53|57|55P03|25006|ECONN|EPIPE|ETIMEDOUT)/;
+
+// node-postgres gives these errors no code.
+const UNAVAILABLE_ERROR_MESSAGE =
+  /^(Query read timeout|Connection terminated|Client .* not queryable)/;
 
 function isDatabaseUnavailable(error) {
   return (
     error instanceof ConnectionError ||
-    CONNECTION_ERROR_CODE.test(describeError(error).errorCode)
+    UNAVAILABLE_ERROR_CODE.test(describeError(error).errorCode) ||
+    UNAVAILABLE_ERROR_MESSAGE.test(error.message)
   );
 }
 

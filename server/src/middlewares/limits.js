@@ -1,7 +1,11 @@
 import { getConnInfo } from '@hono/node-server/conninfo';
 import { bodyLimit } from 'hono/body-limit';
+import ipaddr from 'ipaddr.js';
 import { ApiError } from '../errors.js';
-import { consumeRateLimit } from '../services/rateLimits.js';
+import {
+  consumeRateLimits,
+  consumeWriteLimit,
+} from '../services/rateLimits.js';
 
 /** Each trusted proxy appends one address to X-Forwarded-For. The client controls earlier ones. */
 function getClientAddress(context, trustedProxyCount) {
@@ -16,14 +20,31 @@ function getClientAddress(context, trustedProxyCount) {
   ].trim();
 }
 
-/** Middleware that limits the sign-in requests of one IP address. */
+/** One IPv6 client holds a whole /64 prefix, and can use any address in it. */
+function toNetwork(address) {
+  if (!ipaddr.isValid(address)) {
+    return address;
+  }
+  const parsedAddress = ipaddr.process(address);
+  return parsedAddress.kind() === 'ipv6'
+    ? ipaddr.IPv6.networkAddressFromCIDR(`${parsedAddress}/64`).toString()
+    : parsedAddress.toString();
+}
+
+/** Middleware that sets `context.var.network` and limits that network's sign-in requests. */
 export async function limitSignInRate(context, next) {
   const { dependencies } = context.var;
-  const address = getClientAddress(
-    context,
-    dependencies.config.trustedProxyCount,
+  const network = toNetwork(
+    getClientAddress(context, dependencies.config.trustedProxyCount),
   );
-  await consumeRateLimit(dependencies, 'signInPerIp', address);
+  context.set('network', network);
+  await consumeRateLimits(dependencies, { signInPerNetwork: network });
+  await next();
+}
+
+/** Middleware that limits the writes of the session's user. */
+export async function limitWriteRate(context, next) {
+  await consumeWriteLimit(context.var.dependencies, context.var.session.userId);
   await next();
 }
 

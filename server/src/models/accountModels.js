@@ -1,7 +1,17 @@
 import { DataTypes } from 'sequelize';
 
-const { ARRAY, BIGINT, BLOB, DATE, INTEGER, JSONB, TEXT, UUID, UUIDV4 } =
-  DataTypes;
+const {
+  ARRAY,
+  BIGINT,
+  BLOB,
+  BOOLEAN,
+  DATE,
+  INTEGER,
+  JSONB,
+  TEXT,
+  UUID,
+  UUIDV4,
+} = DataTypes;
 
 function createIdAttribute() {
   return { type: UUID, primaryKey: true, defaultValue: UUIDV4 };
@@ -23,7 +33,8 @@ export function defineAccountModels(sequelize) {
     expiresAt: DATE,
   });
   sequelize.define('signInCode', {
-    email: { type: TEXT, primaryKey: true },
+    id: createIdAttribute(),
+    email: TEXT,
     codeHash: TEXT,
     attemptCount: INTEGER,
     expiresAt: DATE,
@@ -63,6 +74,9 @@ export function defineAccountModels(sequelize) {
     subject: TEXT,
     text: TEXT,
     html: TEXT,
+    isUrgent: { type: BOOLEAN, defaultValue: false },
+    isSending: { type: BOOLEAN, defaultValue: false },
+    inviterId: UUID,
     createdAt: DATE,
   });
 }

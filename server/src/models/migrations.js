@@ -1,6 +1,7 @@
 import { fileURLToPath } from 'node:url';
 import { QueryTypes } from 'sequelize';
 import { Umzug } from 'umzug';
+import { connectDatabase } from './connectDatabase.js';
 
 const MIGRATIONS_DIRECTORY = fileURLToPath(
   new URL('../../migrations', import.meta.url),
@@ -31,7 +32,7 @@ function createStorage(sequelize, transaction) {
 }
 
 /** Calls `operation` in one transaction, which excludes other processes that migrate. */
-function runWithMigrator({ sequelize }, operation) {
+function runInMigrationTransaction({ sequelize }, operation) {
   return sequelize.transaction(async transaction => {
     await sequelize.query(
       `SELECT pg_advisory_xact_lock(hashtext('migrations'));
@@ -50,12 +51,22 @@ function runWithMigrator({ sequelize }, operation) {
   });
 }
 
+/** Uses a connection of its own, without timeouts, because a migration can take minutes. */
+async function runWithMigrator(databaseUrl, operation) {
+  const database = await connectDatabase({ databaseUrl });
+  try {
+    return await runInMigrationTransaction(database, operation);
+  } finally {
+    await database.close();
+  }
+}
+
 /** Applies all pending migrations, or none if one fails, and returns their names. */
-export function migrateDatabase(database) {
-  return runWithMigrator(database, migrator => migrator.up());
+export function migrateDatabase(databaseUrl) {
+  return runWithMigrator(databaseUrl, migrator => migrator.up());
 }
 
 /** Returns the names of the migrations that have not been applied. */
-export function listPendingMigrations(database) {
-  return runWithMigrator(database, migrator => migrator.pending());
+export function listPendingMigrations(databaseUrl) {
+  return runWithMigrator(databaseUrl, migrator => migrator.pending());
 }

@@ -9,29 +9,32 @@ export async function insertEmails({ database, transaction }, emails) {
 }
 
 /**
- * Returns the e-mail that has been due longest, or undefined, and postpones it by `leaseSeconds`.
- * No other process sends it meanwhile, and it becomes due again if this process exits.
+ * Returns the `batchSize` e-mails that have been due longest, and postpones them by `leaseSeconds`.
+ * No other process sends them meanwhile, and they become due again if this process exits.
  */
-export async function claimDueEmail(scope, { leaseSeconds }) {
-  const [email] = await queryRows(
+export function claimDueEmails(scope, { isUrgent, batchSize, leaseSeconds }) {
+  return queryRows(
     scope,
-    `UPDATE outgoing_emails
-     SET attempt_count = attempt_count + 1, next_attempt_at = now() + make_interval(secs => $leaseSeconds)
-     WHERE id = (
-       SELECT id FROM outgoing_emails WHERE next_attempt_at <= now()
-       ORDER BY next_attempt_at LIMIT 1 FOR UPDATE SKIP LOCKED
+    `WITH due AS (
+       SELECT id FROM outgoing_emails WHERE is_urgent = $isUrgent AND next_attempt_at <= now()
+       ORDER BY next_attempt_at LIMIT $batchSize FOR UPDATE SKIP LOCKED
      )
+     UPDATE outgoing_emails
+     SET is_sending = true, attempt_count = attempt_count + 1,
+       next_attempt_at = now() + make_interval(secs => $leaseSeconds)
+     WHERE id IN (SELECT id FROM due)
      RETURNING id, recipient, subject, text, html, attempt_count AS "attemptCount"`,
-    { leaseSeconds },
+    { isUrgent, batchSize, leaseSeconds },
   );
-  return email;
 }
 
 /** Makes an e-mail due in `delaySeconds`. */
 export async function postponeEmail(scope, emailId, delaySeconds) {
   await queryRows(
     scope,
-    'UPDATE outgoing_emails SET next_attempt_at = now() + make_interval(secs => $delaySeconds) WHERE id = $emailId',
+    `UPDATE outgoing_emails
+     SET is_sending = false, next_attempt_at = now() + make_interval(secs => $delaySeconds)
+     WHERE id = $emailId`,
     { emailId, delaySeconds },
   );
 }

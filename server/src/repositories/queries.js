@@ -1,3 +1,4 @@
+import pg from 'pg';
 import { QueryTypes } from 'sequelize';
 
 // Every repository function takes a `scope` first: the dependencies, plus the `transaction` if the
@@ -31,13 +32,24 @@ export async function queryPrepared({ database, transaction }, statement) {
   const { connectionManager } = database.sequelize;
   const connection = await connectionManager.getConnection({ type: 'write' });
   try {
-    return await connection.query(statement);
-  } finally {
+    const result = await connection.query(statement);
     connectionManager.releaseConnection(connection);
+    return result;
+  } catch (error) {
+    // After an error that PostgreSQL did not send, such as a timeout, the connection is unusable.
+    if (error instanceof pg.DatabaseError) {
+      connectionManager.releaseConnection(connection);
+    } else {
+      await connectionManager.destroyConnection(connection);
+    }
+    throw error;
   }
 }
 
-/** Resolves if the database answers a query. */
-export function pingDatabase({ database }) {
-  return database.sequelize.authenticate();
+/** Rejects if requests would fail: without a connection, on a read-only replica, or behind a table lock. */
+export async function pingDatabase(scope) {
+  await queryRows(
+    scope,
+    'SELECT 1 FROM sessions, patients WHERE false FOR KEY SHARE',
+  );
 }

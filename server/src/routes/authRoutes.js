@@ -21,10 +21,11 @@ authRoutes.openapi(
     errors: ['rate_limited', 'service_unavailable'],
   }),
   async context => {
-    await sendSignInCode(
-      context.var.dependencies,
-      context.req.valid('json').email,
-    );
+    const { dependencies, network } = context.var;
+    await sendSignInCode(dependencies, {
+      ...context.req.valid('json'),
+      network,
+    });
     return context.body(null, 204);
   },
 );
@@ -49,13 +50,15 @@ authRoutes.openapi(
     result: signInResultSchema,
     errors: ['invalid_code', 'rate_limited'],
   }),
-  async context =>
-    context.json(
-      await verifySignInCode(
-        context.var.dependencies,
-        context.req.valid('json'),
-      ),
-    ),
+  async context => {
+    const { dependencies, network } = context.var;
+    return context.json(
+      await verifySignInCode(dependencies, {
+        ...context.req.valid('json'),
+        network,
+      }),
+    );
+  },
 );
 
 authRoutes.openapi(

@@ -1,5 +1,6 @@
 import { getFirstName } from '../domain/people.js';
 import { ApiError } from '../errors.js';
+import { deleteEmails } from '../repositories/emailRepository.js';
 import { deletePatientRow } from '../repositories/patientRepository.js';
 import { runInTransaction } from '../repositories/queries.js';
 import { findLiveRows } from '../repositories/recordRepository.js';
@@ -96,7 +97,8 @@ export function deleteAccount(dependencies, userId) {
     await lockEachPatient(transactionScope, { rows, userId }, scope =>
       eraseUserFromPatient(scope, user),
     );
-    await deleteSignInCodes(transactionScope, email);
+    await deleteSignInCodes(transactionScope, { email });
+    await deleteEmails(transactionScope, { inviterId: userId });
     await revokeSessions(transactionScope, {
       userId,
       reason: 'account_deleted',

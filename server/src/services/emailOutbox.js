@@ -1,6 +1,7 @@
+import { isRecipientRejection } from '../adapters/smtpMailer.js';
 import { describeError } from '../config/logger.js';
 import {
-  claimDueEmail,
+  claimDueEmails,
   deleteEmails,
   insertEmails,
   postponeEmail,
@@ -10,11 +11,10 @@ const LEASE_SECONDS = 120;
 const FIRST_RETRY_SECONDS = 2;
 const MAXIMUM_RETRY_SECONDS = 60;
 const REJECTED_RECIPIENT_RETRY_SECONDS = 60 * 60;
+const URGENT_BATCH_SIZE = 50;
 
 function getRetrySeconds(error, attemptCount) {
-  const isRecipientRejected =
-    error.command === 'RCPT TO' && error.responseCode >= 500;
-  return isRecipientRejected
+  return isRecipientRejection(error)
     ? REJECTED_RECIPIENT_RETRY_SECONDS
     : Math.min(
         FIRST_RETRY_SECONDS * 2 ** (attemptCount - 1),
@@ -22,10 +22,14 @@ function getRetrySeconds(error, attemptCount) {
       );
 }
 
-/** Returns the outbox that stores e-mails with the write that causes them and retries delivery. */
+/**
+ * Returns the outbox that stores e-mails with the write that causes them and retries delivery. Each
+ * urgent e-mail is sent at once, on its own connection. The others are sent one at a time.
+ */
 export function createEmailOutbox({ database, mailer, logger }) {
-  let deliveries = Promise.resolve();
-  let isRunQueued = false;
+  const runs = new Set();
+  let routineRun = Promise.resolve();
+  let isRoutineRunQueued = false;
   let isStopped = false;
 
   async function deliverEmail(email) {
@@ -46,37 +50,51 @@ export function createEmailOutbox({ database, mailer, logger }) {
     await deleteEmails({ database }, { id: email.id });
   }
 
-  async function runDelivery() {
-    isRunQueued = false;
+  async function deliverBatches({ isUrgent, batchSize }) {
     while (!isStopped) {
-      const email = await claimDueEmail(
+      const emails = await claimDueEmails(
         { database },
-        { leaseSeconds: LEASE_SECONDS },
+        { isUrgent, batchSize, leaseSeconds: LEASE_SECONDS },
       );
-      if (!email) {
+      await Promise.all(emails.map(deliverEmail));
+      if (emails.length < batchSize) {
         return;
       }
-      await deliverEmail(email);
     }
   }
 
-  /** Sends the e-mails that are due, after any run in progress. Never rejects. */
-  function deliverDueEmails() {
-    if (!isRunQueued) {
-      isRunQueued = true;
-      deliveries = deliveries
-        .then(runDelivery)
-        .catch(error =>
-          logger.error('E-mail outbox failed', describeError(error)),
-        );
+  function trackRun(promise) {
+    const run = promise
+      .catch(error =>
+        logger.error('E-mail outbox failed', describeError(error)),
+      )
+      .finally(() => runs.delete(run));
+    runs.add(run);
+    return run;
+  }
+
+  function deliverRoutineEmails() {
+    isRoutineRunQueued = false;
+    return deliverBatches({ isUrgent: false, batchSize: 1 });
+  }
+
+  /** Sends the e-mails that are due, and resolves after all runs in progress. Never rejects. */
+  async function deliverDueEmails() {
+    trackRun(deliverBatches({ isUrgent: true, batchSize: URGENT_BATCH_SIZE }));
+    if (!isRoutineRunQueued) {
+      isRoutineRunQueued = true;
+      routineRun = trackRun(routineRun.then(deliverRoutineEmails));
     }
-    return deliveries;
+    await Promise.all(runs);
   }
 
   return {
     deliverDueEmails,
 
-    /** Stores `message` for each recipient in the scope's transaction; delivery starts at commit. */
+    /**
+     * Stores `message`, `{subject, text, html, isUrgent}`, for each recipient in the scope's
+     * transaction. Delivery starts at commit.
+     */
     async enqueue(scope, recipients, message) {
       await insertEmails(
         scope,
@@ -93,10 +111,10 @@ export function createEmailOutbox({ database, mailer, logger }) {
       });
     },
 
-    /** Resolves when the e-mail in progress is finished. The others stay in the table. */
-    stop() {
+    /** Resolves when the e-mails in progress are finished. The others stay in the table. */
+    async stop() {
       isStopped = true;
-      return deliveries;
+      await Promise.all(runs);
     },
   };
 }

@@ -16,7 +16,7 @@ import {
   sendInvitationNotification,
 } from './notifications.js';
 import { lockPatient, writeAsOwner } from './patientLock.js';
-import { consumeRateLimit } from './rateLimits.js';
+import { consumeRateLimits } from './rateLimits.js';
 import {
   findRecords,
   insertRecord,
@@ -56,12 +56,10 @@ async function sendInvitation(scope, email) {
   if (members.some(teamMember => teamMember.email === email)) {
     throw new ApiError('already_member');
   }
-  await consumeRateLimit(
-    scope,
-    'invitationsPerUserAndEmail',
-    `${userId} ${email}`,
-  );
-  await consumeRateLimit(scope, 'invitationsPerUser', userId);
+  await consumeRateLimits(scope, {
+    invitationsPerUser: userId,
+    invitationsPerUserAndEmail: `${userId} ${email}`,
+  });
 
   const values = {
     email,
@@ -81,15 +79,15 @@ async function sendInvitation(scope, email) {
   if (invitee) {
     await sendInvitationNotification(scope, invitee.id, invitation.id);
   }
-  await scope.emailOutbox.enqueue(
-    scope,
-    [email],
-    createInvitationEmail({
-      inviterName: member.displayName,
-      patient,
-      lifetimeDays: INVITATION_LIFETIME_DAYS,
-    }),
-  );
+  const message = createInvitationEmail({
+    inviter: member,
+    patient,
+    lifetimeDays: INVITATION_LIFETIME_DAYS,
+  });
+  await scope.emailOutbox.enqueue(scope, [email], {
+    ...message,
+    inviterId: userId,
+  });
   return serializeRecord('invitation', invitation);
 }
 

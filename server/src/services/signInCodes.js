@@ -1,4 +1,5 @@
 import { randomInt } from 'node:crypto';
+import { isRecipientRejection } from '../adapters/smtpMailer.js';
 import { describeError } from '../config/logger.js';
 import { addMinutes } from '../domain/time.js';
 import { createSignInCodeEmail } from '../emails/messages.js';
@@ -6,12 +7,12 @@ import { ApiError } from '../errors.js';
 import { runInTransaction } from '../repositories/queries.js';
 import {
   deleteSignInCodes,
-  incrementAttemptCount,
-  lockSignInCode,
-  upsertSignInCode,
+  incrementAttemptCounts,
+  insertSignInCode,
+  lockUsableSignInCodes,
 } from '../repositories/signInCodeRepository.js';
 import { findUser, insertUser } from '../repositories/userRepository.js';
-import { consumeRateLimit } from './rateLimits.js';
+import { consumeRateLimits, refundRateLimits } from './rateLimits.js';
 import { createSession, hashSecret } from './sessions.js';
 
 const CODE_LIFETIME_MINUTES = 10;
@@ -21,18 +22,41 @@ function hashCode(email, code) {
   return hashSecret(`${email}:${code}`);
 }
 
-/** E-mails a new code, which replaces any earlier one. It bypasses the outbox, which stores text. */
-export async function sendSignInCode(dependencies, email) {
-  const { mailer, clock, logger } = dependencies;
-  await consumeRateLimit(dependencies, 'codesPerEmail', email);
-  await consumeRateLimit(dependencies, 'dailyCodesPerEmail', email);
-
-  const code = String(randomInt(1000000)).padStart(6, '0');
-  await upsertSignInCode(dependencies, {
-    email,
-    codeHash: hashCode(email, code),
-    expiresAt: addMinutes(clock.getNow(), CODE_LIFETIME_MINUTES),
+function toDeliveryError(error) {
+  if (isRecipientRejection(error)) {
+    const message = 'This address doesn’t accept e-mail. Check its spelling.';
+    return new ApiError('invalid_input', {
+      message,
+      fields: { email: message },
+    });
+  }
+  return new ApiError('service_unavailable', {
+    message:
+      'Goldcrest can’t send e-mail right now. Try again in a minute. A code that you already have still works.',
   });
+}
+
+/**
+ * E-mails a new code; earlier ones stay valid. It bypasses the outbox, which stores text.
+ * `network` identifies the client's IP network.
+ */
+export async function sendSignInCode(dependencies, { email, network }) {
+  const { mailer, clock, logger } = dependencies;
+  const code = String(randomInt(1000000)).padStart(6, '0');
+  const limitSubjects = {
+    dailyCodesPerEmailAndNetwork: `${email} ${network}`,
+    codesPerEmailAndNetwork: `${email} ${network}`,
+    codesPerEmail: email,
+  };
+  const id = await runInTransaction(dependencies, async scope => {
+    await consumeRateLimits(scope, limitSubjects);
+    return insertSignInCode(scope, {
+      email,
+      codeHash: hashCode(email, code),
+      expiresAt: addMinutes(clock.getNow(), CODE_LIFETIME_MINUTES),
+    });
+  });
+
   try {
     await mailer.send({
       recipient: email,
@@ -43,33 +67,57 @@ export async function sendSignInCode(dependencies, email) {
     });
   } catch (error) {
     logger.error('Sign-in code delivery failed', describeError(error));
-    throw new ApiError('service_unavailable', {
-      message: 'The e-mail could not be sent. Check the address and try again.',
+    await deleteSignInCodes(dependencies, { id });
+    await refundRateLimits(dependencies, limitSubjects);
+    throw toDeliveryError(error);
+  }
+}
+
+/** Returns whether `code` is one of the address's codes, which it then deletes. */
+async function redeemCode(scope, { email, code, network }) {
+  const signInCodes = await lockUsableSignInCodes(scope, {
+    email,
+    now: scope.clock.getNow(),
+    maximumAttemptCount: MAXIMUM_ATTEMPT_COUNT,
+  });
+  if (signInCodes.length === 0) {
+    throw new ApiError('invalid_code', {
+      message:
+        'That code has expired or was tried too often. Ask for a new one.',
     });
   }
+  await consumeRateLimits(
+    scope,
+    {
+      guessesPerEmail: email,
+      guessesPerEmailAndNetwork: `${email} ${network}`,
+    },
+    signInCodes.length,
+  );
+  if (!signInCodes.some(({ codeHash }) => codeHash === hashCode(email, code))) {
+    await incrementAttemptCounts(
+      scope,
+      signInCodes.map(({ id }) => id),
+    );
+    return false;
+  }
+  await deleteSignInCodes(scope, { email });
+  return true;
 }
 
 /** Redeems a code and returns `{token, user}`. The first sign-in creates the account. */
 export async function verifySignInCode(
   dependencies,
-  { email, code, deviceToken },
+  { email, code, network, deviceToken },
 ) {
-  const now = dependencies.clock.getNow();
-
-  // A wrong code returns null instead of throwing, so that the attempt count commits.
+  // A wrong code returns null instead of throwing, so that the attempt's counts commit.
   const result = await runInTransaction(dependencies, async scope => {
-    const signInCode = await lockSignInCode(scope, email, now);
-    if (
-      signInCode?.codeHash !== hashCode(email, code) ||
-      signInCode.attemptCount >= MAXIMUM_ATTEMPT_COUNT
-    ) {
-      await incrementAttemptCount(scope, email);
+    if (!(await redeemCode(scope, { email, code, network }))) {
       return null;
     }
-    await deleteSignInCodes(scope, email);
     const user =
       (await findUser(scope, { email })) ??
-      (await insertUser(scope, { email, createdAt: now }));
+      (await insertUser(scope, { email, createdAt: scope.clock.getNow() }));
     return createSession(scope, { user, deviceToken });
   });
   if (!result) {

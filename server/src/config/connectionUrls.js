@@ -1,0 +1,39 @@
+import ipaddr from 'ipaddr.js';
+
+/** Returns whether `host`, a name or an IP address with or without brackets, is this machine's loopback. */
+export function isLoopbackHost(host) {
+  const address = host.replace(/^\[|\]$/g, '');
+  return (
+    address.toLowerCase() === 'localhost' ||
+    (ipaddr.isValid(address) && ipaddr.process(address).range() === 'loopback')
+  );
+}
+
+function hasAnyParameter(url, names) {
+  return names.some(name => url.searchParams.has(name));
+}
+
+/** Returns `databaseUrl` with verified TLS, unless its host is local or it sets `sslmode` or `ssl`. */
+export function requireDatabaseTls(databaseUrl) {
+  const url = new URL(databaseUrl);
+  const host = url.searchParams.get('host') ?? decodeURIComponent(url.hostname);
+  const isLocal = host === '' || host.startsWith('/') || isLoopbackHost(host);
+  if (isLocal || hasAnyParameter(url, ['sslmode', 'ssl'])) {
+    return databaseUrl;
+  }
+  url.searchParams.set('sslmode', 'verify-full');
+  return url.href;
+}
+
+/** Returns `smtpUrl` with mandatory TLS, unless its host is local or it sets `requireTLS` or `ignoreTLS`. */
+export function requireSmtpTls(smtpUrl) {
+  const url = new URL(smtpUrl);
+  if (
+    isLoopbackHost(url.hostname) ||
+    hasAnyParameter(url, ['requireTLS', 'ignoreTLS'])
+  ) {
+    return smtpUrl;
+  }
+  url.searchParams.set('requireTLS', 'true');
+  return url.href;
+}
