@@ -1,16 +1,8 @@
 import { z } from 'zod';
-import { LIMITS } from '../config/limits';
 import { formatNumberInput } from '../domain/format/numbers';
 import { validateDecimal } from './decimal';
 import { createInstantSchema, createOptionalTextSchema } from './fields';
-import { getDoseParseOptions } from './schedule';
-
-const getDoseAmountOptions = doseUnit => ({
-  ...getDoseParseOptions(doseUnit),
-  minimum: Number.MIN_VALUE,
-  maximum: LIMITS.doseAmount,
-  emptyMessage: 'Enter the dose.',
-});
+import { getDoseAmountOptions, getDoseParseOptions } from './schedule';
 
 function parseAmount(values, context) {
   const { value, message } = validateDecimal(

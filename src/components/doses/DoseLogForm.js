@@ -1,7 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { getAmountAt } from '../../domain/doses/doseAmounts';
-import { formatDoseDayAndTime } from '../../domain/doses/doseDescriptions';
+import {
+  describeVersions,
+  formatDoseDayAndTime,
+} from '../../domain/doses/doseDescriptions';
 import { joinDetails } from '../../domain/format/text';
+import { getLogVersions } from '../../domain/medications/scheduleVersions';
 import { useAdapters } from '../../hooks/useAdapters';
 import { useFormatters } from '../../hooks/useFormatters';
 import { usePatient } from '../../hooks/usePatient';
@@ -22,6 +26,7 @@ import { TextField } from '../forms/TextField';
 import { useRecordEditor } from '../forms/useRecordEditor';
 import { useSchemaForm } from '../forms/useSchemaForm';
 import { DoseAmountFields } from './DoseAmountFields';
+import { InlineNote } from './InlineNote';
 import { useLogAnnouncement } from './useLogAnnouncement';
 import { useLogQuestions } from './useLogQuestions';
 
@@ -53,8 +58,14 @@ export function DoseLogForm({ title, dose, editedLogId, status, sheetCount }) {
   const doseLog = editor.record;
   const isRepeat = !doseLog && dose.status === 'given';
 
+  const versions =
+    medication &&
+    !doseLog &&
+    getLogVersions(medication, dose, formatters.today);
   const getAmount = instant =>
-    getAmountAt({ dose, medication, instant, timeZone });
+    versions
+      ? { doseUnit: dose.doseUnit }
+      : getAmountAt({ dose, medication, instant, timeZone });
   const givenAt = getDefaultGivenAt(dose, clock.getNow(), formatters.today);
   const form = useSchemaForm(
     createDoseLogFormSchema({
@@ -132,6 +143,11 @@ export function DoseLogForm({ title, dose, editedLogId, status, sheetCount }) {
             onChange={updateAmount}
           />
           <DoseAmountFields label="Amount" />
+          {versions && (
+            <InlineNote icon="source-branch" color="onWarningContainer">
+              {describeVersions(dose, versions)}
+            </InlineNote>
+          )}
           <SegmentedField
             name="administrationOutcome"
             label="How much was taken?"

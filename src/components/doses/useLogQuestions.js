@@ -1,8 +1,10 @@
 import isEqual from 'lodash/isEqual';
+import uniqBy from 'lodash/uniqBy';
 import { useStore } from 'react-redux';
 import { getAmountAt, pickAmount } from '../../domain/doses/doseAmounts';
 import {
   describeDose,
+  describeVersions,
   formatDoseDayAndTime,
   formatTimePhrase,
 } from '../../domain/doses/doseDescriptions';
@@ -12,16 +14,21 @@ import {
   isImplausiblyLate,
 } from '../../domain/doses/doseTiming';
 import { describeLogWarnings } from '../../domain/doses/warningDescriptions';
-import { formatDose } from '../../domain/format/doseFormats';
+import { formatDoseAmount } from '../../domain/format/doseFormats';
+import { getLogVersions } from '../../domain/medications/scheduleVersions';
 import { useAdapters } from '../../hooks/useAdapters';
 import { useDialogs } from '../../hooks/useDialogs';
 import { usePatient } from '../../hooks/usePatient';
-import { selectRecord } from '../../store/selectors';
 import { selectNearbyDoses } from '../../store/selectors/doseSelectors';
 import { useDescriptionContext } from '../sync/useDescriptionContext';
 
 const CLOSING_LINE =
   'If you already gave this one, log it. If you are unsure, ask your care team.';
+
+function toAmountOption(source, description) {
+  const value = pickAmount(source);
+  return { value, label: formatDoseAmount(value), description };
+}
 
 /**
  * Returns the questions that can precede a Given log. Each resolves at once if it does not apply.
@@ -75,36 +82,48 @@ export function useLogQuestions() {
     });
   }
 
+  function askAmount(message, options) {
+    return chooseOption({
+      title: 'Which amount was given?',
+      message,
+      isGuarded: true,
+      options: uniqBy(options, 'label'),
+    });
+  }
+
   async function chooseAmount(dose, givenAt) {
-    const shownAmount = pickAmount(dose);
+    const medication = context.findRecord('medication', dose.medicationId);
+    const versions =
+      medication && getLogVersions(medication, dose, context.today);
+    if (versions) {
+      return askAmount(
+        describeVersions(dose, versions),
+        versions
+          .filter(version => version.doseAmount !== null)
+          .map(version =>
+            toAmountOption(
+              version,
+              `As ${context.getCaregiverName(version.by)} entered it`,
+            ),
+          ),
+      );
+    }
     const amount = getAmountAt({
       dose,
-      medication: selectRecord(
-        store.getState(),
-        patientId,
-        'medication',
-        dose.medicationId,
-      ),
+      medication,
       instant: givenAt,
       timeZone,
     });
-    if (isEqual(amount, shownAmount)) {
+    if (isEqual(amount, pickAmount(dose))) {
       return amount;
     }
-    const toOption = (value, description) => ({
-      value,
-      label: formatDose(value.doseAmount, value.doseUnit),
-      description,
-    });
-    return chooseOption({
-      title: 'Which amount was given?',
-      message: `The amount of ${dose.medicationName} was changed.`,
-      isGuarded: true,
-      options: [
-        toOption(amount, `The amount ${formatTimePhrase(givenAt, context)}`),
-        toOption(shownAmount, 'The amount shown for this dose'),
-      ],
-    });
+    return askAmount(`The amount of ${dose.medicationName} was changed.`, [
+      toAmountOption(
+        amount,
+        `The amount ${formatTimePhrase(givenAt, context)}`,
+      ),
+      toAmountOption(dose, 'The amount shown for this dose'),
+    ]);
   }
 
   function confirmWarnings(warnings, doseLog) {

@@ -1,5 +1,5 @@
 import { formatClockTime, formatDay, formatTime } from '../format/dateFormats';
-import { formatDose } from '../format/doseFormats';
+import { formatDoseAmount } from '../format/doseFormats';
 import { toLocalDate } from '../time/timeZones';
 import { getLogTime } from './doseLogs';
 
@@ -23,8 +23,8 @@ export const ADMINISTRATION_OUTCOME_LABELS = {
 };
 
 /** Returns "Dexamethasone 3 mg" for a dose or a log. */
-export function formatNameAndAmount({ medicationName, doseAmount, doseUnit }) {
-  return `${medicationName} ${formatDose(doseAmount, doseUnit)}`;
+export function formatNameAndAmount(dose) {
+  return `${dose.medicationName} ${formatDoseAmount(dose)}`;
 }
 
 /** Returns "twice" or "3 times" for a `count` above 1. */
@@ -94,4 +94,9 @@ export function describeAdministration(doseLog, context) {
   const caregiverName = context.getCaregiverName(doseLog.loggedBy);
   const when = formatTimePhrase(doseLog.givenAt, context);
   return `${caregiverName} gave ${formatNameAndAmount(doseLog)} ${when}.`;
+}
+
+/** States the unresolved `versions` of the amount of `dose`, before it is logged. */
+export function describeVersions(dose, versions) {
+  return `${dose.medicationName} has two versions: ${formatDoseAmount({ versions })}. If you haven’t given it yet, check the label or ask your care team first.`;
 }
