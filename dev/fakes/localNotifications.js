@@ -2,6 +2,7 @@ import cloneDeep from 'lodash/cloneDeep';
 import partition from 'lodash/partition';
 import sortBy from 'lodash/sortBy';
 import unionBy from 'lodash/unionBy';
+import without from 'lodash/without';
 
 // The system drops further notifications without an error.
 const SCHEDULED_LIMITS = { ios: 64, android: 50 };
@@ -12,6 +13,8 @@ const DEFAULT_STATE = {
   canScheduleExactly: true,
   hasBlockedChannel: false,
   scheduled: [],
+  // Scheduled notifications that Android's library still lists although their alarms are gone.
+  unarmedIds: [],
   displayed: [],
   openedSettings: [],
 };
@@ -28,7 +31,18 @@ export function createFakeLocalNotifications({
   initialState,
 }) {
   const state = cloneDeep({ ...DEFAULT_STATE, ...initialState });
-  const pressListeners = new Set();
+  const listeners = {
+    press: new Set(),
+    snooze: new Set(),
+    delivery: new Set(),
+  };
+
+  const createSubscriber = eventName => listener => {
+    listeners[eventName].add(listener);
+    return () => listeners[eventName].delete(listener);
+  };
+  const emitEvent = (eventName, payload) =>
+    Promise.all([...listeners[eventName]].map(listener => listener(payload)));
 
   function updateState(changes) {
     Object.assign(state, changes);
@@ -45,11 +59,15 @@ export function createFakeLocalNotifications({
   function displayDueNotifications() {
     const [due, scheduled] = partition(
       state.scheduled,
-      notification => notification.at <= clock.getNow(),
+      ({ id, at }) => at <= clock.getNow() && !state.unarmedIds.includes(id),
     );
     if (due.length > 0) {
       updateState({ scheduled });
       display(due);
+      // iOS reports a delivery in the foreground only, where the app polls anyway.
+      if (platform === 'android') {
+        emitEvent('delivery');
+      }
     }
   }
 
@@ -97,7 +115,8 @@ export function createFakeLocalNotifications({
       }
       const scheduled = unionBy([notification], state.scheduled, 'id');
       if (scheduled.length <= SCHEDULED_LIMITS[platform]) {
-        updateState({ scheduled });
+        const unarmedIds = without(state.unarmedIds, notification.id);
+        updateState({ scheduled, unarmedIds });
       }
     },
 
@@ -110,10 +129,9 @@ export function createFakeLocalNotifications({
     openNotificationSettings: async () => recordSettingsPage('notifications'),
     openAlarmSettings: async () => recordSettingsPage('alarms'),
 
-    subscribeToPresses(listener) {
-      pressListeners.add(listener);
-      return () => pressListeners.delete(listener);
-    },
+    subscribeToPresses: createSubscriber('press'),
+    subscribeToSnoozes: createSubscriber('snooze'),
+    subscribeToDeliveries: createSubscriber('delivery'),
 
     getState: () => cloneDeep(state),
     getScheduled: () => readList('scheduled'),
@@ -131,14 +149,22 @@ export function createFakeLocalNotifications({
     /** Changes `canScheduleExactly` or `hasBlockedChannel`, as Android's settings do. */
     setAndroidSettings: updateState,
 
+    /** Cancels every alarm and keeps the list, as an Android force stop does. */
+    disarmAlarms() {
+      updateState({ unarmedIds: state.scheduled.map(({ id }) => id) });
+    },
+
     async pressNotification(id) {
-      const { patientId } = readList('displayed').find(
+      const { patientId, target } = readList('displayed').find(
         notification => notification.id === id,
       );
       removeByIds('displayed', [id]);
-      await Promise.all(
-        [...pressListeners].map(listener => listener({ patientId })),
-      );
+      await emitEvent('press', { patientId, ...target });
+    },
+
+    async snoozeNotification(id) {
+      removeByIds('displayed', [id]);
+      await emitEvent('snooze', id);
     },
   };
 }

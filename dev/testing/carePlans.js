@@ -1,6 +1,6 @@
 import { Platform } from 'react-native';
 import { createFakeDeviceCalendar } from '../fakes/deviceCalendar';
-import { createTestPhone } from './createTestPhone';
+import { TEST_NOW, createTestPhone } from './createTestPhone';
 import { parseLocalTime } from './doseFixtures';
 import { flushPromises } from './promises';
 
@@ -13,6 +13,23 @@ export function buildAppointment({ date = '2027-01-12', ...fields } = {}) {
     end: parseLocalTime(`${date} 11:00`),
     ...fields,
   };
+}
+
+/** Returns the fields of a handover to `caregiver` from `TEST_NOW` until `endsAt`, a local time. */
+export function buildHandover(caregiver, endsAt = '2027-01-11 12:00') {
+  return {
+    caregiverId: caregiver.id,
+    startsAt: TEST_NOW,
+    endsAt: parseLocalTime(endsAt),
+  };
+}
+
+/** Like `createTestPhone`, with the fakes of the platform under test. */
+export function createPlatformPhone(family, { user, adapters } = {}) {
+  return createTestPhone(family, {
+    user,
+    adapters: { platform: Platform.OS, ...adapters },
+  });
 }
 
 /** Returns a fake calendar of the platform under test. `initialState` may be partial. */

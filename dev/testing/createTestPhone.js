@@ -1,6 +1,4 @@
-import { Platform } from 'react-native';
 import { createServices } from '../../src/createServices';
-import { FakeDateTimePicker } from '../fakes/DateTimePicker';
 import { createFakeClock } from '../fakes/clock';
 import { createFakeServiceAdapters } from '../fakes/createFakeServiceAdapters';
 import { createInMemoryApi } from '../fakes/inMemoryApi';
@@ -61,9 +59,7 @@ export async function createTestPhone(
   const { clock, api, patientId } = family;
   const adapters = createFakeServiceAdapters({
     clock,
-    platform: Platform.OS,
     httpAdapter: api.httpAdapter,
-    DateTimePicker: FakeDateTimePicker,
     ...overrides,
   });
   const { store, services } = createServices(adapters);

@@ -2,7 +2,7 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { Platform, TextInput } from 'react-native';
 import { App } from '../../src/App';
 import { FakeDateTimePicker } from '../fakes/DateTimePicker';
-import { createTestPhone } from './createTestPhone';
+import { createPlatformPhone } from './carePlans';
 
 export { TEST_NOW, createTestFamily } from './createTestPhone';
 
@@ -16,8 +16,11 @@ export function advanceTime(milliseconds = ANIMATION_MILLISECONDS) {
 }
 
 /** Renders the whole app on Sam's Home. It takes and returns what `createTestPhone` does. */
-export async function renderApp(family, options) {
-  const phonePromise = createTestPhone(family, options);
+export async function renderApp(family, { user, adapters } = {}) {
+  const phonePromise = createPlatformPhone(family, {
+    user,
+    adapters: { DateTimePicker: FakeDateTimePicker, ...adapters },
+  });
   await advanceTime();
   const phone = await phonePromise;
   render(<App {...phone} />);

@@ -5,11 +5,13 @@ import notifee, {
   AlarmType,
   AndroidImportance,
   AndroidNotificationSetting,
+  AndroidStyle,
   AndroidVisibility,
   AuthorizationStatus,
   EventType,
   TriggerType,
 } from 'react-native-notify-kit';
+import { SNOOZE_LABEL } from '../config/reminders';
 
 /**
  * @typedef {object} LocalNotification
@@ -18,7 +20,10 @@ import notifee, {
  * @property {string} title
  * @property {string} body
  * @property {string | null} patientId
- * @property {string} [at] The instant of a scheduled notification.
+ * @property {string} [at] When it is due.
+ * @property {object} [target] The fields that a press reports besides `patientId`.
+ * @property {boolean} [canSnooze] True if it has the snooze action.
+ * @property {boolean} [isSilent] True for a correction, which must not alert again.
  * @property {string} [phoneTimeZone] The phone's zone when it was scheduled.
  */
 
@@ -43,6 +48,12 @@ const CHANNELS = [
 ];
 const URGENT_CHANNEL_IDS = ['reminders', 'alerts'];
 
+const SNOOZE_ACTION_ID = 'snooze';
+const SNOOZE_CATEGORY = {
+  id: 'snoozable',
+  actions: [{ id: SNOOZE_ACTION_ID, title: SNOOZE_LABEL }],
+};
+
 const PERMISSION_STATUSES = {
   [AuthorizationStatus.NOT_DETERMINED]: 'undetermined',
   [AuthorizationStatus.DENIED]: 'denied',
@@ -54,33 +65,52 @@ const PERMISSION_STATUSES = {
 const encodeText = text => (Platform.OS === 'android' ? escape(text) : text);
 const decodeText = text => (Platform.OS === 'android' ? unescape(text) : text);
 
-function toLibraryNotification(notification) {
-  const { id, channel, title, body, patientId, at, phoneTimeZone } =
-    notification;
+function toAndroidOptions({ channel, body, at, canSnooze, isSilent }) {
+  return {
+    channelId: channel,
+    smallIcon: 'ic_notification',
+    visibility: AndroidVisibility.PRIVATE,
+    pressAction: { id: 'default' },
+    // The default style truncates the body to one line.
+    style: { type: AndroidStyle.BIGTEXT, text: encodeText(body) },
+    showTimestamp: true,
+    onlyAlertOnce: Boolean(isSilent),
+    ...(at && { timestamp: Date.parse(at) }),
+    ...(canSnooze && {
+      actions: [{ title: SNOOZE_LABEL, pressAction: { id: SNOOZE_ACTION_ID } }],
+    }),
+  };
+}
+
+function toIosOptions({ channel, patientId, canSnooze, isSilent }) {
   const isUrgent = URGENT_CHANNEL_IDS.includes(channel);
+  return {
+    threadId: patientId ?? channel,
+    ...(canSnooze && { categoryId: SNOOZE_CATEGORY.id }),
+    ...(isSilent
+      ? { interruptionLevel: 'passive' }
+      : isUrgent && { sound: 'default', interruptionLevel: 'timeSensitive' }),
+  };
+}
+
+function toLibraryNotification(notification) {
+  const { id, title, body, channel, patientId, at, phoneTimeZone } =
+    notification;
+  const { target, canSnooze } = notification;
   return {
     id,
     title: encodeText(title),
     body: encodeText(body),
-    // The library rejects null and undefined values in `data`.
+    // The library rejects null, undefined and boolean values in `data`.
     data: {
       channel,
       patientId: patientId ?? '',
       at: at ?? '',
       phoneTimeZone: phoneTimeZone ?? '',
+      options: JSON.stringify({ target, canSnooze }),
     },
-    android: {
-      channelId: channel,
-      smallIcon: 'ic_notification',
-      visibility: AndroidVisibility.PRIVATE,
-      pressAction: { id: 'default' },
-      showTimestamp: true,
-      ...(at && { timestamp: Date.parse(at) }),
-    },
-    ios: {
-      threadId: patientId ?? channel,
-      ...(isUrgent && { sound: 'default', interruptionLevel: 'timeSensitive' }),
-    },
+    android: toAndroidOptions(notification),
+    ios: toIosOptions(notification),
   };
 }
 
@@ -94,35 +124,59 @@ function fromLibraryNotification({ id, title, body, data = {} }) {
     patientId: data.patientId || null,
     at: data.at || undefined,
     phoneTimeZone: data.phoneTimeZone || undefined,
+    ...JSON.parse(data.options ?? '{}'),
   };
 }
 
-/** Registers the library's press handlers, and returns `subscribeToPresses`. */
-function registerPressHandlers() {
-  const listeners = new Set();
+/** Registers the library's event handlers, and returns the functions that subscribe to them. */
+function registerEventHandlers() {
+  const listeners = {
+    press: new Set(),
+    snooze: new Set(),
+    delivery: new Set(),
+  };
   // The press that launches the app can arrive both as an event and as the initial notification.
   const handledPressKeys = new Set();
 
+  function addListener(eventName, listener) {
+    listeners[eventName].add(listener);
+    return () => listeners[eventName].delete(listener);
+  }
+
+  // Android keeps a headless task alive until the handler's promise settles.
+  async function emitEvent(eventName, payload) {
+    await Promise.all(
+      [...listeners[eventName]].map(listener => listener(payload)),
+    );
+  }
+
   async function emitPress(libraryNotification) {
-    const { id, at, patientId } = fromLibraryNotification(libraryNotification);
+    const { id, at, patientId, target } =
+      fromLibraryNotification(libraryNotification);
     const pressKey = `${id} ${at}`;
     if (!handledPressKeys.has(pressKey)) {
       handledPressKeys.add(pressKey);
-      await Promise.all(
-        [...listeners].map(listener => listener({ patientId })),
-      );
+      await emitEvent('press', { patientId, ...target });
     }
   }
 
-  async function handleEvent({ type, detail }) {
+  async function handleEvent({ type, detail: { notification, pressAction } }) {
     if (type === EventType.PRESS) {
-      await emitPress(detail.notification);
+      await emitPress(notification);
+    } else if (pressAction?.id === SNOOZE_ACTION_ID) {
+      await emitEvent('snooze', notification.id);
+    } else if (
+      type === EventType.DELIVERED &&
+      notification.data?.channel === 'reminders'
+    ) {
+      await emitEvent('delivery');
     }
   }
 
   async function emitInitialPress() {
     const initial = await notifee.getInitialNotification().catch(() => null);
-    if (initial) {
+    // iOS also reports a snooze as the initial notification.
+    if (initial && initial.pressAction?.id !== SNOOZE_ACTION_ID) {
       await emitPress(initial.notification);
     }
   }
@@ -130,26 +184,34 @@ function registerPressHandlers() {
   notifee.onForegroundEvent(handleEvent);
   notifee.onBackgroundEvent(handleEvent);
 
-  return function subscribeToPresses(listener) {
-    listeners.add(listener);
-    emitInitialPress();
-    return () => listeners.delete(listener);
+  return {
+    subscribeToPresses(listener) {
+      const unsubscribe = addListener('press', listener);
+      emitInitialPress();
+      return unsubscribe;
+    },
+    /** Calls `listener(id)` when the snooze action is pressed. */
+    subscribeToSnoozes: listener => addListener('snooze', listener),
+    /** Calls `listener()` when a reminder is displayed. iOS reports that in the foreground only. */
+    subscribeToDeliveries: listener => addListener('delivery', listener),
   };
 }
 
 /** Creates the adapter for local notifications. Call it once, outside any component. */
 export function createLocalNotifications() {
-  let hasCreatedChannels = false;
+  let isRegistered = false;
 
-  async function ensureChannels() {
-    if (!hasCreatedChannels) {
+  // Channels are Android's and categories are iOS's. Each call is a no-op on the other platform.
+  async function ensureRegistered() {
+    if (!isRegistered) {
       await notifee.createChannels(CHANNELS);
-      hasCreatedChannels = true;
+      await notifee.setNotificationCategories([SNOOZE_CATEGORY]);
+      isRegistered = true;
     }
   }
 
   return {
-    subscribeToPresses: registerPressHandlers(),
+    ...registerEventHandlers(),
 
     async getPermission() {
       const settings = await notifee.getNotificationSettings();
@@ -165,7 +227,7 @@ export function createLocalNotifications() {
     },
 
     async requestPermission() {
-      await ensureChannels();
+      await ensureRegistered();
       await notifee.requestPermission();
     },
 
@@ -183,7 +245,7 @@ export function createLocalNotifications() {
 
     /** Rejects if `notification.at` is not in the future. */
     async scheduleNotification(notification) {
-      await ensureChannels();
+      await ensureRegistered();
       await notifee.createTriggerNotification(
         toLibraryNotification(notification),
         {
@@ -195,7 +257,7 @@ export function createLocalNotifications() {
     },
 
     async displayNotification(notification) {
-      await ensureChannels();
+      await ensureRegistered();
       await notifee.displayNotification(toLibraryNotification(notification));
     },
 

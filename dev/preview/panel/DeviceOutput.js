@@ -14,12 +14,16 @@ function ListSection({ title, items }) {
     <section>
       <h2>{`${title} (${items.length})`}</h2>
       <ul>
-        {items.map(({ text, detail, buttonLabel, onClick }, index) => (
-          <li key={index}>
-            {text} {onClick && <button onClick={onClick}>{buttonLabel}</button>}
-            <small>{detail}</small>
-          </li>
-        ))}
+        {items.map(
+          ({ text, detail, buttonLabel, onClick, onSnooze }, index) => (
+            <li key={index}>
+              {text}{' '}
+              {onClick && <button onClick={onClick}>{buttonLabel}</button>}{' '}
+              {onSnooze && <button onClick={onSnooze}>Snooze</button>}
+              <small>{detail}</small>
+            </li>
+          ),
+        )}
       </ul>
     </section>
   );
@@ -47,6 +51,9 @@ export function DeviceOutput({ adapters }) {
           ...describeNotification(notification),
           buttonLabel: 'Press',
           onClick: () => localNotifications.pressNotification(notification.id),
+          onSnooze:
+            notification.canSnooze &&
+            (() => localNotifications.snoozeNotification(notification.id)),
         }))}
       />
       <ListSection

@@ -1,5 +1,5 @@
 import { NativeModules, Platform } from 'react-native';
-import notifee, { EventType } from 'react-native-notify-kit';
+import notifee, { AndroidStyle, EventType } from 'react-native-notify-kit';
 import { flushPromises } from '../../../dev/testing/promises';
 import { createLocalNotifications } from '../localNotifications';
 
@@ -21,6 +21,7 @@ const native = {
       'getInitialNotification',
       'getNotificationSettings',
       'getTriggerNotifications',
+      'setNotificationCategories',
     ].map(methodName => [methodName, jest.fn()]),
   ),
 };
@@ -35,6 +36,7 @@ const REMINDER = {
   patientId: 'sam',
   at: '2199-01-12T13:00:00.000Z',
   phoneTimeZone: 'America/New_York',
+  canSnooze: true,
 };
 const UPDATE = {
   id: 'update',
@@ -140,6 +142,46 @@ describe('scheduling and display', () => {
     );
   });
 
+  test('a reminder has the snooze action, which does not open the app', async () => {
+    const { android, ios } = await getNativeNotification(REMINDER);
+    const title = 'Remind me in 15 minutes';
+    if (isAndroid) {
+      expect(android.actions).toEqual([
+        { title, pressAction: { id: 'snooze' } },
+      ]);
+    } else {
+      expect(native.setNotificationCategories.mock.lastCall[0]).toMatchObject([
+        {
+          id: ios.categoryId,
+          actions: [{ id: 'snooze', title, foreground: false }],
+        },
+      ]);
+    }
+  });
+
+  test('a correction does not alert again', async () => {
+    const notification = await getNativeNotification({
+      ...REMINDER,
+      isSilent: true,
+    });
+    expect(notification[Platform.OS]).toMatchObject(
+      isAndroid ? { onlyAlertOnce: true } : { interruptionLevel: 'passive' },
+    );
+  });
+
+  if (isAndroid) {
+    test('the body is escaped in the big-text style', async () => {
+      const { android } = await getNativeNotification({
+        ...REMINDER,
+        body: '<b>',
+      });
+      expect(android.style).toEqual({
+        type: AndroidStyle.BIGTEXT,
+        text: '&lt;b&gt;',
+      });
+    });
+  }
+
   test('scheduleNotification rejects a past time', async () => {
     const at = '2020-01-01T00:00:00.000Z';
     await expect(
@@ -156,7 +198,11 @@ describe('scheduling and display', () => {
   });
 
   test('listScheduled returns what was scheduled', async () => {
-    const reminder = { ...REMINDER, title: "D'Andre & <Sam>" };
+    const reminder = {
+      ...REMINDER,
+      title: "D'Andre & <Sam>",
+      target: { homeParams: { doseTime: REMINDER.at } },
+    };
     native.getTriggerNotifications.mockResolvedValue([
       { notification: await getNativeNotification(reminder) },
     ]);
@@ -198,6 +244,16 @@ describe('presses', () => {
     localNotifications.subscribeToPresses(listener);
     await handleForegroundEvent({ type: EventType.PRESS, detail });
     expect(listener.mock.calls).toEqual([[{ patientId: 'sam' }]]);
+  });
+
+  test('a snooze as the initial notification is not a press', async () => {
+    native.getInitialNotification.mockResolvedValue({
+      ...detail,
+      pressAction: { id: 'snooze' },
+    });
+    localNotifications.subscribeToPresses(listener);
+    await flushPromises();
+    expect(listener).not.toHaveBeenCalled();
   });
 
   test('a dismissal is not a press', async () => {

@@ -1,27 +1,38 @@
 import { Mutex } from 'async-mutex';
-import { selectSettings } from '../../store/selectors';
+import { selectSettings, selectUser } from '../../store/selectors';
+import { selectCurrentHandover } from '../../store/selectors/careSelectors';
 import { parseStoredJson } from '../storage/parseStoredJson';
 
 const HANDLED_IDS_KEY = 'notifications/handledIds';
 // The server stops delivering a notification once it is acknowledged, so recent ids are enough.
 const HANDLED_ID_LIMIT = 500;
 
-const ALERT_TYPES = ['fever', 'duplicateDose'];
+const CHANNELS_BY_TYPE = {
+  fever: 'alerts',
+  duplicateDose: 'alerts',
+  localAlert: 'alerts',
+};
 
-function toLocalNotification({ id, type, patientId, title, body }) {
+function toLocalNotification({ id, type, patientId, title, body }, at) {
   return {
     id,
-    channel: ALERT_TYPES.includes(type) ? 'alerts' : 'updates',
+    channel: CHANNELS_BY_TYPE[type] ?? 'updates',
+    at,
     title,
     body,
     // The invited user cannot open that patient yet.
     patientId: type === 'invitation' ? null : patientId,
+    // A child's updates share an id, so each replaces the previous one.
+    ...(type === 'caregiverUpdate' && {
+      id: `updates/${patientId}`,
+      target: { route: { name: 'Activity' } },
+    }),
   };
 }
 
-/** Shows each of the server's notifications once, and reports presses on any notification. */
+/** Shows each alert and each of the server's notifications once, and reports presses on any notification. */
 export function createNotificationService({
-  adapters: { localNotifications, keyValueStorage },
+  adapters: { localNotifications, keyValueStorage, clock },
   store,
   lifecycle,
   sync,
@@ -39,16 +50,22 @@ export function createNotificationService({
     return parseStoredJson(storedIds, []);
   }
 
-  function isEnabled({ type }) {
+  function isEnabled({ type, patientId }) {
+    if (type !== 'caregiverUpdate') {
+      return true;
+    }
+    const state = store.getState();
+    const handover = selectCurrentHandover(state, patientId, clock.getNow());
     return (
-      type !== 'caregiverUpdate' || selectSettings(store.getState()).updatesOn
+      selectSettings(state).updatesOn &&
+      (!handover || handover.caregiverId === selectUser(state).id)
     );
   }
 
   async function showNotification(notification) {
     if (isEnabled(notification)) {
       await localNotifications.displayNotification(
-        toLocalNotification(notification),
+        toLocalNotification(notification, clock.getNow()),
       );
     }
     handledIds = [...handledIds, notification.id].slice(-HANDLED_ID_LIMIT);
@@ -116,8 +133,16 @@ export function createNotificationService({
   );
 
   return {
+    /** Displays `{id, patientId, title, body}` as an alert, once for each `id`. Never rejects. */
+    showAlert: alert =>
+      mutex
+        .runExclusive(() =>
+          showNewNotifications([{ ...alert, type: 'localAlert' }]),
+        )
+        .catch(error => console.warn('An alert was not displayed.', error)),
+
     /**
-     * Calls `listener({patientId})` on each press, and at once for a press that arrived while there
+     * Calls `listener({patientId, homeParams, route})` on each press, and at once for a press that arrived while there
      * was no listener. `patientId` is null if the notification is not about one patient.
      */
     subscribeToPresses(listener) {

@@ -1,6 +1,11 @@
+import { SNOOZE_MINUTES } from '../../config/reminders';
 import { planReminders } from '../../domain/calendar/reminders';
 import { addMinutes } from '../../domain/time/dates';
-import { selectSettings } from '../../store/selectors';
+import {
+  selectIsSessionExpired,
+  selectSettings,
+  selectUser,
+} from '../../store/selectors';
 import {
   selectCarePlans,
   selectLoadingPatientIds,
@@ -8,6 +13,7 @@ import {
 import { reminderActions } from '../../store/slices/remindersSlice';
 import { createReconciler } from '../createReconciler';
 import { parseStoredJson } from '../storage/parseStoredJson';
+import { createReminderLog } from './createReminderLog';
 import { reconcileReminders } from './reconcileReminders';
 
 const BANNER_SNOOZE_KEY = 'reminders/bannerSnooze';
@@ -19,6 +25,11 @@ export function createReminderService({
   store,
   lifecycle,
 }) {
+  const reminderLog = createReminderLog(keyValueStorage);
+  // A force stop or a revoked alarm permission ends the process and cancels Android's alarms, which
+  // the library still lists. So each process schedules every reminder once.
+  let areAlarmsArmed = false;
+
   function readPhoneSettings() {
     return {
       timeZone: clock.getTimeZone(),
@@ -26,31 +37,52 @@ export function createReminderService({
     };
   }
 
+  /** Resolves to the reminders that are scheduled, and to whether none failed. */
   async function scheduleReminders() {
     const permission = await localNotifications.getPermission();
     store.dispatch(reminderActions.setPermission(permission));
+    const { issuedIds, snoozeTimes } = await reminderLog.loadLog();
 
     const state = store.getState();
     const now = clock.getNow();
-    const isEnabled =
-      selectSettings(state).remindersOn && permission.status === 'granted';
-    const failureCount = await reconcileReminders({
+    const isGranted = permission.status === 'granted';
+    const isEnabled = isGranted && selectSettings(state).remindersOn;
+    const loadingPatientIds = isEnabled ? selectLoadingPatientIds(state) : [];
+    const plan = planReminders({
+      carePlans: isEnabled ? selectCarePlans(state, now) : [],
+      userId: selectUser(state)?.id,
+      isSessionExpired: isGranted && selectIsSessionExpired(state),
+      snoozeTimes,
+      phone: readPhoneSettings(),
+      now,
+    });
+    const failedIds = await reconcileReminders({
       localNotifications,
       clock,
-      plan: planReminders({
-        carePlans: isEnabled ? selectCarePlans(state, now) : [],
-        phone: readPhoneSettings(),
-        now,
-      }),
-      loadingPatientIds: isEnabled ? selectLoadingPatientIds(state) : [],
+      plan,
+      loadingPatientIds,
+      issuedIds,
+      areAlarmsArmed,
     });
-    return failureCount === 0;
+
+    const isComplete = failedIds.length === 0;
+    const hasSucceeded = ({ id }) => !failedIds.includes(id);
+    await reminderLog.recordRun({
+      reminders: [...plan.elapsed, ...plan.upcoming],
+      failedIds,
+      isPlanPartial: loadingPatientIds.length > 0,
+    });
+    areAlarmsArmed ||= isComplete && loadingPatientIds.length === 0;
+    return { scheduled: plan.upcoming.filter(hasSucceeded), isComplete };
   }
 
   async function runReconciliation() {
-    const isComplete = await scheduleReminders().catch(() => false);
-    store.dispatch(reminderActions.setSchedulingFailed(!isComplete));
-    return isComplete;
+    const result = await scheduleReminders().catch(() => ({
+      scheduled: [],
+      isComplete: false,
+    }));
+    store.dispatch(reminderActions.finishRun(result));
+    return result.isComplete;
   }
 
   const { requestRun } = createReconciler({
@@ -59,11 +91,27 @@ export function createReminderService({
     lifecycle,
     selectInputs: state => [
       selectSettings(state).remindersOn,
+      selectIsSessionExpired(state),
       readPhoneSettings(),
     ],
     runReconciliation,
   });
 
+  async function snoozeReminder(id) {
+    await reminderLog.addSnooze(id, addMinutes(clock.getNow(), SNOOZE_MINUTES));
+    // The first run does not wait for the network, since iOS suspends the app within seconds.
+    await Promise.all([requestRun(), lifecycle.runBackgroundTask()]);
+  }
+
+  lifecycle.addListener(
+    'dispose',
+    localNotifications.subscribeToSnoozes(snoozeReminder),
+  );
+  // The sync withdraws or corrects a reminder for a dose that another caregiver has logged.
+  lifecycle.addListener(
+    'dispose',
+    localNotifications.subscribeToDeliveries(lifecycle.runBackgroundTask),
+  );
   lifecycle.addListener('launch', async () => {
     const storedSnooze = await keyValueStorage.getItem(BANNER_SNOOZE_KEY);
     store.dispatch(

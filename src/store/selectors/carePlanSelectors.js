@@ -9,6 +9,7 @@ import {
   selectSessionStatus,
   selectUser,
 } from '.';
+import { selectOpenStay } from './careSelectors';
 import { selectDoses } from './doseSelectors';
 
 const FUTURE_DAY_COUNT = 7;
@@ -36,6 +37,9 @@ export function selectCarePlans(state, now) {
       lastDate,
       doses: selectDoses(state, patient.id, addDays(today, -1), lastDate, now),
       medications: selectRecords(state, patient.id, 'medication'),
+      openStay: selectOpenStay(state, patient.id),
+      handovers: selectRecords(state, patient.id, 'handover'),
+      memberships: selectRecords(state, patient.id, 'membership'),
       appointments: selectRecords(state, patient.id, 'appointment').filter(
         ({ end }) => end > now,
       ),
@@ -59,6 +63,8 @@ export function selectCarePlanInputs(state, now) {
       selectRecords(state, patient.id, 'medication'),
       selectRecords(state, patient.id, 'medicationHold'),
       selectRecords(state, patient.id, 'hospitalStay'),
+      selectRecords(state, patient.id, 'handover'),
+      selectRecords(state, patient.id, 'membership'),
       selectRecordsInRange(state, patient.id, 'doseLog', fromDate),
       selectRecordsInRange(state, patient.id, 'appointment', fromDate),
       // The history loads a month at a time, and counts as one change when it is complete.

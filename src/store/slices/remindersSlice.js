@@ -6,11 +6,13 @@ const initialState = {
   canScheduleExactly: true,
   hasBlockedChannel: false,
   hasSchedulingFailed: false,
+  /** The reminders that the last run left scheduled, in time order. */
+  scheduled: [],
   /** `{problem, until}` after the user hid the banner on Home. */
   bannerSnooze: null,
 };
 
-/** The permissions and failures that can prevent this device's notifications. */
+/** This device's scheduled reminders, and the permissions and failures that can prevent them. */
 export const remindersSlice = createSlice({
   name: 'reminders',
   initialState,
@@ -20,8 +22,9 @@ export const remindersSlice = createSlice({
       state.canScheduleExactly = permission.canScheduleExactly;
       state.hasBlockedChannel = permission.hasBlockedChannel;
     },
-    setSchedulingFailed(state, { payload: hasSchedulingFailed }) {
-      state.hasSchedulingFailed = hasSchedulingFailed;
+    finishRun(state, { payload: { scheduled, isComplete } }) {
+      state.scheduled = scheduled;
+      state.hasSchedulingFailed = !isComplete;
     },
     setBannerSnooze(state, { payload: bannerSnooze }) {
       state.bannerSnooze = bannerSnooze;

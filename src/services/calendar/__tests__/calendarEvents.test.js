@@ -1,12 +1,12 @@
 import {
   buildAppointment,
+  createPlatformPhone,
   enableCalendarSync,
   pullChanges,
 } from '../../../../dev/testing/carePlans';
 import {
   TEST_NOW,
   createTestFamily,
-  createTestPhone,
 } from '../../../../dev/testing/createTestPhone';
 import {
   TWICE_DAILY,
@@ -27,7 +27,7 @@ const getEvents = () => phone.adapters.deviceCalendar.getEvents();
 const listStarts = () => getEvents().map(event => event.start);
 
 async function startSync() {
-  phone = await createTestPhone(family);
+  phone = await createPlatformPhone(family);
   await enableCalendarSync(phone);
 }
 
@@ -97,7 +97,7 @@ describe('appointments', () => {
   test("another caregiver's move reaches the event after the next sync", async () => {
     const record = family.addRecord('appointment', buildAppointment());
     await startSync();
-    const luisPhone = await createTestPhone(family, { user: family.luis });
+    const luisPhone = await createPlatformPhone(family, { user: family.luis });
     const { start, end } = buildAppointment({ date: '2027-02-20' });
     await luisPhone.services.records.updateRecord({
       entityType: 'appointment',

@@ -243,7 +243,7 @@ describe('interruptions', () => {
     const eventsBefore = getEvents();
     family.api.changeDatabaseEpoch();
     const undoFailure = family.api.failRoute('GET /patients/:patientId/sync', {
-      status: 503,
+      code: 'service_unavailable',
     });
     await pullChanges(phone);
     undoFailure();

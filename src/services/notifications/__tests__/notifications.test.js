@@ -1,8 +1,10 @@
-import { pullChanges, restartPhone } from '../../../../dev/testing/carePlans';
 import {
-  createTestFamily,
-  createTestPhone,
-} from '../../../../dev/testing/createTestPhone';
+  buildHandover,
+  createPlatformPhone,
+  pullChanges,
+  restartPhone,
+} from '../../../../dev/testing/carePlans';
+import { createTestFamily } from '../../../../dev/testing/createTestPhone';
 import { flushPromises } from '../../../../dev/testing/promises';
 
 let family;
@@ -27,7 +29,7 @@ async function receiveNotification(fields) {
 
 beforeEach(async () => {
   family = createTestFamily();
-  phone = await createTestPhone(family);
+  phone = await createPlatformPhone(family);
   ({ localNotifications } = phone.adapters);
 });
 
@@ -45,7 +47,9 @@ describe('display', () => {
 
   test('a redelivery after a restart is not displayed again', async () => {
     const displaySpy = jest.spyOn(localNotifications, 'displayNotification');
-    family.api.failRoute('POST /notifications/acknowledge', { status: 503 });
+    family.api.failRoute('POST /notifications/acknowledge', {
+      code: 'service_unavailable',
+    });
     await receiveNotification();
     phone = await restartPhone(family, phone);
     await pullChanges(phone);
@@ -101,6 +105,68 @@ describe('display', () => {
     await receiveNotification();
     await phone.services.reminders.refreshReminders();
     expect(listDisplayedIds()).toEqual(['fever-1']);
+  });
+});
+
+describe('caregiver updates', () => {
+  const receiveUpdate = id =>
+    receiveNotification({ id, type: 'caregiverUpdate' });
+
+  async function addHandover(caregiver) {
+    family.addRecord('handover', buildHandover(caregiver));
+    await pullChanges(phone);
+  }
+
+  test("a child's second update replaces the first", async () => {
+    await receiveUpdate('update-1');
+    await receiveUpdate('update-2');
+    expect(listDisplayedIds()).toHaveLength(1);
+  });
+
+  test('a press opens Activity', async () => {
+    const listener = jest.fn();
+    phone.services.notifications.subscribeToPresses(listener);
+    await receiveUpdate('update-1');
+    await localNotifications.pressNotification(listDisplayedIds()[0]);
+    expect(listener.mock.lastCall[0].route).toEqual({ name: 'Activity' });
+  });
+
+  test.each([
+    ['caregiverUpdate', 'dana', 1],
+    ['caregiverUpdate', 'luis', 0],
+    ['fever', 'luis', 1],
+  ])(
+    'a %s during a handover to %s shows %i times for Dana',
+    async (type, name, count) => {
+      await addHandover(family[name]);
+      await receiveNotification({ type });
+      expect(listDisplayedIds()).toHaveLength(count);
+    },
+  );
+});
+
+describe('showAlert', () => {
+  const showAlert = () =>
+    phone.services.notifications.showAlert({
+      id: 'close-1',
+      patientId: family.patientId,
+      title: 'Sam: doses close together',
+      body: 'Open Goldcrest.',
+    });
+
+  test('it displays on the alerts channel', async () => {
+    await showAlert();
+    expect(localNotifications.getDisplayed()).toMatchObject([
+      { id: 'close-1', channel: 'alerts' },
+    ]);
+  });
+
+  test('an id is not displayed again after a restart', async () => {
+    await showAlert();
+    await localNotifications.pressNotification('close-1');
+    phone = await restartPhone(family, phone);
+    await showAlert();
+    expect(listDisplayedIds()).toEqual([]);
   });
 });
 
