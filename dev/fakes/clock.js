@@ -1,6 +1,9 @@
 const MILLISECONDS_PER_MINUTE = 60000;
 
-/** A clock that can be set. It does not advance unless `isTicking` is true. */
+/**
+ * A clock that can be set. It does not advance unless `isTicking` is true. `setNow` and
+ * `advanceMinutes` simulate the passing of time; only `setOffsetMinutes` makes the clock wrong.
+ */
 export function createFakeClock({
   now = new Date().toISOString(),
   timeZone = 'America/New_York',
@@ -11,6 +14,7 @@ export function createFakeClock({
   let baseTime = Date.parse(now);
   let systemTimeAtBase = Date.now();
   let minuteTimer = null;
+  let offsetMinutes = 0;
 
   function getTime() {
     return baseTime + (isTicking ? Date.now() - systemTimeAtBase : 0);
@@ -38,6 +42,7 @@ export function createFakeClock({
 
   return {
     getNow: () => new Date(getTime()).toISOString(),
+    getOffsetMinutes: () => offsetMinutes,
     getTimeZone: () => timeZone,
     uses24HourClock: () => uses24HourClock,
     subscribe(listener) {
@@ -49,6 +54,11 @@ export function createFakeClock({
       };
     },
     setNow: instant => setTime(Date.parse(instant)),
+    setOffsetMinutes(minuteCount) {
+      const change = minuteCount - offsetMinutes;
+      offsetMinutes = minuteCount;
+      setTime(getTime() + change * MILLISECONDS_PER_MINUTE);
+    },
     advanceMinutes: minuteCount =>
       setTime(getTime() + minuteCount * MILLISECONDS_PER_MINUTE),
   };

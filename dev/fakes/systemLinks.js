@@ -6,6 +6,7 @@ export function createFakeSystemLinks(options) {
     {
       callPhoneNumber: phoneNumber => ({ phoneNumber }),
       openSettings: () => ({}),
+      openDateSettings: () => ({}),
     },
     options,
   );

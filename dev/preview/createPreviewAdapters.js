@@ -60,7 +60,10 @@ export function createPreviewAdapters({ deviceName, initialDeviceState }) {
   window.addEventListener('pagehide', () => {
     const savedState = {
       isOnline: networkMonitor.isOnline(),
-      clockOffset: Date.parse(clock.getNow()) - Date.now(),
+      clockOffset:
+        Date.parse(clock.getNow()) -
+        Date.now() -
+        clock.getOffsetMinutes() * 60000,
       calendar: deviceCalendar.getState(),
       notifications: localNotifications.getState(),
     };

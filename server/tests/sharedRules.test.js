@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import { changeAllergies } from '../src/domain/allergies.js';
-import { countUnansweredDuplicates } from '../src/domain/duplicateDoses.js';
+import { listUnansweredDuplicates } from '../src/domain/duplicateDoses.js';
 import { isFever } from '../src/domain/fever.js';
 import { findScheduleCollision } from '../src/domain/scheduleCollisions.js';
 import { readRuleCases } from './support/validationCases.js';
@@ -10,9 +10,9 @@ test.each(readRuleCases('fever'))('isFever: $title', feverCase => {
 });
 
 test.each(readRuleCases('duplicateDoses'))(
-  'countUnansweredDuplicates: $title',
+  'listUnansweredDuplicates: $title',
   ({ givenLogs, isUnanswered }) => {
-    expect(countUnansweredDuplicates(givenLogs) > 0).toBe(isUnanswered);
+    expect(listUnansweredDuplicates(givenLogs).length > 0).toBe(isUnanswered);
   },
 );
 

@@ -36,6 +36,9 @@ export function createClock() {
 
   return {
     getNow: () => new Date().toISOString(),
+    /** Returns how many minutes this clock is ahead of `serverTime`. */
+    getOffsetMinutes: serverTime =>
+      (Date.now() - Date.parse(serverTime)) / MILLISECONDS_PER_MINUTE,
     getTimeZone: () => getTimeZone(),
     uses24HourClock: () => is24HourClock,
     subscribe(listener) {

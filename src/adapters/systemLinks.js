@@ -1,8 +1,8 @@
-import { Linking } from 'react-native';
+import { Linking, Platform } from 'react-native';
 import { toDialString } from '../domain/format/phoneNumbers';
 import { AdapterError } from './AdapterError';
 
-/** Opens the dialer and the app's page in Settings. A call rejects on a device without a dialer. */
+/** Opens the dialer and the device settings. A call rejects on a device without a dialer. */
 export function createSystemLinks() {
   return {
     async callPhoneNumber(phoneNumber) {
@@ -13,5 +13,10 @@ export function createSystemLinks() {
       await Linking.openURL(`tel:${dialString}`);
     },
     openSettings: () => Linking.openSettings(),
+    // iOS has no public link to Date & Time.
+    openDateSettings: () =>
+      Platform.OS === 'android'
+        ? Linking.sendIntent('android.settings.DATE_SETTINGS')
+        : Linking.openSettings(),
   };
 }

@@ -18,6 +18,7 @@ export function createPatientRoutes({ database, clock, serverState }) {
         .map(notification => omit(notification, 'userId')),
       databaseEpoch: database.getEpoch().id,
       minimumAppVersion: serverState.minimumAppVersion,
+      serverTime: clock.getNow(),
     }),
     'GET /epoch': ({ user }) => {
       const { id, latestJoinedAt, headRevisions } = database.getEpoch();

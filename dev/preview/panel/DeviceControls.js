@@ -55,6 +55,11 @@ export function DeviceControls({
         Now
       </button>
       <Checkbox
+        label="Clock is a day ahead by mistake"
+        isChecked={clock.getOffsetMinutes() !== 0}
+        onChange={isWrong => clock.setOffsetMinutes(isWrong ? 1440 : 0)}
+      />
+      <Checkbox
         label="Online"
         isChecked={networkMonitor.isOnline()}
         onChange={networkMonitor.setOnline}

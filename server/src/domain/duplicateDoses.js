@@ -18,22 +18,27 @@ function listAdministrations(givenLogs) {
   return sortedLogs.filter(log => countedIds.has(log.id));
 }
 
-/** A repeat that the care team ordered is confirmed and refers to the log that it repeats. */
-function getRepeatedLogId(log) {
-  return log.isDuplicateConfirmed ? log.duplicateOfLogId : null;
+/** Returns whether `doseLog` was logged as a repeat that the care team ordered. */
+function isOrderedRepeat(doseLog) {
+  return Boolean(doseLog.isDuplicateConfirmed && doseLog.duplicateOfLogId);
 }
 
-function isUnanswered(log, earlierLog) {
-  const repeatedLogId = getRepeatedLogId(log);
+function isUnanswered({ doseLog, earlierLog }) {
   const isSameRepeat =
-    repeatedLogId !== null && repeatedLogId === getRepeatedLogId(earlierLog);
-  return !log.isDuplicateConfirmed || isSameRepeat;
+    isOrderedRepeat(doseLog) &&
+    isOrderedRepeat(earlierLog) &&
+    doseLog.duplicateOfLogId === earlierLog.duplicateOfLogId;
+  return !doseLog.isDuplicateConfirmed || isSameRepeat;
 }
 
-/** Returns how many of one dose's Given logs follow another without an explanation. */
-export function countUnansweredDuplicates(givenLogs) {
-  const administrations = listAdministrations(givenLogs);
+/**
+ * Lists `{doseLog, earlierLog}` for each administration of one dose that follows another and is not
+ * confirmed as a repeat. Two logs of the same ordered repeat also require an answer.
+ */
+export function listUnansweredDuplicates(doseLogs) {
+  const administrations = listAdministrations(doseLogs);
   return administrations
     .slice(1)
-    .filter((log, index) => isUnanswered(log, administrations[index])).length;
+    .map((doseLog, index) => ({ doseLog, earlierLog: administrations[index] }))
+    .filter(isUnanswered);
 }

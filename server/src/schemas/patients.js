@@ -61,6 +61,7 @@ export const pollResultSchema = z
     notifications: z.array(notificationSchema),
     databaseEpoch: idSchema,
     minimumAppVersion: naturalNumberSchema,
+    serverTime: instantSchema,
   })
   .openapi('PollResult');
 

@@ -23,5 +23,6 @@ export async function readPollResult(dependencies, session) {
     })),
     databaseEpoch: session.databaseEpoch,
     minimumAppVersion: MINIMUM_APP_VERSION,
+    serverTime: dependencies.clock.getNow(),
   };
 }

@@ -22,6 +22,13 @@ beforeEach(() => {
   jest.useFakeTimers({ now: Date.parse('2027-01-10T08:00:45.000Z') });
 });
 
+test.each([
+  ['2027-01-09T08:00:45.000Z', 1440],
+  ['2027-01-10T10:00:45.000Z', -120],
+])('getOffsetMinutes(%s) is %d', (serverTime, expectedMinutes) => {
+  expect(createClock().getOffsetMinutes(serverTime)).toBe(expectedMinutes);
+});
+
 test('listeners run at the start of each minute', () => {
   const { instants } = recordTicks(createClock());
   jest.advanceTimersByTime(80000);

@@ -8,6 +8,7 @@ import { selectUnansweredDuplicates } from '../../store/selectors/doseSelectors'
 import { selectDoseAlerts } from '../../store/selectors/doseWarningSelectors';
 import { AppButton } from '../common/AppButton';
 import { Banner } from '../common/Banner';
+import { ClockErrorBanner } from './ClockErrorBanner';
 import { DoseAlertBanner } from './DoseAlertBanner';
 import { DuplicateDoseBanner } from './DuplicateDoseBanner';
 
@@ -44,12 +45,13 @@ function OtherPatientAlert({ patient }) {
   );
 }
 
-/** The unanswered duplicates and unconfirmed warnings of all of the user's patients. */
+/** A wrong clock, and the unanswered duplicates and unconfirmed warnings of all of the user's patients. */
 export function DoseAlerts() {
   const { id: patientId } = usePatient();
   const patients = useSelector(selectPatients);
   return (
     <>
+      <ClockErrorBanner />
       {useDuplicates(patientId).map(doseLog => (
         <DuplicateDoseBanner key={doseLog.id} doseLog={doseLog} />
       ))}

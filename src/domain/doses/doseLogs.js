@@ -84,25 +84,29 @@ function isOrderedRepeat(doseLog) {
   return Boolean(doseLog.isDuplicateConfirmed && doseLog.duplicateOfLogId);
 }
 
+function isUnanswered({ doseLog, earlierLog }) {
+  const isSameRepeat =
+    isOrderedRepeat(doseLog) &&
+    isOrderedRepeat(earlierLog) &&
+    doseLog.duplicateOfLogId === earlierLog.duplicateOfLogId;
+  return !doseLog.isDuplicateConfirmed || isSameRepeat;
+}
+
 /**
- * Returns `{doseLog, earlierLog}` for the latest administration of one dose that is not
- * confirmed as a repeat, or null. Two logs of the same ordered repeat also require an answer.
- * @param {Schemas['DoseLog'][]} doseLogs
+ * Lists `{doseLog, earlierLog}` for each administration of one dose that follows another and is not
+ * confirmed as a repeat. Two logs of the same ordered repeat also require an answer.
  */
-export function findUnansweredDuplicate(doseLogs) {
+export function listUnansweredDuplicates(doseLogs) {
   const administrations = listAdministrations(doseLogs);
-  for (let index = administrations.length - 1; index > 0; index -= 1) {
-    const doseLog = administrations[index];
-    const earlierLog = administrations[index - 1];
-    const isSameRepeat =
-      isOrderedRepeat(doseLog) &&
-      isOrderedRepeat(earlierLog) &&
-      doseLog.duplicateOfLogId === earlierLog.duplicateOfLogId;
-    if (!doseLog.isDuplicateConfirmed || isSameRepeat) {
-      return { doseLog, earlierLog };
-    }
-  }
-  return null;
+  return administrations
+    .slice(1)
+    .map((doseLog, index) => ({ doseLog, earlierLog: administrations[index] }))
+    .filter(isUnanswered);
+}
+
+/** Returns the latest of `listUnansweredDuplicates`, which is answered first, or null. */
+export function findUnansweredDuplicate(doseLogs) {
+  return listUnansweredDuplicates(doseLogs).at(-1) ?? null;
 }
 
 /** Returns the fields that a log copies from its `dose`, which may itself be a log. */

@@ -14,6 +14,7 @@ export const settingsSlice = createSlice({
     countUnits: {},
     hasOfferedPasskey: false,
     dismissedWarningKeys: [],
+    clockError: null,
   },
   reducers: {
     settingsUpdated(state, { payload }) {

@@ -1,4 +1,4 @@
-import { countUnansweredDuplicates } from '../../domain/duplicateDoses.js';
+import { listUnansweredDuplicates } from '../../domain/duplicateDoses.js';
 import { findGivenLogs } from '../../repositories/doseLogRepository.js';
 import {
   sendCaregiverUpdate,
@@ -30,7 +30,8 @@ async function hasAddedDuplicate(scope, { previous, record }) {
     ...(isGivenLogOfDose(previous, dose) ? [previous] : []),
   ];
   return (
-    countUnansweredDuplicates(logs) > countUnansweredDuplicates(previousLogs)
+    listUnansweredDuplicates(logs).length >
+    listUnansweredDuplicates(previousLogs).length
   );
 }
 
