@@ -36,6 +36,7 @@ export const TONES = {
   error: { background: 'errorContainer', foreground: 'onErrorContainer' },
   info: { background: 'infoContainer', foreground: 'onInfoContainer' },
   accent: { background: 'accent', foreground: 'onAccent' },
+  header: { background: 'headerContainer', foreground: 'onHeader' },
   alert: { background: 'alert', foreground: 'onAlert' },
   purple: { background: 'purpleContainer', foreground: 'onPurpleContainer' },
   teal: { background: 'tealContainer', foreground: 'onTealContainer' },

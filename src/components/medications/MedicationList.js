@@ -6,6 +6,7 @@ import { usePatient } from '../../hooks/usePatient';
 import { useRecords } from '../../hooks/useRecords';
 import { useRefresh } from '../../hooks/useRefresh';
 import { AppButton } from '../common/AppButton';
+import { Card } from '../common/Card';
 import { EmptyState } from '../common/EmptyState';
 import {
   FLOATING_BUTTON_CLEARANCE,
@@ -13,7 +14,7 @@ import {
 } from '../common/FloatingButton';
 import { SectionHeader } from '../common/SectionHeader';
 import { ScrollContent, contentStyles } from '../layout/ScrollContent';
-import { MedicationCard } from './MedicationCard';
+import { MedicationRow } from './MedicationRow';
 import { useMedicationStatus } from './useMedicationStatus';
 
 const SECTIONS = [
@@ -61,7 +62,11 @@ export function MedicationList() {
       <SectionList
         sections={sections}
         keyExtractor={item => item.medication.id}
-        renderItem={({ item }) => <MedicationCard {...item} />}
+        renderItem={({ item }) => (
+          <Card isPadded={false}>
+            <MedicationRow {...item} />
+          </Card>
+        )}
         renderSectionHeader={({ section }) => (
           <SectionHeader title={section.title} />
         )}

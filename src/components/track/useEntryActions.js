@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { ENTRY_TYPES, TEMPERATURE_ENTRY_TYPE } from '../../config/entryTypes';
-import { isTemperatureReading } from '../../domain/tracking/sideEffects';
+import { getEntryType } from '../../domain/tracking/entries';
 import { useAction } from '../../hooks/useAction';
 import { useDialogs } from '../../hooks/useDialogs';
 import { useServices } from '../../hooks/useServices';
@@ -23,10 +22,7 @@ export function useEntryActions({ entityType, record, description }) {
   const { chooseOption, confirm } = useDialogs();
   const { showSnackbar } = useSnackbar();
   const [runAction] = useAction();
-  const { label, routeName, deleteTitle } =
-    entityType === 'sideEffect' && isTemperatureReading(record)
-      ? TEMPERATURE_ENTRY_TYPE
-      : ENTRY_TYPES[entityType];
+  const { label, routeName, deleteTitle } = getEntryType(entityType, record);
 
   function editEntry() {
     navigation.navigate(routeName, { entryId: record.id });

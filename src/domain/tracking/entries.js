@@ -1,5 +1,14 @@
 import groupBy from 'lodash/groupBy';
+import { ENTRY_TYPES, TEMPERATURE_ENTRY_TYPE } from '../../config/entryTypes';
 import { toLocalDate } from '../time/timeZones';
+import { isTemperatureReading } from './sideEffects';
+
+/** Returns the words and the form route of `entry`. */
+export function getEntryType(entityType, entry) {
+  return entityType === 'sideEffect' && isTemperatureReading(entry)
+    ? TEMPERATURE_ENTRY_TYPE
+    : ENTRY_TYPES[entityType];
+}
 
 /** Returns the day of a mood, side effect or blood count in the patient's `timeZone`. */
 export function getEntryDate(entry, timeZone) {

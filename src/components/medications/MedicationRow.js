@@ -14,7 +14,6 @@ import {
 import { useFormatters } from '../../hooks/useFormatters';
 import { useToday } from '../../hooks/useToday';
 import { AppText } from '../common/AppText';
-import { Card } from '../common/Card';
 import { ListRow } from '../common/ListRow';
 import { PendingBadge } from '../common/PendingBadge';
 import { StatusChip } from '../common/StatusChip';
@@ -59,40 +58,34 @@ function ScheduleLines({ medication }) {
   );
 }
 
-/** A medication in the list; a press opens its detail. */
-export function MedicationCard({ medication, status }) {
+/** A medication with its schedules; a press opens its detail. Other props go to `ListRow`. */
+export function MedicationRow({ medication, status, ...props }) {
   const navigation = useNavigation();
   const { timeZone, formatShortDate } = useFormatters();
   const { label, icon, tone } = MEDICATION_STATUSES[status];
 
   return (
-    <Card isPadded={false}>
-      <ListRow
-        leading={<MedicationIcon medicationId={medication.id} />}
-        title={medication.name}
-        accessibilityHint="Opens this medication"
-        onPress={() =>
-          navigation.navigate('MedicationDetail', {
-            medicationId: medication.id,
-          })
-        }
-      >
-        {isFinished(status) ? (
-          <AppText variant="secondary">{`${label} ${formatShortDate(getFinishDate(medication, timeZone))}`}</AppText>
-        ) : (
-          <ScheduleLines medication={medication} />
-        )}
-        {status === 'held' && (
-          <StatusChip
-            label={label}
-            icon={icon}
-            tone={tone}
-            style={styles.chip}
-          />
-        )}
-        {medication.isPending && <PendingBadge />}
-      </ListRow>
-    </Card>
+    <ListRow
+      leading={<MedicationIcon medicationId={medication.id} />}
+      title={medication.name}
+      accessibilityHint="Opens this medication"
+      onPress={() =>
+        navigation.navigate('MedicationDetail', {
+          medicationId: medication.id,
+        })
+      }
+      {...props}
+    >
+      {isFinished(status) ? (
+        <AppText variant="secondary">{`${label} ${formatShortDate(getFinishDate(medication, timeZone))}`}</AppText>
+      ) : (
+        <ScheduleLines medication={medication} />
+      )}
+      {status === 'held' && (
+        <StatusChip label={label} icon={icon} tone={tone} style={styles.chip} />
+      )}
+      {medication.isPending && <PendingBadge />}
+    </ListRow>
   );
 }
 
