@@ -2,11 +2,12 @@ import path from 'node:path';
 import { START_TIME, createEmail, test } from '../playwright/fixtures.js';
 import { OUTPUT_DIRECTORY } from './capture.js';
 
-async function savePdf(phone, name) {
+async function savePdf(phone, name, dayCount) {
   const { id: patientId } = await phone.select('selectCurrentPatient');
   await phone.call('services.pdf.exportSummary', {
     patientId,
     temperatureUnit: 'F',
+    dayCount,
   });
   const [{ html }] = await phone.call('adapters.pdfRenderer.getDocuments');
   const page = await phone.page.context().newPage();
@@ -15,7 +16,7 @@ async function savePdf(phone, name) {
 }
 
 test('PDF of the demo family', async ({ openDemoPhone }) => {
-  await savePdf(await openDemoPhone(), 'summary');
+  await savePdf(await openDemoPhone(), 'summary', 90);
 });
 
 for (const medicationCount of [2, 25]) {
@@ -47,6 +48,6 @@ for (const medicationCount of [2, 25]) {
         ],
       });
     }
-    await savePdf(phone, `summary-${medicationCount}-medications`);
+    await savePdf(phone, `summary-${medicationCount}-medications`, 30);
   });
 }

@@ -126,6 +126,64 @@ test('side effect form and fever banner', async ({ openDemoPhone }) => {
   await capture(phone, 'fever-banner-other-patient', { hasVariants: true });
 });
 
+test('temperature form and a night of readings', async ({ openDemoPhone }) => {
+  const phone = await openDemoPhone();
+  for (const [time, temperatureC] of [
+    ['08:45', 37.3],
+    ['10:10', 37.6],
+    ['11:40', 37.9],
+    ['13:05', 38.7],
+  ]) {
+    await phone.createRecord('sideEffect', {
+      kind: 'fever',
+      temperatureC,
+      at: `2027-01-10T${time}:00.000Z`,
+    });
+  }
+  await phone.press('New reading');
+  await phone.press('Save temperature');
+  await capture(phone, 'temperature-form-invalid');
+  await phone.fill('Temperature', '101.1');
+  await capture(phone, 'temperature-form', { hasVariants: true });
+  await phone.press('Save temperature');
+  await capture(phone, 'fever-banner-readings', { hasVariants: true });
+  await phone.press('Summary');
+  await capture(phone, 'summary-fever', { hasVariants: true });
+  await phone.press('Back');
+  await phone.openTab('Reports');
+  await phone.choose('7 days');
+  await capture(phone, 'reports-fever', { hasVariants: true, height: 2400 });
+  await openSegment(phone, 'Side effects');
+  await capture(phone, 'track-temperatures', { height: 1400 });
+});
+
+test('blood count bounds and neutrophil questions', async ({
+  openDemoPhone,
+}) => {
+  const phone = await openDemoPhone();
+  await openSegment(phone, 'Blood counts');
+  await phone.press('Add counts');
+  await phone.fill('WBC', '3.4');
+  await phone.fill('Neutrophils as a percentage', '1.8');
+  await phone.press('Save counts');
+  await capture(phone, 'blood-count-neutrophil-question', {
+    hasVariants: true,
+  });
+  await phone.page.getByRole('button', { name: /^A count/ }).click();
+  await phone.press('Add counts');
+  await phone.fill('WBC', '0.9');
+  await phone.fill('Neutrophils as a percentage', '10');
+  await phone.fill('Neutrophils as a count (ANC)', '0.9');
+  await phone.press('Save counts');
+  await capture(phone, 'blood-count-two-ancs');
+  await phone.press('Check the numbers');
+  await phone.fill('Neutrophils as a count (ANC)', '<0.1');
+  await phone.fill('Platelets', '<5');
+  await capture(phone, 'blood-count-form-bounds', { hasVariants: true });
+  await phone.press('Save counts');
+  await capture(phone, 'track-blood-counts-bounds');
+});
+
 test('blood count form and its questions', async ({ openDemoPhone }) => {
   const phone = await openDemoPhone();
   await openSegment(phone, 'Blood counts');

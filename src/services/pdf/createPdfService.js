@@ -1,6 +1,9 @@
 import { UserFacingError } from '../../domain/errors';
 import { renderPdfHtml } from '../../domain/pdf/renderPdfHtml';
-import { selectSummary } from '../../store/selectors/summarySelectors';
+import {
+  selectPeriodReport,
+  selectSummary,
+} from '../../store/selectors/summarySelectors';
 
 /** Creates the service that renders a patient's summary on the phone and shares it. */
 export function createPdfService({
@@ -13,16 +16,22 @@ export function createPdfService({
     lifecycle.addListener(eventName, () => pdfRenderer.removePdfs());
   }
 
-  async function exportSummary({ patientId, temperatureUnit }) {
-    const summary = selectSummary(store.getState(), patientId, {
+  /** Shares the summary, followed by the record of the last `dayCount` days if that is given. */
+  async function exportSummary({ patientId, temperatureUnit, dayCount }) {
+    const state = store.getState();
+    const options = {
       now: clock.getNow(),
       uses24HourClock: clock.uses24HourClock(),
       temperatureUnit,
-    });
+    };
+    const summary = selectSummary(state, patientId, options);
+    const periodReport =
+      dayCount &&
+      selectPeriodReport(state, patientId, { ...options, dayCount });
     try {
       await pdfRenderer.removePdfs();
       const path = await pdfRenderer.renderPdf({
-        html: renderPdfHtml(summary),
+        html: renderPdfHtml(summary, periodReport),
         fileName: `${summary.name} care summary ${summary.date}`,
       });
       await shareSheet.shareFile({

@@ -1,4 +1,5 @@
 import { createSelector, lruMemoize } from '@reduxjs/toolkit';
+import { buildPeriodReport } from '../../domain/summary/buildPeriodReport';
 import { buildSummary } from '../../domain/summary/buildSummary';
 import { LAST_DOSE_DAY_COUNT } from '../../domain/summary/medicationSections';
 import {
@@ -10,23 +11,35 @@ import { toLocalDate } from '../../domain/time/timeZones';
 import { resolveCountUnits } from '../../domain/tracking/bloodCounts';
 import { listActiveFevers } from '../../domain/tracking/fever';
 import {
+  filterEntriesByPeriod,
+  getReportPeriod,
+} from '../../domain/tracking/reports';
+import {
   selectRecord,
   selectRecords,
   selectRecordsInRange,
   selectSettings,
 } from '.';
+import { selectMedicationHistories } from './medicationHistorySelectors';
 import {
   selectFevers,
   selectLatestCounts,
   selectLatestTemperatures,
 } from './trackingSelectors';
 
-function readSummary(
-  state,
-  patientId,
-  { now, uses24HourClock, temperatureUnit },
-) {
-  const patient = selectRecord(state, patientId, 'patient', patientId);
+/** Reads what both parts of the PDF need. `options` is `{now, uses24HourClock, temperatureUnit}`. */
+function readContext(state, patientId, options) {
+  return {
+    ...options,
+    patient: selectRecord(state, patientId, 'patient', patientId),
+    memberships: selectRecords(state, patientId, 'membership'),
+    countUnits: resolveCountUnits(selectSettings(state).countUnits),
+  };
+}
+
+function readSummary(state, patientId, options) {
+  const context = readContext(state, patientId, options);
+  const { patient, now } = context;
   const today = toLocalDate(now, patient.timeZone);
   const selectAll = entityType => selectRecords(state, patientId, entityType);
   const selectRecent = (entityType, dayCount) =>
@@ -38,15 +51,10 @@ function readSummary(
     );
 
   return buildSummary({
-    patient,
-    now,
-    uses24HourClock,
-    temperatureUnit,
-    countUnits: resolveCountUnits(selectSettings(state).countUnits),
+    ...context,
     medications: selectAll('medication'),
     medicationHolds: selectAll('medicationHold'),
     providers: selectAll('provider'),
-    memberships: selectAll('membership'),
     doseLogs: selectRecent('doseLog', LAST_DOSE_DAY_COUNT),
     moodEntries: selectRecent('moodEntry', MOOD_DAY_COUNT),
     latestTemperatures: selectLatestTemperatures(
@@ -93,3 +101,24 @@ export const selectSummary = createSelector(
     }),
   { memoize: lruMemoize, argsMemoize: lruMemoize },
 );
+
+/** Selects the result of `buildPeriodReport` for the last `dayCount` days. It is not memoized. */
+export function selectPeriodReport(state, patientId, { dayCount, ...options }) {
+  const context = readContext(state, patientId, options);
+  const { timeZone } = context.patient;
+  const period = getReportPeriod(toLocalDate(context.now, timeZone), dayCount);
+  const selectEntries = entityType =>
+    filterEntriesByPeriod(
+      selectRecordsInRange(state, patientId, entityType, period.fromDate),
+      period,
+      timeZone,
+    );
+  return buildPeriodReport({
+    ...context,
+    period,
+    medicationHistories: selectMedicationHistories(state, patientId, period),
+    hospitalStays: selectRecords(state, patientId, 'hospitalStay'),
+    bloodCounts: selectEntries('bloodCount'),
+    sideEffects: selectEntries('sideEffect'),
+  });
+}

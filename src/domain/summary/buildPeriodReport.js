@@ -1,0 +1,107 @@
+import { SEVERITY_LABELS, SIDE_EFFECT_KINDS } from '../../config/labels';
+import { formatDate } from '../format/dateFormats';
+import { formatMonthAndDay } from '../format/dateRanges';
+import { formatCount } from '../format/text';
+import {
+  COUNT_FIELDS,
+  COUNT_NAMES,
+  COUNT_UNITS,
+  formatCountValue,
+  getCount,
+  isLowAnc,
+} from '../tracking/bloodCounts';
+import { getEntryDate } from '../tracking/entries';
+import {
+  MINIMUM_TREND_POINT_COUNT,
+  listCountPoints,
+} from '../tracking/reports';
+import { groupSideEffectsByKind } from '../tracking/sideEffects';
+import { buildDoseRecordSections } from './doseRecordSections';
+import { createSummaryFormat, removeBlankText } from './summaryFormat';
+import { buildTemperatureRow } from './trackingSections';
+
+const toCells = texts => texts.map(text => ({ text }));
+
+function buildCountCell(bloodCount, name, unit) {
+  const count = getCount(bloodCount, name);
+  const text = count ? formatCountValue(count, unit) : '–';
+  return name === 'anc' && isLowAnc(count)
+    ? { text: `Low ${text}`, tone: 'warning' }
+    : { text };
+}
+
+function buildCountTableSection({ bloodCounts, countUnits, period }) {
+  const points = listCountPoints(bloodCounts, 'anc');
+  const hasTrend = points.length >= MINIMUM_TREND_POINT_COUNT;
+  const labels = COUNT_NAMES.map(name => COUNT_FIELDS[name].shortLabel);
+  const units = COUNT_NAMES.map(name => COUNT_UNITS[countUnits[name]].label);
+  return {
+    title: 'Blood counts',
+    emptyText: 'No blood counts in this period.',
+    ancTrend: hasTrend ? { points, period, unit: countUnits.anc } : null,
+    table: {
+      headerRows: [toCells(['Drawn', ...labels]), toCells(['', ...units])],
+      rows: bloodCounts.map(bloodCount => [
+        { text: formatMonthAndDay(bloodCount.drawnAt) },
+        ...COUNT_NAMES.map(name =>
+          buildCountCell(bloodCount, name, countUnits[name]),
+        ),
+      ]),
+    },
+  };
+}
+
+function buildSideEffectRow({ kind, entries }, timeZone) {
+  const describeEntry = entry =>
+    `${formatMonthAndDay(getEntryDate(entry, timeZone))}${entry.note ? ` (${entry.note})` : ''}`;
+  return {
+    title: SIDE_EFFECT_KINDS[kind].label,
+    lines: [formatCount(entries.length, 'time')],
+    notes: Object.entries(SEVERITY_LABELS)
+      .reverse()
+      .map(([severity, label]) => {
+        const texts = entries
+          .filter(entry => entry.severity === Number(severity))
+          .map(describeEntry);
+        return texts.length > 0 && `${label}: ${texts.join(', ')}`;
+      }),
+  };
+}
+
+function buildSideEffectSections(records, format) {
+  const { feverThresholdC, timeZone } = records.patient;
+  const groups = groupSideEffectsByKind(records.sideEffects, feverThresholdC);
+  const fevers = groups.find(({ kind }) => kind === 'fever')?.entries ?? [];
+  return [
+    {
+      title: 'Fevers',
+      detail: fevers.length > 0 ? formatCount(fevers.length, 'time') : '',
+      emptyText: 'No fever logged in this period.',
+      rows: fevers.map(fever => ({
+        ...buildTemperatureRow(fever, records, format),
+        flag: null,
+      })),
+    },
+    {
+      title: 'Side effects',
+      emptyText: 'No side effects logged in this period.',
+      rows: groups
+        .filter(({ kind }) => kind !== 'fever')
+        .map(group => buildSideEffectRow(group, timeZone)),
+    },
+  ];
+}
+
+/** Returns `{title, sections}` of the PDF's second part. The entries of `records` ascend and lie in `period`. */
+export function buildPeriodReport(records) {
+  const { fromDate, toDate } = records.period;
+  const format = createSummaryFormat(records);
+  return {
+    title: `Record of ${formatDate(fromDate)} to ${formatDate(toDate)}`,
+    sections: [
+      ...buildDoseRecordSections(records, format),
+      buildCountTableSection(records),
+      ...buildSideEffectSections(records, format),
+    ].map(removeBlankText),
+  };
+}
