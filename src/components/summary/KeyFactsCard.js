@@ -24,7 +24,9 @@ function ReadingGroup({ title, emptyText, rows }) {
         <View key={index} accessible style={styles.reading}>
           <View style={styles.readingText}>
             <AppText variant="rowTitle">{row.title}</AppText>
-            <AppText variant="secondary">{row.lines.join('\n')}</AppText>
+            <AppText variant="secondary" numberOfLines={3}>
+              {[...row.lines, ...row.notes].join('\n')}
+            </AppText>
           </View>
           {row.flag && <StatusChip {...row.flag} />}
         </View>

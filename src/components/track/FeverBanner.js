@@ -8,6 +8,7 @@ import { getFirstName } from '../../domain/team/people';
 import { FEVER_MESSAGE } from '../../domain/tracking/fever';
 import { useAction } from '../../hooks/useAction';
 import { useAppTheme } from '../../hooks/useAppTheme';
+import { useFontScale } from '../../hooks/useFontScale';
 import { usePatient } from '../../hooks/usePatient';
 import { useRecords } from '../../hooks/useRecords';
 import { useServices } from '../../hooks/useServices';
@@ -19,6 +20,7 @@ import { Banner } from '../common/Banner';
 import { ButtonRow } from '../common/ButtonRow';
 import { PatientProvider } from '../providers/PatientProvider';
 import { FeverAlertStatus } from './FeverAlertStatus';
+import { FeverChart } from './FeverChart';
 import { FeverReadings } from './FeverReadings';
 import { useActiveFevers } from './useActiveFevers';
 
@@ -50,10 +52,18 @@ function ActiveFeverBanner({ fevers }) {
   const navigation = useNavigation();
   const { feverInstructions } = usePatient();
   const careTeamCall = useCareTeamCall();
+  const { isLargeText } = useFontScale();
+  // With large text the details follow the buttons, so that the call needs no scrolling.
+  const details = (
+    <>
+      <FeverChart />
+      <OnCallNotes />
+    </>
+  );
   return (
     <Banner tone="alert" icon="thermometer-alert" title={FEVER_MESSAGE}>
       <FeverReadings fevers={fevers} />
-      <OnCallNotes />
+      {!isLargeText && details}
       <View style={styles.buttons}>
         <AppButton variant="filledOnAlert" {...careTeamCall} />
         <ButtonRow>
@@ -70,6 +80,7 @@ function ActiveFeverBanner({ fevers }) {
         </ButtonRow>
       </View>
       <FeverAlertStatus fevers={fevers} />
+      {isLargeText && details}
       {feverInstructions ? (
         <FeverInstructions text={feverInstructions} />
       ) : null}

@@ -1,41 +1,61 @@
+import isNil from 'lodash/isNil';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Circle, Line, Polyline } from 'react-native-svg';
-import { SPACING } from '../../config/theme';
+import Svg, { Circle, Line, Polyline, Text } from 'react-native-svg';
+import { SPACING, TYPOGRAPHY } from '../../config/theme';
+import { addDays, addMinutes } from '../../domain/time/dates';
+import { MINIMUM_TREND_POINT_COUNT } from '../../domain/tracking/reports';
 import { createLinearScale } from '../../domain/tracking/trendAxis';
 import { formatTemperature } from '../../domain/tracking/temperature';
 import { useAppTheme } from '../../hooks/useAppTheme';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useNow } from '../../hooks/useNow';
 import { usePatient } from '../../hooks/usePatient';
+import { useRecordsInRange } from '../../hooks/useRecords';
 import { useTemperatureUnit } from '../../hooks/useTemperatureUnit';
 import { ChartFrame } from '../charts/ChartFrame';
 import { AppText } from '../common/AppText';
 
+const PERIOD_MINUTES = 12 * 60;
 const HEIGHT = 64;
+const VERTICAL_PADDING = 7;
+const AXIS_WIDTH = 54;
 const DOT_RADIUS = 4;
-// `ChartFrame` extends into the card's padding by this much.
-const INSET = SPACING.sm + DOT_RADIUS;
 
-function ReadingLine({ readings, thresholdC, width }) {
+function ReadingLine({ readings, unit, width }) {
   const color = useAppTheme().colors.onAlert;
+  const { feverThresholdC } = usePatient();
+  // `ChartFrame` extends into the card's padding.
+  const [left, right] = [SPACING.sm + AXIS_WIDTH, width - SPACING.sm];
   const toX = createLinearScale(
     readings.map(({ at }) => Date.parse(at)),
-    [INSET, width - INSET],
+    [left + DOT_RADIUS, right - DOT_RADIUS],
   );
   const toY = createLinearScale(
-    [thresholdC, ...readings.map(({ temperatureC }) => temperatureC)],
-    [HEIGHT - DOT_RADIUS - 1, DOT_RADIUS + 1],
+    [feverThresholdC, ...readings.map(({ temperatureC }) => temperatureC)],
+    [HEIGHT - VERTICAL_PADDING, VERTICAL_PADDING],
   );
   const points = readings.map(({ at, temperatureC }) => [
     toX(Date.parse(at)),
     toY(temperatureC),
   ]);
+  const thresholdY = toY(feverThresholdC);
+  const { fontFamily, fontSize } = TYPOGRAPHY.caption;
   return (
     <Svg width={width} height={HEIGHT}>
+      <Text
+        x={SPACING.sm}
+        y={thresholdY + fontSize / 3}
+        fill={color}
+        fontFamily={fontFamily}
+        fontSize={fontSize}
+      >
+        {formatTemperature(feverThresholdC, unit)}
+      </Text>
       <Line
-        x1={SPACING.sm}
-        x2={width - SPACING.sm}
-        y1={toY(thresholdC)}
-        y2={toY(thresholdC)}
+        x1={left}
+        x2={right}
+        y1={thresholdY}
+        y2={thresholdY}
         stroke={color}
         strokeDasharray="4 4"
       />
@@ -53,42 +73,32 @@ function ReadingLine({ readings, thresholdC, width }) {
   );
 }
 
-/** The fever banner's line through ascending `readings`, with the fever threshold dashed. */
-export function FeverChart({ readings }) {
-  const { feverThresholdC } = usePatient();
-  const { formatTime } = useFormatters();
+/** The fever banner's line through the readings of the last 12 hours, with the threshold dashed. */
+export function FeverChart() {
+  const { today, formatTime } = useFormatters();
   const unit = useTemperatureUnit();
+  const cutoff = addMinutes(useNow(), -PERIOD_MINUTES);
+  const readings = useRecordsInRange('sideEffect', addDays(today, -1)).filter(
+    ({ at, temperatureC }) => at >= cutoff && !isNil(temperatureC),
+  );
+  if (readings.length < MINIMUM_TREND_POINT_COUNT) {
+    return null;
+  }
   const description = readings
     .map(
       ({ temperatureC, at }) =>
         `${formatTemperature(temperatureC, unit)} at ${formatTime(at)}`,
     )
     .join(', ');
-  const labels = [
-    formatTime(readings[0].at),
-    `- - ${formatTemperature(feverThresholdC, unit)}`,
-    formatTime(readings.at(-1).at),
-  ];
   return (
     <View accessible role="img" aria-label={`Readings: ${description}`}>
       <ChartFrame>
-        {width => (
-          <ReadingLine
-            readings={readings}
-            thresholdC={feverThresholdC}
-            width={width}
-          />
-        )}
+        {width => <ReadingLine readings={readings} unit={unit} width={width} />}
       </ChartFrame>
-      <View style={styles.labels}>
-        {labels.map((label, index) => (
-          <AppText
-            key={index}
-            variant="caption"
-            color="onAlert"
-            maxFontSizeMultiplier={1.3}
-          >
-            {label}
+      <View style={styles.times}>
+        {[readings[0], readings.at(-1)].map(({ id, at }) => (
+          <AppText key={id} variant="caption" color="onAlert">
+            {formatTime(at)}
           </AppText>
         ))}
       </View>
@@ -97,9 +107,9 @@ export function FeverChart({ readings }) {
 }
 
 const styles = StyleSheet.create({
-  labels: {
+  times: {
     flexDirection: 'row',
     justifyContent: 'space-between',
-    marginTop: SPACING.xs,
+    marginLeft: AXIS_WIDTH,
   },
 });

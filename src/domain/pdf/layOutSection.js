@@ -58,6 +58,7 @@ function layOutRow({ title, flag, lines, notes, tone = '' }) {
   const flagHtml = flag
     ? ` <span class="flag ${flag.tone}">${escape(flag.label)}</span>`
     : '';
+  // A flag is measured as one word. Its smaller font makes up for its frame.
   const titleLineCount = countLines(
     flag ? `${title} ${flag.label.replaceAll(' ', '_')}` : title,
     TITLE_WIDTH / BOLD_WIDTH_RATIO,

@@ -50,8 +50,9 @@ export const PAGE_STYLE = `
   .body, .cell { flex: 1; min-width: 0; }
   .cell + .cell { text-align: right; }
   .note { color: ${COLORS.onSurfaceVariant}; }
-  .flag { font-weight: bold; color: ${COLORS.primary}; white-space: nowrap; }
+  .flag { padding: 0 4px; border: 1px solid; border-radius: 7px; font-size: 9px; line-height: 1; color: ${COLORS.primary}; white-space: nowrap; }
   .error { font-weight: bold; color: ${COLORS.error}; }
   .warning { font-weight: bold; color: ${COLORS.onWarningContainer}; }
+  .neutral { color: ${COLORS.onSurfaceVariant}; }
   .info { color: ${COLORS.onInfoContainer}; }
 `;

@@ -1,4 +1,5 @@
 import chunk from 'lodash/chunk';
+import range from 'lodash/range';
 import sumBy from 'lodash/sumBy';
 
 // The app sets the page breaks itself, because iOS's renderer repeats nothing on following pages:
@@ -14,14 +15,14 @@ const BALANCING_STEP = 20;
 
 const sumHeights = blocks => sumBy(blocks, 'height');
 
-function fillColumns(sections, columnHeight) {
+function fillColumns(sections, columnHeight, maximumUnsplitHeight) {
   const columns = [[]];
   const hasRoom = blocks =>
     columns.at(-1).length === 0 ||
     sumHeights([...columns.at(-1), ...blocks]) <= columnHeight;
 
   for (const { heading, continuedHeading, blocks } of sections) {
-    const isUnsplit = sumHeights(blocks) <= MAXIMUM_UNSPLIT_HEIGHT;
+    const isUnsplit = sumHeights(blocks) <= maximumUnsplitHeight;
     if (!hasRoom([heading, ...(isUnsplit ? blocks : [blocks[0]])])) {
       columns.push([]);
     }
@@ -38,15 +39,21 @@ function fillColumns(sections, columnHeight) {
 
 /**
  * Distributes `sections` over pages. A page is an array of columns of blocks. Content that fits one
- * page is spread evenly over its columns.
+ * page is spread evenly over its columns, between sections if possible.
  * @param {SectionLayout[]} sections
  */
 export function paginate(sections, columnHeight) {
-  for (let height = 0; height < columnHeight; height += BALANCING_STEP) {
-    const columns = fillColumns(sections, height);
-    if (columns.length <= COLUMN_COUNT) {
-      return [columns];
+  const candidateHeights = range(0, columnHeight, BALANCING_STEP);
+  for (const maximumUnsplitHeight of [columnHeight, MAXIMUM_UNSPLIT_HEIGHT]) {
+    for (const height of candidateHeights) {
+      const columns = fillColumns(sections, height, maximumUnsplitHeight);
+      if (columns.length <= COLUMN_COUNT) {
+        return [columns];
+      }
     }
   }
-  return chunk(fillColumns(sections, columnHeight), COLUMN_COUNT);
+  return chunk(
+    fillColumns(sections, columnHeight, MAXIMUM_UNSPLIT_HEIGHT),
+    COLUMN_COUNT,
+  );
 }

@@ -1,9 +1,10 @@
 import groupBy from 'lodash/groupBy';
+import partition from 'lodash/partition';
 import sortBy from 'lodash/sortBy';
-import uniq from 'lodash/uniq';
 import { DOSE_RESULTS, describeTotals } from '../doses/doseResults';
-import { formatDayRanges, formatMonthAndDay } from '../format/dateRanges';
-import { formatList, joinDetails } from '../format/text';
+import { formatDayRanges } from '../format/dateRanges';
+import { joinDetails } from '../format/text';
+import { describeDeparture } from '../medications/departureDescriptions';
 import { toLocalDate } from '../time/timeZones';
 
 const DOSE_DEPARTURE_LABELS = {
@@ -14,35 +15,29 @@ const DOSE_DEPARTURE_LABELS = {
   repeated: 'Logged more than once',
 };
 
-function describeInterval({ startsAt, endsAt }, format) {
-  const start = format.formatInstantDate(startsAt);
-  return endsAt
-    ? uniq([start, format.formatInstantDate(endsAt)]).join(' to ')
-    : `${start}, no end date`;
-}
-
+/** Lists the dates of each kind of dose departure, then each hold, stay and amount change. */
 function describeDepartures(departures, format) {
-  const departuresByType = groupBy(sortBy(departures, 'at'), 'type');
-  const { amountChange = [], hold = [], hospitalStay = [] } = departuresByType;
+  const [doseDepartures, planDepartures] = partition(departures, 'dose');
+  const doseDeparturesByType = groupBy(doseDepartures, 'type');
   return [
     ...Object.entries(DOSE_DEPARTURE_LABELS).map(([type, label]) => {
-      const dates = departuresByType[type]?.map(({ date }) => date);
+      const dates = doseDeparturesByType[type]?.map(({ date }) => date);
       return dates && `${label} (${dates.length}): ${formatDayRanges(dates)}`;
     }),
-    ...amountChange.map(
-      ({ date, amounts, previousAmounts }) =>
-        `From ${formatMonthAndDay(date)}: ${formatList(amounts)}, was ${formatList(previousAmounts)}`,
-    ),
-    ...hold.map(({ record }) =>
-      joinDetails([
-        `On hold: ${describeInterval(record, format)}`,
-        record.note,
-      ]),
-    ),
-    ...hospitalStay.map(
-      ({ record }) => `In hospital: ${describeInterval(record, format)}`,
-    ),
+    ...sortBy(planDepartures, 'at').map(departure => {
+      const { title, detail, note } = describeDeparture(departure, format);
+      return joinDetails([title, detail, note]);
+    }),
   ];
+}
+
+function buildStayRow(stay, format) {
+  const date = toLocalDate(stay.startsAt, format.timeZone);
+  const { title, detail, note } = describeDeparture(
+    { type: 'hospitalStay', date, record: stay },
+    format,
+  );
+  return { title, lines: [detail], notes: [note] };
 }
 
 function buildHistoryRow(history, format) {
@@ -68,10 +63,7 @@ export function buildDoseRecordSections(
       ({ endsAt }) =>
         !endsAt || toLocalDate(endsAt, timeZone) >= period.fromDate,
     )
-    .map(stay => ({
-      title: describeInterval(stay, format),
-      lines: [stay.note ?? 'In hospital'],
-    }));
+    .map(stay => buildStayRow(stay, format));
   return [
     {
       title: 'Doses',

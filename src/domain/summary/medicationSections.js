@@ -1,9 +1,9 @@
 import groupBy from 'lodash/groupBy';
 import keyBy from 'lodash/keyBy';
 import sortBy from 'lodash/sortBy';
-import uniq from 'lodash/uniq';
 import { MEDICATION_ROUTES } from '../../config/labels';
 import { listAdministrations } from '../doses/doseLogs';
+import { formatDayRanges } from '../format/dateRanges';
 import { describeSchedule, formatDose } from '../format/doseFormats';
 import { formatCount, joinDetails } from '../format/text';
 import {
@@ -12,6 +12,7 @@ import {
   listOpenHolds,
 } from '../medications/medications';
 import { MINUTES_PER_DAY, countMinutesBetween } from '../time/dates';
+import { toLocalDate } from '../time/timeZones';
 
 /** How far back a medication's last dose is searched. */
 export const LAST_DOSE_DAY_COUNT = 90;
@@ -98,16 +99,16 @@ function buildCurrentRow(medication, lastDoseLog, records, format) {
   };
 }
 
-/** Returns "10 doses of 3 mg, Jan 4 to Jan 9" for each amount among ascending `doseLogs`. */
+/** Returns "10 doses of 3 mg: Jan 4 to Jan 9" for each amount among ascending `doseLogs`. */
 function describeAmounts(doseLogs, format) {
   const logsByAmount = groupBy(doseLogs, ({ doseAmount, doseUnit }) =>
     formatDose(doseAmount, doseUnit),
   );
   return Object.entries(logsByAmount).map(([amount, logs]) => {
-    const dates = [logs[0], logs.at(-1)].map(({ givenAt }) =>
-      format.formatInstantDate(givenAt),
+    const dates = logs.map(({ givenAt }) =>
+      toLocalDate(givenAt, format.timeZone),
     );
-    return `${formatCount(logs.length, 'dose')} of ${amount}, ${uniq(dates).join(' to ')}`;
+    return `${formatCount(logs.length, 'dose')} of ${amount}: ${formatDayRanges(dates)}`;
   });
 }
 

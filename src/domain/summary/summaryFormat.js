@@ -11,15 +11,13 @@ export function createSummaryFormat({
 }) {
   const today = toLocalDate(now, timeZone);
   const formatDate = date => formatShortDate(date, today);
-  const formatInstantDate = instant =>
-    formatDate(toLocalDate(instant, timeZone));
   const formatInstant = instant =>
-    `${formatInstantDate(instant)}, ${formatTime(instant, { timeZone, uses24HourClock })}`;
+    `${formatDate(toLocalDate(instant, timeZone))}, ${formatTime(instant, { timeZone, uses24HourClock })}`;
   return {
     today,
+    timeZone,
     uses24HourClock,
     formatDate,
-    formatInstantDate,
     formatInstant,
     formatAuthoredInstant: (instant, userId) =>
       `${formatInstant(instant)} by ${getCaregiverName(memberships, userId)}`,

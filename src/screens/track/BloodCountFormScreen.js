@@ -12,8 +12,6 @@ import {
 import { useCountReview } from '../../components/track/useCountReview';
 import { useCountUnits } from '../../components/track/useCountUnits';
 import { useEntryEditor } from '../../components/track/useEntryEditor';
-import { getFirstName } from '../../domain/team/people';
-import { usePatient } from '../../hooks/usePatient';
 import { useServices } from '../../hooks/useServices';
 import { useToday } from '../../hooks/useToday';
 import {
@@ -27,7 +25,6 @@ const COPYING_HINT =
 /** Adds a set of blood counts, or edits the one of the route's `entryId`. */
 export function BloodCountFormScreen() {
   const { settings } = useServices();
-  const patient = usePatient();
   const today = useToday();
   const editor = useEntryEditor('bloodCount');
   const { record, saveEntry } = editor;
@@ -53,11 +50,7 @@ export function BloodCountFormScreen() {
 
   return (
     <FormScreen
-      title={
-        record
-          ? 'Edit blood counts'
-          : `Blood counts for ${getFirstName(patient.name)}`
-      }
+      title={record ? 'Edit blood counts' : 'Add blood counts'}
       form={form}
       editor={editor}
       onSubmit={saveCounts}

@@ -6,8 +6,6 @@ import { EntryTimeField } from '../../components/track/EntryTimeField';
 import { TemperatureField } from '../../components/track/TemperatureField';
 import { useSideEffectForm } from '../../components/track/useSideEffectForm';
 import { SEVERITY_LABELS, SIDE_EFFECT_KINDS } from '../../config/labels';
-import { getFirstName } from '../../domain/team/people';
-import { usePatient } from '../../hooks/usePatient';
 import {
   SEVERITIES,
   createSideEffectFormSchema,
@@ -23,16 +21,11 @@ const SEVERITY_OPTIONS = SEVERITIES.map(value => ({
 
 /** Adds a side effect, or edits the one of the route's `entryId`. */
 export function SideEffectFormScreen() {
-  const patient = usePatient();
   const { context, formProps } = useSideEffectForm(createSideEffectFormSchema);
 
   return (
     <FormScreen
-      title={
-        context.record
-          ? 'Edit side effect'
-          : `Side effect for ${getFirstName(patient.name)}`
-      }
+      title={context.record ? 'Edit side effect' : 'Add a side effect'}
       {...formProps}
       submitLabel="Save side effect"
     >

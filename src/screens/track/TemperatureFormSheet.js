@@ -4,13 +4,10 @@ import { EntryTimeField } from '../../components/track/EntryTimeField';
 import { TemperatureField } from '../../components/track/TemperatureField';
 import { useSideEffectForm } from '../../components/track/useSideEffectForm';
 import { TEMPERATURE_ENTRY_TYPE } from '../../config/entryTypes';
-import { getFirstName } from '../../domain/team/people';
-import { usePatient } from '../../hooks/usePatient';
 import { createTemperatureFormSchema } from '../../schemas/sideEffect';
 
 /** Adds a temperature reading, or edits the one of the route's `entryId`. */
 export function TemperatureFormSheet() {
-  const firstName = getFirstName(usePatient().name);
   const { context, formProps } = useSideEffectForm(
     createTemperatureFormSchema,
     TEMPERATURE_ENTRY_TYPE,
@@ -19,7 +16,7 @@ export function TemperatureFormSheet() {
 
   return (
     <FormSheet
-      title={`${firstName}’s temperature`}
+      title={record ? 'Edit temperature' : 'Log a temperature'}
       submitLabel="Save temperature"
       {...formProps}
     >

@@ -159,7 +159,7 @@ test("names the patient's time zone on a phone in another zone", async () => {
 test('New reading opens the temperature form', async () => {
   await renderTrackTab(createFamilyWithFever(), 'Mood');
   await press('New reading');
-  expect(screen.getByText('Sam’s temperature')).toBeOnTheScreen();
+  expect(screen.getByText('Log a temperature')).toBeOnTheScreen();
 });
 
 test.each(['Schedule', 'Reports', 'More'])(

@@ -69,3 +69,20 @@ test('a renderer failure rejects with a user-facing message', async () => {
     services.pdf.exportSummary({ patientId: family.patientId }),
   ).rejects.toThrow('The PDF couldn’t be shared.');
 });
+
+test('siblings’ files have different names', async () => {
+  const phones = await Promise.all(
+    ['Ana Rivera', 'Eva Rivera'].map(name =>
+      exportPdf(createTestFamily({ patientFields: { name } })),
+    ),
+  );
+
+  expect(
+    phones.map(
+      ({ adapters }) => adapters.pdfRenderer.getDocuments()[0].fileName,
+    ),
+  ).toEqual([
+    'Ana Rivera care summary 2027-01-10',
+    'Eva Rivera care summary 2027-01-10',
+  ]);
+});

@@ -201,8 +201,8 @@ describe('Given in the last 7 days', () => {
     const [row] = await listGivenRows(family);
 
     expect(row.lines).toEqual([
-      '2 doses of 50 mg, Jan 4 to Jan 5',
-      '1 dose of 25 mg, Jan 9',
+      '2 doses of 50 mg: Jan 4 to Jan 5',
+      '1 dose of 25 mg: Jan 9',
     ]);
   });
 });
