@@ -13,7 +13,9 @@ import { useAppLifecycle } from './hooks/useAppLifecycle';
 import { AppNavigation } from './navigation/AppNavigation';
 import { LaunchScreen } from './screens/launch/LaunchScreen';
 import { RecoveryScreen } from './screens/launch/RecoveryScreen';
+import { UpdateScreen } from './screens/launch/UpdateScreen';
 import { selectSessionStatus } from './store/selectors';
+import { selectIsUpdateRequired } from './store/selectors/syncSelectors';
 
 // The store and the queue live outside React, so a restart of the screens loses nothing.
 function CrashScreen({ resetErrorBoundary }) {
@@ -29,6 +31,7 @@ function CrashScreen({ resetErrorBoundary }) {
 
 function AppContent({ lifecycle }) {
   const sessionStatus = useSelector(selectSessionStatus);
+  const isUpdateRequired = useSelector(selectIsUpdateRequired);
   if (sessionStatus === 'loading') {
     return <LaunchScreen />;
   }
@@ -41,6 +44,9 @@ function AppContent({ lifecycle }) {
         onPress={lifecycle.launch}
       />
     );
+  }
+  if (isUpdateRequired) {
+    return <UpdateScreen />;
   }
   return (
     <TimeZoneProvider>

@@ -23,14 +23,14 @@ import { createSettingsService } from './services/settings/createSettingsService
 export function createServices(adapters) {
   const core = createCore(adapters);
   const { store, apiClient } = core;
-  const { syncNow, dismissNotice } = core.sync;
+  const { syncNow, dismissNotice, dismissLostWrites } = core.sync;
   dispatchClockTicks(core);
 
   const session = createSessionService(core);
   const sharedServices = {
     lifecycle: createLifecycleService(core),
     records: createRecordService(core),
-    sync: { syncNow, dismissNotice },
+    sync: { syncNow, dismissNotice, dismissLostWrites },
     settings: createSettingsService(core),
   };
   const dependencies = { adapters, store, apiClient, ...sharedServices };

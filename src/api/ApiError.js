@@ -13,7 +13,9 @@ export class ApiError extends UserFacingError {
 /** Returns the error for a timeout, a lost connection, or a response that is not this API's. */
 export function createNetworkError({ status, cause } = {}) {
   return new ApiError(
-    'Can’t reach Goldcrest. Check your connection and try again.',
+    status >= 500
+      ? 'Goldcrest is not available right now. Please try again soon.'
+      : 'Can’t reach Goldcrest. Check your connection and try again.',
     { code: NETWORK_ERROR_CODE, status, cause },
   );
 }
@@ -35,6 +37,7 @@ export function isRefusal(error) {
     !isNetworkError(error) &&
     error.status >= 400 &&
     error.status < 500 &&
-    ![401, 408, 429].includes(error.status)
+    ![401, 408, 426, 429].includes(error.status) &&
+    error.code !== 'database_restored'
   );
 }

@@ -29,3 +29,10 @@ export async function revokeToken(apiClient, token) {
     headers: { Authorization: formatAuthorization(token) },
   });
 }
+
+/** Revokes the tokens of the user's other phones, and resolves to their number. */
+export async function revokeOtherTokens(apiClient) {
+  const response = await apiClient.post('/auth/sign-out-others');
+  return readBody(response, body => Number.isInteger(body.deviceCount))
+    .deviceCount;
+}

@@ -48,7 +48,7 @@ function isSuccess({ status, data }) {
  * `cause` is the response body when the API answered.
  * @param {object} options
  * @param {() => string | null} options.getToken
- * @param {(token: string) => Promise<void>} options.onTokenRejected
+ * @param {(token: string, revocationReason?: string) => Promise<void>} options.onTokenRejected
  */
 export function createApiClient({
   baseUrl,
@@ -80,7 +80,7 @@ export function createApiClient({
     const hasUsedCurrentToken =
       response.config.headers.Authorization === formatAuthorization(token);
     if (error.code === 'unauthenticated' && hasUsedCurrentToken) {
-      await onTokenRejected(token);
+      await onTokenRejected(token, response.data.revocationReason);
     }
     throw error;
   }

@@ -27,6 +27,15 @@ export async function fetchChanges(
 }
 
 /**
+ * Fetches what the database held after its last restore.
+ * @returns {Promise<Schemas['EpochStart']>}
+ */
+export async function fetchEpochStart(apiClient) {
+  const response = await apiClient.get('/epoch');
+  return readBody(response, body => body.databaseEpoch && body.patients);
+}
+
+/**
  * Sends one mutation. An edit conflict resolves, because the server has applied the other fields.
  * @param {Schemas['Mutation']} mutation
  * @returns {Promise<{record: Schemas['Change']['record'], conflicts: Schemas['Conflict'][]}>}

@@ -24,19 +24,20 @@ export function createCore(adapters) {
     persistence,
   });
   const requestGuard = createRequestGuard(persistence);
+  const runCleanups = createCleanupRunner({ store, persistence, events });
   const credentials = createCredentials({
     store,
     secureStorage,
     persistence,
     requestGuard,
+    runCleanups,
   });
   const apiClient = createApiClient({
     baseUrl: adapters.apiBaseUrl,
     httpAdapter: adapters.httpAdapter,
     getToken: credentials.getToken,
-    onTokenRejected: credentials.expireToken,
+    onTokenRejected: credentials.rejectToken,
   });
-  const runCleanups = createCleanupRunner({ store, persistence, events });
   const patientRegistry = createPatientRegistry({
     store,
     persistence,

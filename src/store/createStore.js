@@ -1,6 +1,7 @@
 import { combineSlices, configureStore } from '@reduxjs/toolkit';
 import { calendarSlice } from './slices/calendarSlice';
 import { cleanupEventsSlice } from './slices/cleanupEventsSlice';
+import { lostWritesSlice } from './slices/lostWritesSlice';
 import { noticesSlice } from './slices/noticesSlice';
 import { nowSlice } from './slices/nowSlice';
 import { patientsSlice } from './slices/patientsSlice';
@@ -11,7 +12,7 @@ import { remindersSlice } from './slices/remindersSlice';
 import { resourcesSlice } from './slices/resourcesSlice';
 import { sessionSlice } from './slices/sessionSlice';
 import { settingsSlice } from './slices/settingsSlice';
-import { accountCleared } from './slices/sharedActions';
+import { accountCleared, cacheRecovered } from './slices/sharedActions';
 import { syncSlice } from './slices/syncSlice';
 
 const combinedReducer = combineSlices(
@@ -21,6 +22,7 @@ const combinedReducer = combineSlices(
   patientsSlice,
   queueSlice,
   noticesSlice,
+  lostWritesSlice,
   syncSlice,
   cleanupEventsSlice,
   calendarSlice,
@@ -54,7 +56,7 @@ export function createStore() {
         immutableCheck: CHECK_OPTIONS,
         serializableCheck: {
           ...CHECK_OPTIONS,
-          ignoredActions: [shardsChanged.type],
+          ignoredActions: [shardsChanged.type, cacheRecovered.type],
         },
       }),
   });

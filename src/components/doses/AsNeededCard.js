@@ -16,9 +16,9 @@ import { AppButton } from '../common/AppButton';
 import { AppText } from '../common/AppText';
 import { ListRow } from '../common/ListRow';
 import { StatusChip } from '../common/StatusChip';
+import { DoseSyncNote } from '../sync/DoseSyncNote';
 import { DoseCardFrame } from './DoseCardFrame';
 import { DoseFlags } from './DoseFlags';
-import { StaleSyncNote } from './StaleSyncNote';
 import { useAsNeededStatus } from './useAsNeededStatus';
 
 /** An as-needed medication: its last dose, its count in 24 hours, and a button that calls `onLog`. */
@@ -72,7 +72,7 @@ export function AsNeededCard({ dose, onLog, isDisabled }) {
 
   return (
     <DoseCardFrame medicationId={medicationId} row={row}>
-      <StaleSyncNote />
+      <DoseSyncNote dose={{ medicationId: medication.id }} />
       <AppButton
         label="Log a dose"
         accessibilityLabel={`Log a dose: ${formatNameAndAmount(dose)}`}

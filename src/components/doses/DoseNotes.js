@@ -8,9 +8,9 @@ import { usePatient } from '../../hooks/usePatient';
 import { useRecords } from '../../hooks/useRecords';
 import { selectNow } from '../../store/selectors';
 import { selectRelatedLogs } from '../../store/selectors/doseWarningSelectors';
+import { DoseSyncNote } from '../sync/DoseSyncNote';
 import { useDescriptionContext } from '../sync/useDescriptionContext';
 import { InlineNote } from './InlineNote';
-import { StaleSyncNote } from './StaleSyncNote';
 
 function WarningNote({ dose }) {
   const { id: patientId, timeZone } = usePatient();
@@ -54,7 +54,7 @@ export function DoseNotes({ dose }) {
   return (
     <>
       <WarningNote dose={dose} />
-      <StaleSyncNote />
+      <DoseSyncNote dose={dose} />
     </>
   );
 }

@@ -23,8 +23,8 @@ import { DoseProgress } from '../doses/DoseProgress';
 import { DoseRow } from '../doses/DoseRow';
 import { TimeZoneNote } from '../doses/TimeZoneNote';
 import { useDoseLogging } from '../doses/useDoseLogging';
-import { useStaleSyncTime } from '../doses/useStaleSyncTime';
 import { usePatientNotices } from '../sync/usePatientNotices';
+import { useSyncLayoutKey } from '../sync/useSyncLayoutKey';
 import { useMoveCount } from './useMoveCount';
 
 function GroupLabel({ label }) {
@@ -72,7 +72,7 @@ export function DoseSections() {
   // Everything that moves the cards' buttons. `moveCount` covers the alerts above them.
   const layoutKey = [
     moveCount,
-    useStaleSyncTime(),
+    useSyncLayoutKey(),
     usePatientNotices().length,
     laterDoses.length,
     ...[...awaitingDoses, ...asNeededDoses].map(dose => dose.key),

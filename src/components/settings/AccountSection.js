@@ -12,7 +12,7 @@ import { useAccountActions } from './useAccountActions';
 export function AccountSection() {
   const navigation = useNavigation();
   const user = useSelector(selectUser);
-  const { signOut, deleteAccount } = useAccountActions();
+  const { signOut, signOutOtherPhones, deleteAccount } = useAccountActions();
   const [runAction] = useAction();
   // Signing out clears the user before the navigator removes this screen.
   if (!user) {
@@ -48,6 +48,13 @@ export function AccountSection() {
           title="Sign out"
           hasChevron={false}
           onPress={() => runAction(signOut)}
+        />
+        <ListRow
+          icon="cellphone-remove"
+          title="Sign out my other phones"
+          subtitle="For a phone that is lost or replaced"
+          hasChevron={false}
+          onPress={() => runAction(signOutOtherPhones)}
         />
         <ListRow
           icon="delete-outline"

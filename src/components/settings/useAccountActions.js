@@ -1,6 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useStore } from 'react-redux';
-import { joinSentences, formatList } from '../../domain/format/text';
+import {
+  joinSentences,
+  formatCount,
+  formatList,
+} from '../../domain/format/text';
 import { describeUnsentLoss } from '../../domain/records/syncStatus';
 import { hasOtherCaregivers } from '../../domain/team/careTeam';
 import { getFirstName } from '../../domain/team/people';
@@ -10,7 +14,7 @@ import { useSnackbar } from '../../hooks/useSnackbar';
 import { selectPatients, selectRecords } from '../../store/selectors';
 import { selectUnsentCounts } from '../../store/selectors/unsentSelectors';
 
-/** Returns `signOut` and `deleteAccount`. Each first asks, naming what is lost. */
+/** Returns `signOut`, `signOutOtherPhones` and `deleteAccount`. Each first asks, naming what is lost. */
 export function useAccountActions() {
   const navigation = useNavigation();
   const store = useStore();
@@ -35,6 +39,25 @@ export function useAccountActions() {
     });
     if (isConfirmed) {
       await session.signOut();
+    }
+  }
+
+  async function signOutOtherPhones() {
+    const isConfirmed = await confirm({
+      title: 'Sign out your other phones?',
+      message:
+        'They lose access now, and erase Goldcrest’s information the next time they connect, including anything they haven’t sent. If a phone is lost, remove its passkey too.',
+      icon: 'cellphone-remove',
+      confirmLabel: 'Sign them out',
+      isDestructive: true,
+    });
+    if (isConfirmed) {
+      const phoneCount = await session.signOutOtherPhones();
+      showSnackbar(
+        phoneCount > 0
+          ? `Signed out ${formatCount(phoneCount, 'other phone')}`
+          : 'No other phone was signed in',
+      );
     }
   }
 
@@ -81,5 +104,5 @@ export function useAccountActions() {
     }
   }
 
-  return { signOut, deleteAccount };
+  return { signOut, signOutOtherPhones, deleteAccount };
 }

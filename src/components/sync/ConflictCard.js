@@ -1,7 +1,9 @@
+import { useSelector } from 'react-redux';
 import {
-  CONFLICT_MESSAGE,
   describeConflicts,
+  getConflictTitle,
 } from '../../domain/records/conflictDescriptions';
+import { selectUser } from '../../store/selectors';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
 import { ConflictValues } from './ConflictValues';
@@ -11,12 +13,13 @@ import { useRecordDescription } from './useRecordDescription';
 /** A conflict notice: for each field, the current value and the user's value that it replaced. */
 export function ConflictCard({ notice }) {
   const { title, record, context } = useRecordDescription(notice);
+  const userId = useSelector(state => selectUser(state)?.id);
   return (
     <DismissibleNotice
       noticeId={notice.id}
       tone="warning"
       icon="account-edit-outline"
-      title={CONFLICT_MESSAGE}
+      title={getConflictTitle(notice, userId)}
       message={title}
     >
       {describeConflicts(notice, record, context).map(conflict => (

@@ -1,9 +1,11 @@
 import { StyleSheet } from 'react-native';
+import { useSelector } from 'react-redux';
 import { SPACING } from '../../config/theme';
 import {
-  CONFLICT_MESSAGE,
   describeConflicts,
+  getConflictTitle,
 } from '../../domain/records/conflictDescriptions';
+import { selectUser } from '../../store/selectors';
 import { Banner } from '../common/Banner';
 import { ConflictCard } from './ConflictCard';
 import { ConflictValues } from './ConflictValues';
@@ -12,6 +14,7 @@ import { useRecordDescription } from './useRecordDescription';
 
 function FieldConflictNote({ notice, field }) {
   const { record, context } = useRecordDescription(notice);
+  const userId = useSelector(state => selectUser(state)?.id);
   const conflict = describeConflicts(notice, record, context).find(
     ({ name }) => name === field,
   );
@@ -20,7 +23,7 @@ function FieldConflictNote({ notice, field }) {
       <Banner
         tone="warning"
         icon="account-edit-outline"
-        message={CONFLICT_MESSAGE}
+        message={getConflictTitle(notice, userId)}
         style={styles.note}
       >
         <ConflictValues conflict={conflict} />

@@ -1,13 +1,14 @@
-import { useIsOnline } from '../../hooks/useIsOnline';
+import { useConnectionProblem } from '../../hooks/useConnectionProblem';
 import { Banner } from '../common/Banner';
 
-/** While offline, says so, followed by `message` on what needs a connection. */
+/** While the server is unreachable, says why, followed by `message` on what needs a connection. */
 export function OfflineBanner({ message }) {
-  return useIsOnline() ? null : (
+  const problem = useConnectionProblem();
+  return problem ? (
     <Banner
-      icon="cloud-off-outline"
-      message={`You’re offline. ${message}`}
+      icon={problem.icon}
+      message={`${problem.title}. ${message}`}
       isAnnounced
     />
-  );
+  ) : null;
 }

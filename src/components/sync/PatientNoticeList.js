@@ -1,16 +1,20 @@
 import { ConflictCard } from './ConflictCard';
+import { DeletedEditCard } from './DeletedEditCard';
 import { RefusalCard } from './RefusalCard';
 import { usePatientNotices } from './usePatientNotices';
 
-/** The patient's conflicts and refusals; with `entityType`, only those of that type. */
+const CARDS = {
+  conflict: ConflictCard,
+  deletedEdit: DeletedEditCard,
+  refusal: RefusalCard,
+};
+
+/** The patient's notices; with `entityType`, only those about that type. */
 export function PatientNoticeList({ entityType }) {
   return usePatientNotices()
     .filter(notice => !entityType || notice.entityType === entityType)
-    .map(notice =>
-      notice.type === 'conflict' ? (
-        <ConflictCard key={notice.id} notice={notice} />
-      ) : (
-        <RefusalCard key={notice.id} notice={notice} />
-      ),
-    );
+    .map(notice => {
+      const NoticeCard = CARDS[notice.type];
+      return <NoticeCard key={notice.id} notice={notice} />;
+    });
 }

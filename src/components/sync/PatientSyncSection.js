@@ -3,22 +3,22 @@ import { formatCount, joinDetails } from '../../domain/format/text';
 import { useFormatters } from '../../hooks/useFormatters';
 import { usePatient } from '../../hooks/usePatient';
 import { selectPendingMutations } from '../../store/selectors';
+import {
+  selectIsMissingFromBackup,
+  selectMissingWrites,
+} from '../../store/selectors/syncSelectors';
 import { selectUnsentCounts } from '../../store/selectors/unsentSelectors';
 import { ListCard } from '../common/ListCard';
 import { ListRow } from '../common/ListRow';
 import { PendingBadge } from '../common/PendingBadge';
 import { SectionHeader } from '../common/SectionHeader';
+import { TimeZoneNote } from '../doses/TimeZoneNote';
+import { MissingPatientBanner } from './MissingPatientBanner';
+import { MissingWritesList } from './MissingWrites';
+import { MAXIMUM_ROW_COUNT, OPERATION_LABELS } from './mutationLists';
 import { PatientNoticeList } from './PatientNoticeList';
 import { usePatientNotices } from './usePatientNotices';
 import { useRecordDescription } from './useRecordDescription';
-
-const OPERATION_LABELS = {
-  create: 'Added',
-  update: 'Changed',
-  delete: 'Deleted',
-};
-// The list is not virtualized, and days offline can queue hundreds of changes.
-const MAXIMUM_ROW_COUNT = 30;
 
 function PendingMutationRow({ mutation }) {
   const { formatDayAndTime } = useFormatters();
@@ -48,14 +48,22 @@ export function PatientSyncSection() {
   const photoCount = useSelector(
     state => selectUnsentCounts(state, patient.id).photoCount,
   );
+  const hasRestoreLoss = useSelector(
+    state =>
+      selectIsMissingFromBackup(state, patient.id) ||
+      selectMissingWrites(state, patient.id).length > 0,
+  );
   const hasUnsentData = mutations.length + photoCount > 0;
   const hiddenCount = mutations.length - MAXIMUM_ROW_COUNT;
-  if (!hasUnsentData && notices.length === 0) {
+  if (!hasUnsentData && !hasRestoreLoss && notices.length === 0) {
     return null;
   }
   return (
     <>
       <SectionHeader title={patient.name} />
+      <TimeZoneNote />
+      <MissingPatientBanner />
+      <MissingWritesList />
       <PatientNoticeList />
       {hasUnsentData && (
         <ListCard>

@@ -1,9 +1,6 @@
-import { describeFields } from '../../domain/records/fieldDescriptions';
-import { AppText } from '../common/AppText';
-import { Card } from '../common/Card';
-import { LabeledValue } from '../common/LabeledValue';
 import { DismissibleNotice } from './DismissibleNotice';
 import { useRecordDescription } from './useRecordDescription';
+import { WriteCard } from './WriteCard';
 
 const TITLES = {
   create: 'Your entry wasn’t saved',
@@ -13,7 +10,7 @@ const TITLES = {
 
 /** A refusal notice: the server's reason and what the user entered. */
 export function RefusalCard({ notice }) {
-  const { title, record, context } = useRecordDescription(notice);
+  const { record } = useRecordDescription(notice);
   return (
     <DismissibleNotice
       noticeId={notice.id}
@@ -21,12 +18,7 @@ export function RefusalCard({ notice }) {
       title={TITLES[notice.operation]}
       message={notice.message}
     >
-      <Card>
-        <AppText variant="rowTitle">{title}</AppText>
-        {describeFields(notice, record, context).map(({ label, text }) => (
-          <LabeledValue key={label} label={label} text={text} selectable />
-        ))}
-      </Card>
+      <WriteCard {...notice} record={record} />
     </DismissibleNotice>
   );
 }

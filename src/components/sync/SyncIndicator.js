@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 import { RADII, SPACING, TOUCH_TARGET_SIZE } from '../../config/theme';
+import { CONNECTION_PROBLEMS } from '../../domain/records/syncStatus';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
@@ -11,8 +12,11 @@ import { useSyncSummary } from './useSyncSummary';
 export function SyncIndicator() {
   const navigation = useNavigation();
   const { state, label, icon } = useSyncSummary();
-  const color = state === 'offline' ? 'accent' : 'onHeaderVariant';
-  useAnnouncement(state === 'offline' ? 'You’re offline' : null);
+  const hasProblem = ['offline', 'failing', 'behind'].includes(state);
+  const color = hasProblem ? 'accent' : 'onHeaderVariant';
+  useAnnouncement(
+    hasProblem ? (CONNECTION_PROBLEMS[state]?.title ?? label) : null,
+  );
   return (
     <Touchable
       onPress={() => navigation.navigate('SyncStatus')}

@@ -1,11 +1,16 @@
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { SPACING } from '../../config/theme';
+import { formatTimeZone } from '../../domain/format/dateFormats';
+import { joinDetails } from '../../domain/format/text';
+import { CONNECTION_PROBLEMS } from '../../domain/records/syncStatus';
+import { hasSameOffset } from '../../domain/time/timeZones';
 import { useAction } from '../../hooks/useAction';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useNow } from '../../hooks/useNow';
 import { useServices } from '../../hooks/useServices';
-import { selectSyncStatus } from '../../store/selectors';
+import { selectPatients, selectSyncStatus } from '../../store/selectors';
 import { AppButton } from '../common/AppButton';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
@@ -30,9 +35,21 @@ const STATES = {
     message:
       'They’re saved on this phone, and Goldcrest keeps trying until they arrive.',
   },
+  behind: {
+    tone: 'warning',
+    title: 'Missing updates',
+    message:
+      'There are updates that this phone hasn’t been able to get yet. Goldcrest keeps trying. Until then, check with the other caregivers before you give a dose.',
+  },
+  failing: {
+    tone: 'warning',
+    title: CONNECTION_PROBLEMS.failing.title,
+    message:
+      'Your connection works, but Goldcrest has a problem. What you enter is saved on this phone and sent later. Until then, check with the other caregivers before you give a dose.',
+  },
   offline: {
     tone: 'warning',
-    title: 'You’re offline',
+    title: CONNECTION_PROBLEMS.offline.title,
     message:
       'What you enter is saved on this phone and sent when you reconnect. Until then, check with the other caregivers before you give a dose.',
   },
@@ -41,7 +58,13 @@ const STATES = {
 /** The state of the connection, the time of the last sync, and a button that syncs now. */
 export function SyncStatusCard() {
   const { sync } = useServices();
-  const { formatDayAndTime } = useFormatters();
+  const { formatDayAndTime, timeZone } = useFormatters();
+  const now = useNow();
+  // The patients' sections below show their own time zones.
+  const hasOtherZone = useSelector(selectPatients).some(
+    patient => !hasSameOffset(now, patient.timeZone, timeZone),
+  );
+  const zoneLabel = hasOtherZone && formatTimeZone(timeZone);
   const [runAction, isSyncing] = useAction();
   const { lastSyncedAt } = useSelector(selectSyncStatus);
   const { state, icon } = useSyncSummary();
@@ -55,14 +78,14 @@ export function SyncStatusCard() {
           <AppText variant="sectionTitle">{title}</AppText>
           <AppText variant="secondary">
             {lastSyncedAt
-              ? `Last synced: ${formatDayAndTime(lastSyncedAt)}`
+              ? `Last synced: ${joinDetails([formatDayAndTime(lastSyncedAt), zoneLabel])}`
               : 'Not synced yet'}
           </AppText>
         </View>
       </View>
       <AppText>{message}</AppText>
       <AppButton
-        label={state === 'offline' ? 'Try again' : 'Sync now'}
+        label={tone === 'warning' ? 'Try again' : 'Sync now'}
         icon="refresh"
         variant={state === 'current' ? 'tonal' : 'filled'}
         isLoading={isSyncing}

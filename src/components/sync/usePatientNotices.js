@@ -2,13 +2,10 @@ import { useSelector } from 'react-redux';
 import { usePatient } from '../../hooks/usePatient';
 import { selectNotices } from '../../store/selectors';
 
-const PATIENT_NOTICE_TYPES = ['conflict', 'refusal'];
-
-/** Returns the patient's conflict and refusal notices. */
+/** Returns the notices about the patient's records. */
 export function usePatientNotices() {
   const patient = usePatient();
   return useSelector(selectNotices).filter(
-    ({ type, patientId }) =>
-      PATIENT_NOTICE_TYPES.includes(type) && patientId === patient.id,
+    ({ patientId }) => patientId === patient.id,
   );
 }

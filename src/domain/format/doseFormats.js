@@ -72,7 +72,9 @@ export function formatRecurrence(recurrence) {
     case 'cycle':
       return formatCycle(recurrence);
     default:
-      return 'as needed';
+      return recurrence
+        ? 'on days that this app version can’t show'
+        : 'as needed';
   }
 }
 

@@ -3,7 +3,12 @@ import { getRecordType } from './recordTypes';
 
 /** @typedef {import('../../api/schema').components['schemas']} Schemas */
 
-export const CONFLICT_MESSAGE = 'Updated by another caregiver.';
+/** Returns the title of a conflict notice for the user with `userId`. */
+export function getConflictTitle({ conflicts }, userId) {
+  return conflicts.every(({ updatedBy }) => updatedBy === userId)
+    ? 'Updated on your other phone.'
+    : 'Updated by another caregiver.';
+}
 
 /**
  * Returns `{name, label, lostText, currentText, updatedBy}` for each conflicting field whose lost

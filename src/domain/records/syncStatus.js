@@ -8,18 +8,43 @@ export function isSyncStale(lastSyncedAt, now) {
   return countMinutesBetween(lastSyncedAt, now) >= STALE_MINUTE_COUNT;
 }
 
+/** By the value of `connection` in the store. */
+export const CONNECTION_PROBLEMS = {
+  offline: {
+    title: 'You’re offline',
+    label: 'Offline',
+    icon: 'cloud-off-outline',
+  },
+  failing: {
+    title: 'Goldcrest isn’t responding',
+    label: 'Not syncing',
+    icon: 'cloud-alert-outline',
+  },
+};
+
 /**
- * Returns `{state, label, icon}` for a sync status. `state` is offline, sending, checking or
- * current; it is current only after a recent sync, so stale data is never labeled up to date.
+ * Returns `{state, label, icon}` for a sync status. `state` is offline, failing, behind, sending,
+ * checking or current; it is current only after a recent sync that left nothing to pull.
  */
 export function describeSyncStatus(
-  { isOnline, pendingCount, lastSyncedAt },
+  { connection, isBehind, pendingCount, lastSyncedAt },
   now,
 ) {
   const waitingLabel = `${pendingCount} waiting`;
-  if (!isOnline) {
-    const label = pendingCount > 0 ? waitingLabel : 'Offline';
-    return { state: 'offline', label, icon: 'cloud-off-outline' };
+  if (connection !== 'online') {
+    const { label, icon } = CONNECTION_PROBLEMS[connection];
+    return {
+      state: connection,
+      label: pendingCount > 0 ? waitingLabel : label,
+      icon,
+    };
+  }
+  if (isBehind) {
+    return {
+      state: 'behind',
+      label: 'Missing updates',
+      icon: 'cloud-download-outline',
+    };
   }
   if (pendingCount > 0) {
     return {

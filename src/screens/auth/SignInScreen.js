@@ -3,16 +3,17 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useSelector, useStore } from 'react-redux';
 import { EmailField } from '../../components/auth/EmailField';
+import { ExpiredSessionBanner } from '../../components/auth/ExpiredSessionBanner';
 import { InlineSubmit } from '../../components/auth/InlineSubmit';
 import { SignInHero } from '../../components/auth/SignInHero';
 import { AppButton } from '../../components/common/AppButton';
 import { AppText } from '../../components/common/AppText';
-import { Banner } from '../../components/common/Banner';
 import { FieldScrollView } from '../../components/forms/FieldScrollView';
 import { KeyboardPadding } from '../../components/forms/KeyboardPadding';
 import { useFormSubmission } from '../../components/forms/useFormSubmission';
 import { useSchemaForm } from '../../components/forms/useSchemaForm';
 import { LightStatusBar } from '../../components/layout/LightStatusBar';
+import { AccountNoticeList } from '../../components/sync/AccountNoticeList';
 import { SPACING } from '../../config/theme';
 import { describeUnsentLoss } from '../../domain/records/syncStatus';
 import { useAction } from '../../hooks/useAction';
@@ -88,13 +89,9 @@ export function SignInScreen({ navigation }) {
       <FormProvider {...form}>
         <FieldScrollView style={{ paddingBottom: insets.bottom + SPACING.lg }}>
           <SignInHero />
+          <AccountNoticeList />
           {isSessionExpired && (
-            <Banner
-              icon="lock-clock"
-              title="Please sign in again"
-              message="Use the same e-mail address, and anything you haven’t sent yet will be sent."
-              isAnnounced
-            />
+            <ExpiredSessionBanner onClear={() => form.reset({ email: '' })} />
           )}
           <EmailField
             autoComplete="email"

@@ -23,7 +23,7 @@ import { DASHBOARD_STATE } from '../../config/navigationStates';
 import { SPACING } from '../../config/theme';
 import { listDuplicateGroups } from '../../domain/team/duplicatePatients';
 import { useAction } from '../../hooks/useAction';
-import { useIsOnline } from '../../hooks/useIsOnline';
+import { useConnectionProblem } from '../../hooks/useConnectionProblem';
 import { useServices } from '../../hooks/useServices';
 import {
   selectHasLoadedPatients,
@@ -36,13 +36,14 @@ import {
 function FirstLoad() {
   const { sync } = useServices();
   const [runAction, isRunning] = useAction();
-  if (useIsOnline()) {
+  const problem = useConnectionProblem();
+  if (!problem) {
     return <Skeleton rowCount={2} label="Loading patients" />;
   }
   return (
     <EmptyState
-      title="You’re offline"
-      message="Connect to the internet to load your patients and invitations."
+      title={problem.title}
+      message="Your patients and invitations will load as soon as this phone reaches Goldcrest."
     >
       <AppButton
         label="Try again"

@@ -6,6 +6,7 @@ import { Screen } from '../../components/layout/Screen';
 import { ExportPdfRow } from '../../components/summary/ExportPdfRow';
 import { KeyFactsCard } from '../../components/summary/KeyFactsCard';
 import { SummarySection } from '../../components/summary/SummarySection';
+import { useConnectionProblem } from '../../hooks/useConnectionProblem';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useNow } from '../../hooks/useNow';
 import { usePatient } from '../../hooks/usePatient';
@@ -15,14 +16,15 @@ import { selectSummary } from '../../store/selectors/summarySelectors';
 
 function OfflineNotice() {
   const { formatDayAndTime } = useFormatters();
-  const { isOnline, lastSyncedAt } = useSelector(selectSyncStatus);
-  if (isOnline || !lastSyncedAt) {
+  const { lastSyncedAt } = useSelector(selectSyncStatus);
+  const problem = useConnectionProblem();
+  if (!problem || !lastSyncedAt) {
     return null;
   }
   return (
     <Banner
-      icon="cloud-off-outline"
-      title="You’re offline"
+      icon={problem.icon}
+      title={problem.title}
       message={`Last updated: ${formatDayAndTime(lastSyncedAt)}. Other caregivers’ newer entries are missing.`}
     />
   );

@@ -1,6 +1,6 @@
 import { selectSessionStatus } from '../../store/selectors';
 import { sessionStatusChanged } from '../../store/slices/sessionSlice';
-import { connectivityChanged } from '../../store/slices/syncSlice';
+import { connectionChanged } from '../../store/slices/syncSlice';
 
 const POLL_INTERVAL_MILLISECONDS = 5000;
 
@@ -24,10 +24,10 @@ export function createLifecycleService({
 
   function handleConnectivity(isOnline) {
     if (!isOnline) {
-      store.dispatch(connectivityChanged(false));
+      store.dispatch(connectionChanged('offline'));
       return undefined;
     }
-    // Only a successful request sets `isOnline`, since a connected network may be a captive one.
+    // Only a successful request ends `offline`, since a connected network may be a captive one.
     return Promise.all([sync.syncNow(), events.emit('reconnect')]);
   }
 
@@ -40,7 +40,7 @@ export function createLifecycleService({
     const storedToken = await adapters.secureStorage.getToken();
     await persistence.restoreState();
     await recordCache.loadRecentRecords();
-    await credentials.restoreSession(storedToken);
+    credentials.restoreSession(storedToken);
   }
 
   async function loadState() {

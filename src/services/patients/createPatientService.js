@@ -1,4 +1,6 @@
+import omit from 'lodash/omit';
 import * as patientsApi from '../../api/patientsApi';
+import { getWritableFields } from '../../domain/records/writableFields';
 import { patientOpened } from '../../store/slices/patientsSlice';
 
 /** Creates the service that adds, opens and deletes patients. */
@@ -17,6 +19,18 @@ export function createPatientService({
     await sync.pullPatient(id);
   }
 
+  /** Creates a patient that the backup lacks again, which sends the user's records of it again. */
+  async function recreatePatient(patient) {
+    const fields = getWritableFields('patient', omit(patient, 'role'));
+    await createPatient({ ...fields, id: patient.id });
+    await sync.syncNow();
+  }
+
+  /** Deletes this phone's copy of a patient that the backup lacks. */
+  function discardCopy(patientId) {
+    return patientRegistry.departFromPatient(patientId, async () => {});
+  }
+
   function deletePatient(patientId) {
     return patientRegistry.departFromPatient(patientId, () =>
       patientsApi.deletePatient(apiClient, patientId),
@@ -29,5 +43,11 @@ export function createPatientService({
     await persistence.flush();
   }
 
-  return { createPatient, deletePatient, openPatient };
+  return {
+    createPatient,
+    recreatePatient,
+    discardCopy,
+    deletePatient,
+    openPatient,
+  };
 }

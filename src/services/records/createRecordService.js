@@ -77,6 +77,8 @@ export function createRecordService({
         entityId: record.id,
         baseRevision: record.baseRevision ?? record.revision,
         fields: changedFields,
+        // Shown if another phone has deleted the record.
+        editedRecord: { ...record, ...fields },
       });
     }
   }
@@ -88,6 +90,7 @@ export function createRecordService({
       patientId: record.patientId,
       entityType,
       entityId: record.id,
+      baseRevision: record.baseRevision ?? record.revision,
       fields: {},
     });
   }

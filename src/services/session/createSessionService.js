@@ -32,25 +32,46 @@ export function createSessionService({
     );
   }
 
-  // Storage is cleared before the token, so a crash in between still ends signed out.
-  async function clearAccount() {
+  // A failure keeps the token for the next attempt.
+  async function revokeRetiredToken() {
+    const token = credentials.getRetiredToken();
+    const isRevoked =
+      token &&
+      (await authApi.revokeToken(apiClient, token).then(
+        () => true,
+        error => error.code === 'unauthenticated',
+      ));
+    if (isRevoked) {
+      await credentials.forgetRetiredToken(token);
+    }
+  }
+  for (const eventName of ['reconnect', 'foreground', 'backgroundRun']) {
+    events.addListener(eventName, revokeRetiredToken);
+  }
+
+  /** Clears the phone, also offline. The token is revoked now or when the phone next connects. */
+  async function signOut() {
     await persistence.runExclusive(async () => {
       await persistence.saveThenDispatch(
         accountCleared({ userId: getDataOwnerId() }),
       );
-      await credentials.discardToken();
+      credentials.retireToken();
     });
     await runCleanups();
+    await revokeRetiredToken();
+  }
+
+  // An account that a restore lost has a new id after it signs up again.
+  function hasDataOfOtherUser({ id, email }) {
+    const state = store.getState();
+    const ownerId = getDataOwnerId();
+    const hasData = ownerId !== null || selectHasLoadedPatients(state);
+    return hasData && ownerId !== id && selectUser(state)?.email !== email;
   }
 
   /** Starts the session. The same user resumes the queue; another user starts empty. */
   async function completeSignIn({ token, user }) {
-    const ownerId = getDataOwnerId();
-    const hasData =
-      ownerId !== null || selectHasLoadedPatients(store.getState());
-    if (hasData && ownerId !== user.id) {
-      await clearAccount();
-    }
+    await (hasDataOfOtherUser(user) ? signOut() : revokeRetiredToken());
     await persistence.runExclusive(async () => {
       await adapters.secureStorage.setToken(token).catch(throwStorageError);
       const previousToken = credentials.getToken();
@@ -63,6 +84,7 @@ export function createSessionService({
         throw error;
       }
     });
+    await sync.dismissNotice('sessionRevoked');
     sync.syncNow();
     await events.emit('signIn');
   }
@@ -87,18 +109,14 @@ export function createSessionService({
     await sync.pollAndPull();
   }
 
-  /** Clears the phone, also offline. A token that cannot be revoked expires on the server. */
-  async function signOut() {
-    const token = credentials.getToken();
-    await clearAccount();
-    if (token) {
-      await authApi.revokeToken(apiClient, token).catch(() => {});
-    }
-  }
-
   async function deleteAccount() {
-    await accountApi.deleteAccount(apiClient);
-    await clearAccount();
+    await accountApi.deleteAccount(apiClient).catch(error => {
+      // An earlier attempt succeeded, but its response was lost.
+      if (error.cause?.revocationReason !== 'account_deleted') {
+        throw error;
+      }
+    });
+    await signOut();
   }
 
   return {
@@ -107,6 +125,7 @@ export function createSessionService({
     completeSignIn,
     updateDisplayName,
     signOut,
+    signOutOtherPhones: () => authApi.revokeOtherTokens(apiClient),
     deleteAccount,
   };
 }

@@ -7,13 +7,13 @@ import { stateRestored } from '../../store/slices/sharedActions';
 import { CORRUPT_DOCUMENT } from './createDocumentStorage';
 import { StorageError } from './StorageError';
 import {
-  FORMAT_VERSION,
   FORMAT_VERSION_KEY,
   LAST_SYNCED_AT_KEY,
   STATE_DOCUMENTS,
   formatShardKey,
   parseShardKeys,
 } from './storageFormat';
+import { FORMAT_VERSION, migrateDocuments } from './storageMigrations';
 import { QUEUE_LOST_NOTICE, SAVE_FAILED_NOTICE } from './storageNotices';
 
 function listCacheIds(state) {
@@ -110,8 +110,9 @@ export function createPersistence({ store, documentStorage }) {
       LAST_SYNCED_AT_KEY,
       ...STATE_DOCUMENTS.map(({ key }) => key),
     ]);
-    const formatVersion = documents[FORMAT_VERSION_KEY];
-    if (Number.isInteger(formatVersion) && formatVersion > FORMAT_VERSION) {
+    const storedVersion = documents[FORMAT_VERSION_KEY];
+    const formatVersion = Number.isInteger(storedVersion) ? storedVersion : 1;
+    if (formatVersion > FORMAT_VERSION) {
       throw new Error(`Storage has the newer format version ${formatVersion}.`);
     }
     const restored = {};
@@ -132,7 +133,8 @@ export function createPersistence({ store, documentStorage }) {
     const syncTime = documents[LAST_SYNCED_AT_KEY];
     restored.lastSyncedAt = typeof syncTime === 'string' ? syncTime : null;
     savedDocuments[LAST_SYNCED_AT_KEY] = restored.lastSyncedAt;
-    store.dispatch(stateRestored(restored));
+    // The migrated documents differ from `savedDocuments`, so the next write stores them.
+    store.dispatch(stateRestored(migrateDocuments(restored, formatVersion)));
     savedCacheIds = listCacheIds(store.getState());
     if (corruptNames.includes('queue')) {
       store.dispatch(noticeAdded(QUEUE_LOST_NOTICE));

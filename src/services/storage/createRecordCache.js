@@ -1,6 +1,8 @@
 import groupBy from 'lodash/groupBy';
 import keyBy from 'lodash/keyBy';
+import mapValues from 'lodash/mapValues';
 import min from 'lodash/min';
+import { v4 as createUuid } from 'uuid';
 import { RECENT_HISTORY_DAY_COUNT } from '../../config/history';
 import {
   UNDATED_SHARD_NAME,
@@ -16,6 +18,7 @@ import {
 import { noticeAdded } from '../../store/slices/noticesSlice';
 import { cacheDamaged } from '../../store/slices/patientsSlice';
 import { shardsChanged } from '../../store/slices/recordsReducer';
+import { cacheRecovered } from '../../store/slices/sharedActions';
 import { historyProgressed } from '../../store/slices/syncSlice';
 import { isValidShard, parseShardKeys } from './storageFormat';
 import { CACHE_DAMAGED_NOTICE } from './storageNotices';
@@ -202,6 +205,30 @@ export function createRecordCache({
     }
   }
 
+  /** Replaces a patient's records with those of a whole feed, in one action with `payload`. */
+  function replaceCache(patientId, changes, payload) {
+    const cacheId = createUuid();
+    const recordsByType = mapValues(
+      groupBy(changes, 'entityType'),
+      typeChanges =>
+        new Map(typeChanges.map(({ record }) => [record.id, record])),
+    );
+    const shardsByType = mapValues(recordsByType, (index, entityType) =>
+      replaceRecords(
+        entityType,
+        {},
+        [...index.values()].map(next => ({ next })),
+      ),
+    );
+    caches.set(cacheId, { cacheId, recordsByType, unloadedShards: [] });
+    store.dispatch(
+      cacheRecovered({ ...payload, patientId, cacheId, shardsByType }),
+    );
+    for (const [entityType, shards] of Object.entries(shardsByType)) {
+      stageShards(patientId, entityType, shards);
+    }
+  }
+
   function releaseDiscardedCaches() {
     const syncStates = selectPatientSyncStates(store.getState());
     for (const cacheId of [...caches.keys()]) {
@@ -216,7 +243,9 @@ export function createRecordCache({
   return {
     loadRecentRecords,
     loadNextMonth,
+    loadAllMonths: patientId => loadMonthsFrom(patientId, ''),
     storeChanges,
+    replaceCache,
     hasUnloadedShards: () => Boolean(findPatientWithUnloadedShards()),
     /** Tells whether a loaded record or tombstone has `id`. */
     hasRecord: (patientId, entityType, id) =>

@@ -2,7 +2,6 @@ import isPlainObject from 'lodash/isPlainObject';
 
 // The keys and values that the core keeps in AsyncStorage; docs/sync.md describes them.
 
-export const FORMAT_VERSION = 1;
 export const FORMAT_VERSION_KEY = 'core/formatVersion';
 export const LAST_SYNCED_AT_KEY = 'core/lastSyncedAt';
 
@@ -36,6 +35,11 @@ export const STATE_DOCUMENTS = [
     name: 'notices',
     select: state => state.notices,
     isValid: isArrayWith('id'),
+  },
+  {
+    name: 'lostWrites',
+    select: state => state.lostWrites,
+    isValid: isPlainObject,
   },
   {
     name: 'cleanupEvents',

@@ -20,10 +20,3 @@ export const CACHE_DAMAGED_NOTICE = {
   message:
     'Some information saved on this phone could not be read. Goldcrest downloads it again when you are online. Your unsent entries are safe.',
 };
-
-export const SERVER_RESTORED_NOTICE = {
-  id: 'serverRestored',
-  type: 'storage',
-  message:
-    'Goldcrest was restored from a backup, so recent doses and entries may be missing. Check with the other caregivers before you give a dose.',
-};

@@ -1,11 +1,16 @@
 import { Mutex } from 'async-mutex';
 import partition from 'lodash/partition';
 import { acknowledgeNotifications } from '../../api/notificationsApi';
+import { applyMutation } from '../../domain/records/mutations';
 import { selectPatientSyncState } from '../../store/selectors';
 import { noticeAdded } from '../../store/slices/noticesSlice';
+import {
+  createDeletedEditNotice,
+  omitSupersededConflicts,
+} from './mutationNotices';
 
 /**
- * Returns `deliverNotifications(notifications)`, which turns edit conflicts into notices, emits
+ * Returns `deliverNotifications(pollResult)`, which turns edit conflicts into notices, emits
  * the others, and acknowledges each notification only after that has succeeded.
  */
 export function createNotificationInbox({
@@ -18,19 +23,46 @@ export function createNotificationInbox({
   // A poll lists a notification again until its acknowledgement arrives.
   const handledIds = new Set();
 
-  function addConflictNotice({ id, patientId, data }) {
-    if (selectPatientSyncState(store.getState(), patientId)) {
-      store.dispatch(noticeAdded({ ...data, id, type: 'conflict', patientId }));
+  function addConflictNotice({ id, patientId, data }, queue) {
+    if (!selectPatientSyncState(store.getState(), patientId)) {
+      return;
+    }
+    const { entityType, entityId, deletedRecord, deletedBy } = data;
+    if (deletedRecord) {
+      const editedRecord = queue
+        .filter(mutation => mutation.entityId === entityId)
+        .reduce(applyMutation, deletedRecord);
+      if (editedRecord) {
+        store.dispatch(
+          noticeAdded(
+            createDeletedEditNotice(entityType, editedRecord, deletedBy),
+          ),
+        );
+      }
+      return;
+    }
+    const conflicts = omitSupersededConflicts(data.conflicts, entityId, queue);
+    if (conflicts.length > 0) {
+      store.dispatch(
+        noticeAdded({
+          id,
+          type: 'conflict',
+          patientId,
+          entityType,
+          entityId,
+          conflicts,
+        }),
+      );
     }
   }
 
-  async function handleNotifications(notifications, applyResponse) {
+  async function handleNotifications({ notifications, queue }, applyResponse) {
     const [conflicts, alerts] = partition(
       notifications.filter(({ id }) => !handledIds.has(id)),
       { type: 'editConflict' },
     );
     const { isApplied, isSaved } = await applyResponse(() =>
-      conflicts.forEach(addConflictNotice),
+      conflicts.forEach(conflict => addConflictNotice(conflict, queue)),
     );
     if (!isApplied) {
       return;
@@ -46,13 +78,13 @@ export function createNotificationInbox({
     }
   }
 
-  return async notifications => {
+  return async ({ notifications, queue }) => {
     if (notifications.length === 0) {
       return;
     }
     const applyResponse = requestGuard.beginRequest();
     await mutex.runExclusive(() =>
-      handleNotifications(notifications, applyResponse),
+      handleNotifications({ notifications, queue }, applyResponse),
     );
     const ids = notifications
       .map(({ id }) => id)

@@ -1,12 +1,19 @@
-import { v4 as createUuid } from 'uuid';
+import { v4 as createUuid, v5 as hashUuid } from 'uuid';
 import { isMembershipError } from '../../api/ApiError';
 import {
+  selectNotices,
   selectPatientSyncState,
   selectPendingMutations,
 } from '../../store/selectors';
-import { noticeAdded } from '../../store/slices/noticesSlice';
+import { selectUnsentLoss } from '../../store/selectors/unsentSelectors';
+import { noticeAdded, noticeDismissed } from '../../store/slices/noticesSlice';
 import { patientUpserted } from '../../store/slices/patientsSlice';
 import { patientRemoved } from '../../store/slices/sharedActions';
+
+// A hash, because a phone keeps nothing of a removed patient, not even its id.
+function getRemovalNoticeId(patientId) {
+  return hashUuid(patientId, hashUuid.URL);
+}
 
 /** Adds patients to this phone and removes them from it. */
 export function createPatientRegistry({
@@ -19,9 +26,28 @@ export function createPatientRegistry({
   // Patients that the user is leaving or deleting, whose removal needs no notice.
   const departingPatientIds = new Set();
 
+  // What the removal discarded is still lost, so that part of the notice stays.
+  function withdrawRemovalNotice(patientId) {
+    const noticeId = getRemovalNoticeId(patientId);
+    const notice = selectNotices(store.getState()).find(
+      ({ id }) => id === noticeId,
+    );
+    if (notice) {
+      store.dispatch(noticeDismissed(noticeId));
+    }
+    if (notice?.unsentCount > 0) {
+      store.dispatch(
+        noticeAdded({ ...notice, id: createUuid(), type: 'unsentLost' }),
+      );
+    }
+  }
+
   /** Adds or updates a patient from `{id, role, headRevision}`. */
   function upsertPatient(summary) {
     const known = selectPatientSyncState(store.getState(), summary.id);
+    if (!known) {
+      withdrawRemovalNotice(summary.id);
+    }
     const cacheId = known?.cacheId ?? createUuid();
     store.dispatch(patientUpserted({ ...summary, cacheId }));
   }
@@ -42,17 +68,22 @@ export function createPatientRegistry({
 
   function discardPatient(patientId) {
     const state = store.getState();
-    const unsentCount = selectPendingMutations(state).filter(
+    const unsentLoss = selectUnsentLoss(state, patientId);
+    const hasQueuedMutations = selectPendingMutations(state).some(
       mutation => mutation.patientId === patientId,
-    ).length;
-    if (!selectPatientSyncState(state, patientId) && unsentCount === 0) {
+    );
+    if (!selectPatientSyncState(state, patientId) && !hasQueuedMutations) {
       return;
     }
     requestGuard.invalidate();
     store.dispatch(patientRemoved({ patientId }));
     if (!departingPatientIds.has(patientId)) {
       store.dispatch(
-        noticeAdded({ id: createUuid(), type: 'patientRemoved', unsentCount }),
+        noticeAdded({
+          id: getRemovalNoticeId(patientId),
+          type: 'patientRemoved',
+          ...unsentLoss,
+        }),
       );
     }
   }

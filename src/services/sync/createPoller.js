@@ -1,19 +1,27 @@
-import { v4 as createUuid } from 'uuid';
 import { pollPatients } from '../../api/patientsApi';
 import {
   selectPatientSyncState,
   selectPatientSyncStates,
+  selectPendingMutations,
 } from '../../store/selectors';
 import { noticeAdded } from '../../store/slices/noticesSlice';
-import { pollReceived } from '../../store/slices/patientsSlice';
-import { cacheReplaced } from '../../store/slices/sharedActions';
-import { connectivityChanged } from '../../store/slices/syncSlice';
-import { SERVER_RESTORED_NOTICE } from '../storage/storageNotices';
+import {
+  pollReceived,
+  restoreDetected,
+} from '../../store/slices/patientsSlice';
+import { connectionChanged } from '../../store/slices/syncSlice';
 import { coalesceCalls } from './coalesceCalls';
+
+function getConnection({ code, status }) {
+  if (code === 'unauthenticated') {
+    return 'online';
+  }
+  return status >= 500 || status === 429 ? 'failing' : 'offline';
+}
 
 /**
  * Returns `poll()`, which stores the server's list of patients and invitations. It resolves to
- * `{startedAt, patients, notifications}`, or to null when the user is not signed in.
+ * `{startedAt, patients, notifications, queue}`, with the queue at the request, or to null when the user is not signed in.
  */
 export function createPoller({
   store,
@@ -29,28 +37,32 @@ export function createPoller({
     const { databaseEpoch } = stateAtRequest.patients;
     return (
       (databaseEpoch !== null && databaseEpoch !== response.databaseEpoch) ||
-      response.patients.some(
-        ({ id, headRevision }) =>
-          headRevision < selectPatientSyncState(stateAtRequest, id)?.cursor,
-      )
+      response.patients.some(({ id, headRevision }) => {
+        const copy = selectPatientSyncState(stateAtRequest, id);
+        return copy && !copy.needsRecovery && headRevision < copy.cursor;
+      })
     );
   }
 
-  function replaceCaches() {
+  // An upgraded phone's copies need recovery already, and the upgraded server has a new epoch.
+  function startRecovery() {
     requestGuard.invalidate();
-    for (const { id } of selectPatientSyncStates(store.getState())) {
-      store.dispatch(cacheReplaced({ patientId: id, cacheId: createUuid() }));
-      store.dispatch(noticeAdded(SERVER_RESTORED_NOTICE));
+    const copies = selectPatientSyncStates(store.getState());
+    if (copies.some(({ needsRecovery }) => !needsRecovery)) {
+      store.dispatch(
+        noticeAdded({ id: 'serverRestored', type: 'serverRestored' }),
+      );
     }
+    store.dispatch(restoreDetected());
   }
 
   async function fetchPoll() {
     try {
       const response = await pollPatients(apiClient);
-      store.dispatch(connectivityChanged(true));
+      store.dispatch(connectionChanged('online'));
       return response;
     } catch (error) {
-      store.dispatch(connectivityChanged(error.code === 'unauthenticated'));
+      store.dispatch(connectionChanged(getConnection(error)));
       throw error;
     }
   }
@@ -61,16 +73,17 @@ export function createPoller({
       const stateAtRequest = store.getState();
       const applyResponse = requestGuard.beginRequest();
       const response = await fetchPoll();
-      const { patients, invitations, notifications, databaseEpoch } = response;
+      const { patients, notifications } = response;
       const { isApplied } = await applyResponse(() => {
         if (isServerRestored(response, stateAtRequest)) {
-          replaceCaches();
+          startRecovery();
         }
         patients.forEach(patientRegistry.upsertPatient);
-        store.dispatch(pollReceived({ invitations, databaseEpoch }));
+        store.dispatch(pollReceived(response));
       });
       if (isApplied) {
-        return { startedAt, patients, notifications };
+        const queue = selectPendingMutations(stateAtRequest);
+        return { startedAt, patients, notifications, queue };
       }
     }
     return null;

@@ -1,13 +1,22 @@
 import uniq from 'lodash/uniq';
 import { isMembershipError, isRefusal } from '../../api/ApiError';
 import { sendMutation } from '../../api/recordsApi';
+import { APP_VERSION } from '../../config/appVersion';
 import {
   selectPatientSyncState,
   selectPendingMutations,
 } from '../../store/selectors';
+import {
+  selectIsUpdateRequired,
+  selectStoredRecord,
+} from '../../store/selectors/syncSelectors';
 import { noticeAdded } from '../../store/slices/noticesSlice';
 import { mutationsSettled } from '../../store/slices/queueSlice';
 import { coalesceCallsByKey } from './coalesceCalls';
+import {
+  createDeletedEditNotice,
+  omitSupersededConflicts,
+} from './mutationNotices';
 
 /** Returns `sendQueue()`, which sends every due mutation, one at a time for each patient. */
 export function createQueueSender({
@@ -35,26 +44,59 @@ export function createQueueSender({
   }
 
   async function acceptMutation(mutation, { record, conflicts }) {
-    const { patientId, entityType, userId } = mutation;
+    const { patientId, entityType, entityId } = mutation;
     if (selectPatientSyncState(store.getState(), patientId)) {
       await recordCache.storeChanges(patientId, [{ entityType, record }]);
     }
     store.dispatch(mutationsSettled([mutation.mutationId]));
-    const lostConflicts = conflicts.filter(
-      ({ updatedBy }) => updatedBy !== userId,
+    const lostConflicts = omitSupersededConflicts(
+      conflicts,
+      entityId,
+      getQueue(),
     );
     if (lostConflicts.length > 0) {
       addNotice(mutation, { type: 'conflict', conflicts: lostConflicts });
     }
   }
 
+  // The last mutation holds the record as the user left it, or is the user's own delete.
+  function reportDeletedEdit({
+    patientId,
+    entityType,
+    entityId,
+    editedRecord,
+  }) {
+    if (editedRecord) {
+      const tombstone = selectStoredRecord(
+        store.getState(),
+        patientId,
+        entityType,
+        entityId,
+      );
+      store.dispatch(
+        noticeAdded(
+          createDeletedEditNotice(
+            entityType,
+            editedRecord,
+            tombstone?.deletedBy,
+          ),
+        ),
+      );
+    }
+  }
+
   function refuseMutation(mutation, error) {
-    const { operation, entityId } = mutation;
+    const { operation, entityId, editedRecord } = mutation;
+    const isDeletedEdit = error.code === 'record_deleted' && editedRecord;
     const dropped =
-      operation === 'create'
+      operation === 'create' || isDeletedEdit
         ? getQueue().filter(queued => queued.entityId === entityId)
         : [mutation];
     store.dispatch(mutationsSettled(dropped.map(item => item.mutationId)));
+    if (isDeletedEdit) {
+      reportDeletedEdit(dropped.at(-1));
+      return;
+    }
     addNotice(mutation, {
       type: 'refusal',
       operation,
@@ -71,9 +113,12 @@ export function createQueueSender({
       entityType,
       entityId,
       updatedAt,
-      sentAt: clock.getNow(),
+      appVersion: APP_VERSION,
+      databaseEpoch: store.getState().patients.databaseEpoch ?? undefined,
+      // Without `sentAt`, the server does not correct `updatedAt` for this phone's clock.
+      ...(!mutation.hasServerTime && { sentAt: clock.getNow() }),
       ...(operation !== 'delete' && { fields: mutation.fields }),
-      ...(operation === 'update' && { baseRevision: mutation.baseRevision }),
+      ...(operation !== 'create' && { baseRevision: mutation.baseRevision }),
     };
   }
 
@@ -97,8 +142,18 @@ export function createQueueSender({
     retrySchedule.recordAnswer(mutationId);
   }
 
+  // A recovery first queues the lost writes on which these mutations may build.
+  function canSend(patientId) {
+    const state = store.getState();
+    return (
+      credentials.getToken() &&
+      !selectIsUpdateRequired(state) &&
+      !selectPatientSyncState(state, patientId)?.needsRecovery
+    );
+  }
+
   const sendPatientQueue = coalesceCallsByKey(async patientId => {
-    while (credentials.getToken()) {
+    while (canSend(patientId)) {
       const mutation = retrySchedule.findNextMutation(
         getQueue().filter(queued => queued.patientId === patientId),
       );

@@ -3,12 +3,15 @@ import {
   selectPatientSyncStates,
   selectPendingMutations,
 } from '../../store/selectors';
+import { selectIsUpdateRequired } from '../../store/selectors/syncSelectors';
+import { lostWritesDismissed } from '../../store/slices/lostWritesSlice';
 import { noticeDismissed } from '../../store/slices/noticesSlice';
 import { syncCompleted } from '../../store/slices/syncSlice';
 import { createNotificationInbox } from './createNotificationInbox';
 import { createPoller } from './createPoller';
 import { createPuller } from './createPuller';
 import { createQueueSender } from './createQueueSender';
+import { createRecovery } from './createRecovery';
 import { createRetrySchedule } from './createRetrySchedule';
 
 /** Handles a rejection and returns false. A failed request is expected and is not logged. */
@@ -19,27 +22,50 @@ function reportFailure(error) {
   return false;
 }
 
+// A patient missing from the poll is pulled too: only that 403 proves the removal.
+function isOutdated(copy, polledPatients) {
+  return (
+    !copy.isMissingFromBackup &&
+    (copy.needsRecovery ||
+      !copy.isComplete ||
+      copy.cursor < copy.headRevision ||
+      !polledPatients.some(({ id }) => id === copy.id))
+  );
+}
+
 /** Creates the service that sends the queue and pulls changes. */
 export function createSyncService(core) {
   const { store, events, persistence, credentials } = core;
   const retrySchedule = createRetrySchedule();
   const sendQueue = createQueueSender({ ...core, retrySchedule });
   const poll = createPoller(core);
-  const pullPatient = createPuller(core);
+  const pullPatient = createPuller({ ...core, recovery: createRecovery(core) });
   const deliverNotifications = createNotificationInbox(core);
 
-  // A patient missing from the poll is pulled too: only that 403 proves the removal.
+  /** Pulls a patient, and resolves to whether that succeeded. */
+  async function pullAndResume({ id, needsRecovery }) {
+    const queueLength = selectPendingMutations(store.getState()).length;
+    const isPulled = await pullPatient(id).then(() => true, reportFailure);
+    // A recovery unblocks the queue, and any pull can queue lost writes.
+    if (
+      isPulled &&
+      (needsRecovery ||
+        selectPendingMutations(store.getState()).length > queueLength)
+    ) {
+      await sendNow();
+    }
+    return isPulled;
+  }
+
   async function pullOutdatedPatients({ patients, startedAt }) {
+    if (selectIsUpdateRequired(store.getState())) {
+      return;
+    }
     const token = credentials.getToken();
     const results = await Promise.all(
       selectPatientSyncStates(store.getState())
-        .filter(
-          ({ id, cursor, headRevision, isComplete }) =>
-            !isComplete ||
-            cursor < headRevision ||
-            !patients.some(patient => patient.id === id),
-        )
-        .map(({ id }) => pullPatient(id).then(() => true, reportFailure)),
+        .filter(copy => isOutdated(copy, patients))
+        .map(pullAndResume),
     );
     if (results.every(Boolean) && token && token === credentials.getToken()) {
       store.dispatch(syncCompleted(startedAt));
@@ -48,7 +74,7 @@ export function createSyncService(core) {
 
   /** Polls and pulls, and resolves to whether the poll succeeded. */
   async function pollAndPull() {
-    const wasOffline = !store.getState().sync.isOnline;
+    const wasUnreachable = store.getState().sync.connection !== 'online';
     const result = await poll().catch(reportFailure);
     if (!result) {
       return false;
@@ -56,8 +82,8 @@ export function createSyncService(core) {
     retrySchedule.recordSuccessfulPoll();
     await Promise.all([
       pullOutdatedPatients(result),
-      deliverNotifications(result.notifications).catch(reportFailure),
-      wasOffline && sendNow(),
+      deliverNotifications(result).catch(reportFailure),
+      wasUnreachable && sendNow(),
     ]);
     return true;
   }
@@ -97,6 +123,12 @@ export function createSyncService(core) {
     );
   }
 
+  async function dismissLostWrites(patientId) {
+    await persistence.applyThenSave(() =>
+      store.dispatch(lostWritesDismissed({ patientId })),
+    );
+  }
+
   return {
     syncNow,
     syncOnTimer,
@@ -104,5 +136,6 @@ export function createSyncService(core) {
     pollAndPull,
     pullPatient,
     dismissNotice,
+    dismissLostWrites,
   };
 }

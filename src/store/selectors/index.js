@@ -29,16 +29,16 @@ export const selectPendingMutations = state => state.queue;
 /** Selects the notices that the user has not dismissed. */
 export const selectNotices = state => state.notices;
 
-/** Selects `{isOnline, pendingCount, lastSyncedAt}`. The result changes with each poll. */
+/** Selects `{connection, isBehind, lastSyncedAt}`. The result changes with each poll. */
 export const selectSyncStatus = createSelector(
   [
-    state => state.sync.isOnline,
-    state => state.queue.length,
+    state => state.sync.connection,
+    state => state.sync.behindPatientIds.length > 0,
     state => state.sync.lastSyncedAt,
   ],
-  (isOnline, pendingCount, lastSyncedAt) => ({
-    isOnline,
-    pendingCount,
+  (connection, isBehind, lastSyncedAt) => ({
+    connection,
+    isBehind,
     lastSyncedAt,
   }),
   // The default cache would keep one entry per poll.

@@ -1,15 +1,15 @@
 import { createSlice } from '@reduxjs/toolkit';
-import { patientRemoved, stateRestored } from './sharedActions';
+import { accountCleared, patientRemoved, stateRestored } from './sharedActions';
 
 /** Conflicts, refusals, removals and storage faults, shown until the user dismisses them. */
 export const noticesSlice = createSlice({
   name: 'notices',
   initialState: [],
   reducers: {
+    /** Adds a notice, or replaces the one with its id. */
     noticeAdded(state, { payload: notice }) {
-      if (!state.some(({ id }) => id === notice.id)) {
-        state.push(notice);
-      }
+      const index = state.findIndex(({ id }) => id === notice.id);
+      state[index === -1 ? state.length : index] = notice;
     },
     noticeDismissed: (state, { payload: noticeId }) =>
       state.filter(notice => notice.id !== noticeId),
@@ -17,6 +17,9 @@ export const noticesSlice = createSlice({
   extraReducers: builder =>
     builder
       .addCase(stateRestored, (state, { payload }) => payload.notices ?? state)
+      .addCase(accountCleared, (state, { payload: { notice } }) =>
+        notice ? [notice] : [],
+      )
       .addCase(patientRemoved, (state, { payload }) =>
         state.filter(notice => notice.patientId !== payload.patientId),
       ),

@@ -1,12 +1,10 @@
 import { createSlice, original } from '@reduxjs/toolkit';
 import isEqual from 'lodash/isEqual';
-import { cacheReplaced, patientRemoved, stateRestored } from './sharedActions';
+import { cacheRecovered, patientRemoved, stateRestored } from './sharedActions';
 
 // `cacheId` names one local copy of a patient's records. `isComplete` is set once a pull has
-// reached the head, and `cursor` is the revision up to which that copy is complete.
-function createEmptyCache(cacheId) {
-  return { cacheId, cursor: 0, isComplete: false };
-}
+// reached the head, and `cursor` is the revision up to which that copy is complete. A copy that
+// `needsRecovery` predates a restore; it `isMissingFromBackup` if the user has no access since.
 
 /** The user's patients with their sync positions, and the invitations that the user received. */
 export const patientsSlice = createSlice({
@@ -16,17 +14,28 @@ export const patientsSlice = createSlice({
     currentPatientId: null,
     invitations: [],
     databaseEpoch: null,
+    minimumAppVersion: 1,
   },
   reducers: {
     patientUpserted(state, { payload: { id, role, headRevision, cacheId } }) {
-      state.byId[id] ??= { id, ...createEmptyCache(cacheId) };
+      state.byId[id] ??= { id, cacheId, cursor: 0, isComplete: false };
       Object.assign(state.byId[id], { role, headRevision });
+      delete state.byId[id].isMissingFromBackup;
     },
-    pollReceived(state, { payload: { invitations, databaseEpoch } }) {
+    pollReceived(state, { payload }) {
+      const { invitations, databaseEpoch, minimumAppVersion } = payload;
       if (!isEqual(original(state).invitations, invitations)) {
         state.invitations = invitations;
       }
-      state.databaseEpoch = databaseEpoch;
+      Object.assign(state, { databaseEpoch, minimumAppVersion });
+    },
+    restoreDetected(state) {
+      for (const patient of Object.values(state.byId)) {
+        patient.needsRecovery = true;
+      }
+    },
+    patientMissed(state, { payload: patientId }) {
+      state.byId[patientId].isMissingFromBackup = true;
     },
     invitationAnswered(state, { payload: invitationId }) {
       state.invitations = state.invitations.filter(
@@ -50,8 +59,17 @@ export const patientsSlice = createSlice({
   extraReducers: builder =>
     builder
       .addCase(stateRestored, (state, { payload }) => payload.patients ?? state)
-      .addCase(cacheReplaced, (state, { payload: { patientId, cacheId } }) => {
-        Object.assign(state.byId[patientId], createEmptyCache(cacheId));
+      .addCase(cacheRecovered, (state, { payload }) => {
+        const { patientId: id, cacheId, cursor } = payload;
+        const { role, headRevision } = state.byId[id];
+        state.byId[id] = {
+          id,
+          role,
+          headRevision,
+          cacheId,
+          cursor,
+          isComplete: true,
+        };
       })
       .addCase(patientRemoved, (state, { payload: { patientId } }) => {
         delete state.byId[patientId];
@@ -64,6 +82,8 @@ export const patientsSlice = createSlice({
 export const {
   patientUpserted,
   pollReceived,
+  restoreDetected,
+  patientMissed,
   invitationAnswered,
   cursorMoved,
   cacheDamaged,

@@ -1,12 +1,10 @@
-import { createAction, isAnyOf } from '@reduxjs/toolkit';
+import { createAction } from '@reduxjs/toolkit';
 import mapValues from 'lodash/mapValues';
 import omit from 'lodash/omit';
-import { cacheReplaced, patientRemoved } from './sharedActions';
+import { cacheRecovered, patientRemoved } from './sharedActions';
 
 /** Payload: `{patientId, shardsByType: {[entityType]: {[shardName]: shard}}}`. */
 export const shardsChanged = createAction('records/shardsChanged');
-
-const isDiscardAction = isAnyOf(patientRemoved, cacheReplaced);
 
 /**
  * The server's records, as `state[patientId][entityType][shardName][id]`. This is not a slice,
@@ -22,7 +20,11 @@ export function recordsReducer(state = {}, action) {
     }));
     return { ...state, [patientId]: { ...previous, ...changed } };
   }
-  return isDiscardAction(action)
+  if (cacheRecovered.match(action)) {
+    const { patientId, shardsByType } = action.payload;
+    return { ...state, [patientId]: shardsByType };
+  }
+  return patientRemoved.match(action)
     ? omit(state, action.payload.patientId)
     : state;
 }

@@ -7,11 +7,14 @@ test.each([
   [{ lastSyncedAt: '2027-01-10T14:39:00.000Z' }, 'checking', 'Checking'],
   [{ lastSyncedAt: null }, 'checking', 'Checking'],
   [{ pendingCount: 2 }, 'sending', '2 waiting'],
-  [{ isOnline: false }, 'offline', 'Offline'],
-  [{ isOnline: false, pendingCount: 2 }, 'offline', '2 waiting'],
+  [{ connection: 'offline' }, 'offline', 'Offline'],
+  [{ connection: 'offline', pendingCount: 2 }, 'offline', '2 waiting'],
+  [{ connection: 'failing' }, 'failing', 'Not syncing'],
+  [{ isBehind: true }, 'behind', 'Missing updates'],
+  [{ isBehind: true, pendingCount: 2 }, 'behind', 'Missing updates'],
 ])('describeSyncStatus with %j is %s', (overrides, state, label) => {
   const status = {
-    isOnline: true,
+    connection: 'online',
     pendingCount: 0,
     lastSyncedAt: NOW,
     ...overrides,

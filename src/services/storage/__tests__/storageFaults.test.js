@@ -10,6 +10,7 @@ import {
   selectSettings,
 } from '../../../store/selectors';
 import { StorageError } from '../StorageError';
+import { FORMAT_VERSION } from '../storageMigrations';
 
 jest.useFakeTimers();
 
@@ -178,7 +179,8 @@ test.each([
   ],
   [
     'a newer format version',
-    storage => storage.setItem('core/formatVersion', '2'),
+    storage =>
+      storage.setItem('core/formatVersion', String(FORMAT_VERSION + 1)),
   ],
 ])(
   '%s makes the session unavailable and is not overwritten',

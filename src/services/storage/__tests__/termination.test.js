@@ -100,6 +100,7 @@ test('a sign-out is atomic after a termination at any step', async () => {
   const stepCount = await terminateAtEachStep({
     act: ({ phone }) => phone.services.session.signOut(),
     async verify({ phone, patientId }) {
+      await phone.services.lifecycle.runBackgroundTask();
       const isSignedIn = phone.select(selectSessionStatus) === 'signedIn';
       expect({
         hasPatient: phone.select(selectPatients).length > 0,

@@ -27,7 +27,9 @@ const createConflictScenario = () =>
   createScenario('editConflict', {
     entityType: 'moodEntry',
     entityId: 'mood',
-    conflicts: [],
+    conflicts: [
+      { field: 'score', lostValue: 1, storedValue: 2, updatedBy: 'dana' },
+    ],
   });
 
 afterEach(() => jest.restoreAllMocks());

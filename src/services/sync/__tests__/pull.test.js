@@ -13,6 +13,7 @@ import {
   selectPatients,
   selectSyncStatus,
 } from '../../../store/selectors';
+import { selectIsBehind } from '../../../store/selectors/syncSelectors';
 
 jest.useFakeTimers();
 
@@ -28,7 +29,7 @@ describe('an idle poll', () => {
     expect(storage.getWrites()).toHaveLength(writeCount);
   });
 
-  test('changes no slice but the sync status', async () => {
+  test('changes no slice but the time and the sync status', async () => {
     const { phone, clock } = await createSyncScenario();
     const before = phone.store.getState();
     clock.setNow('2027-01-10T14:41:05.000Z');
@@ -36,7 +37,7 @@ describe('an idle poll', () => {
     const after = phone.store.getState();
     expect(
       Object.keys(after).filter(name => after[name] !== before[name]),
-    ).toEqual(['sync']);
+    ).toEqual(['now', 'sync']);
   });
 
   test('is one request', async () => {
@@ -125,11 +126,68 @@ test('lastSyncedAt does not advance when the pull fails', async () => {
   expect(phone.select(selectSyncStatus).lastSyncedAt).toBe(TEST_NOW);
 });
 
-test('a failed poll sets isOnline to false', async () => {
+test('a poll without an answer makes the connection offline', async () => {
   const { phone, api } = await createSyncScenario();
   api.setOnline(false);
   await phone.syncNow();
-  expect(phone.select(selectSyncStatus).isOnline).toBe(false);
+  expect(phone.select(selectSyncStatus).connection).toBe('offline');
+});
+
+test.each([
+  ["the API's", { error: { code: 'service_unavailable', message: 'Wait.' } }],
+  ["a proxy's", '<html>Service Unavailable</html>'],
+])('%s 503 makes the connection failing', async (title, data) => {
+  const { phone } = await createSyncScenario();
+  phone.replaceResponses(POLL_REQUEST, { status: 503, data });
+  await phone.syncNow();
+  expect(phone.select(selectSyncStatus).connection).toBe('failing');
+});
+
+describe('a phone whose poll reports a newer head', () => {
+  async function createScenario() {
+    const scenario = await createSyncScenario();
+    const { phone, patientId, addRecord } = scenario;
+    addRecord('moodEntry', MOOD);
+    return { phone, isBehind: () => phone.select(selectIsBehind, patientId) };
+  }
+
+  test('is behind as soon as the pull fails', async () => {
+    const { phone, isBehind } = await createScenario();
+    phone.replaceResponses(SYNC_REQUEST, SERVER_ERROR);
+    await phone.syncNow();
+    expect(isBehind()).toBe(true);
+  });
+
+  test.each([
+    [false, 500],
+    [true, 1000],
+  ])(
+    'has isBehind %s when the pull has stalled for %i ms',
+    async (expected, milliseconds) => {
+      const { phone, isBehind } = await createScenario();
+      phone.holdNextResponse(SYNC_REQUEST);
+      phone.syncNow();
+      await jest.advanceTimersByTimeAsync(milliseconds);
+      expect(isBehind()).toBe(expected);
+    },
+  );
+
+  test('is still behind after a restart', async () => {
+    const { phone, isBehind } = await createScenario();
+    phone.replaceResponses(SYNC_REQUEST, SERVER_ERROR);
+    await phone.syncNow();
+    await phone.restart();
+    expect(isBehind()).toBe(true);
+  });
+
+  test('is not behind after a later pull succeeds', async () => {
+    const { phone, isBehind } = await createScenario();
+    const endFailures = phone.replaceResponses(SYNC_REQUEST, SERVER_ERROR);
+    await phone.syncNow();
+    endFailures();
+    await phone.syncNow();
+    expect(isBehind()).toBe(false);
+  });
 });
 
 describe('a new databaseEpoch', () => {

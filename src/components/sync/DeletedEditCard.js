@@ -1,0 +1,61 @@
+import { useSelector } from 'react-redux';
+import { useAction } from '../../hooks/useAction';
+import { useCaregiverName } from '../../hooks/useCaregiverName';
+import { useServices } from '../../hooks/useServices';
+import { useSnackbar } from '../../hooks/useSnackbar';
+import { selectUser } from '../../store/selectors';
+import { AppButton } from '../common/AppButton';
+import { DismissibleNotice } from './DismissibleNotice';
+import { WriteCard } from './WriteCard';
+
+function useDeletionMessage(deletedBy) {
+  const getCaregiverName = useCaregiverName();
+  const userId = useSelector(state => selectUser(state)?.id);
+  if (deletedBy === userId) {
+    return 'It was deleted on your other phone, before your change got there.';
+  }
+  const name = deletedBy ? getCaregiverName(deletedBy) : 'Someone';
+  return `${name} deleted it without seeing your change.`;
+}
+
+/** A notice that a delete discarded the user's edit, with the record as the user left it. */
+export function DeletedEditCard({ notice }) {
+  const { id, patientId, entityType, fields, replacementId, deletedBy } =
+    notice;
+  const { records, sync } = useServices();
+  const { showSnackbar } = useSnackbar();
+  const [runAction, isSaving] = useAction();
+
+  async function addAgain() {
+    await records.createRecord({
+      patientId,
+      entityType,
+      id: replacementId,
+      fields,
+    });
+    await sync.dismissNotice(id);
+    showSnackbar('Added again');
+  }
+
+  return (
+    <DismissibleNotice
+      noticeId={id}
+      tone="warning"
+      icon="delete-alert-outline"
+      title="Something you changed was deleted"
+      message={useDeletionMessage(deletedBy)}
+    >
+      <WriteCard
+        entityType={entityType}
+        operation="create"
+        fields={fields}
+        record={fields}
+      />
+      <AppButton
+        label="Add it again"
+        isLoading={isSaving}
+        onPress={() => runAction(addAgain)}
+      />
+    </DismissibleNotice>
+  );
+}

@@ -1,0 +1,123 @@
+import isEqual from 'lodash/isEqual';
+import omit from 'lodash/omit';
+import pickBy from 'lodash/pickBy';
+import sortBy from 'lodash/sortBy';
+import { getUpdateFields } from './mutations';
+import { RECORD_TYPES } from './recordTypes';
+import { getWritableFields, isWritableType } from './writableFields';
+
+/**
+ * A record of which this phone has a version that a restore removed from the server.
+ * @typedef {object} LostWrite
+ * @property {string} entityType
+ * @property {object} record That version, or its tombstone.
+ * @property {object} [restoredRecord] The server's version when the loss was found, if it had one.
+ * @property {number} baseRevision The patient's head in the backup.
+ * @property {string} ownUserId This user's id before the restore.
+ * @property {object} [storedRecord] The server's version at the last check.
+ * @property {string} [userName] The name of the caregiver who wrote it.
+ */
+
+/** Limits the revision that a medication's `fields` name, since higher ones are issued again. */
+export function capRevisionFields(fields, backupRevision) {
+  return fields.resolvedVersionRevision > backupRevision
+    ? { ...fields, resolvedVersionRevision: backupRevision }
+    : fields;
+}
+
+/**
+ * Compares a phone's copy of a patient with the server's after a restore.
+ * @param {{entityType: string, record: object}[]} formerChanges
+ * @param {{entityType: string, record: object}[]} restoredChanges In revision order.
+ * @returns {LostWrite[]} Oldest first, so that a medication precedes its holds and logs.
+ */
+export function findLostWrites(
+  formerChanges,
+  restoredChanges,
+  { backupRevision, ownUserId },
+) {
+  const restoredById = new Map(
+    restoredChanges.map(({ record }) => [record.id, record]),
+  );
+  const lostWrites = formerChanges
+    .filter(
+      ({ entityType, record }) =>
+        entityType in RECORD_TYPES &&
+        isWritableType(entityType) &&
+        (record.revision > backupRevision ||
+          record.revision > (restoredById.get(record.id)?.revision ?? 0)),
+    )
+    .map(({ entityType, record }) => ({
+      entityType,
+      record: capRevisionFields(record, backupRevision),
+      restoredRecord: restoredById.get(record.id),
+      baseRevision: backupRevision,
+      ownUserId,
+    }));
+  return sortBy(lostWrites, 'record.createdAt', 'record.revision');
+}
+
+function getLostCreate({ entityType, record }) {
+  const { authorField, authoredAtField } = RECORD_TYPES[entityType];
+  return {
+    operation: 'create',
+    fields: getWritableFields(entityType, record),
+    userId: record[authorField] ?? record.updatedBy,
+    updatedAt: record[authoredAtField] ?? record.updatedAt,
+  };
+}
+
+function getLostUpdate(lostWrite, storedRecord) {
+  const { entityType, record, restoredRecord, baseRevision } = lostWrite;
+  if (!restoredRecord && storedRecord.updatedAt >= record.updatedAt) {
+    return null;
+  }
+  // A field that was written since the loss was found is settled.
+  const unsettledFields = pickBy(
+    getWritableFields(entityType, record),
+    (value, name) =>
+      !restoredRecord || isEqual(restoredRecord[name], storedRecord[name]),
+  );
+  // An allergy that only the server has may have been added after the restore.
+  const fields = omit(
+    getUpdateFields(entityType, storedRecord, unsettledFields),
+    storedRecord.revision > baseRevision ? ['removeAllergies'] : [],
+  );
+  if (Object.keys(fields).length === 0) {
+    return null;
+  }
+  const { updatedBy: userId, updatedAt } = record;
+  return { operation: 'update', fields, userId, updatedAt };
+}
+
+/**
+ * Returns the `{operation, fields, userId, updatedAt}` that `storedRecord`, the server's current
+ * version, still lacks of `lostWrite`, or null.
+ * @param {LostWrite} lostWrite
+ */
+export function getMissingMutation(lostWrite, storedRecord) {
+  const { deletedAt, deletedBy } = lostWrite.record;
+  if (storedRecord?.deletedAt || (deletedAt && !storedRecord)) {
+    return null;
+  }
+  if (deletedAt) {
+    return {
+      operation: 'delete',
+      fields: {},
+      userId: deletedBy,
+      updatedAt: deletedAt,
+    };
+  }
+  return storedRecord
+    ? getLostUpdate(lostWrite, storedRecord)
+    : getLostCreate(lostWrite);
+}
+
+/**
+ * Returns whether `lostWrite` needs no further check. A lost delete of a record that the server
+ * lacks is kept, because a phone that did not pull the delete may send the record again.
+ * @param {LostWrite} lostWrite
+ */
+export function isSettled(lostWrite, storedRecord) {
+  return Boolean(storedRecord) && !getMissingMutation(lostWrite, storedRecord);
+}
