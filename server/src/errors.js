@@ -37,8 +37,17 @@ export const API_ERRORS = {
     status: 409,
     message: 'Make another caregiver the owner first.',
   },
+  consent_required: {
+    status: 409,
+    message:
+      'Nothing was deleted, because your teams have changed. Check them and try again.',
+  },
   payload_too_large: { status: 413, message: 'This is too large to save.' },
   invalid_input: { status: 422, message: 'The request could not be read.' },
+  quota_exceeded: {
+    status: 422,
+    message: 'There is no room for more of these.',
+  },
   invalid_code: {
     status: 422,
     field: 'code',

@@ -138,6 +138,19 @@ describe.each(
     ).toBe(expected);
   });
 
+  test('with an unknown field is refused, naming that field', async () => {
+    const sample = await createSample();
+
+    const { body } = await sample.send({
+      body: { ...sample.body, color: 'red' },
+    });
+
+    expect(body.error).toMatchObject({
+      code: 'invalid_input',
+      fields: { color: 'Goldcrest does not know this field.' },
+    });
+  });
+
   test('with another content type is refused', async () => {
     const sample = await createSample();
 
@@ -191,6 +204,45 @@ describe.each(Object.keys(validRecords))('mutation of %s', entityType => {
     }
   });
 });
+
+const [SCHEDULE] = validRecords.medication.schedules;
+
+test.each([
+  ['moodEntry', 'energy', { energy: 3 }],
+  ['doseLog', 'loggedBy', { loggedBy: crypto.randomUUID() }],
+  [
+    'medication',
+    'schedules.0.taper',
+    { schedules: [{ ...SCHEDULE, taper: true }] },
+  ],
+  [
+    'medication',
+    'schedules.0.recurrence',
+    { schedules: [{ ...SCHEDULE, recurrence: { type: 'monthly' } }] },
+  ],
+  [
+    'medication',
+    'schedules.0.recurrence',
+    {
+      schedules: [{ ...SCHEDULE, recurrence: { type: 'daily', interval: 2 } }],
+    },
+  ],
+])(
+  'a %s with an unknown or read-only value at %s gives 422',
+  async (entityType, path, fields) => {
+    const { owner, patientId } = await server.createTeam();
+
+    const { status, body } = await owner.send(
+      patientId,
+      buildCreate(entityType, fields),
+    );
+
+    expect(status).toBe(422);
+    expect(Object.keys(body.error.fields)).toEqual([
+      expect.stringContaining(path),
+    ]);
+  },
+);
 
 const INVALID_PARAMETER_VALUES = [
   'x',

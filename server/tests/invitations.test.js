@@ -1,5 +1,6 @@
 import { beforeEach, describe, expect, test } from 'vitest';
 import { getOutcome } from './support/apiClient.js';
+import { listTablesContaining } from './support/databaseSearch.js';
 import { setUpTestServer } from './support/testServer.js';
 
 const server = setUpTestServer();
@@ -183,6 +184,48 @@ describe.each([
 
   test('accepts a repeat of the request', async () => {
     expect(getOutcome(await close())).toBe(204);
+  });
+});
+
+test('a declined invitation notifies the owner once', async () => {
+  await decline();
+  await decline();
+
+  expect((await owner.poll()).notifications).toMatchObject([
+    { type: 'invitationDeclined', title: 'An invitation was declined for Sam' },
+  ]);
+});
+
+describe('after the inviter deletes the account', () => {
+  beforeEach(async () => {
+    const { user } = await server.addCaregiver(
+      owner,
+      patientId,
+      await server.createUser('Luis'),
+    );
+    await server.mailCatcher.stop();
+    await owner.invite(patientId, 'rose@example.com');
+    await owner.request('POST', `/patients/${patientId}/ownership`, {
+      userId: user.id,
+    });
+    await owner.request('DELETE', '/me');
+    return server.mailCatcher.start;
+  });
+
+  test('the invitation names no inviter', async () => {
+    expect((await invitee.poll()).invitations).toMatchObject([
+      { id: invitation.id, inviterName: null },
+    ]);
+  });
+
+  test('the invitation can be accepted', async () => {
+    expect(getOutcome(await accept())).toBe(200);
+  });
+
+  test('no unsent e-mail holds the inviter’s address', async () => {
+    expect(
+      await listTablesContaining(server.database, [owner.user.email]),
+    ).toEqual([]);
   });
 });
 

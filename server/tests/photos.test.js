@@ -96,6 +96,14 @@ test.each([
   },
 );
 
+test('an upload for a medication that does not exist gives not_found', async () => {
+  photo = await owner.createRecord(patientId, 'medicationPhoto', {
+    medicationId: crypto.randomUUID(),
+  });
+
+  expect(getOutcome(await upload())).toBe('not_found');
+});
+
 test('a medication takes 5 photos, also from concurrent requests', async () => {
   const responses = await Promise.all(Array.from({ length: 5 }, addPhoto));
 

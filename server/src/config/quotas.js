@@ -3,7 +3,6 @@ export const QUOTAS = {
   ownedPatientCount: 20,
   // Members and open invitations of one patient.
   caregiverCount: 30,
-  // The remaining quotas are per patient too.
+  // Per patient, by record type.
   recordCounts: { medication: 500, medicationPhoto: 200, provider: 200 },
-  photoMegabytes: 100,
 };

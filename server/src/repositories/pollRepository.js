@@ -14,7 +14,8 @@ const SELECT_POLL_RESULT = `
         expires_at AS "expiresAt"
       FROM invitations
       JOIN patients ON patients.id = invitations.patient_id
-      JOIN memberships inviters ON inviters.user_id = inviter_id AND inviters.patient_id = patients.id
+      LEFT JOIN memberships inviters ON inviters.user_id = inviter_id
+        AND inviters.patient_id = patients.id AND inviters.removed_at IS NULL
       WHERE invitations.email = (SELECT email FROM users WHERE id = $1)
         AND status = 'pending' AND expires_at > $3
       ORDER BY expires_at

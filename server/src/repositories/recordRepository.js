@@ -27,6 +27,14 @@ export function findLiveRows({ database, transaction }, entityType, where) {
   });
 }
 
+/** Returns the number of rows that match `where`, without tombstones. */
+export function countLiveRows({ database, transaction }, entityType, where) {
+  return database.models[entityType].count({
+    where: { ...where, deletedAt: null },
+    transaction,
+  });
+}
+
 /** Returns a patient's rows and tombstones whose revision is above `start` and at most `end`. */
 export function findRowsInRevisionRange(
   { database, transaction },

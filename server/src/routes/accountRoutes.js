@@ -30,7 +30,7 @@ accountRoutes.openapi(
     operationId: 'updateAccount',
     tags: ['Account'],
     summary: 'Change the display name',
-    body: z.object({ displayName: displayNameSchema }),
+    body: z.strictObject({ displayName: displayNameSchema }),
     result: userResultSchema,
   }),
   async context => {

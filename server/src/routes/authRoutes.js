@@ -17,7 +17,7 @@ authRoutes.openapi(
     summary: 'E-mail a sign-in code, whether or not the address has an account',
     isPublic: true,
     middleware: [limitSignInRate],
-    body: z.object({ email: emailSchema }),
+    body: z.strictObject({ email: emailSchema }),
     errors: ['rate_limited', 'service_unavailable'],
   }),
   async context => {
@@ -39,7 +39,7 @@ authRoutes.openapi(
     summary: 'Sign in with an e-mailed code',
     isPublic: true,
     middleware: [limitSignInRate],
-    body: z.object({
+    body: z.strictObject({
       email: emailSchema,
       code: z
         .string()

@@ -38,9 +38,9 @@ invitationRoutes.openapi(
     tags: ['Invitations'],
     summary: 'Invite a caregiver by e-mail',
     params: patientParametersSchema,
-    body: z.object({ email: emailSchema }),
+    body: z.strictObject({ email: emailSchema }),
     result: invitationResultSchema,
-    errors: ['owner_only', 'already_member', 'rate_limited'],
+    errors: ['owner_only', 'already_member', 'quota_exceeded', 'rate_limited'],
   }),
   async context => {
     const { email } = context.req.valid('json');
@@ -66,6 +66,7 @@ invitationRoutes.openapi(
       'owner_only',
       'not_found',
       'invitation_not_pending',
+      'quota_exceeded',
       'rate_limited',
     ],
   }),

@@ -46,7 +46,7 @@ passkeyRoutes.openapi(
     operationId: 'finishPasskeyRegistration',
     tags: ['Passkeys'],
     summary: 'Finish adding a passkey',
-    body: z.object({
+    body: z.strictObject({
       challengeId: idSchema,
       credential: registrationCredentialSchema,
       name: nameSchema,
@@ -91,7 +91,7 @@ passkeyRoutes.openapi(
     summary: 'Sign in with a passkey',
     isPublic: true,
     middleware: [limitSignInRate],
-    body: z.object({
+    body: z.strictObject({
       challengeId: idSchema,
       credential: authenticationCredentialSchema,
       deviceToken: idSchema,

@@ -1,5 +1,6 @@
 import { z } from '@hono/zod-openapi';
 import { getPatientAccess } from '../middlewares/authentication.js';
+import { limitWriteRate } from '../middlewares/limits.js';
 import { idSchema } from '../schemas/fields.js';
 import {
   newPatientSchema,
@@ -19,9 +20,10 @@ patientRoutes.openapi(
     operationId: 'createPatient',
     tags: ['Patients'],
     summary: 'Create a patient; idempotent on id',
+    middleware: [limitWriteRate],
     body: newPatientSchema,
     result: patientHeadSchema,
-    errors: ['id_conflict'],
+    errors: ['id_conflict', 'quota_exceeded', 'rate_limited'],
   }),
   async context => {
     const { dependencies, session } = context.var;
@@ -75,7 +77,7 @@ patientRoutes.openapi(
     tags: ['Patients'],
     summary: 'Make another member the owner',
     params: patientParametersSchema,
-    body: z.object({ userId: idSchema }),
+    body: z.strictObject({ userId: idSchema }),
     errors: ['owner_only', 'not_found'],
   }),
   async context => {

@@ -1,6 +1,6 @@
 import { LIMITS } from '../config/limits.js';
 import { getPatientAccess } from '../middlewares/authentication.js';
-import { limitBodySize } from '../middlewares/limits.js';
+import { limitBodySize, limitWriteRate } from '../middlewares/limits.js';
 import { idSchema } from '../schemas/fields.js';
 import { patientParametersSchema } from '../schemas/patients.js';
 import { readPhoto, storePhoto } from '../services/photos.js';
@@ -13,7 +13,6 @@ const JPEG_CONTENT = {
 const PHOTO_ROUTE = {
   path: '/patients/{patientId}/photos/{photoId}',
   params: patientParametersSchema.extend({ photoId: idSchema }),
-  errors: ['not_found'],
 };
 
 export const photoRoutes = createRouter();
@@ -25,7 +24,8 @@ photoRoutes.openapi(
     operationId: 'uploadPhoto',
     tags: ['Photos'],
     summary: 'Upload the bytes of a medicationPhoto; idempotent',
-    middleware: [limitBodySize(LIMITS.photoBytes)],
+    middleware: [limitWriteRate, limitBodySize(LIMITS.photoBytes)],
+    errors: ['not_found', 'rate_limited'],
     request: { body: { required: true, content: JPEG_CONTENT } },
   }),
   async context => {
@@ -44,6 +44,7 @@ photoRoutes.openapi(
     operationId: 'downloadPhoto',
     tags: ['Photos'],
     summary: 'Download the bytes of a medicationPhoto',
+    errors: ['not_found'],
     responses: { 200: { description: 'Success', content: JPEG_CONTENT } },
   }),
   async context => {

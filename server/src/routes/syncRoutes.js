@@ -1,6 +1,7 @@
 import { z } from '@hono/zod-openapi';
 import { compress } from 'hono/compress';
 import { getPatientAccess } from '../middlewares/authentication.js';
+import { limitWriteRate } from '../middlewares/limits.js';
 import { idSchema, revisionParameterSchema } from '../schemas/fields.js';
 import {
   epochStartSchema,
@@ -58,7 +59,7 @@ syncRoutes.openapi(
     operationId: 'acknowledgeNotifications',
     tags: ['Sync'],
     summary: 'Mark notifications of this device as delivered',
-    body: z.object({
+    body: z.strictObject({
       ids: z.array(idSchema).max(MAXIMUM_ACKNOWLEDGED_ID_COUNT),
     }),
   }),
@@ -107,10 +108,11 @@ syncRoutes.openapi(
     operationId: 'applyMutation',
     tags: ['Sync'],
     summary: 'Apply one mutation; idempotent on mutationId',
+    middleware: [limitWriteRate],
     params: patientParametersSchema,
     body: mutationSchema,
     result: changeSchema,
-    errors: ['not_found', 'update_required'],
+    errors: ['not_found', 'quota_exceeded', 'rate_limited', 'update_required'],
     responses: {
       409: describeJson(
         z.union([editConflictSchema, errorResponseSchema]),

@@ -18,7 +18,7 @@ function getFieldLabel(path) {
   const field =
     path.findLast(segment => typeof segment === 'string') ?? 'request';
   const words = field.replace(/[A-Z]/g, letter => ` ${letter.toLowerCase()}`);
-  return FIELD_LABELS[field] ?? words[0].toUpperCase() + words.slice(1);
+  return FIELD_LABELS[field] ?? words.charAt(0).toUpperCase() + words.slice(1);
 }
 
 function describeUpperBound({ origin, maximum }) {
@@ -49,11 +49,21 @@ function describeIssue(issue) {
       return describeLowerBound(issue);
     case 'invalid_type':
       return 'This is missing or is the wrong kind of value.';
+    case 'unrecognized_keys':
+      return 'Goldcrest does not know this field.';
     case 'invalid_format':
       return 'This is not written in a valid way.';
     default:
       return 'This is not one of the allowed choices.';
   }
+}
+
+function getIssuePath(issue) {
+  const path =
+    issue.code === 'unrecognized_keys'
+      ? [...issue.path, issue.keys[0]]
+      : issue.path;
+  return path[0] === 'fields' && path.length > 1 ? path.slice(1) : path;
 }
 
 function createError(causes) {
@@ -75,10 +85,7 @@ export function createFieldError(field, message) {
 export function convertZodError({ issues }) {
   return createError(
     issues.slice(0, MAXIMUM_REPORTED_ISSUE_COUNT).map(issue => ({
-      path:
-        issue.path[0] === 'fields' && issue.path.length > 1
-          ? issue.path.slice(1)
-          : issue.path,
+      path: getIssuePath(issue),
       message: describeIssue(issue),
     })),
   );

@@ -13,6 +13,7 @@ export const patientParametersSchema = z.object({ patientId: idSchema });
 export const newPatientSchema = RECORD_TYPES.patient.fieldsSchema
   .partial({ diagnosis: true, feverInstructions: true, feverThresholdC: true })
   .extend({ id: idSchema })
+  .strict()
   .openapi('NewPatient');
 
 export const patientHeadSchema = z
@@ -23,7 +24,10 @@ const receivedInvitationSchema = z
   .object({
     id: idSchema,
     patientName: z.string(),
-    inviterName: z.string(),
+    inviterName: z
+      .string()
+      .nullable()
+      .openapi({ description: 'Null if the inviter has left the team.' }),
     expiresAt: instantSchema,
   })
   .openapi('ReceivedInvitation');
@@ -36,6 +40,7 @@ const notificationSchema = z
       'duplicateDose',
       'caregiverUpdate',
       'invitation',
+      'invitationDeclined',
       'editConflict',
     ]),
     patientId: idSchema,

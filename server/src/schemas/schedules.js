@@ -12,9 +12,9 @@ import {
 
 const recurrenceSchema = z
   .discriminatedUnion('type', [
-    z.object({ type: z.literal('daily') }).openapi('DailyRecurrence'),
+    z.strictObject({ type: z.literal('daily') }).openapi('DailyRecurrence'),
     z
-      .object({
+      .strictObject({
         type: z.literal('weekly'),
         weekdays: z.array(z.int().min(1).max(7)).min(1).max(7),
       })
@@ -22,7 +22,7 @@ const recurrenceSchema = z
         description: 'ISO weekdays: Monday is 1.',
       }),
     z
-      .object({
+      .strictObject({
         type: z.literal('cycle'),
         anchorDate: dateSchema,
         activeDayCount: z.int().min(1),
@@ -37,7 +37,7 @@ const recurrenceSchema = z
   .openapi('Recurrence');
 
 export const scheduleSchema = z
-  .object({
+  .strictObject({
     doseAmount: doseAmountSchema,
     doseUnit: doseUnitSchema,
     times: z
@@ -73,14 +73,14 @@ export const scheduleSchema = z
 const scheduleListSchema = z.array(scheduleSchema).max(LIMITS.scheduleCount);
 
 export const scheduleReplacementSchema = z
-  .object({ replacedAt: instantSchema, schedules: scheduleListSchema })
+  .strictObject({ replacedAt: instantSchema, schedules: scheduleListSchema })
   .openapi('ScheduleReplacement', {
     description:
       'The schedules in force on the day of an edit, until that edit.',
   });
 
 export const scheduleVersionSchema = z
-  .object({
+  .strictObject({
     revision: naturalNumberSchema,
     by: idSchema,
     at: instantSchema,

@@ -79,7 +79,7 @@ function createMutationSchema(entityType) {
   const { fields, operations = ['create', 'update', 'delete'] } =
     entityType === 'patient' ? PATIENT_MUTATION : RECORD_TYPES[entityType];
   return z
-    .object({
+    .strictObject({
       mutationId: idSchema,
       operation: z.enum(operations),
       entityType: z.literal(entityType),
@@ -90,7 +90,7 @@ function createMutationSchema(entityType) {
       sentAt: z.iso.datetime().optional(),
       appVersion: naturalNumberSchema.optional(),
       databaseEpoch: idSchema.optional(),
-      fields: z.object(fields).partial().default({}),
+      fields: z.strictObject(fields).partial().default({}),
     })
     .openapi(`${toComponentName(entityType)}Mutation`);
 }

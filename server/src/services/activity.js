@@ -5,7 +5,8 @@ import { RECORD_TYPES } from '../schemas/records/index.js';
 import { sendCaregiverUpdate } from './notifications.js';
 import { findRecords, insertRecord, updateRecord } from './records.js';
 
-async function eraseEventValues(scope, subjectId) {
+/** Erases the former and new values in the events of a deleted record. */
+export async function eraseEventValues(scope, subjectId) {
   const patientId = scope.patient.id;
   for (const row of await findEventsWithValues(scope, {
     patientId,

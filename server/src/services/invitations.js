@@ -13,9 +13,11 @@ import {
 } from './memberships.js';
 import {
   discardPendingMessages,
+  sendDeclineNotification,
   sendInvitationNotification,
 } from './notifications.js';
 import { lockPatient, writeAsOwner } from './patientLock.js';
+import { checkCaregiverQuota } from './quotas.js';
 import { consumeRateLimits } from './rateLimits.js';
 import {
   findRecords,
@@ -74,6 +76,7 @@ async function sendInvitation(scope, email) {
   const invitation = await (unanswered
     ? updateRecord(scope, 'invitation', unanswered, values)
     : insertRecord(scope, 'invitation', { id: randomUUID(), ...values }));
+  await checkCaregiverQuota(scope);
 
   const invitee = await findUser(scope, { email });
   if (invitee) {
@@ -174,6 +177,7 @@ export function declineInvitation(dependencies, invitee) {
   return writeAsInvitee(dependencies, invitee, async (scope, invitation) => {
     if (invitation.status !== 'declined') {
       await closeInvitation(scope, invitation, 'declined');
+      await sendDeclineNotification(scope);
     }
   });
 }

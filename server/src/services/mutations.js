@@ -18,6 +18,7 @@ import { validateRecord } from '../schemas/validateRecord.js';
 import { recordActivity } from './activity.js';
 import { sendEditConflicts } from './notifications.js';
 import { writeAsMember } from './patientLock.js';
+import { checkRecordQuota } from './quotas.js';
 import { RECORD_HOOKS } from './recordHooks/index.js';
 import {
   deleteRecord,
@@ -86,6 +87,7 @@ async function applyCreate(scope, mutation) {
   if (!newRow) {
     return resolveTakenId(scope, mutation);
   }
+  await checkRecordQuota(scope, entityType);
   const record = serializeRecord(entityType, newRow);
   await finishWrite(scope, mutation, { previous: null, record });
   return { record };

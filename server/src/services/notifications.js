@@ -76,6 +76,19 @@ export function sendInvitationNotification(scope, userId, invitationId) {
   });
 }
 
+/** Tells the owner that an invitation was declined. */
+export function sendDeclineNotification(scope) {
+  return notifyUsers(
+    scope,
+    toUserIds(scope.members.filter(({ role }) => role === 'owner')),
+    {
+      type: 'invitationDeclined',
+      title: 'An invitation was declined for',
+      body: 'Open Care Team to see which one.',
+    },
+  );
+}
+
 /** Tells each device of another member which of its values an update replaced. See `mergeFields`. */
 export async function sendEditConflicts(
   scope,

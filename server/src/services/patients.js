@@ -7,6 +7,7 @@ import { insertRow } from '../repositories/recordRepository.js';
 import { validateRecord } from '../schemas/validateRecord.js';
 import { addMember, getPatientHead } from './memberships.js';
 import { lockPatient, writeAsOwner } from './patientLock.js';
+import { checkPatientQuota } from './quotas.js';
 import { lockUser } from './sessions.js';
 
 const FIRST_REVISION = 1;
@@ -52,6 +53,7 @@ export function createPatient(
       async scope => {
         if (isNew) {
           await addMember(scope, user, 'owner');
+          await checkPatientQuota(scope);
           return getPatientHead(scope, 'owner');
         }
         if (!scope?.member) {

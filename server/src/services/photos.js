@@ -14,6 +14,18 @@ function createMissingPhotoError() {
   return new ApiError('not_found', { message: 'This photo is not available.' });
 }
 
+/** A phone repeats a refused upload, so one whose medication arrives later is not lost. */
+async function requireMedication(scope, { medicationId }) {
+  const [medication] = await findRecords(scope, 'medication', {
+    id: medicationId,
+  });
+  if (!medication) {
+    throw new ApiError('not_found', {
+      message: 'This photo’s medication no longer exists.',
+    });
+  }
+}
+
 /** Stores the bytes of a medicationPhoto and sets its `isUploaded`. A repeat changes nothing. */
 export function storePhoto(dependencies, access, { photoId, bytes }) {
   return writeAsMember(dependencies, access, async scope => {
@@ -27,6 +39,7 @@ export function storePhoto(dependencies, access, { photoId, bytes }) {
       throw createFieldError('photo', 'This file is not a JPEG picture.');
     }
     if (!photo.isUploaded) {
+      await requireMedication(scope, photo);
       await insertPhotoContent(scope, photoId, bytes);
       await updateRecord(scope, 'medicationPhoto', photo, { isUploaded: true });
     }

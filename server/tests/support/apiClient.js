@@ -100,6 +100,12 @@ export function createApiClient(baseUrl, { token, user } = {}) {
     return { changes: [...changes, ...rest.changes], cursor: rest.cursor };
   }
 
+  async function createRecord(patientId, entityType, fields) {
+    return requireSuccess(
+      await send(patientId, buildCreate(entityType, fields)),
+    ).record;
+  }
+
   return {
     token,
     user,
@@ -107,10 +113,11 @@ export function createApiClient(baseUrl, { token, user } = {}) {
     send,
     poll,
     pull,
-    async createRecord(patientId, entityType, fields) {
-      return requireSuccess(
-        await send(patientId, buildCreate(entityType, fields)),
-      ).record;
+    createRecord,
+    /** Creates a medication and returns a photo record of it, without bytes. */
+    async createPhoto(patientId) {
+      const { id: medicationId } = await createRecord(patientId, 'medication');
+      return createRecord(patientId, 'medicationPhoto', { medicationId });
     },
     async createPatient(fields) {
       return requireSuccess(

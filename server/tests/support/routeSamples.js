@@ -48,13 +48,7 @@ async function createReceivedInvitation({ server, owner, patientId }) {
 }
 
 async function createPhoto({ owner, patientId }) {
-  return {
-    photoId: (
-      await owner.createRecord(patientId, 'medicationPhoto', {
-        medicationId: randomUUID(),
-      })
-    ).id,
-  };
+  return { photoId: (await owner.createPhoto(patientId)).id };
 }
 
 async function addMember({ server, owner, patientId }) {

@@ -74,7 +74,7 @@ export function createScenarios(server) {
 
     /** Adds an uploaded photo, a dose log and an invitation to a patient. Returns the photo. */
     async addContent(owner, patientId) {
-      const photo = await owner.createRecord(patientId, 'medicationPhoto');
+      const photo = await owner.createPhoto(patientId);
       await owner.request(
         'PUT',
         `/patients/${patientId}/photos/${photo.id}`,

@@ -1,6 +1,8 @@
 import { doseLogHooks } from './doseLog.js';
 import { medicationHooks } from './medication.js';
+import { medicationHoldHooks } from './medicationHold.js';
 import { medicationPhotoHooks } from './medicationPhoto.js';
+import { providerHooks } from './provider.js';
 import { sideEffectHooks } from './sideEffect.js';
 
 /**
@@ -15,6 +17,8 @@ import { sideEffectHooks } from './sideEffect.js';
 export const RECORD_HOOKS = {
   doseLog: doseLogHooks,
   medication: medicationHooks,
+  medicationHold: medicationHoldHooks,
   medicationPhoto: medicationPhotoHooks,
+  provider: providerHooks,
   sideEffect: sideEffectHooks,
 };

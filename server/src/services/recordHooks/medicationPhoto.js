@@ -2,9 +2,11 @@ import { LIMITS } from '../../config/limits.js';
 import { deletePhotoContent } from '../../repositories/photoRepository.js';
 import { requireCondition } from '../../schemas/inputErrors.js';
 import { findRecords } from '../records.js';
+import { refuseDeletedMedication } from './medication.js';
 
 export const medicationPhotoHooks = {
   async prepareWrite(scope, { entityId, previous, fields: { medicationId } }) {
+    await refuseDeletedMedication(scope, medicationId);
     const photos = await findRecords(scope, 'medicationPhoto', {
       medicationId,
     });

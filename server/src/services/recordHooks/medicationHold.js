@@ -1,0 +1,6 @@
+import { refuseDeletedMedication } from './medication.js';
+
+export const medicationHoldHooks = {
+  prepareWrite: (scope, { fields }) =>
+    refuseDeletedMedication(scope, fields.medicationId),
+};
