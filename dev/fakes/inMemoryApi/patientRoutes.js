@@ -1,9 +1,21 @@
 import omit from 'lodash/omit';
 import { ApiError } from '../../../server/src/errors.js';
+import { convertZodError } from '../../../server/src/schemas/inputErrors.js';
+import { mutationSchema } from '../../../server/src/schemas/sync.js';
 import { applyMutation } from './applyMutation';
 import { listReceivedInvitations } from './teamRoutes';
 
 const PAGE_SIZE = 1000;
+
+/** Other issues are ignored, so that a test can use a readable id in place of a UUID. */
+function refuseUnknownFields(mutation) {
+  const issues = mutationSchema
+    .safeParse(mutation)
+    .error?.issues.filter(({ code }) => code === 'unrecognized_keys');
+  if (issues?.length > 0) {
+    throw convertZodError({ issues });
+  }
+}
 
 /** Returns the handlers for the poll, patients, sync pages and mutations. */
 export function createPatientRoutes({ database, clock, serverState }) {
@@ -58,6 +70,7 @@ export function createPatientRoutes({ database, clock, serverState }) {
       };
     },
     'POST /patients/:patientId/entries': ({ user, token, params, body }) => {
+      refuseUnknownFields(body);
       const { patientId } = params;
       const { mutationId, entityType, entityId } = body;
       if (!conflictsByMutationId.has(mutationId)) {

@@ -18,7 +18,7 @@ export function listReceivedInvitations(database, user) {
     ({ id, patientId, inviterId, expiresAt }) => ({
       id,
       patientName: getFirstName(database.findRecord(patientId, patientId).name),
-      inviterName: database.users.get(inviterId).displayName,
+      inviterName: database.users.get(inviterId)?.displayName ?? null,
       expiresAt,
     }),
   );
@@ -100,7 +100,13 @@ export function createTeamRoutes({ database, clock }) {
         .find(({ id }) => id === patientId);
     },
     'POST /invitations/:invitationId/decline': request => {
-      answerInvitation(request, 'declined');
+      const { patientId } = answerInvitation(request, 'declined');
+      const { ownerId } = database.findRecord(patientId, patientId);
+      database.addNotification({
+        userId: ownerId,
+        patientId,
+        type: 'invitationDeclined',
+      });
     },
     'DELETE /patients/:patientId/members/:userId': ({
       user,

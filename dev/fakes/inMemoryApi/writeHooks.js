@@ -1,4 +1,11 @@
 import { isFever } from '../../../server/src/domain/fever.js';
+import { ApiError } from '../../../server/src/errors.js';
+
+function refuseDeletedMedication({ database, patient }, { fields }) {
+  if (database.findRecord(patient.id, fields.medicationId)?.deletedAt) {
+    throw new ApiError('record_deleted');
+  }
+}
 
 /**
  * The server's behavior that is specific to a record type. A type without any needs no entry: its
@@ -23,17 +30,37 @@ export const WRITE_HOOKS = {
   medication: {
     finishWrite({ database, patient }, { operation, record }) {
       if (operation === 'delete') {
-        database
-          .getRecords(patient.id, 'medicationPhoto')
-          .filter(photo => photo.medicationId === record.id)
+        ['medicationPhoto', 'medicationHold']
+          .flatMap(entityType => database.getRecords(patient.id, entityType))
+          .filter(({ medicationId }) => medicationId === record.id)
           .forEach(database.deleteRecord);
       }
     },
   },
 
+  medicationHold: { prepareWrite: refuseDeletedMedication },
+
   medicationPhoto: {
-    prepareWrite: (scope, { previous }) => ({
-      isUploaded: previous?.isUploaded ?? false,
-    }),
+    prepareWrite(scope, write) {
+      refuseDeletedMedication(scope, write);
+      return { isUploaded: write.previous?.isUploaded ?? false };
+    },
+  },
+
+  provider: {
+    finishWrite({ database, patient }, { previous, record }) {
+      if (record.isOnCall && !previous?.isOnCall) {
+        database
+          .getRecords(patient.id, 'provider')
+          .filter(({ id, isOnCall }) => isOnCall && id !== record.id)
+          .forEach(({ id, patientId }) =>
+            database.updateRecord({
+              id,
+              patientId,
+              fields: { isOnCall: false },
+            }),
+          );
+      }
+    },
   },
 };

@@ -2,8 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 import { SPACING } from '../../config/theme';
 import { listActiveMemberships } from '../../domain/team/careTeam';
-import { listUnansweredInvitations } from '../../domain/team/invitations';
+import { listSentInvitations } from '../../domain/team/invitations';
 import { useCaregiverName } from '../../hooks/useCaregiverName';
+import { useNow } from '../../hooks/useNow';
 import { usePatient } from '../../hooks/usePatient';
 import { useRecords } from '../../hooks/useRecords';
 import { AppButton } from '../common/AppButton';
@@ -13,13 +14,13 @@ import { SectionHeader } from '../common/SectionHeader';
 import { CaregiverRow } from './CaregiverRow';
 import { SentInvitationRow } from './SentInvitationRow';
 
-/** The caregivers and the unanswered invitations. */
+/** The caregivers and the unanswered and declined invitations. */
 export function CaregiverSection() {
   const navigation = useNavigation();
   const { role, ownerId } = usePatient();
   const getCaregiverName = useCaregiverName();
   const memberships = listActiveMemberships(useRecords('membership'));
-  const invitations = listUnansweredInvitations(useRecords('invitation'));
+  const invitations = listSentInvitations(useRecords('invitation'), useNow());
   return (
     <>
       <SectionHeader title="Caregivers" />

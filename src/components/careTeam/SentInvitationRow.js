@@ -10,7 +10,7 @@ import { IconTile } from '../common/IconTile';
 import { ListRow } from '../common/ListRow';
 import { RowMenuButton } from './RowMenuButton';
 
-/** An unanswered invitation, which the owner can send again or revoke. */
+/** A sent invitation. The owner can send it again, or revoke it while it is unanswered. */
 export function SentInvitationRow({ invitation }) {
   const { id: invitationId, patientId, email } = invitation;
   const { team } = useServices();
@@ -18,9 +18,13 @@ export function SentInvitationRow({ invitation }) {
   const { showSnackbar } = useSnackbar();
   const { isLargeText } = useFontScale();
   const isOwner = usePatient().role === 'owner';
+  const now = useNow();
+  const isDeclined = invitation.status === 'declined';
 
   async function resendInvitation() {
-    await team.resendInvitation({ patientId, invitationId });
+    await (isDeclined
+      ? team.inviteCaregiver({ patientId, email })
+      : team.resendInvitation({ patientId, invitationId }));
     showSnackbar(`Invitation sent again to ${email}`);
   }
 
@@ -43,19 +47,30 @@ export function SentInvitationRow({ invitation }) {
       label: 'Send again',
       icon: 'email-sync-outline',
     },
-    {
+    !isDeclined && {
       value: revokeInvitation,
       label: 'Withdraw invitation',
       icon: 'email-remove-outline',
       isDestructive: true,
     },
-  ];
+  ].filter(Boolean);
   return (
     <ListRow
       accessible
-      leading={!isLargeText && <IconTile icon="email-outline" isRound />}
+      leading={
+        !isLargeText && (
+          <IconTile
+            icon={isDeclined ? 'email-remove-outline' : 'email-outline'}
+            isRound
+          />
+        )
+      }
       title={email}
-      subtitle={joinDetails(['Invited', describeExpiry(invitation, useNow())])}
+      subtitle={
+        isDeclined
+          ? 'Declined the invitation'
+          : joinDetails(['Invited', describeExpiry(invitation, now)])
+      }
       action={isOwner && <RowMenuButton title={email} options={options} />}
     />
   );

@@ -27,7 +27,7 @@ export function InvitationCard({ invitation }) {
   async function declineInvitation() {
     const isConfirmed = await confirm({
       title: 'Decline this invitation?',
-      message: `To help care for ${patientName} later, you would need a new invitation from ${inviterName}.`,
+      message: `To help care for ${patientName} later, you would need a new invitation from ${inviterName ?? 'the team’s owner'}.`,
       confirmLabel: 'Decline invitation',
       isDestructive: true,
     });
@@ -40,7 +40,11 @@ export function InvitationCard({ invitation }) {
     <Banner
       tone="warning"
       icon="email-heart-outline"
-      title={`${inviterName} invited you to help care for ${patientName}`}
+      title={
+        inviterName
+          ? `${inviterName} invited you to help care for ${patientName}`
+          : `You’re invited to help care for ${patientName}`
+      }
       message={upperFirst(describeExpiry(invitation, now))}
     >
       <ButtonRow>

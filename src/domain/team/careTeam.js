@@ -25,11 +25,11 @@ export function getCaregiverName(memberships, userId) {
   return membership?.displayName ?? 'Former caregiver';
 }
 
-/** Returns the on-call provider. If two phones each marked one offline, the later edit wins. */
+/** Returns the on-call provider. Until the server has reduced two to one, it is the newer provider. */
 export function findOnCallProvider(providers) {
   return maxBy(
     providers.filter(provider => provider.isOnCall && provider.phone),
-    'updatedAt',
+    'createdAt',
   );
 }
 

@@ -1,4 +1,5 @@
 import sortBy from 'lodash/sortBy';
+import uniqBy from 'lodash/uniqBy';
 import { formatCount } from '../format/text';
 import { countMinutesBetween } from '../time/dates';
 
@@ -21,12 +22,16 @@ export function describeExpiry(invitation, now) {
 }
 
 /**
- * Lists the pending and the expired invitations, oldest first.
+ * Lists each address's latest invitation, oldest first, if it is unanswered or was declined and has
+ * not yet reached its expiry.
  * @param {import('../../api/schema').components['schemas']['Invitation'][]} invitations
  */
-export function listUnansweredInvitations(invitations) {
-  return sortBy(
-    invitations.filter(({ status }) => ['pending', 'expired'].includes(status)),
-    'createdAt',
-  );
+export function listSentInvitations(invitations, now) {
+  return uniqBy(sortBy(invitations, 'createdAt').reverse(), 'email')
+    .filter(
+      ({ status, expiresAt }) =>
+        ['pending', 'expired'].includes(status) ||
+        (status === 'declined' && expiresAt > now),
+    )
+    .reverse();
 }

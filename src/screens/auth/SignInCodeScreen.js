@@ -17,7 +17,7 @@ import {
 } from '../../schemas/account';
 
 const FIRST_HINT = 'It works for 10 minutes. Not there? Look in spam.';
-const RESENT_HINT = 'We sent a new code. Use the newest e-mail.';
+const RESENT_HINT = 'We sent a new code. Each code works for 10 minutes.';
 
 /** Takes the mailed code, and submits it as soon as it is complete. */
 export function SignInCodeScreen({ route }) {

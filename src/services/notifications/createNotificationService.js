@@ -1,5 +1,9 @@
 import { Mutex } from 'async-mutex';
-import { selectSettings, selectUser } from '../../store/selectors';
+import {
+  selectInvitations,
+  selectSettings,
+  selectUser,
+} from '../../store/selectors';
 import { selectCurrentHandover } from '../../store/selectors/careSelectors';
 import { parseStoredJson } from '../storage/parseStoredJson';
 
@@ -7,21 +11,30 @@ const HANDLED_IDS_KEY = 'notifications/handledIds';
 // The server stops delivering a notification once it is acknowledged, so recent ids are enough.
 const HANDLED_ID_LIMIT = 500;
 
+const INVITATION_ID_PREFIX = 'invitations/';
+
 const CHANNELS_BY_TYPE = {
   fever: 'alerts',
   duplicateDose: 'alerts',
   localAlert: 'alerts',
 };
 
-function toLocalNotification({ id, type, patientId, title, body }, at) {
+function toLocalNotification({ id, type, patientId, title, body, data }, at) {
   return {
     id,
     channel: CHANNELS_BY_TYPE[type] ?? 'updates',
     at,
     title,
     body,
+    patientId,
     // The invited user cannot open that patient yet.
-    patientId: type === 'invitation' ? null : patientId,
+    ...(type === 'invitation' && {
+      id: INVITATION_ID_PREFIX + data.entityId,
+      patientId: null,
+    }),
+    ...(type === 'invitationDeclined' && {
+      target: { route: { name: 'CareTeam' } },
+    }),
     // A child's updates share an id, so each replaces the previous one.
     ...(type === 'caregiverUpdate' && {
       id: `updates/${patientId}`,
@@ -41,6 +54,7 @@ export function createNotificationService({
   const pressListeners = new Set();
   let handledIds = null;
   let unclaimedPress = null;
+  let checkedInvitations = null;
 
   async function loadHandledIds() {
     // A failed read is not fatal: at worst, an alert is displayed twice.
@@ -102,6 +116,19 @@ export function createNotificationService({
     );
   }
 
+  /** Cancels the notifications of invitations that were answered, on any phone, or withdrawn. */
+  async function cancelClosedInvitations() {
+    const invitations = selectInvitations(store.getState());
+    if (invitations !== checkedInvitations) {
+      const openIds = invitations.map(({ id }) => INVITATION_ID_PREFIX + id);
+      await cancelDisplayed(
+        ({ id }) =>
+          id.startsWith(INVITATION_ID_PREFIX) && !openIds.includes(id),
+      );
+      checkedInvitations = invitations;
+    }
+  }
+
   async function clearNotifications() {
     unclaimedPress = null;
     handledIds = null;
@@ -118,6 +145,9 @@ export function createNotificationService({
 
   lifecycle.addListener('notificationsReceived', ({ notifications }) =>
     mutex.runExclusive(() => showNewNotifications(notifications)),
+  );
+  lifecycle.addListener('pollSuccess', () =>
+    mutex.runExclusive(cancelClosedInvitations),
   );
   lifecycle.addListener('patientRemoved', ({ patientId }) =>
     mutex.runExclusive(() =>

@@ -43,6 +43,30 @@ describe('invitations', () => {
     await press('Options for rose@example.com');
   }
 
+  describe('a declined invitation', () => {
+    beforeEach(async () => {
+      family.addRecord('invitation', {
+        email: 'rose@example.com',
+        inviterId: family.dana.id,
+        status: 'declined',
+        expiresAt: '2027-01-20T00:00:00.000Z',
+      });
+      await openCareTeam();
+    });
+
+    test('is listed as declined', () => {
+      expect(screen.getByText('Declined the invitation')).toBeOnTheScreen();
+    });
+
+    test('can be sent again', async () => {
+      await press('Options for rose@example.com');
+      await press('Send again');
+      expect(
+        screen.getByText('Invited · expires in 14 days'),
+      ).toBeOnTheScreen();
+    });
+  });
+
   test('a sent invitation is listed with its expiry', async () => {
     await inviteCaregiver(' Rose@Example.com ');
     expect(screen.getByText('rose@example.com')).toBeOnTheScreen();

@@ -108,6 +108,43 @@ describe('display', () => {
   });
 });
 
+describe('an invitation', () => {
+  let invitation;
+
+  beforeEach(async () => {
+    const patientId = family.api.addPatient({ ownerId: family.luis.id });
+    invitation = family.api.addRecord({
+      patientId,
+      entityType: 'invitation',
+      fields: {
+        email: family.dana.email,
+        inviterId: family.luis.id,
+        status: 'pending',
+        expiresAt: '2027-01-20T00:00:00.000Z',
+      },
+    });
+    await receiveNotification({
+      type: 'invitation',
+      patientId,
+      data: { entityId: invitation.id },
+    });
+  });
+
+  test('stays displayed while it is open', async () => {
+    await phone.services.sync.syncNow();
+    expect(listDisplayedIds()).toHaveLength(1);
+  });
+
+  test.each(['acceptInvitation', 'declineInvitation'])(
+    'is cancelled after %s',
+    async action => {
+      await phone.services.team[action](invitation.id);
+      await phone.services.sync.syncNow();
+      expect(listDisplayedIds()).toEqual([]);
+    },
+  );
+});
+
 describe('caregiver updates', () => {
   const receiveUpdate = id =>
     receiveNotification({ id, type: 'caregiverUpdate' });
@@ -214,8 +251,17 @@ describe('presses', () => {
   test('a press on an invitation reports no patient', async () => {
     subscribe();
     await receiveNotification({ type: 'invitation' });
-    await localNotifications.pressNotification('fever-1');
+    await localNotifications.pressNotification(listDisplayedIds()[0]);
     expect(listener.mock.calls).toEqual([[{ patientId: null }]]);
+  });
+
+  test('a press on a declined invitation opens Care Team', async () => {
+    subscribe();
+    await receiveNotification({ type: 'invitationDeclined' });
+    await localNotifications.pressNotification('fever-1');
+    expect(listener.mock.calls).toEqual([
+      [{ patientId: family.patientId, route: { name: 'CareTeam' } }],
+    ]);
   });
 
   test('a press before the first subscription is replayed once', async () => {
