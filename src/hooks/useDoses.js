@@ -1,30 +1,25 @@
-import { useState } from 'react';
+import { useMemo } from 'react';
 import { useSelector } from 'react-redux';
 import { getDoseDate } from '../domain/doses/doseLogs';
 import { getDoseKey } from '../domain/doses/doses';
-import { listHomeDoses } from '../domain/doses/homeDoses';
-import { addDays } from '../domain/time/dates';
+import { selectNow } from '../store/selectors';
 import { createDosesSelector } from '../store/selectors/doseSelectors';
-import { useNow } from './useNow';
 import { usePatient } from './usePatient';
 import { useRecord } from './useRecords';
-import { useToday } from './useToday';
 
-/** Returns the patient's doses from `fromDate` to `toDate`, inclusive, in time order. */
-export function useDoses(fromDate, toDate) {
+/**
+ * Returns the patient's doses from `fromDate` to `toDate`, inclusive, in time order; with
+ * `medicationId`, only that medication's. It renders only when one of them changes.
+ */
+export function useDoses(fromDate, toDate, medicationId) {
   const patient = usePatient();
-  const now = useNow();
-  const [selectDoses] = useState(() => createDosesSelector());
-  return useSelector(state =>
-    selectDoses(state, patient.id, fromDate, toDate, now),
+  const selectDoses = useMemo(
+    () => createDosesSelector(medicationId),
+    [medicationId],
   );
-}
-
-/** Returns today's timed doses, and yesterday's for 12 hours after their time. */
-export function useHomeDoses() {
-  const today = useToday();
-  const now = useNow();
-  return listHomeDoses(useDoses(addDays(today, -1), today), { today, now });
+  return useSelector(state =>
+    selectDoses(state, patient.id, fromDate, toDate, selectNow(state)),
+  );
 }
 
 /** Returns the dose that a result of `getDoseReference` names, or undefined once it is gone. */
@@ -36,5 +31,7 @@ export function useDose(reference) {
     ? getDoseDate(doseLog, timeZone)
     : reference.scheduledDate;
   const key = getDoseKey({ ...reference, id: reference.doseLogId });
-  return useDoses(date, date).find(dose => dose.key === key);
+  return useDoses(date, date, reference.medicationId).find(
+    dose => dose.key === key,
+  );
 }

@@ -8,6 +8,7 @@ import { ProviderFormScreen } from '../screens/careTeam/ProviderFormScreen';
 import { DoseDetailSheet } from '../screens/doses/DoseDetailSheet';
 import { DoseLogFormSheet } from '../screens/doses/DoseLogFormSheet';
 import { DuplicateDoseSheet } from '../screens/doses/DuplicateDoseSheet';
+import { UnloggedDosesScreen } from '../screens/doses/UnloggedDosesScreen';
 import { MedicationDetailScreen } from '../screens/medications/MedicationDetailScreen';
 import { MedicationFormScreen } from '../screens/medications/MedicationFormScreen';
 import { MedicationHoldSheet } from '../screens/medications/MedicationHoldSheet';
@@ -70,6 +71,7 @@ export const ROUTES = [
   { name: 'Privacy', component: PrivacyScreen, scope: 'account' },
   { name: 'SyncStatus', component: SyncStatusScreen, scope: 'account' },
   { name: 'Dashboard', component: DashboardTabs, scope: 'account' },
+  { name: 'UnloggedDoses', component: UnloggedDosesScreen },
   { name: 'DoseDetail', component: DoseDetailSheet, presentation: 'sheet' },
   { name: 'DoseLogForm', component: DoseLogFormSheet, presentation: 'sheet' },
   {

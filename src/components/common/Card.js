@@ -3,11 +3,15 @@ import { RADII, SPACING, TONES } from '../../config/theme';
 import { useAppTheme } from '../../hooks/useAppTheme';
 import { Touchable } from './Touchable';
 
-/** A rounded surface that spaces its children. `tone` tints it; `onPress` makes it one button. */
+/**
+ * A rounded surface that spaces its children. `tone` tints it; `onPress` makes it one button.
+ * `style` lays out the children, and `frameStyle` positions the card.
+ */
 export function Card({
   tone,
   onPress,
   isPadded = true,
+  frameStyle: extraFrameStyle,
   style,
   children,
   ...props
@@ -15,7 +19,11 @@ export function Card({
   const { colors } = useAppTheme();
   const backgroundColor = colors[TONES[tone]?.background ?? 'surface'];
   const borderColor = tone ? backgroundColor : colors.outlineVariant;
-  const frameStyle = [styles.card, { backgroundColor, borderColor }];
+  const frameStyle = [
+    styles.card,
+    { backgroundColor, borderColor },
+    extraFrameStyle,
+  ];
   const contentStyle = [isPadded && styles.padded, style];
   if (onPress) {
     return (

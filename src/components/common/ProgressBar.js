@@ -2,8 +2,8 @@ import { StyleSheet, View } from 'react-native';
 import { RADII } from '../../config/theme';
 import { useAppTheme } from '../../hooks/useAppTheme';
 
-/** A determinate bar. `progress` is 0 to 1; `label` is its accessible name. */
-export function ProgressBar({ progress, label }) {
+/** A determinate bar. `progress` is 0 to 1; `label` is its accessible name; `color` is a theme color token. */
+export function ProgressBar({ progress, label, color = 'primary' }) {
   const { colors } = useAppTheme();
   const percent = Math.round(progress * 100);
   return (
@@ -19,7 +19,7 @@ export function ProgressBar({ progress, label }) {
       <View
         style={[
           styles.track,
-          { width: `${percent}%`, backgroundColor: colors.primary },
+          { width: `${percent}%`, backgroundColor: colors[color] },
         ]}
       />
     </View>

@@ -1,13 +1,14 @@
+import { useSelector } from 'react-redux';
 import { describeDose } from '../../domain/doses/doseDescriptions';
 import { isEarly } from '../../domain/doses/doseTiming';
 import { useFormatters } from '../../hooks/useFormatters';
-import { useNow } from '../../hooks/useNow';
+import { selectNow } from '../../store/selectors';
 import { AppButton } from '../common/AppButton';
 import { FieldRow } from '../forms/FieldRow';
 
 /** Skipped and Given for an unlogged dose. Given is filled once its time is near. */
 export function DoseButtons({ dose, onLog, isDisabled }) {
-  const now = useNow();
+  const isNear = useSelector(state => !isEarly(dose, selectNow(state)));
   const description = describeDose(dose, useFormatters());
   return (
     <FieldRow minimumWidth={72}>
@@ -21,7 +22,7 @@ export function DoseButtons({ dose, onLog, isDisabled }) {
       <AppButton
         label="Given"
         accessibilityLabel={`Given: ${description}`}
-        variant={isEarly(dose, now) ? 'outlined' : 'filled'}
+        variant={isNear ? 'filled' : 'outlined'}
         isDisabled={isDisabled}
         onPress={() => onLog('given')}
       />

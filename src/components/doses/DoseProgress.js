@@ -3,7 +3,7 @@ import { RADII, SPACING } from '../../config/theme';
 import { useAppTheme } from '../../hooks/useAppTheme';
 import { AppText } from '../common/AppText';
 
-const MAXIMUM_SEGMENT_COUNT = 6;
+const MAXIMUM_SEGMENT_COUNT = 8;
 
 /** "1 of 3 given", after a bar with one segment per dose. Many doses make the bar continuous. */
 export function DoseProgress({ givenCount, totalCount }) {
@@ -26,7 +26,7 @@ export function DoseProgress({ givenCount, totalCount }) {
           />
         ))}
       </View>
-      <AppText variant="label">{`${givenCount} of ${totalCount} given`}</AppText>
+      <AppText variant="secondary">{`${givenCount} of ${totalCount} given`}</AppText>
     </View>
   );
 }
@@ -35,7 +35,7 @@ const styles = StyleSheet.create({
   progress: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   bar: {
     flexDirection: 'row',
-    width: 52,
+    width: 72,
     borderRadius: RADII.pill,
     overflow: 'hidden',
   },

@@ -1,5 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import { MEDICATION_ROUTES } from '../../config/labels';
+import isEqual from 'lodash/isEqual';
+import { memo } from 'react';
+import { TONES } from '../../config/theme';
 import {
   DOSE_STATUSES,
   describeDoseLog,
@@ -7,51 +9,53 @@ import {
 } from '../../domain/doses/doseDescriptions';
 import { findPrimaryLog } from '../../domain/doses/doseLogs';
 import { getDoseReference } from '../../domain/doses/doses';
-import { formatDose } from '../../domain/format/doseFormats';
 import { joinDetails } from '../../domain/format/text';
 import { useCaregiverName } from '../../hooks/useCaregiverName';
 import { useFormatters } from '../../hooks/useFormatters';
-import { useRecord } from '../../hooks/useRecords';
 import { AppText } from '../common/AppText';
+import { Icon } from '../common/Icon';
 import { ListRow } from '../common/ListRow';
 import { StatusChip } from '../common/StatusChip';
+import { MedicationIcon } from '../medications/MedicationIcon';
 import { DoseFlags } from './DoseFlags';
+import { DoseTitle } from './DoseTitle';
 
-/**
- * A dose with its status; a press opens its detail. `details` follow the amount and default to the
- * dose's day and time. Other props go to the `ListRow`.
- */
-export function DoseRow({ dose, details, hasDueChip = true, ...props }) {
+function DoseRowContent({ dose, details, hasDueChip = true }) {
   const navigation = useNavigation();
   const formatters = useFormatters();
   const getCaregiverName = useCaregiverName();
-  const medication = useRecord('medication', dose.medicationId);
   const status = DOSE_STATUSES[dose.status];
   const log = findPrimaryLog(dose.doseLogs);
   const hasChip = !log && (hasDueChip || dose.status !== 'due');
-  const routeIcon = MEDICATION_ROUTES[medication?.route ?? 'other'].icon;
+  const detailText = joinDetails(
+    details ?? [formatDoseDayAndTime(dose, formatters)],
+  );
+  const logText = log && (
+    <>
+      {detailText && `${detailText} · `}
+      <AppText variant="secondary">
+        {describeDoseLog(log, getCaregiverName(log.loggedBy), formatters)}
+      </AppText>
+    </>
+  );
 
   return (
     <ListRow
-      icon={log ? status.icon : routeIcon}
-      tone={status.tone}
-      title={dose.medicationName}
-      subtitle={joinDetails([
-        formatDose(dose.doseAmount, dose.doseUnit),
-        ...(details ?? [formatDoseDayAndTime(dose, formatters)]),
-      ])}
+      leading={<MedicationIcon medicationId={dose.medicationId} />}
+      title={<DoseTitle dose={dose} />}
+      subtitle={logText ?? detailText}
       badge={hasChip && <StatusChip {...status} />}
-      hasChevron={!hasChip}
+      trailing={
+        log && <Icon name={status.icon} color={TONES[status.tone].foreground} />
+      }
+      hasChevron={false}
       accessibilityHint="Opens the details of this dose"
       onPress={() => navigation.navigate('DoseDetail', getDoseReference(dose))}
-      {...props}
     >
-      {log && (
-        <AppText variant="secondary">
-          {describeDoseLog(log, getCaregiverName(log.loggedBy), formatters)}
-        </AppText>
-      )}
-      <DoseFlags dose={dose} />
+      {log && <DoseFlags dose={dose} />}
     </ListRow>
   );
 }
+
+/** A dose with its status; a press opens its detail. `details` default to the dose's day and time. */
+export const DoseRow = memo(DoseRowContent, isEqual);

@@ -55,15 +55,15 @@ function describeNextItem(item, context, phoneTimeZone) {
   if (!item) {
     return { icon: 'calendar-blank-outline', text: 'Nothing coming up' };
   }
-  const { at, dose, appointment } = item;
+  const { at, doses, appointment } = item;
   const details = joinDetails([
-    dose?.medicationName ?? appointment.title,
+    doses?.[0].medicationName ?? appointment.title,
     formatDayAndTime(at, context),
     !hasSameOffset(at, context.timeZone, phoneTimeZone) &&
       formatTimeZone(context.timeZone),
   ]);
   return {
-    icon: dose ? 'pill' : APPOINTMENT_TYPES[appointment.type].icon,
+    icon: doses ? 'pill' : APPOINTMENT_TYPES[appointment.type].icon,
     text: `Next: ${details}`,
   };
 }

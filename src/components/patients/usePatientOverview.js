@@ -3,8 +3,9 @@ import {
   findNextAppointment,
   listAgendaItems,
 } from '../../domain/doses/agenda';
+import { isCurrentDose } from '../../domain/doses/homeDoses';
 import { addDays } from '../../domain/time/dates';
-import { useDoses, useHomeDoses } from '../../hooks/useDoses';
+import { useDoses } from '../../hooks/useDoses';
 import { useNow } from '../../hooks/useNow';
 import { usePatient } from '../../hooks/usePatient';
 import { useRecords } from '../../hooks/useRecords';
@@ -33,8 +34,9 @@ export function usePatientOverview() {
   return {
     nextItem,
     hasFever: useActiveFevers().length > 0,
-    lateDoseCount: useHomeDoses().filter(({ status }) => status === 'late')
-      .length,
+    lateDoseCount: doses.filter(
+      dose => dose.status === 'late' && isCurrentDose(dose, { today, now }),
+    ).length,
     duplicateDoseCount: useSelector(
       state => selectUnansweredDuplicates(state, patient.id).length,
     ),

@@ -1,7 +1,5 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useSelector } from 'react-redux';
-import { RECENT_HISTORY_DAY_COUNT } from '../../config/history';
 import { SPACING } from '../../config/theme';
 import {
   listAgendaItems,
@@ -11,16 +9,16 @@ import { formatDate } from '../../domain/format/dateFormats';
 import { countDaysBetween } from '../../domain/time/dates';
 import { useDoses } from '../../hooks/useDoses';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useIsDateLoaded } from '../../hooks/useIsDateLoaded';
 import { usePatient } from '../../hooks/usePatient';
 import { useRecords } from '../../hooks/useRecords';
-import { selectIsHistoryLoaded } from '../../store/selectors';
 import { AppText } from '../common/AppText';
-import { ListCard } from '../common/ListCard';
+import { Card } from '../common/Card';
 import { SectionHeader } from '../common/SectionHeader';
 import { Skeleton } from '../common/Skeleton';
-import { AgendaAppointment, AgendaDose } from './AgendaEntry';
+import { AgendaAppointment, AgendaDoseGroup } from './AgendaRows';
 
-function DayEntries({ date }) {
+function DayItems({ date }) {
   const { timeZone } = usePatient();
   const appointments = useRecords('appointment');
   const items = listAgendaItems({
@@ -35,29 +33,23 @@ function DayEntries({ date }) {
     );
   }
   return (
-    <ListCard>
-      {items.map(({ key, dose, appointment }) =>
-        dose ? (
-          <AgendaDose key={key} dose={dose} />
+    <Card isPadded={false}>
+      {items.map(({ key, doses, appointment }) =>
+        doses ? (
+          <AgendaDoseGroup key={key} doses={doses} />
         ) : (
           <AgendaAppointment key={key} appointment={appointment} date={date} />
         ),
       )}
-    </ListCard>
+    </Card>
   );
 }
 
 /** One day of the agenda. It generates only its own doses, so the cost follows the mounted days. */
 export const AgendaDay = memo(function AgendaDayContent({ date }) {
-  const patient = usePatient();
   const { today, formatDay, formatShortDate } = useFormatters();
   const dayOffset = countDaysBetween(today, date);
-  // Until its logs are loaded, an old day would show its given doses as late.
-  const isLoaded = useSelector(
-    state =>
-      dayOffset >= -RECENT_HISTORY_DAY_COUNT ||
-      selectIsHistoryLoaded(state, patient.id),
-  );
+  const isLoaded = useIsDateLoaded(date);
   const weekday = formatDate(date, 'dddd');
   const heading =
     Math.abs(dayOffset) <= 1
@@ -70,7 +62,7 @@ export const AgendaDay = memo(function AgendaDayContent({ date }) {
   return (
     <View style={styles.day}>
       <SectionHeader {...heading} />
-      {isLoaded ? <DayEntries date={date} /> : <Skeleton rowCount={1} />}
+      {isLoaded ? <DayItems date={date} /> : <Skeleton rowCount={1} />}
     </View>
   );
 });

@@ -6,6 +6,7 @@ import { getDayPeriod } from '../medications/holds';
 import { findDoseSchedule } from '../medications/schedules';
 import { addDays, getIsoWeekday } from '../time/dates';
 import { toLocalDate } from '../time/timeZones';
+import { groupDosesByTime } from './doseGroups';
 import { getCycleDayIndex } from './doses';
 
 /** @typedef {import('../../api/schema').components['schemas']} Schemas */
@@ -42,7 +43,7 @@ export function isSoon(appointment, { today, timeZone }) {
   return toLocalDate(appointment.start, timeZone) <= addDays(today, 1);
 }
 
-/** Merges a day's doses and appointments into `{key, at, dose}` and `{key, at, appointment}` by time. */
+/** Merges a day's dose groups and appointments into `{key, at, doses}` and `{key, at, appointment}` by time. */
 export function listAgendaItems({ doses, appointments }) {
   return sortBy(
     [
@@ -51,10 +52,24 @@ export function listAgendaItems({ doses, appointments }) {
         at: appointment.start,
         appointment,
       })),
-      ...doses.map(dose => ({ key: dose.key, at: dose.scheduledAt, dose })),
+      ...groupDosesByTime(doses).map(group => ({
+        key: group.scheduledAt,
+        at: group.scheduledAt,
+        doses: group.doses,
+      })),
     ],
     'at',
   );
+}
+
+/** Returns "Day 4 of 5" for a dose of a cycle with several active days, else null. */
+export function describeCycleDay(dose, medication) {
+  const recurrence = findDoseSchedule(dose, medication)?.recurrence;
+  if (recurrence?.type !== 'cycle' || recurrence.activeDayCount === 1) {
+    return null;
+  }
+  const dayNumber = getCycleDayIndex(recurrence, dose.scheduledDate) + 1;
+  return `Day ${dayNumber} of ${recurrence.activeDayCount}`;
 }
 
 /**
@@ -62,18 +77,12 @@ export function listAgendaItems({ doses, appointments }) {
  * @param {Schemas['Medication']} medication
  */
 export function describeDosePattern(dose, medication) {
-  const { scheduledDate, scheduledTime } = dose;
-  if (!scheduledTime) {
+  if (!dose.scheduledTime) {
     return 'As needed';
   }
   const schedule = findDoseSchedule(dose, medication);
-  if (!schedule) {
-    return null;
-  }
-  const { recurrence } = schedule;
-  if (recurrence.type === 'cycle' && recurrence.activeDayCount > 1) {
-    const dayNumber = getCycleDayIndex(recurrence, scheduledDate) + 1;
-    return `Day ${dayNumber} of ${recurrence.activeDayCount}`;
-  }
-  return upperFirst(formatRecurrence(recurrence));
+  return schedule
+    ? (describeCycleDay(dose, medication) ??
+        upperFirst(formatRecurrence(schedule.recurrence)))
+    : null;
 }

@@ -1,6 +1,7 @@
 import countBy from 'lodash/countBy';
 import mapValues from 'lodash/mapValues';
 import { DOSE_STATUSES } from './doseDescriptions';
+import { getDoseOutcome } from './doseLogs';
 
 /**
  * What became of a dose, as `StatusChip` props, in the order of a total. Unlike a status, a result
@@ -13,17 +14,36 @@ export const DOSE_RESULTS = {
   skipped: DOSE_STATUSES.skipped,
   unlogged: { label: 'Not logged', icon: 'exclamation-thick', tone: 'warning' },
   held: DOSE_STATUSES.held,
-  inHospital: { label: 'In hospital', icon: 'hospital-building', tone: 'info' },
+  inHospital: DOSE_STATUSES.inHospital,
   due: DOSE_STATUSES.due,
-  untracked: { label: 'Not tracked', icon: 'minus', tone: 'neutral' },
+  untracked: DOSE_STATUSES.untracked,
 };
 
+const RESULT_PRIORITY = [
+  'vomited',
+  'partial',
+  'unlogged',
+  'skipped',
+  'due',
+  'given',
+  'held',
+  'inHospital',
+  'untracked',
+];
+
 /** Returns the key of `DOSE_RESULTS` for `dose`. */
-export function getDoseResult({ status, doseLogs }) {
-  const outcome = ['vomited', 'partial'].find(candidate =>
-    doseLogs.some(log => log.administrationOutcome === candidate),
+export function getDoseResult(dose) {
+  return (
+    getDoseOutcome(dose) ?? (dose.status === 'late' ? 'unlogged' : dose.status)
   );
-  return outcome ?? (status === 'late' ? 'unlogged' : status);
+}
+
+/** Returns the result that stands for several `doses`. Given ones beside missed ones are partial. */
+export function getOverallResult(doses) {
+  const results = doses.map(getDoseResult);
+  const result = RESULT_PRIORITY.find(candidate => results.includes(candidate));
+  const isMissed = result === 'unlogged' || result === 'skipped';
+  return isMissed && results.includes('given') ? 'partial' : result;
 }
 
 /** Returns the number of `doses` for each key of `DOSE_RESULTS`. */

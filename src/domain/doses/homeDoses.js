@@ -1,9 +1,19 @@
+import partition from 'lodash/partition';
+import sortBy from 'lodash/sortBy';
+import {
+  getMedicationStatus,
+  listCurrentHolds,
+} from '../medications/medications';
 import { listAsNeededSchedules } from '../medications/schedules';
 import { getUntimedDoseVersions } from '../medications/scheduleVersions';
 import { countMinutesBetween } from '../time/dates';
+import { arrangeDoseGroups } from './doseGroups';
 import { isAwaitingLog } from './doses';
 
 /** @typedef {import('../../api/schema').components['schemas']} Schemas */
+
+/** Unlogged doses of this many days before today are listed as earlier doses. */
+export const EARLIER_DAY_COUNT = 7;
 
 const CARRY_OVER_MINUTES = 12 * 60;
 
@@ -16,15 +26,8 @@ export function isCurrentDose(dose, { today, now }) {
   );
 }
 
-/** Lists the timed doses that Home shows. As-needed logs appear on their medication's card. */
-export function listHomeDoses(doses, { today, now }) {
-  return doses.filter(
-    dose => dose.scheduledTime && isCurrentDose(dose, { today, now }),
-  );
-}
-
 /** Returns `{givenCount, totalCount}` over today's doses that are logged or await a log. */
-export function getDoseProgress(doses, today) {
+function getDoseProgress(doses, today) {
   const countedDoses = doses.filter(
     dose =>
       dose.scheduledDate === today &&
@@ -34,6 +37,31 @@ export function getDoseProgress(doses, today) {
     givenCount: countedDoses.filter(dose => dose.status === 'given').length,
     totalCount: countedDoses.length,
   };
+}
+
+/**
+ * Arranges the `doses` of today and the days before as `{openGroups, foldedGroups, earlierDoses,
+ * progress}`. Each unlogged dose is in exactly one group or among `earlierDoses`.
+ */
+export function arrangeHomeDoses(doses, { today, now, requestedTime }) {
+  const [currentDoses, pastDoses] = partition(
+    doses.filter(dose => dose.scheduledTime && dose.status !== 'untracked'),
+    dose => isCurrentDose(dose, { today, now }),
+  );
+  return {
+    ...arrangeDoseGroups(currentDoses, { now, requestedTime }),
+    earlierDoses: pastDoses.filter(isAwaitingLog),
+    progress: getDoseProgress(currentDoses, today),
+  };
+}
+
+/** Lists the earliest current hold of each medication that is on hold, in order of name. */
+export function listActiveHolds({ medications, ...context }) {
+  return sortBy(medications, 'name')
+    .filter(
+      medication => getMedicationStatus({ medication, ...context }) === 'held',
+    )
+    .map(({ id }) => listCurrentHolds({ medicationId: id, ...context })[0]);
 }
 
 /**

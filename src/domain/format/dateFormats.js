@@ -1,6 +1,6 @@
 import dayjs from 'dayjs';
 import utc from 'dayjs/plugin/utc';
-import { countDaysBetween } from '../time/dates';
+import { countDaysBetween, countMinutesBetween } from '../time/dates';
 import { toLocalDate, toLocalTime } from '../time/timeZones';
 
 dayjs.extend(utc);
@@ -71,6 +71,17 @@ export function formatDuration(minuteCount) {
 /** Returns "1 h 30 min ago", or "just now" below one minute. */
 export function formatElapsedTime(minuteCount) {
   return minuteCount < 1 ? 'just now' : `${formatDuration(minuteCount)} ago`;
+}
+
+/** Returns "in 8 min", "now" or "1 h 41 min ago" for `instant`, counted in clock minutes from `now`. */
+export function formatRelativeTime(instant, now) {
+  const minuteCount = Math.ceil(countMinutesBetween(now, instant));
+  if (minuteCount === 0) {
+    return 'now';
+  }
+  return minuteCount > 0
+    ? `in ${formatDuration(minuteCount)}`
+    : formatElapsedTime(-minuteCount);
 }
 
 /** Returns "New York time" for America/New_York. */

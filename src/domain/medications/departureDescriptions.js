@@ -4,8 +4,9 @@ import {
 } from '../doses/doseDescriptions';
 import { findPrimaryLog, listAdministrations } from '../doses/doseLogs';
 import { DOSE_RESULTS } from '../doses/doseResults';
+import { SUSPENSION_LABELS } from '../doses/warningDescriptions';
 import { formatDuration, formatShortDate } from '../format/dateFormats';
-import { formatDose, formatScheduleDates } from '../format/doseFormats';
+import { formatDoseAmount, formatScheduleDates } from '../format/doseFormats';
 import { formatCount, formatList, joinDetails } from '../format/text';
 import {
   MINUTES_PER_DAY,
@@ -15,7 +16,7 @@ import {
 } from '../time/dates';
 import { toLocalDate } from '../time/timeZones';
 
-const RESULT_TITLES = { vomited: 'Given, then vomited' };
+const WARNING_STYLE = { icon: 'alert-outline', tone: 'warning' };
 
 function describeAmountChange(change, { today }) {
   const { date, amounts, previousAmounts, isLatest } = change;
@@ -49,23 +50,33 @@ function describeInterruption({ date, record }, result, { today, timeZone }) {
   };
 }
 
-function describeDoseDeparture({ type, dose }, context) {
-  const { doseLogs, doseAmount, doseUnit } = dose;
-  const { label, icon, tone } =
-    type === 'repeated'
-      ? {
-          label: `Logged ${formatRepetitionCount(listAdministrations(doseLogs).length)}`,
-          icon: 'alert-outline',
-          tone: 'warning',
-        }
-      : DOSE_RESULTS[type];
+function getDoseHeading({ type, dose }) {
+  if (type === 'repeated') {
+    const count = listAdministrations(dose.doseLogs).length;
+    return {
+      ...WARNING_STYLE,
+      title: `Logged ${formatRepetitionCount(count)}`,
+    };
+  }
+  if (type in SUSPENSION_LABELS) {
+    return { ...WARNING_STYLE, title: SUSPENSION_LABELS[type] };
+  }
+  const { label, icon, tone } = DOSE_RESULTS[type];
   return {
     icon,
     tone,
-    title: RESULT_TITLES[type] ?? label,
+    title: type === 'vomited' ? 'Given, then vomited' : label,
+  };
+}
+
+function describeDoseDeparture(departure, context) {
+  const { dose } = departure;
+  const { doseLogs } = dose;
+  return {
+    ...getDoseHeading(departure),
     detail: joinDetails([
       formatDoseTime(dose, context),
-      formatDose(doseAmount, doseUnit),
+      formatDoseAmount(dose),
     ]),
     note: doseLogs.find(log => log.note)?.note,
     userId: findPrimaryLog(doseLogs)?.loggedBy,

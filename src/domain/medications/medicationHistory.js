@@ -8,9 +8,12 @@ import { listAdministrations } from '../doses/doseLogs';
 import {
   countDoseResults,
   getDoseResult,
+  getOverallResult,
   listPastResults,
 } from '../doses/doseResults';
 import { isScheduleInForce } from '../doses/doses';
+import { listUnresolvedVersions } from '../doses/doseVersions';
+import { listSuspensionWarnings } from '../doses/doseWarnings';
 import { formatDose } from '../format/doseFormats';
 import { addDays } from '../time/dates';
 import { toInstant, toLocalDate } from '../time/timeZones';
@@ -19,10 +22,11 @@ import { clipSchedules, listLastSchedules } from './schedules';
 /**
  * @typedef {object} Departure A difference between the plan and what happened.
  * @property {string} key
- * @property {string} type `amountChange`, `hold`, `hospitalStay`, `repeated`, or one of `DEPARTURE_RESULTS`.
+ * @property {string} type `amountChange`, `hold`, `hospitalStay`, `repeated`, one of
+ *   `DEPARTURE_RESULTS`, or `held` or `stopped` for a dose that was given despite that.
  * @property {string} date In the patient's time zone. A hold or a stay may begin before the period.
  * @property {string} at The instant by which departures are sorted.
- * @property {object} [dose] For a dose's result and for `repeated`.
+ * @property {object} [dose] For the types that concern one dose.
  * @property {object} [record] The hold or the hospital stay.
  * @property {string[]} [amounts] For `amountChange`, formatted, with `previousAmounts`.
  * @property {string[]} [previousAmounts]
@@ -42,37 +46,20 @@ import { clipSchedules, listLastSchedules } from './schedules';
  */
 
 const DEPARTURE_RESULTS = ['unlogged', 'skipped', 'vomited', 'partial'];
-// A day with mixed results takes the first of these that it has.
-const DAY_STATUS_PRIORITY = [
-  'vomited',
-  'partial',
-  'unlogged',
-  'skipped',
-  'due',
-  'given',
-  'held',
-  'inHospital',
-  'untracked',
-];
 
 const isRepeated = dose => listAdministrations(dose.doseLogs).length > 1;
 
-/** Returns the result that stands for one medication's `doses` of one day. */
-export function getDayStatus(doses) {
-  const results = doses.map(getDoseResult);
-  const status = DAY_STATUS_PRIORITY.find(result => results.includes(result));
-  const isIncomplete = status === 'unlogged' || status === 'skipped';
-  return isIncomplete && results.includes('given') ? 'partial' : status;
-}
-
-function listDoseDepartures(doses) {
+function listDoseDepartures(doses, medication, holds) {
   return doses.flatMap(dose => {
     const result = getDoseResult(dose);
     const types = [
       DEPARTURE_RESULTS.includes(result) && result,
       isRepeated(dose) && 'repeated',
+      ...listAdministrations(dose.doseLogs)
+        .flatMap(log => listSuspensionWarnings(log, medication, holds))
+        .map(({ type }) => type),
     ];
-    return types.filter(Boolean).map(type => ({
+    return uniq(types.filter(Boolean)).map(type => ({
       key: `${type}/${dose.key}`,
       type,
       date: dose.scheduledDate,
@@ -90,7 +77,12 @@ function listAmounts(schedules) {
   );
 }
 
-function listAmountChanges(schedules, { fromDate, toDate, timeZone }) {
+function listAmountChanges(medication, { fromDate, toDate, timeZone }) {
+  const { schedules } = medication;
+  // From the first of two unresolved versions on, the stored amount is only one of them.
+  const [versionDate] = listUnresolvedVersions(medication)
+    .map(({ at }) => toLocalDate(at, timeZone))
+    .sort();
   return uniq(schedules.map(({ startDate }) => startDate))
     .filter(date => date >= fromDate)
     .sort()
@@ -112,9 +104,11 @@ function listAmountChanges(schedules, { fromDate, toDate, timeZone }) {
     )
     .map((change, index, changes) => ({
       ...change,
-      isLatest: index === changes.length - 1,
+      isLatest: !versionDate && index === changes.length - 1,
     }))
-    .filter(({ date }) => date <= toDate);
+    .filter(
+      ({ date }) => date <= toDate && (!versionDate || date < versionDate),
+    );
 }
 
 function listInterruptions(type, records, { fromDate, toDate, timeZone }) {
@@ -158,8 +152,8 @@ export function buildMedicationHistory({
   );
   const stays = hospitalStays.filter(stay => hasDoseInStay(doses, stay));
   const departures = [
-    ...listDoseDepartures(doses),
-    ...listAmountChanges(medication?.schedules ?? [], period),
+    ...listDoseDepartures(doses, medication, holds),
+    ...(medication ? listAmountChanges(medication, period) : []),
     ...listInterruptions('hold', holds, period),
     ...listInterruptions('hospitalStay', stays, period),
   ];
@@ -169,7 +163,7 @@ export function buildMedicationHistory({
     medication,
     isAsNeeded: doses.length > 0 && doses.every(dose => !dose.scheduledTime),
     days: mapValues(groupBy(doses, 'scheduledDate'), dayDoses => ({
-      status: getDayStatus(dayDoses),
+      status: getOverallResult(dayDoses),
       doses: dayDoses,
     })),
     totals: countDoseResults(doses),

@@ -1,20 +1,20 @@
 import { useScrollToTop } from '@react-navigation/native';
 import { useRef } from 'react';
 import { StaleCalendarRow } from '../../components/calendar/StaleCalendarRow';
-import { DoseSections } from '../../components/home/DoseSections';
 import { DoseAlerts } from '../../components/doses/DoseAlerts';
+import { AsNeededSection } from '../../components/home/AsNeededSection';
 import {
   LaterAppointment,
   SoonAppointments,
 } from '../../components/home/HomeAppointments';
 import { HomeFrame } from '../../components/home/HomeFrame';
+import { LatestSection } from '../../components/home/LatestSection';
+import { TodaysDoses } from '../../components/home/TodaysDoses';
 import { ReminderPermissionBanner } from '../../components/reminders/ReminderPermissionBanner';
 import { EmptySchedule } from '../../components/schedule/EmptySchedule';
 import { useIsScheduleEmpty } from '../../components/schedule/useIsScheduleEmpty';
 import { NoticeList } from '../../components/sync/NoticeList';
 import { FeverBanner } from '../../components/track/FeverBanner';
-import { LastMoodSection } from '../../components/track/LastMoodSection';
-import { LatestCountsSection } from '../../components/track/LatestCountsSection';
 
 /** The Home tab: alerts, changes, the next two days' appointments, doses and the latest entries. */
 export function HomeScreen() {
@@ -32,15 +32,20 @@ export function HomeScreen() {
       <NoticeList />
       <SoonAppointments />
       {isScheduleEmpty ? (
-        <EmptySchedule title="Start with the plan" />
+        <>
+          <EmptySchedule title="Start with the plan" />
+          <ReminderPermissionBanner />
+          <LatestSection />
+        </>
       ) : (
-        <DoseSections />
+        <TodaysDoses>
+          <ReminderPermissionBanner />
+          <StaleCalendarRow />
+          <AsNeededSection />
+          <LatestSection />
+          <LaterAppointment />
+        </TodaysDoses>
       )}
-      <ReminderPermissionBanner />
-      <StaleCalendarRow />
-      <LatestCountsSection />
-      <LastMoodSection />
-      {!isScheduleEmpty && <LaterAppointment />}
     </HomeFrame>
   );
 }

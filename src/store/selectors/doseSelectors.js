@@ -1,5 +1,6 @@
 import { createSelector, lruMemoize, weakMapMemoize } from '@reduxjs/toolkit';
 import groupBy from 'lodash/groupBy';
+import isEqual from 'lodash/isEqual';
 import uniqBy from 'lodash/uniqBy';
 import { findUnansweredDuplicate } from '../../domain/doses/doseLogs';
 import { generateDoses, getDoseKey } from '../../domain/doses/doses';
@@ -17,8 +18,12 @@ const NEARBY_DAY_COUNT = 7;
 export const selectTimeZone = (state, patientId) =>
   selectRecord(state, patientId, 'patient', patientId)?.timeZone;
 
-/** Returns a `selectDoses` that memoizes its own last result, for one component. */
-export function createDosesSelector() {
+/**
+ * Returns a `selectDoses` for one component, optionally limited to `medicationId`. Its result keeps
+ * its identity until a dose changes.
+ */
+export function createDosesSelector(medicationId) {
+  const isIncluded = id => !medicationId || id === medicationId;
   return createSelector(
     [
       (state, patientId) => selectRecords(state, patientId, 'medication'),
@@ -43,10 +48,10 @@ export function createDosesSelector() {
     ) =>
       timeZone
         ? generateDoses({
-            medications,
+            medications: medications.filter(({ id }) => isIncluded(id)),
             medicationHolds,
             hospitalStays,
-            doseLogs,
+            doseLogs: doseLogs.filter(log => isIncluded(log.medicationId)),
             timeZone,
             fromDate,
             toDate,
@@ -56,6 +61,7 @@ export function createDosesSelector() {
     // `now` changes each minute, and the default cache never drops a primitive key.
     {
       memoize: lruMemoize,
+      memoizeOptions: { resultEqualityCheck: isEqual },
       argsMemoize: lruMemoize,
     },
   );

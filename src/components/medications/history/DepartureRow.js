@@ -1,9 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { getDoseReference } from '../../../domain/doses/doses';
+import { formatDate } from '../../../domain/format/dateFormats';
+import { joinDetails } from '../../../domain/format/text';
 import { describeDeparture } from '../../../domain/medications/departureDescriptions';
 import { getMedicationTone } from '../../../domain/medications/medicationAppearance';
 import { useCaregiverName } from '../../../hooks/useCaregiverName';
+import { useFontScale } from '../../../hooks/useFontScale';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { AppText } from '../../common/AppText';
 import { ListRow } from '../../common/ListRow';
@@ -13,11 +16,14 @@ export function DepartureRow({ departure, medication }) {
   const navigation = useNavigation();
   const formatters = useFormatters();
   const getCaregiverName = useCaregiverName();
+  const { isLargeText } = useFontScale();
   const { date, dose } = departure;
   const { title, detail, note, userId, icon, tone } = describeDeparture(
     departure,
     formatters,
   );
+  const day = date === formatters.today ? 'Today' : formatDate(date, 'MMM D');
+  const author = userId && getCaregiverName(userId);
   const openDose = () =>
     navigation.navigate('DoseDetail', getDoseReference(dose));
 
@@ -26,21 +32,23 @@ export function DepartureRow({ departure, medication }) {
       icon={icon}
       tone={tone ?? getMedicationTone(medication)}
       title={title}
-      subtitle={detail}
+      subtitle={isLargeText ? joinDetails([day, detail, author]) : detail}
       hasChevron={false}
       accessible
       onPress={dose && openDose}
-      badge={
-        <View style={styles.stamp}>
-          <AppText variant="label" color="onSurface">
-            {date === formatters.today
-              ? 'Today'
-              : formatters.formatShortDate(date)}
-          </AppText>
-          {userId && (
-            <AppText variant="secondary">{getCaregiverName(userId)}</AppText>
-          )}
-        </View>
+      trailing={
+        !isLargeText && (
+          <View style={styles.stamp}>
+            <AppText variant="label" color="onSurface">
+              {day}
+            </AppText>
+            {author && (
+              <AppText variant="secondary" numberOfLines={1}>
+                {author}
+              </AppText>
+            )}
+          </View>
+        )
       }
     >
       {note ? <AppText variant="secondary">{`“${note}”`}</AppText> : null}
@@ -49,5 +57,5 @@ export function DepartureRow({ departure, medication }) {
 }
 
 const styles = StyleSheet.create({
-  stamp: { alignItems: 'flex-end', gap: 2, maxWidth: '100%' },
+  stamp: { alignItems: 'flex-end', gap: 2, maxWidth: 88 },
 });

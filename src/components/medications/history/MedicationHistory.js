@@ -45,16 +45,10 @@ function PageHeader({ fromDate, toDate, showEarlier, showLater }) {
 }
 
 function DayDoses({ doses }) {
-  const { formatDayAndTime } = useFormatters();
   return doses.map(dose => (
     <View key={dose.key}>
       <Divider />
-      <DoseRow
-        dose={dose}
-        title={formatDayAndTime(dose.scheduledAt)}
-        details={[]}
-        leading={null}
-      />
+      <DoseRow dose={dose} />
     </View>
   ));
 }
@@ -93,9 +87,7 @@ export function MedicationHistory({ medication, status }) {
   const [selectedDate, setSelectedDate] = useState(null);
   const history = buildMedicationHistory({
     medication,
-    doses: useDoses(fromDate, toDate).filter(
-      dose => dose.medicationId === medication.id,
-    ),
+    doses: useDoses(fromDate, toDate, medication.id),
     medicationHolds: useRecords('medicationHold'),
     hospitalStays: useRecords('hospitalStay'),
     fromDate,

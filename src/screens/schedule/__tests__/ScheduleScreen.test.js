@@ -76,7 +76,7 @@ describe('agenda', () => {
       medication: buildMedication('Dexamethasone', { recurrence }),
     });
 
-    expect(screen.getByText('3 mg · Day 4 of 5')).toBeOnTheScreen();
+    expect(screen.getByText('Day 4 of 5')).toBeOnTheScreen();
   });
 
   test('lists an overnight appointment on both of its days', async () => {

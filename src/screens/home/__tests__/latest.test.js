@@ -12,7 +12,7 @@ test('shows the counts with the latest drawnAt, regardless of creation order', a
   family.clock.advanceMinutes(5);
   family.addRecord('bloodCount', { drawnAt: '2027-03-03', anc: 0.2 });
   await renderApp(family);
-  expect(screen.getByText('Wed, Mar 10')).toBeOnTheScreen();
+  expect(screen.getByText('Counts: Wed, Mar 10')).toBeOnTheScreen();
   expect(screen.getByLabelText('ANC 1.1 ×10³/µL')).toBeOnTheScreen();
   expect(screen.queryByText('Low ANC')).toBeNull();
 });
@@ -23,7 +23,7 @@ test('a later set without an ANC keeps the earlier ANC with its date and chip', 
   family.addRecord('bloodCount', { drawnAt: '2027-01-08', platelets: 40 });
   await renderApp(family);
   expect(screen.getByText('Low ANC')).toBeOnTheScreen();
-  expect(screen.getByText('Last ANC: 0 ×10³/µL on Jan 5')).toBeOnTheScreen();
+  expect(screen.getByLabelText('ANC 0 ×10³/µL, Low, Jan 5')).toBeOnTheScreen();
 });
 
 test('pressing the latest counts opens their segment of Track', async () => {
@@ -52,6 +52,20 @@ test('the Log shortcut saves a mood, which becomes the last mood', async () => {
   await press('Great', 'radio');
   await press('Save mood');
   expect(screen.getByRole('button', { name: /^Great/ })).toHaveTextContent(
+    /Today, 9:41 AM · Dana/,
+  );
+});
+
+test('the last temperature is shown with its time and caregiver', async () => {
+  const family = createTestFamily();
+  family.addRecord('sideEffect', {
+    kind: 'nausea',
+    severity: 1,
+    temperatureC: 37.2,
+    at: TEST_NOW,
+  });
+  await renderApp(family);
+  expect(screen.getByRole('button', { name: /37.2 °C/ })).toHaveTextContent(
     /Today, 9:41 AM · Dana/,
   );
 });
