@@ -4,6 +4,10 @@ import {
   expect,
   test,
 } from '../dev/playwright/fixtures.js';
+import { exportPdf } from '../dev/playwright/pdfSteps.js';
+
+// The printable height of a page on iOS, which is less than on Android.
+const MAXIMUM_PAGE_HEIGHT = 990;
 
 function createMedicationFields(name, schedule) {
   return {
@@ -54,15 +58,9 @@ test('the exported PDF lists every section', async ({ openPhone }) => {
   });
 
   await phone.openTab('Reports');
-  await phone.page.getByRole('button', { name: 'Export PDF' }).click();
+  const document = await exportPdf(phone);
 
-  await expect
-    .poll(() => phone.call('adapters.shareSheet.getCalls'))
-    .toMatchObject([{ mimeType: 'application/pdf' }]);
-  const [{ html }] = await phone.call('adapters.pdfRenderer.getDocuments');
-  const document = await phone.page.context().newPage();
-  await document.setContent(html);
-  await expect(document.locator('header')).toContainText(
+  await expect(document.locator('header').first()).toContainText(
     /Sam\s*Born March 2, 2016/,
   );
   await expect(document.getByRole('row')).toContainText([
@@ -75,6 +73,67 @@ test('the exported PDF lists every section', async ({ openPhone }) => {
     /Dr\. Okafor.*555 0100/,
     /Dana.*Owner/,
   ]);
+});
+
+test('the summary part of the demo family’s PDF is one page', async ({
+  openDemoPhone,
+}) => {
+  const phone = await openDemoPhone();
+  await phone.openTab('Reports');
+
+  const document = await exportPdf(phone);
+
+  await expect(
+    document.locator('header', { hasText: 'Care summary' }),
+  ).toHaveCount(1);
+});
+
+test.describe('a PDF with the longest texts', () => {
+  const NAME = 'Wilhelmina Maximiliana '.repeat(8).trim();
+  let pages;
+
+  test.beforeEach(async ({ openPhone }) => {
+    const phone = await openPhone();
+    await phone.signIn(createEmail('dana'), 'Dana');
+    await phone.createPatient({
+      name: NAME,
+      allergies: Array.from(
+        { length: 50 },
+        (_, index) => `${index} ${'ALLERGEN '.repeat(20).trim()}`,
+      ),
+    });
+    await phone.openPatient('Wilhelmina');
+    for (const text of [
+      'W',
+      '吐き気',
+      'Тошнота ',
+      'One line\n',
+      '1234567 ',
+      '😀',
+    ]) {
+      const note = text.repeat(3900 / text.length).trim();
+      await phone.createRecord('moodEntry', { score: 3, at: START_TIME, note });
+    }
+    await phone.openTab('Reports');
+    pages = await (await exportPdf(phone)).locator('.page').all();
+  });
+
+  test('has no page that overflows the paper', async () => {
+    const boxes = await Promise.all(pages.map(page => page.boundingBox()));
+
+    expect(Math.max(...boxes.map(({ height }) => height))).toBeLessThan(
+      MAXIMUM_PAGE_HEIGHT,
+    );
+  });
+
+  test('has the name and the date of birth on each of its pages', async () => {
+    expect(pages.length).toBeGreaterThan(2);
+    for (const page of pages) {
+      await expect(page.locator('header')).toContainText(
+        `${NAME} Born March 2, 2016`,
+      );
+    }
+  });
 });
 
 test('the summary renders after an offline restart', async ({

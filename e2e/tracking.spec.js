@@ -162,6 +162,29 @@ for (const [tabName, firstHeading] of [
   });
 }
 
+test('Undo replaces the other caregiver’s alert with a withdrawal', async ({
+  openDemoPhone,
+}) => {
+  const dana = await openDemoPhone('Dana');
+  const luis = await openDemoPhone('Luis');
+  await dana.press('Log');
+  await dana.page
+    .getByRole('button', { name: /^Temperature A reading/ })
+    .click();
+  await dana.fill('Temperature', '101.3');
+  await dana.press('Save temperature');
+  await waitUntilSynced(dana);
+  await luis.syncNow();
+  await luis.getText(FEVER_TITLE).waitFor();
+
+  await dana.press('Undo');
+
+  await expect(luis.getText(FEVER_TITLE)).toBeHidden();
+  await expect
+    .poll(() => luis.call('adapters.localNotifications.getDisplayed'))
+    .toMatchObject([{ title: 'Fever entry withdrawn for Sam' }]);
+});
+
 test('a fever saved during a mail server outage is e-mailed once afterwards', async ({
   openDemoPhone,
   server,

@@ -71,7 +71,7 @@ export function ReportsScreen() {
       }
     >
       <ScrollContent>
-        <ExportPdfRow />
+        <ExportPdfRow dayCount={dayCount} />
         {shownCountTrends.map(trend => (
           <CountTrendCard key={trend.name} period={period} {...trend} />
         ))}
