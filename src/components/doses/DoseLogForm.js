@@ -25,6 +25,7 @@ import { SegmentedField } from '../forms/SegmentedField';
 import { TextField } from '../forms/TextField';
 import { useRecordEditor } from '../forms/useRecordEditor';
 import { useSchemaForm } from '../forms/useSchemaForm';
+import { useMissingWriteConfirmation } from '../sync/useMissingWriteConfirmation';
 import { DoseAmountFields } from './DoseAmountFields';
 import { InlineNote } from './InlineNote';
 import { useLogAnnouncement } from './useLogAnnouncement';
@@ -53,6 +54,7 @@ export function DoseLogForm({ title, dose, editedLogId, status, sheetCount }) {
   const formatters = useFormatters();
   const medication = useRecord('medication', dose.medicationId);
   const { confirmWarnings } = useLogQuestions();
+  const confirmMissingWrites = useMissingWriteConfirmation();
   const announceLogs = useLogAnnouncement();
   const editor = useRecordEditor('doseLog', editedLogId);
   const doseLog = editor.record;
@@ -90,6 +92,9 @@ export function DoseLogForm({ title, dose, editedLogId, status, sheetCount }) {
   }
 
   async function saveLog({ repeatReason, ...values }) {
+    if (!doseLog && status === 'given' && !(await confirmMissingWrites(dose))) {
+      return false;
+    }
     const fields = await doses.prepareLog({
       patientId,
       dose,

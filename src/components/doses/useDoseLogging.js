@@ -3,6 +3,7 @@ import { useAction } from '../../hooks/useAction';
 import { useFormatters } from '../../hooks/useFormatters';
 import { usePatient } from '../../hooks/usePatient';
 import { useServices } from '../../hooks/useServices';
+import { useMissingWriteConfirmation } from '../sync/useMissingWriteConfirmation';
 import { useLogAnnouncement } from './useLogAnnouncement';
 import { useLogQuestions } from './useLogQuestions';
 
@@ -15,6 +16,7 @@ export function useDoseLogging() {
   const { doses: doseService } = useServices();
   const formatters = useFormatters();
   const { chooseTime, chooseAmount, confirmWarnings } = useLogQuestions();
+  const confirmMissingWrites = useMissingWriteConfirmation();
   const announceLogs = useLogAnnouncement();
   const [runAction] = useAction();
 
@@ -28,7 +30,10 @@ export function useDoseLogging() {
 
   async function saveGivenLog(pressedDose) {
     const { dose, givenAt } = (await chooseTime(pressedDose)) ?? {};
-    const amount = dose && (await chooseAmount(dose, givenAt));
+    const amount =
+      dose &&
+      (await confirmMissingWrites(dose)) &&
+      (await chooseAmount(dose, givenAt));
     return (
       amount &&
       doseService.logDose({

@@ -1,5 +1,6 @@
 import keyBy from 'lodash/keyBy';
 import memoize from 'lodash/memoize';
+import sortBy from 'lodash/sortBy';
 import takeRightWhile from 'lodash/takeRightWhile';
 import uniqBy from 'lodash/uniqBy';
 import { isSameDrug } from '../medications/medicationNames';
@@ -30,14 +31,17 @@ import { findHoldAt } from './doses';
  * @property {?number} [limit] The label's minutes or count, or the planned count.
  */
 
-/** The warning types, by descending severity. */
-export const WARNING_TYPES = [
+// By descending severity, followed by the types of `findTimeWarning`.
+const WARNING_TYPES = [
   'held',
   'stopped',
   'sameDose',
   'dailyMaximum',
   'interval',
   'plannedCount',
+  'early',
+  'late',
+  'backdated',
 ];
 
 const MINIMUM_LOOKBACK_DAY_COUNT = 7;
@@ -223,5 +227,12 @@ export function listConfirmationKeys(
 export function isConfirmedBy(warning, doseLog) {
   return listConfirmationKeys(warning, doseLog).every(key =>
     doseLog.confirmedWarningKeys?.includes(key),
+  );
+}
+
+/** Sorts `warnings` by descending severity. The latest of a type, with its highest count, is first. */
+export function sortBySeverity(warnings) {
+  return sortBy([...warnings].reverse(), ({ type }) =>
+    WARNING_TYPES.indexOf(type),
   );
 }

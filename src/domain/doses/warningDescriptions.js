@@ -1,4 +1,3 @@
-import sortBy from 'lodash/sortBy';
 import uniq from 'lodash/uniq';
 import uniqBy from 'lodash/uniqBy';
 import { formatDuration } from '../format/dateFormats';
@@ -9,7 +8,7 @@ import {
   formatTimePhrase,
 } from './doseDescriptions';
 import { sortDoseLogs } from './doseLogs';
-import { WARNING_TYPES } from './doseWarnings';
+import { sortBySeverity } from './doseWarnings';
 
 // `context` is `{today, timeZone, uses24HourClock, getCaregiverName}` throughout.
 
@@ -18,8 +17,6 @@ export const SUSPENSION_LABELS = {
   held: 'Given during a hold',
   stopped: 'Given after the stop',
 };
-
-const SEVERITY_ORDER = [...WARNING_TYPES, 'early', 'late', 'backdated'];
 
 function describeHold({ by, startsAt, note }, context) {
   const when = formatTimePhrase(startsAt, context);
@@ -88,10 +85,9 @@ function getTexts(warning, { medicationName: name, scheduledAt }, context) {
 }
 
 function describeWarnings(warnings, subject, context) {
-  // The latest warning of a type has its highest count.
-  const texts = sortBy([...warnings].reverse(), ({ type }) =>
-    SEVERITY_ORDER.indexOf(type),
-  ).map(warning => getTexts(warning, subject, context));
+  const texts = sortBySeverity(warnings).map(warning =>
+    getTexts(warning, subject, context),
+  );
   const doseLogs = uniqBy(
     warnings.flatMap(warning => warning.doseLogs ?? []),
     'id',

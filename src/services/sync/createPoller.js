@@ -10,6 +10,7 @@ import {
   restoreDetected,
 } from '../../store/slices/patientsSlice';
 import { connectionChanged } from '../../store/slices/syncSlice';
+import { checkClock } from './checkClock';
 import { coalesceCalls } from './coalesceCalls';
 
 function getConnection({ code, status }) {
@@ -73,13 +74,14 @@ export function createPoller({
       const stateAtRequest = store.getState();
       const applyResponse = requestGuard.beginRequest();
       const response = await fetchPoll();
-      const { patients, notifications } = response;
+      const { patients, notifications, serverTime } = response;
       const { isApplied } = await applyResponse(() => {
         if (isServerRestored(response, stateAtRequest)) {
           startRecovery();
         }
         patients.forEach(patientRegistry.upsertPatient);
         store.dispatch(pollReceived(response));
+        checkClock({ store, clock, startedAt, serverTime });
       });
       if (isApplied) {
         const queue = selectPendingMutations(stateAtRequest);
