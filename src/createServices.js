@@ -1,4 +1,5 @@
 import { createCalendarService } from './services/calendar/createCalendarService';
+import { createCareService } from './services/care/createCareService';
 import { createCore } from './services/createCore';
 import { createDoseService } from './services/doses/createDoseService';
 import { createLifecycleService } from './services/lifecycle/createLifecycleService';
@@ -40,6 +41,7 @@ export function createServices(adapters) {
     session,
     patients: createPatientService(core),
     team: createTeamService(core),
+    care: createCareService(dependencies),
     doses: createDoseService(dependencies),
     medications: createMedicationService(dependencies),
     photos: createPhotoService(dependencies),

@@ -3,6 +3,7 @@ import { hasSameOffset } from '../../domain/time/timeZones';
 import { useAdapters } from '../../hooks/useAdapters';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useRecord } from '../../hooks/useRecords';
+import { AppointmentMoveNote } from '../activity/AppointmentMoveNote';
 import { CallButton } from '../careTeam/CallButton';
 import { Icon } from '../common/Icon';
 import { ListCard } from '../common/ListCard';
@@ -23,7 +24,9 @@ export function AppointmentFacts({ appointment }) {
         leading={<Icon name="clock-outline" />}
         title={formatPeriod(start, end, formatters)}
         subtitle={!isPhoneZone && formatTimeZone(timeZone)}
-      />
+      >
+        <AppointmentMoveNote appointment={appointment} />
+      </ListRow>
       {location && (
         <ListRow
           leading={<Icon name="map-marker-outline" />}

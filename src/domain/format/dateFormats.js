@@ -26,6 +26,12 @@ export function formatDay(date, today) {
   );
 }
 
+/** Returns the result of `formatDay` with "today", "yesterday" and "tomorrow" in lower case. */
+export function formatDayInSentence(date, today) {
+  const name = RELATIVE_DAY_NAMES[countDaysBetween(today, date)];
+  return name?.toLowerCase() ?? formatDay(date, today);
+}
+
 /** Formats an `HH:mm` time as "8:04 AM" or "08:04". */
 export function formatClockTime(time, { uses24HourClock }) {
   return uses24HourClock

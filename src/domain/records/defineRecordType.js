@@ -1,5 +1,7 @@
 import { formatDate } from '../format/dateFormats';
 
+/** @typedef {import('../../api/schema').components['schemas']} Schemas */
+
 /**
  * @typedef {object} DescriptionContext
  * @property {string} today
@@ -40,6 +42,20 @@ import { formatDate } from '../format/dateFormats';
  *   records and selects their monthly shard. A type without it has a single shard.
  * @property {(record: Model, context: DescriptionContext) => RecordRow} [describeRow] Required for
  *   a type whose records appear in a list by time.
+ * @property {(event: Schemas['ActivityEvent'], context: DescriptionContext) => ChangeRow}
+ *   [describeChange] Required for a type for which the server declares `activity.changeFields`.
+ */
+
+/** @typedef {{text: string} | {label?: string, newText: string, formerText: string}} ChangeLine */
+
+/**
+ * @typedef {object} ChangeRow
+ * @property {string} title
+ * @property {ChangeLine[]} [lines]
+ * @property {string[]} [describedFields] Fields that need no generic "now, was" line.
+ * @property {?string} [note]
+ * @property {string} [icon]
+ * @property {string} [tone]
  */
 
 /** @typedef {{title: string, detail?: string, icon?: string, tone?: string}} RecordRow */
@@ -70,6 +86,9 @@ export const formatYesOrNo = value => (value ? 'Yes' : 'No');
 export const formatDateValue = date => formatDate(date);
 
 /** The `getName` of a record that belongs to a medication. */
-export function getMedicationName({ medicationId }, { findRecord }) {
-  return findRecord('medication', medicationId)?.name;
+export function getMedicationName(
+  { medicationId, medicationName },
+  { findRecord },
+) {
+  return findRecord('medication', medicationId)?.name ?? medicationName;
 }

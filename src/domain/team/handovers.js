@@ -1,12 +1,13 @@
 import maxBy from 'lodash/maxBy';
 import { formatDate, formatTime } from '../format/dateFormats';
-import { countDaysBetween } from '../time/dates';
-import { toLocalDate } from '../time/timeZones';
+import { addDays, addMinutes, countDaysBetween } from '../time/dates';
+import { toInstant, toLocalDate } from '../time/timeZones';
 import { listActiveMemberships } from './careTeam';
 
 /** @typedef {import('../../api/schema').components['schemas']} Schemas */
 
 const WEEKDAY_NAME_DAY_COUNT = 6;
+const DEFAULT_END_TIME = '18:00';
 
 /**
  * Returns the handover in effect at `now`, if any. A new handover replaces all earlier ones, and one
@@ -21,6 +22,15 @@ export function findCurrentHandover({ handovers, memberships, now }) {
       ({ userId }) => userId === handover.caregiverId,
     );
   return isInEffect ? handover : undefined;
+}
+
+/** Returns the first 6 PM that is more than an hour after `now`. */
+export function getDefaultHandoverEnd(now, timeZone) {
+  const earliestEnd = addMinutes(now, 60);
+  const date = toLocalDate(earliestEnd, timeZone);
+  return [date, addDays(date, 1)]
+    .map(day => toInstant(day, DEFAULT_END_TIME, timeZone))
+    .find(instant => instant > earliestEnd);
 }
 
 /** Returns "9:00 PM" for today, "Sunday 6:00 PM" within a week, else "Fri, Jan 22, 6:00 PM". */

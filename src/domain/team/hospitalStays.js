@@ -1,5 +1,7 @@
+import max from 'lodash/max';
 import min from 'lodash/min';
 import sortBy from 'lodash/sortBy';
+import { addMinutes } from '../time/dates';
 
 /** @typedef {import('../../api/schema').components['schemas']} Schemas */
 
@@ -38,4 +40,19 @@ export function listOpenStays(hospitalStays) {
     hospitalStays.filter(stay => !getStayEnd(stay, hospitalStays)),
     ['startsAt', 'id'],
   );
+}
+
+/**
+ * Returns the `endsAt` with which the family's first dose is the one at `firstDoseAt`. It is as
+ * early as that allows, so that a dose added after the discharge is not taken for the hospital's.
+ * @param {{firstDoseAt: string, doseTimes: string[], now: string}} discharge `doseTimes` are the
+ *   instants of the stay's unlogged doses.
+ */
+export function getDischargeEnd({ firstDoseAt, doseTimes, now }) {
+  const lastHospitalDoseAt = max(doseTimes.filter(time => time < firstDoseAt));
+  const earliestEnd = max([
+    now,
+    lastHospitalDoseAt && addMinutes(lastHospitalDoseAt, 1),
+  ]);
+  return min([firstDoseAt, earliestEnd]);
 }

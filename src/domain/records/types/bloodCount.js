@@ -1,5 +1,6 @@
-import { formatDate } from '../../format/dateFormats';
+import { formatDate, formatShortDate } from '../../format/dateFormats';
 import { formatNumber } from '../../format/numbers';
+import { joinDetails } from '../../format/text';
 import {
   COUNT_FIELDS,
   describeCounts,
@@ -25,9 +26,12 @@ export const bloodCount = defineRecordType({
   label: 'Blood counts',
   icon: 'water-outline',
   getName: ({ drawnAt }) => drawnAt && formatDate(drawnAt),
-  describeRow: (record, { countUnits }) => ({
+  describeRow: (record, { countUnits, today }) => ({
     title: 'Blood counts',
-    detail: describeCounts(record, countUnits),
+    detail: joinDetails([
+      describeCounts(record, countUnits),
+      `drawn ${formatShortDate(record.drawnAt, today)}`,
+    ]),
   }),
   authorField: 'by',
   getTimestamp: ({ drawnAt }) => drawnAt,

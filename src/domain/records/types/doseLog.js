@@ -3,9 +3,11 @@ import {
   DOSE_STATUSES,
   formatNameAndAmount,
 } from '../../doses/doseDescriptions';
-import { formatDayAndTime } from '../../format/dateFormats';
+import { getLogTime } from '../../doses/doseLogs';
+import { formatDayAndTime, formatTime } from '../../format/dateFormats';
 import { formatDose } from '../../format/doseFormats';
 import { joinDetails } from '../../format/text';
+import { toLocalDate } from '../../time/timeZones';
 import {
   defineField,
   defineRecordType,
@@ -20,13 +22,26 @@ function getName({ medicationName, scheduledAt, givenAt }, context) {
   ]);
 }
 
-function describeRow(record) {
+/** Names the day of the dose only if the log belongs to another day. */
+function formatDueTime(record, context) {
+  const logDate = toLocalDate(getLogTime(record), context.timeZone);
+  const format =
+    record.scheduledDate === logDate ? formatTime : formatDayAndTime;
+  return format(record.scheduledAt, context);
+}
+
+function describeRow(record, context) {
   const { label, icon, tone } = DOSE_STATUSES[record.status];
   return {
     title: formatNameAndAmount(record),
     detail: joinDetails([
-      record.scheduledAt ? label : `${label}, as needed`,
+      record.scheduledAt
+        ? `${label}, due ${formatDueTime(record, context)}`
+        : `${label}, as needed`,
       ADMINISTRATION_OUTCOME_LABELS[record.administrationOutcome],
+      record.duplicateOfLogId &&
+        !record.isDuplicateConfirmed &&
+        'Logged twice, given once',
     ]),
     icon,
     tone,

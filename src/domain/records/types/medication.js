@@ -1,4 +1,5 @@
 import { MEDICATION_ROUTES } from '../../../config/labels';
+import { describeMedicationChange } from '../../activity/medicationChanges';
 import { formatDayAndTime, formatDuration } from '../../format/dateFormats';
 import {
   formatSchedulePair,
@@ -23,6 +24,7 @@ export const medication = defineRecordType({
     { fields: ['active', 'stoppedAt'] },
     { fields: ['name', 'pubchemCid'], triggers: ['name'] },
   ],
+  describeChange: describeMedicationChange,
   fields: {
     name: defineField('Name'),
     route: defineField('Route', route => MEDICATION_ROUTES[route].label),

@@ -1,3 +1,5 @@
+import difference from 'lodash/difference';
+import { hasChangedField } from '../../activity/changedFields';
 import { formatTimeZone } from '../../format/dateFormats';
 import { formatTemperatureInBothUnits } from '../../tracking/temperature';
 import {
@@ -8,10 +10,30 @@ import {
 
 const formatNames = names => names.join(', ');
 
+function describeChange(event) {
+  const { formerValues, newValues } = event;
+  const lines = [
+    ['Added', difference(newValues.allergies, formerValues.allergies)],
+    ['Removed', difference(formerValues.allergies, newValues.allergies)],
+  ]
+    .filter(([, names]) => names.length > 0)
+    .map(([verb, names]) => ({ text: `${verb} ${formatNames(names)}` }));
+  return hasChangedField(event, 'allergies')
+    ? {
+        title: 'Allergies',
+        lines,
+        describedFields: ['allergies'],
+        icon: 'alert-circle',
+        tone: 'error',
+      }
+    : { title: 'Child’s details' };
+}
+
 /** @type {import('../defineRecordType').RecordType<import('../../../api/schema').components['schemas']['Patient']>} */
 export const patient = defineRecordType({
   label: 'Child’s details',
   icon: 'account-heart-outline',
+  describeChange,
   fields: {
     name: defineField('Name'),
     dateOfBirth: defineField('Date of birth', formatDateValue),

@@ -5,7 +5,7 @@ import {
   generateTestDoses,
   parseLocalTime,
 } from '../../../../dev/testing/doseFixtures';
-import { listOpenStays } from '../hospitalStays';
+import { getDischargeEnd, listOpenStays } from '../hospitalStays';
 
 const medication = buildMedication('Dexamethasone', TWICE_DAILY);
 
@@ -80,3 +80,24 @@ test('an admission after an earlier stay is open', () => {
     listOpenStays([buildStay('2027-01-11 09:00', '2027-01-12 11:00'), stay]),
   ).toEqual([stay]);
 });
+
+test.each([
+  ['the next dose', '2027-01-12 20:00', '2027-01-12 11:20'],
+  ['a past dose', '2027-01-12 08:00', '2027-01-12 08:00'],
+  ['the dose after the next', '2027-01-13 08:00', '2027-01-12 20:01'],
+])(
+  'a takeover from %s ends the stay as early as it can',
+  (_title, firstDose, expectedEnd) => {
+    expect(
+      getDischargeEnd({
+        firstDoseAt: parseLocalTime(firstDose),
+        doseTimes: [
+          '2027-01-12 08:00',
+          '2027-01-12 20:00',
+          '2027-01-13 08:00',
+        ].map(parseLocalTime),
+        now: parseLocalTime('2027-01-12 11:20'),
+      }),
+    ).toBe(parseLocalTime(expectedEnd));
+  },
+);

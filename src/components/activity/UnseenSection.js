@@ -1,0 +1,60 @@
+import { StyleSheet, View } from 'react-native';
+import { SPACING } from '../../config/theme';
+import { toTimelineItem } from '../../domain/activity/timeline';
+import { useAction } from '../../hooks/useAction';
+import { useAppTheme } from '../../hooks/useAppTheme';
+import { usePatient } from '../../hooks/usePatient';
+import { useServices } from '../../hooks/useServices';
+import { AppButton } from '../common/AppButton';
+import { AppText } from '../common/AppText';
+import { ListCard } from '../common/ListCard';
+import { SectionHeader } from '../common/SectionHeader';
+import { ActivityRow } from './ActivityRow';
+
+/** The newest unseen `events`, and the button that marks them and `earlierCount` more as seen. */
+export function UnseenSection({ events, earlierCount, context }) {
+  const { colors } = useAppTheme();
+  const { id: patientId } = usePatient();
+  const { records } = useServices();
+  const [runAction, isSaving] = useAction();
+  const markAsSeen = () =>
+    runAction(() =>
+      records.createRecord({
+        patientId,
+        entityType: 'activityReceipt',
+        fields: { seenThrough: events[0].createdAt },
+      }),
+    );
+
+  return (
+    <View style={styles.section}>
+      <SectionHeader title="Since you last looked">
+        <AppButton
+          label="Mark as seen"
+          variant="text"
+          onPress={markAsSeen}
+          isDisabled={isSaving}
+          style={styles.button}
+        />
+      </SectionHeader>
+      <ListCard style={{ borderColor: colors.onInfoContainer }}>
+        {events.map(event => (
+          <ActivityRow
+            key={event.id}
+            item={toTimelineItem('activityEvent', event)}
+            context={context}
+            hasDay
+          />
+        ))}
+      </ListCard>
+      {earlierCount > 0 && (
+        <AppText variant="secondary">{`And ${earlierCount} earlier, in the list below.`}</AppText>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  section: { gap: SPACING.xs, paddingBottom: SPACING.md },
+  button: { marginHorizontal: -SPACING.lg },
+});
