@@ -37,10 +37,40 @@ test.each([
 });
 
 describe('deleting an account', () => {
+  function deleteAccount(client, agreedPatientIds = []) {
+    const query = new URLSearchParams(
+      agreedPatientIds.map(id => ['agreedPatientIds', id]),
+    );
+    return client.request('DELETE', `/me?${query}`);
+  }
+
+  test('gives consent_required and changes nothing for a patient that the request does not name', async () => {
+    const agreedPatientId = await owner.createPatient();
+    await caregiver.request(
+      'DELETE',
+      `/patients/${patientId}/members/${caregiver.user.id}`,
+    );
+    const { patients } = await owner.poll();
+
+    const response = await deleteAccount(owner, [agreedPatientId]);
+
+    expect(getOutcome(response)).toBe('consent_required');
+    expect((await owner.poll()).patients).toEqual(patients);
+  });
+
+  test('succeeds with several named patients', async () => {
+    const patientIds = [
+      await caregiver.createPatient(),
+      await caregiver.createPatient(),
+    ];
+
+    expect(getOutcome(await deleteAccount(caregiver, patientIds))).toBe(204);
+  });
+
   test('revokes the tokens of all its devices', async () => {
     const tablet = await server.addDevice(caregiver.user);
 
-    await caregiver.request('DELETE', '/me');
+    await deleteAccount(caregiver);
 
     expect(getOutcome(await tablet.request('GET', '/patients'))).toBe(
       'unauthenticated',
@@ -50,13 +80,13 @@ describe('deleting an account', () => {
   test('keeps its records', async () => {
     const log = await caregiver.createRecord(patientId, 'doseLog');
 
-    await caregiver.request('DELETE', '/me');
+    await deleteAccount(caregiver);
 
     expect(await owner.listRecords(patientId, 'doseLog')).toEqual([log]);
   });
 
   test('renames its membership to "Former caregiver"', async () => {
-    await caregiver.request('DELETE', '/me');
+    await deleteAccount(caregiver);
 
     expect(await owner.listRecords(patientId, 'membership')).toMatchObject([
       { displayName: 'Dana' },
@@ -76,7 +106,7 @@ describe('deleting an account', () => {
     await owner.invite(await owner.createPatient(), caregiver.user.email);
     await server.requestCode(caregiver.user.email);
 
-    await caregiver.request('DELETE', '/me');
+    await deleteAccount(caregiver);
 
     expect(
       await listTablesContaining(server.database, [
@@ -90,7 +120,7 @@ describe('deleting an account', () => {
     const ownPatientId = await caregiver.createPatient();
     const photo = await server.addContent(caregiver, ownPatientId);
 
-    await caregiver.request('DELETE', '/me');
+    await deleteAccount(caregiver, [ownPatientId]);
 
     expect(
       await listTablesContaining(server.database, [ownPatientId, photo.id]),
@@ -98,13 +128,15 @@ describe('deleting an account', () => {
   });
 
   test('gives transfer_required and changes nothing while it owns a shared patient', async () => {
-    await owner.createPatient({ id: `00000000${randomUUID().slice(8)}` });
-    const pollResult = await owner.poll();
+    const ownPatientId = await owner.createPatient({
+      id: `00000000${randomUUID().slice(8)}`,
+    });
+    const { patients } = await owner.poll();
 
-    const response = await owner.request('DELETE', '/me');
+    const response = await deleteAccount(owner, [ownPatientId]);
 
     expect(getOutcome(response)).toBe('transfer_required');
-    expect((await owner.poll()).patients).toEqual(pollResult.patients);
+    expect((await owner.poll()).patients).toEqual(patients);
   });
 
   test(
@@ -115,7 +147,7 @@ describe('deleting an account', () => {
 
       await Promise.all([
         caregiver.request('POST', '/patients', body),
-        caregiver.request('DELETE', '/me'),
+        deleteAccount(caregiver, [body.id]),
       ]);
 
       expect(await server.database.models.patient.findByPk(body.id)).toBeNull();

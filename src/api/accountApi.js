@@ -12,7 +12,15 @@ export async function updateDisplayName(apiClient, displayName) {
   return readBody(response, body => body.user).user;
 }
 
-/** Deletes the signed-in user's account. */
-export async function deleteAccount(apiClient) {
-  await apiClient.delete('/me');
+/**
+ * Deletes the signed-in user's account. The server refuses if that would delete a patient who is
+ * not in `agreedPatientIds`.
+ * @param {Schemas['Patient']['id'][]} agreedPatientIds
+ */
+export async function deleteAccount(apiClient, agreedPatientIds) {
+  await apiClient.delete('/me', {
+    params: { agreedPatientIds },
+    // Repeats the name without brackets.
+    paramsSerializer: { indexes: null },
+  });
 }

@@ -43,9 +43,16 @@ export function createAccountRoutes({ database, codes }) {
       }
       return { user: database.users.get(user.id) };
     },
-    'DELETE /me': ({ user }) => {
+    'DELETE /me': ({ user, query: { agreedPatientIds } }) => {
       const patients = database.listPatients(user.id);
       patients.forEach(patient => assertCanLeave(database, patient));
+      if (
+        patients.some(
+          ({ id, role }) => role === 'owner' && !agreedPatientIds.includes(id),
+        )
+      ) {
+        throw new ApiError('consent_required');
+      }
       for (const { id: patientId } of patients) {
         database.removeMember({ patientId, userId: user.id });
       }

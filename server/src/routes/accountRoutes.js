@@ -1,10 +1,19 @@
 import { z } from '@hono/zod-openapi';
 import { userSchema } from '../schemas/accounts.js';
-import { displayNameSchema } from '../schemas/fields.js';
+import { displayNameSchema, idSchema } from '../schemas/fields.js';
 import { deleteAccount, getUser, renameUser } from '../services/accounts.js';
 import { createRouter, defineRoute } from './defineRoute.js';
 
 const userResultSchema = z.object({ user: userSchema });
+
+// Hono gives a query parameter as a string if it occurs once, and as an array if it is repeated.
+const agreedPatientIdsSchema = z
+  .union([idSchema.transform(id => [id]), z.array(idSchema)])
+  .default([])
+  .openapi({
+    description:
+      'Repeated for each patient that the user agreed to delete with the account.',
+  });
 
 export const accountRoutes = createRouter();
 
@@ -49,10 +58,16 @@ accountRoutes.openapi(
     operationId: 'deleteAccount',
     tags: ['Account'],
     summary: 'Delete the account, and each patient that has no other member',
-    errors: ['transfer_required'],
+    query: z.object({ agreedPatientIds: agreedPatientIdsSchema }),
+    errors: ['transfer_required', 'consent_required'],
   }),
   async context => {
-    await deleteAccount(context.var.dependencies, context.var.session.userId);
+    const { dependencies, session } = context.var;
+    await deleteAccount(
+      dependencies,
+      session.userId,
+      context.req.valid('query').agreedPatientIds,
+    );
     return context.body(null, 204);
   },
 );

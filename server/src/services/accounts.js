@@ -60,12 +60,21 @@ export function renameUser(dependencies, userId, displayName) {
 }
 
 /** Erases the user's name and address from a patient, or deletes a patient with no other member. */
-async function eraseUserFromPatient(scope, { id: userId, email }) {
+async function eraseUserFromPatient(
+  scope,
+  { id: userId, email },
+  agreedPatientIds,
+) {
   const { patient, member, members } = scope;
   if (member?.role === 'owner') {
     if (members.length > 1) {
       throw new ApiError('transfer_required', {
         message: `Make another caregiver the owner for ${getFirstName(patient.name)} first.`,
+      });
+    }
+    if (!agreedPatientIds.includes(patient.id)) {
+      throw new ApiError('consent_required', {
+        message: `Nothing was deleted. You are now the only caregiver of ${getFirstName(patient.name)}, whose records would be deleted too.`,
       });
     }
     await deletePatientRow(scope, patient.id);
@@ -85,8 +94,12 @@ async function eraseUserFromPatient(scope, { id: userId, email }) {
   }
 }
 
-/** Deletes an account. Throws `transfer_required`, and changes nothing, if it owns a shared patient. */
-export function deleteAccount(dependencies, userId) {
+/**
+ * Deletes an account with the patients that have no other member. It changes nothing and throws
+ * `consent_required` if one of those is not in `agreedPatientIds`, or `transfer_required` if the
+ * user owns a shared patient.
+ */
+export function deleteAccount(dependencies, userId, agreedPatientIds) {
   return runInTransaction(dependencies, async transactionScope => {
     const user = await lockUser(transactionScope, userId);
     const { email } = user;
@@ -95,7 +108,7 @@ export function deleteAccount(dependencies, userId) {
       ...(await findLiveRows(transactionScope, 'invitation', { email })),
     ];
     await lockEachPatient(transactionScope, { rows, userId }, scope =>
-      eraseUserFromPatient(scope, user),
+      eraseUserFromPatient(scope, user, agreedPatientIds),
     );
     await deleteSignInCodes(transactionScope, { email });
     await deleteEmails(transactionScope, { inviterId: userId });

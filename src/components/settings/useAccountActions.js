@@ -99,7 +99,7 @@ export function useAccountActions() {
       isDestructive: true,
     });
     if (isConfirmed) {
-      await session.deleteAccount();
+      await session.deleteAccount(ownedPatients.map(({ id }) => id));
       showSnackbar('Your account was deleted');
     }
   }

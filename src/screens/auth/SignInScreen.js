@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -52,6 +53,7 @@ export function SignInScreen({ navigation }) {
   const isSessionExpired = useSelector(selectIsSessionExpired);
   const previousEmail = useSelector(state => selectUser(state)?.email);
   const form = useSchemaForm(emailFormSchema, { email: previousEmail ?? '' });
+  const [requestedEmail, setRequestedEmail] = useState(null);
 
   // Another account starts empty, which discards the queue of the expired session.
   function confirmAccount(email) {
@@ -74,6 +76,7 @@ export function SignInScreen({ navigation }) {
     shouldConfirmDiscard: false,
     onSubmit: async ({ email }) => {
       if (await confirmAccount(email)) {
+        setRequestedEmail(email);
         await session.requestCode(email);
         navigation.navigate('SignInCode', { email });
       }
@@ -100,6 +103,15 @@ export function SignInScreen({ navigation }) {
               <InlineSubmit label="E-mail me a code" submission={submission} />
             }
           />
+          {submission.errorMessage && (
+            <AppButton
+              label="I already have a code"
+              variant="text"
+              onPress={() =>
+                navigation.navigate('SignInCode', { email: requestedEmail })
+              }
+            />
+          )}
           <PasskeyButton confirmAccount={confirmAccount} />
           <View style={styles.footer}>
             <AppText variant="secondary" style={styles.footerText}>

@@ -1,4 +1,5 @@
 import * as accountApi from '../../api/accountApi';
+import { isRefusal } from '../../api/ApiError';
 import * as authApi from '../../api/authApi';
 import {
   selectHasLoadedPatients,
@@ -109,13 +110,20 @@ export function createSessionService({
     await sync.pollAndPull();
   }
 
-  async function deleteAccount() {
-    await accountApi.deleteAccount(apiClient).catch(error => {
-      // An earlier attempt succeeded, but its response was lost.
-      if (error.cause?.revocationReason !== 'account_deleted') {
-        throw error;
-      }
-    });
+  /** Deletes the account and the patients with `agreedPatientIds`, and no other patient. */
+  async function deleteAccount(agreedPatientIds = []) {
+    await accountApi
+      .deleteAccount(apiClient, agreedPatientIds)
+      .catch(async error => {
+        if (isRefusal(error)) {
+          // The teams have changed, and the next confirmation must describe them.
+          await sync.pollAndPull();
+        }
+        // An earlier attempt succeeded, but its response was lost.
+        if (error.cause?.revocationReason !== 'account_deleted') {
+          throw error;
+        }
+      });
     await signOut();
   }
 

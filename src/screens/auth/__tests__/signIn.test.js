@@ -85,6 +85,16 @@ test('resending requests a second code', async () => {
   expect(screen.getByText(/We sent a new code/)).toBeOnTheScreen();
 });
 
+test('an earlier code signs in after a refused request for another', async () => {
+  await requestCode('dana@example.com');
+  await press('Back');
+  family.api.failRoute('POST /auth/code', { code: 'rate_limited' });
+  await press('E-mail me a code');
+  await press('I already have a code');
+  await enterCode(family.api.getLastCode('dana@example.com'));
+  expect(screen.getByRole('heading', { name: 'Patients' })).toBeOnTheScreen();
+});
+
 test('the address can be corrected after going back', async () => {
   await requestCode('dana@example.org');
   await fill('6-digit code', '12');

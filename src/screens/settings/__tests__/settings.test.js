@@ -107,6 +107,29 @@ describe('deleting the account', () => {
     expect(screen.getByText(/only caregiver of Sam/)).toBeOnTheScreen();
   });
 
+  describe('when a child becomes the user’s alone during the confirmation', () => {
+    beforeEach(async () => {
+      await openSettings({ user: family.luis });
+      await press('Delete account');
+      const { patientId, dana, luis } = family;
+      const { id } = family.api
+        .getRecords(patientId, 'membership')
+        .find(({ userId }) => userId === luis.id);
+      family.api.updateRecord({ patientId, id, fields: { role: 'owner' } });
+      family.api.removeMember({ patientId, userId: dana.id });
+      await press('Delete my account');
+    });
+
+    test('says that nothing was deleted', () => {
+      expect(screen.getByText(/^Nothing was deleted/)).toBeOnTheScreen();
+    });
+
+    test('names the child in the next confirmation', async () => {
+      await press('Delete account');
+      expect(screen.getByText(/only caregiver of Sam/)).toBeOnTheScreen();
+    });
+  });
+
   test.each([
     [true, undefined],
     [false, 'Luis'],
