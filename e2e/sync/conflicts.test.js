@@ -1,7 +1,12 @@
 import { afterEach, describe, expect, test } from 'vitest';
 import { ENTRIES_REQUEST } from '../../dev/testing/requestPatterns';
 import { addMinutes } from '../../src/domain/time/dates';
-import { createFamily, setUpServer, syncAll } from './support/createFamily';
+import {
+  createFamily,
+  openPhone,
+  setUpServer,
+  syncAll,
+} from './support/createFamily';
 
 const server = setUpServer();
 
@@ -110,6 +115,35 @@ describe.each([
     }
   });
 
+  test("an edit from the user's other phone that wins is reported", async () => {
+    const family = await createFamily(server, ['Dana']);
+    family.phones.push(await openPhone(server, family.phones[0].user));
+    await editSameField(family);
+    expect(family.phones.map(phone => phone.getNotices())).toMatchObject([
+      [{ conflicts: [{ lostValue: 'Ward 1', storedValue: 'Ward 2' }] }],
+      [],
+    ]);
+  });
+
+  test('an edit that a delete discards is shown to its author with the whole record', async () => {
+    const { phones, createSharedRecord, editRecord, deleteRecord } =
+      await createFamily(server);
+    const id = await createSharedRecord('appointment', { title: 'Scan' });
+    await writeConcurrently(
+      phones,
+      () => deleteRecord(phones[0], 'appointment', id),
+      async () => {
+        await editRecord(phones[1], 'appointment', id, { location: 'Ward 2' });
+        await editRecord(phones[1], 'appointment', id, { notes: 'Fasting' });
+      },
+    );
+    const fields = { title: 'Scan', location: 'Ward 2', notes: 'Fasting' };
+    expect(phones.map(phone => phone.getNotices())).toMatchObject([
+      [],
+      [{ type: 'deletedEdit', fields }],
+    ]);
+  });
+
   test('a delete wins over a later edit on both phones', async () => {
     const { phones, patientId, createSharedRecord, editRecord, deleteRecord } =
       await createFamily(server);
@@ -145,3 +179,28 @@ test('overwriting a pulled value that a queued edit masked notifies its author',
     { conflicts: [{ lostValue: 'Hidden', storedValue: 'Second' }] },
   ]);
 });
+
+test.each([
+  ['queued', false],
+  ['already sent', true],
+])(
+  'a phone is not told that it lost a %s value that it has replaced itself',
+  async (title, isFirstEditSent) => {
+    const { phones, createSharedRecord, editRecord } =
+      await createFamily(server);
+    const [dana, luis] = phones;
+    const id = await createSharedRecord('moodEntry');
+    await dana.setOnline(isFirstEditSent);
+    await editRecord(dana, 'moodEntry', id, { note: 'First' });
+    await dana.syncNow();
+    await dana.setOnline(false);
+    advanceClocks(phones, 10);
+    await editRecord(luis, 'moodEntry', id, { note: 'Between' });
+    await luis.syncNow();
+    advanceClocks(phones, 10);
+    await editRecord(dana, 'moodEntry', id, { note: 'Second' });
+    await dana.setOnline(true);
+    await syncAll(phones);
+    expect(dana.getNotices()).toEqual([]);
+  },
+);

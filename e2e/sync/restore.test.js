@@ -3,9 +3,18 @@ import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { promisify } from 'node:util';
+import omit from 'lodash/omit';
 import { expect, onTestFinished, test } from 'vitest';
 import { getDatabaseUrl } from '../../server/dev/databases.js';
-import { createFamily, setUpServer, syncAll } from './support/createFamily';
+import { selectUser } from '../../src/store/selectors';
+import { selectMissingWrites } from '../../src/store/selectors/syncSelectors';
+import {
+  createFamily,
+  createSignedInPhone,
+  setUpServer,
+  signIn,
+  syncAll,
+} from './support/createFamily';
 
 const runCommand = promisify(execFile);
 const server = setUpServer();
@@ -27,31 +36,67 @@ async function backUpDatabase() {
   };
 }
 
-test('after a restore, phones notice, keep their queues and resync', async () => {
-  const { phones, patientId, createRecord, createSharedRecord, editRecord } =
-    await createFamily(server);
+/** Returns a family whose writes after the backup, of every kind and by both phones, were lost. */
+async function loseWrites() {
+  const family = await createFamily(server);
+  const { phones, patientId, createRecord, createSharedRecord } = family;
   const [dana, luis] = phones;
-  const id = await createSharedRecord('moodEntry', { note: 'In the backup' });
+  const medicationId = await createSharedRecord('medication');
+  const moodId = await createSharedRecord('moodEntry');
   const restoreDatabase = await backUpDatabase();
-  await editRecord(dana, 'moodEntry', id, { note: 'Edited after the backup' });
-  await createSharedRecord('moodEntry', { note: 'Added after the backup' });
-  await luis.setOnline(false);
-  // These move the restored head past Dana's cursor, so only the epoch reveals the restore to her.
-  const queuedNotes = ['Queued 1', 'Queued 2', 'Queued 3'];
-  for (const note of queuedNotes) {
-    await createRecord(luis, 'moodEntry', { note });
-  }
-
-  await restoreDatabase();
-  await luis.setOnline(true);
+  const [schedule] = dana.getRecord(
+    patientId,
+    'medication',
+    medicationId,
+  ).schedules;
+  await family.editRecord(dana, 'medication', medicationId, {
+    schedules: [{ ...schedule, doseAmount: 25 }],
+  });
+  await createRecord(dana, 'medicationHold', { medicationId });
+  await createRecord(luis, 'doseLog', { medicationId, doseAmount: 25 });
+  await family.deleteRecord(luis, 'moodEntry', moodId);
   await syncAll(phones);
+  const formerRecords = await readContent(family);
+  await restoreDatabase();
+  return { ...family, formerRecords };
+}
 
-  for (const phone of phones) {
-    await phone.restart();
-    const notes = phone
-      .getRecords(patientId, 'moodEntry')
-      .map(({ note }) => note);
-    expect(notes.toSorted()).toEqual(['In the backup', ...queuedNotes]);
-    expect(phone.getNotices()).toMatchObject([{ id: 'serverRestored' }]);
-  }
+async function readContent({ readServerRecords }) {
+  const types = ['medication', 'medicationHold', 'doseLog', 'moodEntry'];
+  const records = (await Promise.all(types.map(readServerRecords))).flat();
+  return records.map(record => omit(record, 'revision', 'createdAt'));
+}
+
+test('after a restore, the phones send every lost write again with its id, author and time', async () => {
+  const family = await loseWrites();
+  await syncAll(family.phones);
+  expect(await readContent(family)).toEqual(family.formerRecords);
+});
+
+test('after a restore, a phone lists what the other phone has not sent again', async () => {
+  const { phones, patientId } = await loseWrites();
+  await phones[0].syncNow();
+  expect(phones[0].select(selectMissingWrites, patientId)).toMatchObject([
+    { entityType: 'doseLog', operation: 'create', userName: 'Luis' },
+    { entityType: 'moodEntry', operation: 'delete', userName: 'Luis' },
+  ]);
+});
+
+test('a user who signed up after the backup delivers the queue after a new invitation', async () => {
+  const family = await createFamily(server, ['Dana']);
+  const restoreDatabase = await backUpDatabase();
+  const rosa = await createSignedInPhone(server, 'Rosa');
+  await family.addCaregiver(rosa);
+  await rosa.setOnline(false);
+  await family.createRecord(rosa, 'doseLog');
+  await restoreDatabase();
+
+  await rosa.setOnline(true);
+  await signIn(server, rosa, rosa.user.email);
+  await family.addCaregiver(rosa);
+  await rosa.syncNow();
+
+  expect(await family.readServerRecords('doseLog')).toMatchObject([
+    { loggedBy: rosa.select(selectUser).id },
+  ]);
 });

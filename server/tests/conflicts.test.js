@@ -284,12 +284,38 @@ describe('an edit', () => {
     expect(await ownerTablet.listNotifications('editConflict')).toEqual([]);
   });
 
-  test('that the same user overwrites from another device is not reported', async () => {
+  test('that the same user overwrites from another device is reported', async () => {
     await sendScore(owner, mood, 1, createPastTime(10));
 
     await sendScore(await server.addDevice(owner.user), mood, 2);
 
-    expect(await owner.listNotifications('editConflict')).toEqual([]);
+    expect(await owner.listNotifications('editConflict')).toMatchObject([
+      { data: { conflicts: [{ lostValue: 1, updatedBy: owner.user.id }] } },
+    ]);
+  });
+
+  test('is sent to its author when a delete that did not see it wins', async () => {
+    await sendScore(caregiver, mood, 2);
+
+    await owner.send(patientId, {
+      ...buildDelete('moodEntry', mood),
+      baseRevision: mood.revision,
+    });
+
+    expect(await caregiver.listNotifications('editConflict')).toMatchObject([
+      { data: { deletedRecord: { score: 2 }, deletedBy: owner.user.id } },
+    ]);
+  });
+
+  test('is not sent to its author when the delete saw it', async () => {
+    const { body } = await sendScore(caregiver, mood, 2);
+
+    await owner.send(patientId, {
+      ...buildDelete('moodEntry', mood),
+      baseRevision: body.record.revision,
+    });
+
+    expect(await caregiver.listNotifications('editConflict')).toEqual([]);
   });
 
   test('of a deleted record gives record_deleted', async () => {

@@ -1,4 +1,5 @@
 import { changeAllergies } from '../../../server/src/domain/allergies.js';
+import { listUnseenEditors } from '../../../server/src/domain/deletedEdits.js';
 import { correctMutationTime } from '../../../server/src/domain/fieldMerge.js';
 import { ApiError } from '../../../server/src/errors.js';
 import { RECORD_TYPES } from '../../../server/src/schemas/records/index.js';
@@ -50,15 +51,14 @@ function applyCreate(scope, mutation, stored) {
   return [];
 }
 
-function notifyOverwrittenUsers(scope, { entityType, entityId }, overwrites) {
-  for (const { version, conflict } of overwrites) {
-    scope.database.addNotification({
-      userId: version.userId,
-      patientId: scope.patient.id,
-      type: 'editConflict',
-      data: { entityType, entityId, conflicts: [conflict] },
-    });
-  }
+function notifyDevice({ database, patient }, { userId, deviceToken }, data) {
+  database.addNotification({
+    userId,
+    deviceToken,
+    patientId: patient.id,
+    type: 'editConflict',
+    data,
+  });
 }
 
 function applyUpdate(scope, mutation, previous) {
@@ -97,7 +97,13 @@ function applyUpdate(scope, mutation, previous) {
       updatedBy: scope.userId,
     },
   });
-  notifyOverwrittenUsers(scope, mutation, overwrites);
+  for (const { version: editor, conflict } of overwrites) {
+    notifyDevice(scope, editor, {
+      entityType,
+      entityId: record.id,
+      conflicts: [conflict],
+    });
+  }
   finishWrite(scope, mutation, { previous, record });
   return conflicts;
 }
@@ -107,7 +113,19 @@ function applyDelete(scope, mutation, previous) {
     return [];
   }
   requireLiveRecord(previous);
-  const record = scope.database.deleteRecord(previous);
+  const { database, userId: deletedBy } = scope;
+  const { entityType, entityId } = mutation;
+  const fieldVersions = database.getFieldVersions(previous);
+  for (const editor of listUnseenEditors(fieldVersions, mutation)) {
+    notifyDevice(scope, editor, {
+      entityType,
+      entityId,
+      conflicts: [],
+      deletedRecord: previous,
+      deletedBy,
+    });
+  }
+  const record = database.deleteRecord({ ...previous, deletedBy });
   finishWrite(scope, mutation, { previous, record });
   return [];
 }

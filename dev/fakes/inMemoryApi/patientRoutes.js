@@ -22,12 +22,15 @@ export function createPatientRoutes({ database, clock, serverState }) {
   const { conflictsByMutationId } = database;
 
   return {
-    'GET /patients': ({ user }) => ({
+    'GET /patients': ({ user, token }) => ({
       patients: database.listPatients(user.id),
       invitations: listReceivedInvitations(database, user),
       notifications: [...database.notifications.values()]
-        .filter(({ userId }) => userId === user.id)
-        .map(notification => omit(notification, 'userId')),
+        .filter(
+          ({ userId, deviceToken = token }) =>
+            userId === user.id && deviceToken === token,
+        )
+        .map(notification => omit(notification, 'userId', 'deviceToken')),
       databaseEpoch: database.getEpoch().id,
       minimumAppVersion: serverState.minimumAppVersion,
       serverTime: clock.getNow(),

@@ -5,6 +5,7 @@ import { createFakeClock } from '../../../dev/fakes/clock';
 import { createSimulatedPhone } from '../../../dev/testing/createSimulatedPhone';
 import { startDevelopmentServer } from '../../../server/dev/startDevelopmentServer.js';
 import validRecords from '../../../rule-cases/validRecords.json';
+import { createSession } from '../../../server/src/services/sessions.js';
 import { selectInvitations, selectUser } from '../../../src/store/selectors';
 
 const sendHttpRequest = axios.getAdapter('http');
@@ -35,12 +36,8 @@ export async function signIn(server, phone, email) {
   await phone.syncNow();
 }
 
-/** Returns a simulated phone on which a new user is signed in, with `user` added to it. */
-export async function createSignedInPhone(
-  server,
-  displayName,
-  email = `${randomUUID()}@example.com`,
-) {
+/** Returns a new simulated phone on which `user` is signed in, with `user` added to it. */
+export async function openPhone(server, user) {
   const phone = createSimulatedPhone({
     apiBaseUrl: server.url,
     httpAdapter: config => sendHttpRequest({ ...config, proxy: false }),
@@ -48,9 +45,28 @@ export async function createSignedInPhone(
   });
   onTestFinished(phone.terminate);
   await phone.services.lifecycle.launch();
-  await signIn(server, phone, email);
-  await phone.services.session.updateDisplayName(displayName);
+  // A direct session is much faster than the round trip through e-mail.
+  const deviceToken = await phone.adapters.pushGateway.register();
+  await phone.services.session.completeSignIn(
+    await createSession(server.dependencies, { user, deviceToken }),
+  );
+  await phone.syncNow();
   return Object.assign(phone, { user: phone.select(selectUser) });
+}
+
+/** Returns the result of `openPhone` for a new user. */
+export async function createSignedInPhone(
+  server,
+  displayName,
+  email = `${randomUUID()}@example.com`,
+) {
+  const createdAt = server.clock.getNow();
+  const user = await server.database.models.user.create({
+    email,
+    displayName,
+    createdAt,
+  });
+  return openPhone(server, user);
 }
 
 /** Syncs each phone in turn, twice, so that every phone has every other's writes. */

@@ -84,7 +84,7 @@ function createMutationSchema(entityType) {
       operation: z.enum(operations),
       entityType: z.literal(entityType),
       entityId: idSchema,
-      baseRevision: naturalNumberSchema.default(0),
+      baseRevision: naturalNumberSchema.optional(),
       // These two come from the phone's clock, which may be wrong by any amount.
       updatedAt: z.iso.datetime(),
       sentAt: z.iso.datetime().optional(),

@@ -1,5 +1,6 @@
 import { isDeepStrictEqual } from 'node:util';
 import { changeAllergies } from '../domain/allergies.js';
+import { listUnseenEditors } from '../domain/deletedEdits.js';
 import {
   correctMutationTime,
   createFieldVersions,
@@ -16,7 +17,7 @@ import { findRowById } from '../repositories/recordRepository.js';
 import { RECORD_TYPES } from '../schemas/records/index.js';
 import { validateRecord } from '../schemas/validateRecord.js';
 import { recordActivity } from './activity.js';
-import { sendEditConflicts } from './notifications.js';
+import { sendDeletedEditNotices, sendEditConflicts } from './notifications.js';
 import { writeAsMember } from './patientLock.js';
 import { checkRecordQuota } from './quotas.js';
 import { RECORD_HOOKS } from './recordHooks/index.js';
@@ -96,7 +97,7 @@ async function applyCreate(scope, mutation) {
 async function applyUpdate(scope, mutation) {
   const row = await findTargetRow(scope, mutation);
   requireLiveRow(row);
-  const { entityType, entityId, baseRevision, version } = mutation;
+  const { entityType, entityId, baseRevision = 0, version } = mutation;
   const { addAllergies, removeAllergies, ...sentFields } = mutation.fields;
   const { fieldGroups, derivedFields, merge } = RECORD_TYPES[entityType];
   const hooks = RECORD_HOOKS[entityType];
@@ -166,11 +167,14 @@ async function applyDelete(scope, mutation) {
     entityType,
     await deleteRecord(scope, entityType, row),
   );
+  const previous = serializeRecord(entityType, row);
   await eraseConflicts(scope, entityId);
-  await finishWrite(scope, mutation, {
-    previous: serializeRecord(entityType, row),
-    record,
+  await sendDeletedEditNotices(scope, {
+    entityType,
+    deletedRecord: previous,
+    editors: listUnseenEditors(row.fieldVersions, mutation),
   });
+  await finishWrite(scope, mutation, { previous, record });
   return { record };
 }
 

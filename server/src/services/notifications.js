@@ -89,29 +89,55 @@ export function sendDeclineNotification(scope) {
   );
 }
 
-/** Tells each device of another member which of its values an update replaced. See `mergeFields`. */
+async function sendConflict(scope, { userId, deviceToken }, data) {
+  if (scope.members.some(member => member.userId === userId)) {
+    await notifyUsers(scope, [userId], {
+      type: 'editConflict',
+      title: 'Update for',
+      body: 'Updated by another caregiver.',
+      data,
+      deviceToken,
+    });
+  }
+}
+
+/** Tells each device, the author's others too, which of its values an update replaced. See `mergeFields`. */
 export async function sendEditConflicts(
   scope,
   { entityType, entityId, overwrites },
 ) {
-  for (const { userId } of listOtherMembers(scope)) {
-    const userOverwrites = overwrites.filter(
-      ({ version }) => version.userId === userId,
-    );
-    for (const deviceToken of new Set(
-      userOverwrites.map(({ version }) => version.deviceToken),
-    )) {
-      const conflicts = userOverwrites
-        .filter(({ version }) => version.deviceToken === deviceToken)
-        .map(({ conflict }) => conflict);
-      await notifyUsers(scope, [userId], {
-        type: 'editConflict',
-        title: 'Update for',
-        body: 'Updated by another caregiver.',
-        data: { entityType, entityId, conflicts },
-        deviceToken,
-      });
-    }
+  const overwritesByDevice = new Map();
+  for (const overwrite of overwrites) {
+    const { userId, deviceToken } = overwrite.version;
+    const key = `${userId} ${deviceToken}`;
+    overwritesByDevice.set(key, [
+      ...(overwritesByDevice.get(key) ?? []),
+      overwrite,
+    ]);
+  }
+  for (const deviceOverwrites of overwritesByDevice.values()) {
+    const conflicts = deviceOverwrites.map(({ conflict }) => conflict);
+    await sendConflict(scope, deviceOverwrites[0].version, {
+      entityType,
+      entityId,
+      conflicts,
+    });
+  }
+}
+
+/** Sends a deleted record to the `editors` whose edits the delete discarded, who can add it again. */
+export async function sendDeletedEditNotices(
+  scope,
+  { entityType, deletedRecord, editors },
+) {
+  for (const editor of editors) {
+    await sendConflict(scope, editor, {
+      entityType,
+      entityId: deletedRecord.id,
+      conflicts: [],
+      deletedRecord,
+      deletedBy: scope.userId,
+    });
   }
 }
 

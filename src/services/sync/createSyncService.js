@@ -74,7 +74,9 @@ export function createSyncService(core) {
 
   /** Polls and pulls, and resolves to whether the poll succeeded. */
   async function pollAndPull() {
-    const wasUnreachable = store.getState().sync.connection !== 'online';
+    const wasBlocked =
+      store.getState().sync.connection !== 'online' ||
+      selectIsUpdateRequired(store.getState());
     const result = await poll().catch(reportFailure);
     if (!result) {
       return false;
@@ -83,7 +85,7 @@ export function createSyncService(core) {
     await Promise.all([
       pullOutdatedPatients(result),
       deliverNotifications(result).catch(reportFailure),
-      wasUnreachable && sendNow(),
+      wasBlocked && sendNow(),
     ]);
     return true;
   }
