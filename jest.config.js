@@ -6,6 +6,14 @@ const PLAIN_DIRECTORIES = [
   'src/config',
   'src/domain',
   'src/schemas',
+  'src/services',
+  'src/store',
+];
+const SCREEN_DIRECTORIES = [
+  'src/components',
+  'src/hooks',
+  'src/navigation',
+  'src/screens',
 ];
 // Code that branches on the platform, or whose fakes reproduce one platform's behavior.
 const PLATFORM_DIRECTORIES = [
@@ -48,10 +56,10 @@ module.exports = {
       ...commonOptions,
       displayName: 'node',
       roots: resolvePaths(PLAIN_DIRECTORIES),
+      testPathIgnorePatterns: resolvePaths(PLATFORM_DIRECTORIES),
     },
     createPlatformProject('ios', {
-      roots: ['<rootDir>/src'],
-      testPathIgnorePatterns: resolvePaths(PLAIN_DIRECTORIES),
+      roots: resolvePaths([...SCREEN_DIRECTORIES, ...PLATFORM_DIRECTORIES]),
     }),
     createPlatformProject('android', {
       roots: resolvePaths(PLATFORM_DIRECTORIES),
@@ -59,4 +67,6 @@ module.exports = {
   ],
   // The first render of a test file exceeds the 5 s default on a cold transform cache.
   testTimeout: 60000,
+  // Screen tests leave up to 2 GB of garbage, and such a worker misses Jest's 500 ms exit deadline.
+  workerIdleMemoryLimit: '512MB',
 };

@@ -15,9 +15,6 @@ export const DialogContext = createContext(null);
 /** `{showSnackbar, hideSnackbar, setSnackbarOffset}`. */
 export const SnackbarContext = createContext(null);
 
-/** The height of the visible snackbar, or 0. */
-export const SnackbarHeightContext = createContext(0);
-
 /** Submits the enclosing form. */
 export const SubmitFormContext = createContext(null);
 

@@ -19,26 +19,27 @@ export function createAsNeededLog(medication, userId, givenAt) {
   });
 }
 
-function isPaused(medication, holds, scheduledAt) {
+function isPaused(medication, pauses, scheduledAt) {
   const { stoppedAt } = medication.fields;
-  const isHeld = holds.some(
+  const isCovered = pauses.some(
     ({ fields }) =>
-      fields.medicationId === medication.id &&
+      (fields.medicationId ?? medication.id) === medication.id &&
       scheduledAt >= fields.startsAt &&
-      scheduledAt < fields.endsAt,
+      (!fields.endsAt || scheduledAt < fields.endsAt),
   );
-  return isHeld || (stoppedAt !== undefined && scheduledAt >= stoppedAt);
+  return isCovered || (stoppedAt !== undefined && scheduledAt >= stoppedAt);
 }
 
 /**
  * Returns a Given log for each scheduled dose of `medication`, with `userIds` taking turns.
+ * `pauses` are holds and hospital stays, during which nothing is logged.
  * `exceptions` maps "<dayOffset> <time>" to other fields, or to null for a dose without a log.
  */
 export function createScheduledLogs({
   timeline,
   medication,
   userIds,
-  holds = [],
+  pauses = [],
   exceptions = {},
 }) {
   return medication.fields.schedules.flatMap(schedule => {
@@ -50,7 +51,7 @@ export function createScheduledLogs({
       schedule.times.flatMap((time, timeIndex) => {
         const scheduledAt = timeline.getInstant(dayOffset, time);
         const exception = exceptions[`${dayOffset} ${time}`];
-        if (exception === null || isPaused(medication, holds, scheduledAt)) {
+        if (exception === null || isPaused(medication, pauses, scheduledAt)) {
           return [];
         }
         const turn = timeIndex - dayOffset;

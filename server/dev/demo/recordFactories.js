@@ -2,12 +2,16 @@ import { addMinutes } from '../../src/domain/time.js';
 import { HISTORY_DAY_COUNT } from './doseLogs.js';
 import { createRecord } from './timeline.js';
 
+const TONE_COUNT = 6;
+
 /** Returns functions that build one patient's records from compact rows. `userIds[0]` is the owner. */
 export function createRecordFactories({ getDate, getInstant }, userIds) {
   const setupTime = getInstant(-HISTORY_DAY_COUNT, '06:00');
   const createSetupRecord = (entityType, fields) =>
     createRecord(entityType, userIds[0], setupTime, fields);
   const getAuthor = dayOffset => userIds[Math.abs(dayOffset) % userIds.length];
+
+  let medicationCount = 0;
 
   function createTimedRecord(entityType, dayOffset, time, fields) {
     const at = getInstant(dayOffset, time);
@@ -23,6 +27,7 @@ export function createRecordFactories({ getDate, getInstant }, userIds) {
     createMedication: ({ schedules, ...fields }) =>
       createSetupRecord('medication', {
         route: 'oral',
+        toneIndex: medicationCount++ % TONE_COUNT,
         ...fields,
         schedules: schedules.map(schedule => ({
           doseUnit: 'mg',

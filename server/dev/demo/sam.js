@@ -49,7 +49,7 @@ const SIDE_EFFECTS = [
   [-6, '13:10', 'mouthSores', 1],
   [-4, '08:05', 'nausea', 1],
   [-3, '15:45', 'fatigue', 2, 'Napped for two hours.'],
-  [-1, '16:10', 'nausea', 2, 'After the car ride.'],
+  [-1, '16:10', 'nausea', 2, 'After the car ride.', 37.2],
 ];
 
 // One score per day of the 28-day cycle, which starts with the steroid days.

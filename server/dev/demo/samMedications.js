@@ -9,6 +9,8 @@ const WEEKDAYS = { type: 'weekly', weekdays: [1, 2, 3, 4, 5] };
 const WEEKENDS = { type: 'weekly', weekdays: [6, 7] };
 const TUESDAYS = { type: 'weekly', weekdays: [2] };
 
+const HOLD_NOTE = 'Dr. Okafor said to hold until the next counts.';
+
 const ONDANSETRON_DOSES = [
   [-81, '07:50'],
   [-67, '08:20'],
@@ -20,7 +22,7 @@ const ONDANSETRON_DOSES = [
   [-1, '16:20'],
 ];
 
-/** Returns Sam's medications, holds and dose logs. Today's 08:00 steroid dose has no log. */
+/** Returns Sam's medications, holds, hospital stay and dose logs. Today's 08:00 steroid dose has no log. */
 export function createSamMedicationRecords(timeline, userIds) {
   const { getDate, getInstant } = timeline;
   const { createMedication } = createRecordFactories(timeline, userIds);
@@ -29,8 +31,24 @@ export function createSamMedicationRecords(timeline, userIds) {
     name: 'Mercaptopurine',
     instructions: '50 mg tablets. Wear gloves to split them.',
     schedules: [
-      { doseAmount: 50, times: ['20:00'], recurrence: WEEKDAYS },
-      { doseAmount: 75, times: ['20:00'], recurrence: WEEKENDS },
+      {
+        doseAmount: 100,
+        times: ['20:00'],
+        recurrence: DAILY,
+        endDate: getDate(-10),
+      },
+      {
+        doseAmount: 50,
+        times: ['20:00'],
+        recurrence: WEEKDAYS,
+        startDate: getDate(-9),
+      },
+      {
+        doseAmount: 75,
+        times: ['20:00'],
+        recurrence: WEEKENDS,
+        startDate: getDate(-9),
+      },
     ],
   });
   const methotrexate = createMedication({
@@ -80,19 +98,40 @@ export function createSamMedicationRecords(timeline, userIds) {
     name: 'Ondansetron',
     asNeeded: true,
     instructions: 'Melts on the tongue.',
+    minimumIntervalMinutes: 8 * 60,
+    maximumDailyDoseCount: 3,
     schedules: [{ doseAmount: 4 }],
   });
+  const lidocaine = createMedication({
+    name: 'Lidocaine cream',
+    route: 'topical',
+    asNeeded: true,
+    schedules: [{ doseAmount: 1, doseUnit: 'application' }],
+  });
 
-  const holds = [mercaptopurine, methotrexate].map(medication =>
-    createRecord('medicationHold', userIds[0], getInstant(-44, '12:00'), {
+  function createPause(entityType, [firstDayOffset, lastDayOffset], fields) {
+    const startsAt = getInstant(firstDayOffset, '12:00');
+    const endsAt = lastDayOffset ? getInstant(lastDayOffset, '12:00') : null;
+    return createRecord(entityType, userIds[0], startsAt, {
+      ...fields,
+      startsAt,
+      endsAt,
+    });
+  }
+  const createHold = (medication, dayOffsets, note) =>
+    createPause('medicationHold', dayOffsets, {
       medicationId: medication.id,
-      startsAt: getInstant(-44, '12:00'),
-      endsAt: getInstant(-37, '12:00'),
-      note: 'Dr. Okafor said to hold until the next counts.',
-    }),
-  );
+      note,
+    });
+  const pauses = [
+    createPause('hospitalStay', [-45, -42], { note: 'Fever' }),
+    createHold(mercaptopurine, [-44, -37], HOLD_NOTE),
+    createHold(methotrexate, [-44, -37], HOLD_NOTE),
+    createHold(mercaptopurine, [-14, -9], 'Mouth sores'),
+    createHold(methotrexate, [-2], 'Low counts'),
+  ];
   const createLogs = (medication, exceptions) =>
-    createScheduledLogs({ timeline, medication, userIds, holds, exceptions });
+    createScheduledLogs({ timeline, medication, userIds, pauses, exceptions });
 
   return [
     mercaptopurine,
@@ -102,12 +141,20 @@ export function createSamMedicationRecords(timeline, userIds) {
     antibiotic,
     gabapentin,
     ondansetron,
-    ...holds,
+    lidocaine,
+    ...pauses,
     ...createLogs(mercaptopurine, {
       '-19 20:00': {
         administrationOutcome: 'vomited',
         note: 'Came back up after 40 minutes. Called the nurse.',
       },
+      '-17 20:00': {
+        status: 'skipped',
+        givenAt: null,
+        note: 'Asleep before dinner.',
+      },
+      '-5 20:00': { administrationOutcome: 'partial' },
+      '-2 20:00': null,
     }),
     ...createLogs(methotrexate),
     ...createLogs(dexamethasone, { '0 08:00': null }),

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import sortBy from 'lodash/sortBy';
 import { RefreshControl, SectionList, StyleSheet } from 'react-native';
+import { SPACING } from '../../config/theme';
 import { getFirstName } from '../../domain/team/people';
 import { usePatient } from '../../hooks/usePatient';
 import { useRecords } from '../../hooks/useRecords';
@@ -8,10 +9,6 @@ import { useRefresh } from '../../hooks/useRefresh';
 import { AppButton } from '../common/AppButton';
 import { Card } from '../common/Card';
 import { EmptyState } from '../common/EmptyState';
-import {
-  FLOATING_BUTTON_CLEARANCE,
-  FloatingButton,
-} from '../common/FloatingButton';
 import { SectionHeader } from '../common/SectionHeader';
 import { ScrollContent, contentStyles } from '../layout/ScrollContent';
 import { MedicationRow } from './MedicationRow';
@@ -37,7 +34,7 @@ function NoMedications({ onAdd }) {
   );
 }
 
-/** The patient's medications by status and name, with its own scrolling and floating button. */
+/** The patient's medications by status and name, with its own scrolling. */
 export function MedicationList() {
   const navigation = useNavigation();
   const getStatus = useMedicationStatus();
@@ -58,32 +55,25 @@ export function MedicationList() {
   })).filter(section => section.data.length > 0);
 
   return (
-    <>
-      <SectionList
-        sections={sections}
-        keyExtractor={item => item.medication.id}
-        renderItem={({ item }) => (
-          <Card isPadded={false}>
-            <MedicationRow {...item} />
-          </Card>
-        )}
-        renderSectionHeader={({ section }) => (
-          <SectionHeader title={section.title} />
-        )}
-        initialNumToRender={16}
-        stickySectionHeadersEnabled={false}
-        refreshControl={<RefreshControl {...refreshProps} />}
-        contentContainerStyle={[contentStyles.content, styles.content]}
-      />
-      <FloatingButton
-        label="Add"
-        accessibilityLabel="Add a medication"
-        onPress={openForm}
-      />
-    </>
+    <SectionList
+      sections={sections}
+      keyExtractor={item => item.medication.id}
+      renderItem={({ item }) => (
+        <Card isPadded={false}>
+          <MedicationRow {...item} />
+        </Card>
+      )}
+      renderSectionHeader={({ section }) => (
+        <SectionHeader title={section.title} />
+      )}
+      initialNumToRender={16}
+      stickySectionHeadersEnabled={false}
+      refreshControl={<RefreshControl {...refreshProps} />}
+      contentContainerStyle={[contentStyles.content, styles.content]}
+    />
   );
 }
 
 const styles = StyleSheet.create({
-  content: { paddingBottom: FLOATING_BUTTON_CLEARANCE },
+  content: { paddingBottom: SPACING.xl },
 });

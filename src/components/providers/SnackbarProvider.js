@@ -2,7 +2,7 @@ import { useEffect, useMemo, useState } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { RADII, SPACING, TOUCH_TARGET_SIZE } from '../../config/theme';
-import { SnackbarContext, SnackbarHeightContext } from '../../context/contexts';
+import { SnackbarContext } from '../../context/contexts';
 import { useAppTheme } from '../../hooks/useAppTheme';
 import { usePressGuard } from '../../hooks/usePressGuard';
 import { AppText } from '../common/AppText';
@@ -13,7 +13,7 @@ const ACTION_MILLISECONDS = 8000;
 // It covers content, so its text grows less than the rest.
 const MAXIMUM_FONT_SCALE = 1.4;
 
-function Snackbar({ snackbar, bottomOffset, onHide, onHeightChange }) {
+function Snackbar({ snackbar, bottomOffset, onHide }) {
   const { colors } = useAppTheme();
   const insets = useSafeAreaInsets();
   const { message, action } = snackbar;
@@ -37,7 +37,6 @@ function Snackbar({ snackbar, bottomOffset, onHide, onHeightChange }) {
   const bottom = insets.bottom + bottomOffset + SPACING.sm;
   return (
     <View
-      onLayout={event => onHeightChange(event.nativeEvent.layout.height)}
       style={[
         styles.snackbar,
         { bottom, backgroundColor: colors.inverseSurface },
@@ -72,7 +71,6 @@ function Snackbar({ snackbar, bottomOffset, onHide, onHeightChange }) {
 /** Shows one snackbar at a time, `setSnackbarOffset(points)` above the bottom inset. */
 export function SnackbarProvider({ children }) {
   const [snackbar, setSnackbar] = useState(null);
-  const [height, setHeight] = useState(0);
   const [bottomOffset, setSnackbarOffset] = useState(0);
   const controls = useMemo(
     () => ({
@@ -85,15 +83,12 @@ export function SnackbarProvider({ children }) {
 
   return (
     <SnackbarContext value={controls}>
-      <SnackbarHeightContext value={snackbar ? height : 0}>
-        {children}
-      </SnackbarHeightContext>
+      {children}
       {snackbar && (
         <Snackbar
           snackbar={snackbar}
           bottomOffset={bottomOffset}
           onHide={controls.hideSnackbar}
-          onHeightChange={setHeight}
         />
       )}
     </SnackbarContext>

@@ -3,7 +3,6 @@ import { FlatList, RefreshControl, StyleSheet } from 'react-native';
 import { SPACING } from '../../config/theme';
 import { addDays, listDates } from '../../domain/time/dates';
 import { useRefresh } from '../../hooks/useRefresh';
-import { FLOATING_BUTTON_CLEARANCE } from '../common/FloatingButton';
 import { AgendaDay } from './AgendaDay';
 
 const PAGE_DAY_COUNT = 28;
@@ -53,6 +52,5 @@ export function AgendaList({ firstDate, onTopDateChange }) {
 const styles = StyleSheet.create({
   content: {
     paddingHorizontal: SPACING.lg,
-    paddingBottom: FLOATING_BUTTON_CLEARANCE,
   },
 });

@@ -4,10 +4,6 @@ import { useSelector } from 'react-redux';
 import { AppButton } from '../../components/common/AppButton';
 import { AppText } from '../../components/common/AppText';
 import { EmptyState } from '../../components/common/EmptyState';
-import {
-  FLOATING_BUTTON_CLEARANCE,
-  FloatingButton,
-} from '../../components/common/FloatingButton';
 import { Skeleton } from '../../components/common/Skeleton';
 import { ScrollContent } from '../../components/layout/ScrollContent';
 import { DuplicatePatientBanner } from '../../components/patients/DuplicatePatientBanner';
@@ -88,7 +84,6 @@ export function PatientsScreen({ navigation }) {
   const hasLoaded = useSelector(selectHasLoadedPatients);
   const duplicateGroups = listDuplicateGroups(patients);
   const hasPatients = patients.length + loadingPatients.length > 0;
-  const bottomPadding = hasPatients ? FLOATING_BUTTON_CLEARANCE : SPACING.lg;
 
   function openPatient(patientId) {
     runAction(async () => {
@@ -104,7 +99,7 @@ export function PatientsScreen({ navigation }) {
   return (
     <View style={styles.screen}>
       <PatientsHeader />
-      <ScrollContent bottomPadding={insets.bottom + bottomPadding}>
+      <ScrollContent bottomPadding={insets.bottom + SPACING.lg}>
         {hasLoaded && (
           <OfflineBanner message="Adding a child and answering invitations need a connection." />
         )}
@@ -128,6 +123,14 @@ export function PatientsScreen({ navigation }) {
         {loadingPatients.map(({ id, progress }) => (
           <LoadingPatientCard key={id} progress={progress} />
         ))}
+        {hasPatients && (
+          <AppButton
+            label="Add a child"
+            icon="plus"
+            variant="tonal"
+            onPress={openPatientForm}
+          />
+        )}
         {!hasPatients && !hasLoaded && <FirstLoad />}
         {!hasPatients && hasLoaded && (
           <NoPatients
@@ -137,13 +140,6 @@ export function PatientsScreen({ navigation }) {
         )}
         {hasLoaded && <PasskeyOffer />}
       </ScrollContent>
-      {hasPatients && (
-        <FloatingButton
-          label="Add a child"
-          bottomInset={insets.bottom}
-          onPress={openPatientForm}
-        />
-      )}
     </View>
   );
 }
