@@ -1,6 +1,7 @@
 import { createCalendarService } from './services/calendar/createCalendarService';
 import { createCareService } from './services/care/createCareService';
 import { createCore } from './services/createCore';
+import { createDoseAlertNotifier } from './services/doses/createDoseAlertNotifier';
 import { createDoseService } from './services/doses/createDoseService';
 import { createLifecycleService } from './services/lifecycle/createLifecycleService';
 import { dispatchClockTicks } from './services/lifecycle/dispatchClockTicks';
@@ -52,5 +53,9 @@ export function createServices(adapters) {
     pdf: createPdfService(dependencies),
     resources: createResourceService(dependencies),
   };
+  createDoseAlertNotifier({
+    ...dependencies,
+    notifications: services.notifications,
+  });
   return { store, services };
 }
