@@ -100,6 +100,19 @@ export function createFakeDeviceCalendar({
       updateState({ events: state.events.filter(event => event.id !== id) });
     },
 
+    /** Moves an event to another calendar. Android's calendar apps delete and insert it. */
+    moveEventAsUser(id, calendarId) {
+      const nextId = platform === 'android' ? String(state.nextId++) : id;
+      updateState({
+        events: state.events.map(event =>
+          event.id === id ? { ...event, id: nextId, calendarId } : event,
+        ),
+      });
+    },
+
+    /** Replaces all events, as a sync with the calendar's server does. */
+    setEvents: events => updateState({ events }),
+
     /** Gives every event a new id, as a full calendar sync does on iOS. */
     replaceEventIds() {
       updateState({

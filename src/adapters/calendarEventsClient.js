@@ -44,18 +44,19 @@ function toDeviceEvent(event) {
   };
 }
 
-// An omitted field keeps its old value and null throws on Android, so every field is a value.
+// An omitted field keeps its value, as the user's alarms do. A null value throws on Android.
 function toEventDetails({ start, end, location, notes, timeZone }) {
   return {
-    startDate: start,
-    endDate: end,
-    allDay: false,
+    ...(start && {
+      startDate: start,
+      endDate: end,
+      allDay: false,
+      timeZone,
+      endTimeZone: timeZone,
+    }),
     location,
     notes, // Read by iOS.
     description: notes, // Read by Android.
-    timeZone,
-    endTimeZone: timeZone,
-    alarms: [],
   };
 }
 
@@ -132,10 +133,15 @@ export function createCalendarEventsClient(library) {
       throw new Error(`Unknown calendarId: ${calendarId}`);
     }
     return callLibrary(() =>
-      library.saveEvent(event.title, { ...toEventDetails(event), calendarId }),
+      library.saveEvent(event.title, {
+        ...toEventDetails(event),
+        calendarId,
+        alarms: [],
+      }),
     );
   }
 
+  /** Without `event.start`, the event keeps its times. */
   async function updateEvent(id, event) {
     // Android reports success for a deleted event, and does not recreate it.
     if (!(await findEvent(id))) {

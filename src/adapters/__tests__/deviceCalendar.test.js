@@ -56,7 +56,6 @@ const EXPECTED_DETAILS = {
   description: 'A note',
   timeZone: 'America/New_York',
   endTimeZone: 'America/New_York',
-  alarms: [],
 };
 const EXPECTED_SAVE_OPTIONS = isAndroid ? { sync: false } : {};
 
@@ -175,7 +174,7 @@ describe('writing', () => {
     expect(native.saveEvent.mock.calls).toStrictEqual([
       [
         'Sam: Clinic',
-        { ...EXPECTED_DETAILS, calendarId: '2' },
+        { ...EXPECTED_DETAILS, calendarId: '2', alarms: [] },
         EXPECTED_SAVE_OPTIONS,
       ],
     ]);
@@ -188,7 +187,7 @@ describe('writing', () => {
     expect(native.saveEvent).not.toHaveBeenCalled();
   });
 
-  test('updateEvent sends the id and every field', async () => {
+  test('updateEvent sends the id and every field but the alarms', async () => {
     findById.mockResolvedValue(NATIVE_EVENT);
     await deviceCalendar.updateEvent('41', EVENT);
     expect(native.saveEvent.mock.calls).toStrictEqual([

@@ -1,4 +1,5 @@
 import { useStore } from 'react-redux';
+import { describeSignOutRemoval } from '../../domain/calendar/calendarDescriptions';
 import { joinSentences } from '../../domain/format/text';
 import { describeUnsentLoss } from '../../domain/records/syncStatus';
 import { useAction } from '../../hooks/useAction';
@@ -11,7 +12,7 @@ import { Banner } from '../common/Banner';
 /** Asks for a new sign-in, and offers to erase the expired session's data instead. */
 export function ExpiredSessionBanner({ onClear }) {
   const store = useStore();
-  const { session } = useServices();
+  const { calendar, session } = useServices();
   const { confirm } = useDialogs();
   const [runAction] = useAction();
 
@@ -20,7 +21,9 @@ export function ExpiredSessionBanner({ onClear }) {
       title: 'Clear this phone?',
       message: joinSentences([
         describeUnsentLoss(selectUnsentCounts(store.getState())),
-        'Goldcrest’s information, reminders, alerts and calendar events are removed from this phone.',
+        describeSignOutRemoval({
+          canRemoveEvents: await calendar.canRemoveEvents(),
+        }),
       ]),
       icon: 'cellphone-remove',
       confirmLabel: 'Clear',

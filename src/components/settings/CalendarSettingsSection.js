@@ -43,7 +43,8 @@ export function CalendarSettingsSection() {
     useSelector(selectCalendarState);
   const { chooseCalendar, isChoosing } = useCalendarSetup();
   const [runAction] = useAction();
-  const problem = calendarSync ? syncProblem : (setupProblem ?? syncProblem);
+  // While sync is off, `syncProblem` means that events remain, which "Nothing was saved" would deny.
+  const problem = calendarSync ? syncProblem : (syncProblem ?? setupProblem);
   const description = describeSync({ calendarSync, summary, syncProblem });
   useAnnouncement(calendarSync && summary ? `Calendar: ${description}` : null);
 
@@ -77,7 +78,11 @@ export function CalendarSettingsSection() {
           <SwitchRow
             icon={showMedicationNames ? 'eye-outline' : 'eye-off-outline'}
             title="Show medication names"
-            subtitle="Anyone who sees this calendar can read them"
+            subtitle={
+              summary?.hasOtherNameSetting
+                ? 'Events that another phone saved follow that phone’s setting'
+                : 'Anyone who sees this calendar can read them'
+            }
             value={showMedicationNames}
             onChange={isOn =>
               runAction(() =>

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useStore } from 'react-redux';
+import { describeSignOutRemoval } from '../../domain/calendar/calendarDescriptions';
 import {
   joinSentences,
   formatCount,
@@ -18,7 +19,7 @@ import { selectUnsentCounts } from '../../store/selectors/unsentSelectors';
 export function useAccountActions() {
   const navigation = useNavigation();
   const store = useStore();
-  const { session, patients } = useServices();
+  const { calendar, session, patients } = useServices();
   const { confirm } = useDialogs();
   const { showSnackbar } = useSnackbar();
 
@@ -29,7 +30,9 @@ export function useAccountActions() {
       message: joinSentences([
         unsentLoss,
         unsentLoss && 'To keep everything, stay signed in until you’re online.',
-        'Goldcrest’s information, reminders, alerts and calendar events are removed from this phone.',
+        describeSignOutRemoval({
+          canRemoveEvents: await calendar.canRemoveEvents(),
+        }),
         'Everything you have sent will be here when you sign in again.',
       ]),
       icon: unsentLoss ? 'cloud-alert-outline' : 'logout',

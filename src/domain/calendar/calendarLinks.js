@@ -1,61 +1,47 @@
 import memoize from 'lodash/memoize';
+import { getUnstampedOriginId } from './calendarMarkers';
+import { hashText, listTimeFields, normalizeText } from './hashes';
 
 /**
- * @typedef {import('./calendarMarkers').EventReference & {
- *   calendarId: string, deviceEventId: string | null, start: string, fingerprint: number,
- * }} CalendarLink
- * Says where an event that the app created is. `deviceEventId` is null from just before the event
- * is created until its id is known. A link can outlive a sign-out, so it holds no text.
+ * @typedef {object} CalendarLink Locates the event of an item that this phone wants or wanted,
+ *   whichever phone wrote it. A link can outlive a sign-out, so it holds no text.
+ * @property {string} userId The user of this phone.
+ * @property {string} patientId
+ * @property {string} entityId
+ * @property {string} calendarId The target at the time. The user may have moved the event since.
+ * @property {?string} deviceEventId Null from just before a write until the id is known.
+ * @property {string} [originId] The event's; absent in links of the first release.
+ * @property {string} start
+ * @property {?number} fingerprint That of the app's content when the event was last up to date.
  */
 
-const HASH_BASE = 131;
-// The largest intermediate value stays below Number.MAX_SAFE_INTEGER.
-const HASH_MODULUS = 2 ** 45 - 55;
-
-/**
- * Hashes what the calendar shows of a desired event or a device event. Seconds and the kind of
- * white space are left out, because calendar servers rewrite them.
- */
-function computeFingerprint(event) {
-  const text = JSON.stringify([
-    ...[event.title, event.location, event.notes].map(value =>
-      value.replace(/\s+/g, ' ').trim(),
-    ),
-    event.start?.slice(0, 16),
-    event.end?.slice(0, 16),
-    Boolean(event.isAllDay),
-  ]);
-  let hash = 0;
-  for (let index = 0; index < text.length; index++) {
-    hash = (hash * HASH_BASE + text.charCodeAt(index)) % HASH_MODULUS;
-  }
-  return hash;
-}
-
-const getFingerprint = memoize(computeFingerprint);
+/** Hashes the content of an event whose notes hold no stamp and no text of the user's. */
+export const getFingerprint = memoize(event =>
+  hashText(
+    JSON.stringify([
+      ...[event.title, event.location, event.notes].map(normalizeText),
+      ...listTimeFields(event),
+    ]),
+  ),
+);
 getFingerprint.cache = new WeakMap();
 
-/**
- * Builds the link of `reference` to an event with the content of `event`.
- * @returns {CalendarLink}
- */
-export function buildLink({ reference, event, calendarId, deviceEventId }) {
-  return {
-    userId: reference.userId,
-    patientId: reference.patientId,
-    entityId: reference.entityId,
-    calendarId,
-    deviceEventId,
-    start: event.start,
-    fingerprint: getFingerprint(event),
-  };
-}
-
-/** Returns whether `link` was last seen in `calendarId` with the content of `desiredEvent`. */
+/** Returns whether the event of `link` was last seen with the content of `desiredEvent`. */
 export function isLinkCurrent(link, desiredEvent, calendarId) {
   return (
     link.deviceEventId !== null &&
     link.calendarId === calendarId &&
     link.fingerprint === getFingerprint(desiredEvent)
+  );
+}
+
+/** Returns the one of `links` that has the id of the managed `event`, or else its origin. */
+export function findLink(links, event) {
+  return (
+    links.find(link => link.deviceEventId === event.id) ??
+    links.find(
+      link =>
+        (link.originId ?? getUnstampedOriginId(link)) === event.stamp.originId,
+    )
   );
 }

@@ -29,13 +29,19 @@ function describeUnsent({ unsentCount, unsentDoseCount }) {
   );
 }
 
+const LEFTOVER_EVENTS =
+  'Its events are still in your calendar. Allow calendar access in device settings, or delete them in your calendar app.';
+
 const DESCRIBERS = {
-  patientRemoved: (notice, openPatientName) => ({
+  patientRemoved: (notice, { openPatientName, hasLeftoverEvents }) => ({
     icon: 'account-off-outline',
     title: `You’re no longer on ${openPatientName ? 'another' : 'a'} child’s team`,
     message: joinSentences([
       openPatientName && `Nothing has changed for ${openPatientName}.`,
-      'You were taken off that team, or its owner deleted the child’s information. It is no longer on this phone.',
+      'You were taken off that team, or its owner deleted the child’s information.',
+      hasLeftoverEvents
+        ? `It is no longer in this app. ${LEFTOVER_EVENTS}`
+        : 'It is no longer on this phone.',
       describeUnsent(notice),
     ]),
   }),
@@ -44,12 +50,14 @@ const DESCRIBERS = {
     title: 'Not sent while you were off a team',
     message: describeUnsent(notice),
   }),
-  sessionRevoked: notice => ({
+  sessionRevoked: (notice, { hasLeftoverEvents }) => ({
     icon: 'cellphone-remove',
     title: REVOCATIONS[notice.revocationReason].title,
     message: joinSentences([
       REVOCATIONS[notice.revocationReason].cause,
-      'Goldcrest removed its information, reminders and calendar events from this phone.',
+      hasLeftoverEvents
+        ? `Goldcrest removed its information and reminders from this phone. ${LEFTOVER_EVENTS}`
+        : 'Goldcrest removed its information, reminders and calendar events from this phone.',
       describeUnsent(notice),
     ]),
   }),
@@ -68,10 +76,13 @@ const DESCRIBERS = {
   }),
 };
 
-/** Returns `{tone, icon, title, message}` for a notice that belongs to no patient on this phone. */
-export function describeAccountNotice(notice, openPatientName) {
+/**
+ * Returns `{tone, icon, title, message}` for a notice that belongs to no patient on this phone.
+ * @param {{openPatientName?: string, hasLeftoverEvents: boolean}} context
+ */
+export function describeAccountNotice(notice, context) {
   return {
     tone: notice.unsentCount > 0 ? 'warning' : 'info',
-    ...DESCRIBERS[notice.type](notice, openPatientName),
+    ...DESCRIBERS[notice.type](notice, context),
   };
 }

@@ -1,3 +1,4 @@
+import { AppointmentAlertsLine } from '../../components/appointments/AppointmentAlertsLine';
 import { AppointmentFacts } from '../../components/appointments/AppointmentFacts';
 import { MissingAppointmentSheet } from '../../components/appointments/MissingAppointmentSheet';
 import { AppButton } from '../../components/common/AppButton';
@@ -35,6 +36,7 @@ export function AppointmentDetailSheet({ navigation, route }) {
       )}
       <ConflictNotice entityType="appointment" entityId={appointmentId} />
       <AppointmentFacts appointment={appointment} />
+      <AppointmentAlertsLine appointment={appointment} />
       {appointment.isPending && <PendingBadge />}
       <ButtonRow>
         <AppButton

@@ -1,4 +1,7 @@
+import max from 'lodash/max';
+import min from 'lodash/min';
 import partition from 'lodash/partition';
+import uniqBy from 'lodash/uniqBy';
 import {
   getCalendarWindow,
   isDoseReference,
@@ -8,25 +11,40 @@ import { reconcileCalendar } from './reconcileCalendar';
 
 const MINUTES_PER_YEAR = 365 * 24 * 60;
 
-// iOS searches at most four years at once.
-function getFullSearchRange(now) {
-  return {
-    from: addMinutes(now, -3 * MINUTES_PER_YEAR),
-    to: addMinutes(now, MINUTES_PER_YEAR),
-  };
+const addYears = (instant, yearCount) =>
+  addMinutes(instant, yearCount * MINUTES_PER_YEAR);
+
+/** Returns the range of the target that a run lists. iOS searches at most four years at once. */
+function getSearchRange({ upcomingEvents }, { now, isFullSearch }) {
+  const limit = addYears(now, 1);
+  if (isFullSearch) {
+    return { from: addYears(now, -3), to: limit };
+  }
+  // It reaches the last appointment, where another phone may have created a duplicate.
+  const { from, to } = getCalendarWindow(now);
+  const lastEnd = max([to, ...upcomingEvents.map(({ end }) => end)]);
+  return { from, to: min([lastEnd, limit]) };
 }
 
-function countUpcomingEvents(links, { desired, now }) {
-  const savedLinks = links.filter(
-    link =>
-      link.deviceEventId !== null &&
-      link.calendarId === desired.calendarId &&
-      desired.findEvent(link)?.end > now,
+function summarizeEvents(savedEvents, { calendars, now }) {
+  const [doseTimes, appointments] = partition(
+    uniqBy(savedEvents, 'desiredEvent').filter(
+      ({ desiredEvent }) => desiredEvent.end > now,
+    ),
+    ({ desiredEvent }) => isDoseReference(desiredEvent),
   );
-  const [doseLinks, appointmentLinks] = partition(savedLinks, isDoseReference);
   return {
-    appointmentCount: appointmentLinks.length,
-    doseTimeCount: doseLinks.length,
+    appointmentCount: appointments.length,
+    doseTimeCount: doseTimes.length,
+    calendarTitlesByAppointmentId: Object.fromEntries(
+      appointments.map(({ desiredEvent, calendarId }) => [
+        desiredEvent.entityId,
+        calendars.find(({ id }) => id === calendarId)?.title,
+      ]),
+    ),
+    hasOtherNameSetting: doseTimes.some(
+      ({ desiredEvent, title }) => title !== desiredEvent.title,
+    ),
   };
 }
 
@@ -34,19 +52,19 @@ function countUpcomingEvents(links, { desired, now }) {
  * Runs a sync while the setting is on.
  * @returns {Promise<{syncProblem: string | null, summary: object | null, syncedAt?: string}>}
  */
-export async function syncEvents({ isFullSearch, ...run }) {
-  const { deviceCalendar, desired, now } = run;
+export async function syncEvents(run) {
+  const { deviceCalendar, desired, writer } = run;
+  const { now } = writer;
   if (!(await deviceCalendar.hasPermission())) {
     return { syncProblem: 'permissionRevoked', summary: null };
   }
   const calendars = await deviceCalendar.listCalendars();
   const writableCalendars = calendars.filter(({ isWritable }) => isWritable);
   const target = writableCalendars.find(({ id }) => id === desired.calendarId);
-  const { links, failureCount } = await reconcileCalendar({
+  const { savedEvents, failureCount } = await reconcileCalendar({
     ...run,
-    calendars,
     targetId: target?.id ?? null,
-    range: isFullSearch ? getFullSearchRange(now) : getCalendarWindow(now),
+    range: getSearchRange(desired, writer),
   });
   if (!target) {
     return {
@@ -61,13 +79,13 @@ export async function syncEvents({ isFullSearch, ...run }) {
       : { syncProblem: null, syncedAt: now }),
     summary: {
       calendar: target,
-      ...countUpcomingEvents(links, run),
+      ...summarizeEvents(savedEvents, { calendars, now }),
     },
   };
 }
 
 /**
- * Removes every linked event. Without links it makes no device call.
+ * Removes every linked event that this user wrote. Without links it makes no device call.
  * @returns {Promise<string | null>} The problem code if events remain.
  */
 export async function removeAllEvents(run) {
@@ -80,7 +98,6 @@ export async function removeAllEvents(run) {
   }
   const { failureCount } = await reconcileCalendar({
     ...run,
-    calendars: await deviceCalendar.listCalendars(),
     targetId: null,
   });
   return failureCount > 0 ? 'removalFailed' : null;

@@ -1,6 +1,9 @@
 import pick from 'lodash/pick';
 import sortBy from 'lodash/sortBy';
-import { selectSettings } from '../../store/selectors';
+import uniq from 'lodash/uniq';
+import { digestText } from '../../domain/calendar/hashes';
+import { countMinutesBetween } from '../../domain/time/dates';
+import { selectSettings, selectSyncStatus } from '../../store/selectors';
 import {
   calendarActions,
   selectCalendarState,
@@ -12,10 +15,19 @@ import { selectDesiredCalendar } from './selectDesiredCalendar';
 
 const SETTING_NAMES = ['calendarSync', 'calendarId', 'showMedicationNames'];
 const LONG_RUN_CHANGE_COUNT = 8;
+const RECENT_SYNC_MINUTES = 1;
+
+function selectIsRecentlySynced(state, now) {
+  const { lastSyncedAt } = selectSyncStatus(state);
+  return (
+    lastSyncedAt !== null &&
+    countMinutesBetween(lastSyncedAt, now) <= RECENT_SYNC_MINUTES
+  );
+}
 
 /** Reconciles the phone's calendar with the care plans while the setting is on. */
 export function createCalendarService({
-  adapters: { deviceCalendar, keyValueStorage, clock },
+  adapters: { deviceCalendar, keyValueStorage, pushGateway, clock },
   store,
   lifecycle,
   settings,
@@ -34,20 +46,28 @@ export function createCalendarService({
 
   async function runSync() {
     const now = clock.getNow();
-    const desired = selectDesiredCalendar(store.getState(), now);
+    const state = store.getState();
+    const desired = selectDesiredCalendar(state, now);
     const run = {
       deviceCalendar,
       linkStorage,
       desired,
-      now,
+      writer: {
+        userId: desired.userId,
+        writerId: digestText(await pushGateway.register()),
+        calendarId: desired.calendarId,
+        isFullSearch:
+          desired.isEnabled && desired.calendarId === unsearchedCalendarId,
+        isRecentlySynced: selectIsRecentlySynced(state, now),
+        now,
+      },
       onProgress: reportProgress,
     };
     if (!desired.isEnabled) {
       const syncProblem = await removeAllEvents(run);
       return { syncProblem, summary: null, syncedAt: null };
     }
-    const isFullSearch = desired.calendarId === unsearchedCalendarId;
-    const result = await syncEvents({ ...run, isFullSearch });
+    const result = await syncEvents(run);
     if (result.summary && desired.calendarId === unsearchedCalendarId) {
       unsearchedCalendarId = null;
     }
@@ -59,7 +79,9 @@ export function createCalendarService({
     const result = await runSync().catch(() => ({
       syncProblem: calendarSync ? 'syncFailed' : 'removalFailed',
     }));
-    store.dispatch(calendarActions.finishRun(result));
+    const links = await linkStorage.loadLinks().catch(() => []);
+    const linkedPatientIds = uniq(links.map(({ patientId }) => patientId));
+    store.dispatch(calendarActions.finishRun({ ...result, linkedPatientIds }));
     return result.syncProblem === null;
   }
 
@@ -67,7 +89,10 @@ export function createCalendarService({
     store,
     clock,
     lifecycle,
-    selectInputs: state => pick(selectSettings(state), SETTING_NAMES),
+    selectInputs: state => [
+      pick(selectSettings(state), SETTING_NAMES),
+      selectIsRecentlySynced(state, clock.getNow()),
+    ],
     runReconciliation,
   });
 
@@ -111,8 +136,16 @@ export function createCalendarService({
       requestRun();
     },
 
-    /** Turns sync off, which removes every event that the app created. */
+    /** Turns sync off, which removes every event that this user's app wrote. */
     disableSync: () => settings.updateSettings({ calendarSync: false }),
+
+    /** Resolves to false if events would stay after a sign-out, for lack of calendar access. */
+    async canRemoveEvents() {
+      return (
+        getCalendarState().linkedPatientIds.length === 0 ||
+        deviceCalendar.hasPermission()
+      );
+    },
 
     /** Runs a sync now. Never rejects; the result is in the store. */
     syncCalendar: requestRun,

@@ -3,12 +3,12 @@ import isEqual from 'lodash/isEqual';
 import mapValues from 'lodash/mapValues';
 import pickBy from 'lodash/pickBy';
 import sortBy from 'lodash/sortBy';
-import { formatMarker } from '../../domain/calendar/calendarMarkers';
+import { getItemKey } from '../../domain/calendar/calendarMarkers';
 import { parseStoredJson } from '../storage/parseStoredJson';
 
 const KEY_PREFIX = 'calendar/links/';
 
-const sortLinks = links => sortBy(links, [formatMarker, 'deviceEventId']);
+const sortLinks = links => sortBy(links, [getItemKey, 'deviceEventId']);
 
 // The first comparison is a fast path for past months, whose links are the same objects in each run.
 function hasSameLinks(links, otherLinks) {

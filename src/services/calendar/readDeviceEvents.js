@@ -1,13 +1,12 @@
-import { hasMarker } from '../../domain/calendar/calendarMarkers';
+import { hasItemMarker } from '../../domain/calendar/calendarMarkers';
 import { addMinutes } from '../../domain/time/dates';
 
 /**
  * Reads the device events that a run has to know: those of `targetId` within `range`, the event of
- * each link, and any event that already stands for a desired event beyond `range`.
+ * each link, and the events of each desired event beyond `range`.
  */
 export async function readDeviceEvents({
   deviceCalendar,
-  calendars,
   targetId,
   range,
   links,
@@ -23,7 +22,7 @@ export async function readDeviceEvents({
       from: addMinutes(reference.start, -1),
       to: addMinutes(reference.start, 1),
     });
-    addEvents(events.filter(event => hasMarker(event, reference)));
+    addEvents(events.filter(event => hasItemMarker(event, reference)));
   }
 
   async function readLinkedEvent(link) {
@@ -31,13 +30,12 @@ export async function readDeviceEvents({
       link.deviceEventId &&
       (eventsById.get(link.deviceEventId) ??
         (await deviceCalendar.findEvent(link.deviceEventId)));
-    if (event && hasMarker(event, link)) {
+    if (event && hasItemMarker(event, link)) {
       addEvents([event]);
-      return;
+    } else {
+      // The id was never stored, or a full sync or a move to another calendar replaced it.
+      await searchByMarker(link, null);
     }
-    // The id was never stored, or a full sync replaced it, and perhaps the calendar's id with it.
-    const isCalendarKnown = calendars.some(({ id }) => id === link.calendarId);
-    await searchByMarker(link, isCalendarKnown ? link.calendarId : null);
   }
 
   if (targetId) {
@@ -49,13 +47,7 @@ export async function readDeviceEvents({
     await readLinkedEvent(link);
   }
   for (const desiredEvent of desiredEvents) {
-    const needsSearch =
-      desiredEvent.start >= range.to &&
-      ![...eventsById.values()].some(
-        event =>
-          event.calendarId === targetId && hasMarker(event, desiredEvent),
-      );
-    if (needsSearch) {
+    if (desiredEvent.start >= range.to) {
       await searchByMarker(desiredEvent, targetId);
     }
   }

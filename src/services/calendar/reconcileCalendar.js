@@ -1,28 +1,29 @@
 import groupBy from 'lodash/groupBy';
 import partition from 'lodash/partition';
-import uniq from 'lodash/uniq';
-import { planCalendarChanges } from '../../domain/calendar/calendarChanges';
+import uniqBy from 'lodash/uniqBy';
+import { planItemChanges } from '../../domain/calendar/calendarChanges';
 import { isLinkCurrent } from '../../domain/calendar/calendarLinks';
-import {
-  formatMarker,
-  parseMarker,
-} from '../../domain/calendar/calendarMarkers';
+import { getItemKey, parseMarker } from '../../domain/calendar/calendarMarkers';
 import { applyCalendarChanges } from './applyCalendarChanges';
 import { readDeviceEvents } from './readDeviceEvents';
 
-/** Splits `links` into those that this run leaves as they are and those that it checks. */
-function partitionLinks({ links, desired, targetId, now }) {
+/** Splits `links` into those that this run does not change and those that it checks. */
+function partitionLinks({ links, desired, targetId, range }) {
   function isSettled(link) {
+    if (link.userId !== desired.userId) {
+      return false;
+    }
     const event = desired.findEvent(link);
     if (!event) {
       return desired.isUndecided(link);
     }
-    // Without a target an event cannot be rewritten, and an unchanged past one need not be read.
+    // Without a target an event cannot be rewritten, and an unchanged old one need not be read.
     return (
-      !targetId || (event.end <= now && isLinkCurrent(link, event, targetId))
+      !targetId ||
+      (event.end <= range.from && isLinkCurrent(link, event, targetId))
     );
   }
-  const linkGroups = Object.values(groupBy(links, formatMarker));
+  const linkGroups = Object.values(groupBy(links, getItemKey));
   const [settled, active] = partition(linkGroups, group =>
     group.every(isSettled),
   );
@@ -33,64 +34,61 @@ function partitionLinks({ links, desired, targetId, now }) {
  * Reconciles the device's calendars with `desired`, a result of `selectDesiredCalendar`. With a
  * null `targetId` it only removes events.
  *
- * @returns {Promise<{links: object[], failureCount: number}>} The links that it checked.
+ * @returns {Promise<{savedEvents: object[], failureCount: number}>}
  */
 export async function reconcileCalendar({
   deviceCalendar,
   linkStorage,
-  calendars,
   desired,
+  writer,
   targetId,
   range,
-  now,
   onProgress,
 }) {
   const { settledLinks, activeLinks } = partitionLinks({
     links: await linkStorage.loadLinks(),
     desired,
     targetId,
-    now,
+    range,
   });
-  const settledMarkers = new Set(settledLinks.map(formatMarker));
   const upcomingEvents = targetId ? desired.upcomingEvents : [];
-
-  const eventsRead = await readDeviceEvents({
+  const deviceEvents = await readDeviceEvents({
     deviceCalendar,
-    calendars,
     targetId,
     range,
     links: activeLinks,
     desiredEvents: upcomingEvents,
   });
-  const deviceEvents = eventsRead.filter(event => {
-    const reference = parseMarker(event.notes);
-    return reference && !settledMarkers.has(formatMarker(reference));
+  const markedEvents = deviceEvents.flatMap(event => {
+    const marker = parseMarker(event.notes);
+    return marker ? [{ ...event, ...marker }] : [];
   });
 
-  const knownEvents = [
-    ...activeLinks,
-    ...deviceEvents.map(event => parseMarker(event.notes)),
-  ].flatMap(reference => desired.findEvent(reference) ?? []);
-  const { removals, ...changes } = planCalendarChanges({
-    desiredEvents: uniq([...upcomingEvents, ...knownEvents]),
-    links: activeLinks,
-    deviceEvents,
-    calendarId: targetId,
-    userId: desired.userId,
-  });
-  // An event that was just adopted can belong to a record that has not loaded yet.
-  const [postponedRemovals, decidedRemovals] = partition(removals, ({ link }) =>
-    desired.isUndecided(link),
-  );
-  const untouchedLinks = [
-    ...settledLinks,
-    ...postponedRemovals.map(({ link }) => link),
-  ];
+  const settledKeys = new Set(settledLinks.map(getItemKey));
+  const linksByKey = groupBy(activeLinks, getItemKey);
+  const eventsByKey = groupBy(markedEvents, getItemKey);
+  const changes = uniqBy(
+    [...upcomingEvents, ...activeLinks, ...markedEvents],
+    getItemKey,
+  )
+    .filter(reference => !settledKeys.has(getItemKey(reference)))
+    .flatMap(reference =>
+      planItemChanges(
+        {
+          desiredEvent: targetId ? desired.findEvent(reference) : undefined,
+          links: linksByKey[getItemKey(reference)] ?? [],
+          deviceEvents: eventsByKey[getItemKey(reference)] ?? [],
+          revision: desired.getRevision(reference.patientId),
+          isUndecided: desired.isUndecided(reference),
+        },
+        writer,
+      ),
+    );
 
   return applyCalendarChanges({
-    changes: { ...changes, removals: decidedRemovals },
+    changes,
     deviceCalendar,
-    saveLinks: links => linkStorage.saveLinks([...untouchedLinks, ...links]),
+    saveLinks: links => linkStorage.saveLinks([...settledLinks, ...links]),
     onProgress,
   });
 }

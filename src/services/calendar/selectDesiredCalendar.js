@@ -5,10 +5,11 @@ import {
   buildAppointmentEvent,
   buildDoseEvents,
 } from '../../domain/calendar/calendarEvents';
-import { formatMarker } from '../../domain/calendar/calendarMarkers';
+import { getItemKey } from '../../domain/calendar/calendarMarkers';
 import { addDays } from '../../domain/time/dates';
 import {
   selectIsHistoryLoaded,
+  selectPatientSyncState,
   selectRecord,
   selectSettings,
   selectUser,
@@ -27,6 +28,7 @@ const getAppointmentEvent = weakMapMemoize((userId, patient, appointment) =>
  *
  * - `upcomingEvents` are created if they are missing.
  * - `findEvent(reference)` also returns past events, which are kept up to date but never added.
+ * - `getRevision(patientId)` is the revision pulled so far, or null for a patient that is not synced.
  * - `isUndecided(link)` is true while the record that decides may still be loading.
  */
 export function selectDesiredCalendar(state, now) {
@@ -42,6 +44,12 @@ export function selectDesiredCalendar(state, now) {
     'id',
   );
 
+  function getRevision(patientId) {
+    return patientId in patientsById
+      ? selectPatientSyncState(state, patientId).cursor
+      : null;
+  }
+
   const events = carePlans.flatMap(({ patient, doses, appointments }) => [
     ...appointments.map(appointment =>
       getAppointmentEvent(userId, patient, appointment),
@@ -50,11 +58,12 @@ export function selectDesiredCalendar(state, now) {
       userId,
       patient,
       doses,
+      revision: getRevision(patient.id),
       showMedicationNames,
       now,
     }),
   ]);
-  const eventsByMarker = keyBy(events, formatMarker);
+  const eventsByKey = keyBy(events, getItemKey);
 
   function findPastAppointmentEvent({ patientId, entityId }) {
     const patient = patientsById[patientId];
@@ -64,14 +73,13 @@ export function selectDesiredCalendar(state, now) {
   }
 
   function findEvent(reference) {
-    return reference.userId === userId
-      ? (eventsByMarker[formatMarker(reference)] ??
-          findPastAppointmentEvent(reference))
-      : undefined;
+    return (
+      eventsByKey[getItemKey(reference)] ?? findPastAppointmentEvent(reference)
+    );
   }
 
   function isUndecided(link) {
-    if (!isEnabled || link.userId !== userId || findEvent(link)) {
+    if (!isEnabled || findEvent(link)) {
       return false;
     }
     const { patientId } = link;
@@ -88,6 +96,7 @@ export function selectDesiredCalendar(state, now) {
     calendarId,
     upcomingEvents: events.filter(event => event.end > now),
     findEvent,
+    getRevision,
     isUndecided,
   };
 }

@@ -1,4 +1,4 @@
-import { selectSettings } from '.';
+import { selectNow, selectSettings } from '.';
 
 /**
  * Selects the most serious reason why a notification would not arrive on time, or null:
@@ -29,4 +29,17 @@ export function selectUnsnoozedNotificationProblem(state, now) {
   const problem = selectNotificationProblem(state);
   const snooze = state.reminders.bannerSnooze;
   return snooze?.problem === problem && snooze.until > now ? null : problem;
+}
+
+/** Selects the future times at which this phone has a reminder scheduled for the appointment. */
+export function selectAppointmentReminderTimes(state, appointmentId) {
+  const { scheduled, hasBlockedChannel } = state.reminders;
+  return scheduled
+    .filter(
+      ({ at, target }) =>
+        !hasBlockedChannel &&
+        at > selectNow(state) &&
+        target?.route?.params?.appointmentId === appointmentId,
+    )
+    .map(({ at }) => at);
 }

@@ -10,8 +10,10 @@ const initialState = {
   syncProblem: null,
   /** `{completedCount, totalCount}` during a long run. */
   progress: null,
-  /** `{calendar, appointmentCount, doseTimeCount}` of the last run that reached the target. */
+  /** The target `calendar` and the result of `summarizeEvents`, of the last run that reached it. */
   summary: null,
+  /** The patients that have events in the calendar. */
+  linkedPatientIds: [],
   /** When a run last left the calendar equal to the plan. */
   syncedAt: null,
 };

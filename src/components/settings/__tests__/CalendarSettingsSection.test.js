@@ -174,3 +174,34 @@ describe('while sync is on', () => {
     ).toBeOnTheScreen();
   });
 });
+
+describe('after calendar access was revoked', () => {
+  beforeEach(async () => {
+    await openSettings();
+    await turnSyncOn();
+    deviceCalendar.setPermissionAnswer('denied');
+  });
+
+  test('a failed attempt to turn sync on again says that events remain', async () => {
+    await pressToggle();
+    await pressToggle();
+    expect(
+      screen.getByText('Some events are still in your calendar'),
+    ).toBeOnTheScreen();
+  });
+
+  test('the sign-out question says that events stay', async () => {
+    await press(/^Sign out$/);
+    expect(
+      screen.getByText(/Its events stay in your calendar/),
+    ).toBeOnTheScreen();
+  });
+
+  test('the removal notice says that events remain', async () => {
+    family.api.removeMember({ ...family, userId: family.dana.id });
+    await returnToApp();
+    expect(
+      screen.getByText(/Its events are still in your calendar/),
+    ).toBeOnTheScreen();
+  });
+});

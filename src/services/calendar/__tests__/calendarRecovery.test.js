@@ -53,9 +53,11 @@ describe('changes on the device', () => {
     expect(getEvents().at(-1)).toMatchObject(content);
   });
 
-  test('an event that the user edited is restored by the background task', async () => {
+  test('a time that the user edited is restored by the background task', async () => {
     const [event] = getEvents();
-    deviceCalendar.editEventAsUser(event.id, { title: 'Changed' });
+    deviceCalendar.editEventAsUser(event.id, {
+      end: '2027-01-11T05:00:00.000Z',
+    });
     await phone.services.lifecycle.runBackgroundTask();
     expect(getEvents()[0]).toEqual(event);
   });
