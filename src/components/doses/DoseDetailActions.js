@@ -98,6 +98,7 @@ export function DoseDetailActions({ dose }) {
               {medication.instructions}
             </InlineNote>
           ) : null}
+          <DoseChangeNote dose={dose} />
           <DoseNotes dose={dose} />
           <DoseButtons dose={dose} onLog={handleLog} isDisabled={isGuarded} />
         </>

@@ -10,6 +10,7 @@ import { formatDoseAmount } from '../../domain/format/doseFormats';
 import { joinDetails } from '../../domain/format/text';
 import { useFontScale } from '../../hooks/useFontScale';
 import { useRecord } from '../../hooks/useRecords';
+import { DoseChangeNote } from '../activity/DoseChangeNote';
 import { AppText } from '../common/AppText';
 import { Touchable } from '../common/Touchable';
 import { MedicationIcon } from '../medications/MedicationIcon';
@@ -60,6 +61,7 @@ function UnloggedDoseRowContent({ dose }) {
         </View>
       </Touchable>
       <View style={styles.body}>
+        <DoseChangeNote dose={dose} />
         <DoseNotes dose={dose} />
         <View style={styles.actions}>
           <View accessible style={styles.amount}>

@@ -14,6 +14,7 @@ import { useFontScale } from '../../hooks/useFontScale';
 import { useFormatters } from '../../hooks/useFormatters';
 import { usePressGuard } from '../../hooks/usePressGuard';
 import { useRecord } from '../../hooks/useRecords';
+import { DoseChangeNote } from '../activity/DoseChangeNote';
 import { AppButton } from '../common/AppButton';
 import { AppText } from '../common/AppText';
 import { ListRow } from '../common/ListRow';
@@ -75,6 +76,7 @@ const StatusRow = memo(function StatusRowContent({
         }
       >
         {isHeld && <StatusChip {...DOSE_STATUSES.held} style={styles.chip} />}
+        <DoseChangeNote dose={dose} />
         {lastLog && <DoseFlags dose={{ doseLogs: [lastLog] }} />}
       </ListRow>
       <View style={[styles.facts, !isLargeText && styles.indented]}>

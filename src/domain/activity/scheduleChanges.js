@@ -156,3 +156,22 @@ export function describeScheduleChange(versions, changeDate, context) {
     formerText: period.formerText,
   }));
 }
+
+/**
+ * Returns the id of the user who last changed the amounts in force on `date`, if known.
+ * @param {Schemas['ActivityEvent'][]} events One medication's events, newest first.
+ */
+export function findScheduleAuthor(events, date) {
+  const listAmounts = values =>
+    sortBy(
+      uniq(
+        listSlots(values?.schedules ?? [], date).map(slot =>
+          formatDose(slot.doseAmount, slot.doseUnit),
+        ),
+      ),
+    );
+  return events.find(
+    ({ formerValues, newValues }) =>
+      !isEqual(listAmounts(formerValues), listAmounts(newValues)),
+  )?.by;
+}

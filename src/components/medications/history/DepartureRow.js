@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
+import { findScheduleAuthor } from '../../../domain/activity/scheduleChanges';
 import { getDoseReference } from '../../../domain/doses/doses';
 import { formatDate } from '../../../domain/format/dateFormats';
 import { joinDetails } from '../../../domain/format/text';
@@ -8,6 +9,7 @@ import { getMedicationTone } from '../../../domain/medications/medicationAppeara
 import { useCaregiverName } from '../../../hooks/useCaregiverName';
 import { useFontScale } from '../../../hooks/useFontScale';
 import { useFormatters } from '../../../hooks/useFormatters';
+import { useRecordEvents } from '../../activity/useActivity';
 import { AppText } from '../../common/AppText';
 import { ListRow } from '../../common/ListRow';
 
@@ -23,7 +25,12 @@ export function DepartureRow({ departure, medication }) {
     formatters,
   );
   const day = date === formatters.today ? 'Today' : formatDate(date, 'MMM D');
-  const author = userId && getCaregiverName(userId);
+  const events = useRecordEvents(medication.id);
+  const authorId =
+    departure.type === 'amountChange'
+      ? findScheduleAuthor(events, date)
+      : userId;
+  const author = authorId && getCaregiverName(authorId);
   const openDose = () =>
     navigation.navigate('DoseDetail', getDoseReference(dose));
 

@@ -1,6 +1,6 @@
 import { buildSchedule } from '../../../../dev/testing/doseFixtures';
 import { splitChangeLine } from '../eventDescriptions';
-import { describeScheduleChange } from '../scheduleChanges';
+import { describeScheduleChange, findScheduleAuthor } from '../scheduleChanges';
 
 const TODAY = '2027-01-10';
 const TWICE = { times: ['08:00', '20:00'] };
@@ -99,4 +99,17 @@ test.each([
       splitChangeLine(line).join(''),
     ),
   ).toEqual(expectedLines);
+});
+
+test('findScheduleAuthor skips a later edit that kept the amount', () => {
+  const [original, lowered, moved] = [
+    {},
+    { doseAmount: 2 },
+    { doseAmount: 2, times: ['09:00'] },
+  ].map(overrides => ({ schedules: [buildSchedule(overrides)] }));
+  const events = [
+    { by: 'dana', formerValues: lowered, newValues: moved },
+    { by: 'luis', formerValues: original, newValues: lowered },
+  ];
+  expect(findScheduleAuthor(events, TODAY)).toBe('luis');
 });
