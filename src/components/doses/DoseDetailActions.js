@@ -5,6 +5,7 @@ import { getDoseReference, isAwaitingLog } from '../../domain/doses/doses';
 import { useFormatters } from '../../hooks/useFormatters';
 import { usePressGuard } from '../../hooks/usePressGuard';
 import { useRecord } from '../../hooks/useRecords';
+import { DoseChangeNote } from '../activity/DoseChangeNote';
 import { ListCard } from '../common/ListCard';
 import { ListRow } from '../common/ListRow';
 import { DoseButtons } from './DoseButtons';
