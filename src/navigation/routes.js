@@ -13,6 +13,7 @@ import { MedicationDetailScreen } from '../screens/medications/MedicationDetailS
 import { MedicationFormScreen } from '../screens/medications/MedicationFormScreen';
 import { MedicationHoldSheet } from '../screens/medications/MedicationHoldSheet';
 import { PhotoViewerScreen } from '../screens/medications/PhotoViewerScreen';
+import { ScheduleVersionsSheet } from '../screens/medications/ScheduleVersionsSheet';
 import { PatientFormScreen } from '../screens/patients/PatientFormScreen';
 import { PatientsScreen } from '../screens/patients/PatientsScreen';
 import { TimeZonePickerScreen } from '../screens/patients/TimeZonePickerScreen';
@@ -103,6 +104,11 @@ export const ROUTES = [
   {
     name: 'MedicationHold',
     component: MedicationHoldSheet,
+    presentation: 'sheet',
+  },
+  {
+    name: 'ScheduleVersions',
+    component: ScheduleVersionsSheet,
     presentation: 'sheet',
   },
   { name: 'PhotoViewer', component: PhotoViewerScreen, presentation: 'form' },

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { formatHoldPeriod } from '../../domain/medications/holds';
 import { listOpenHolds } from '../../domain/medications/medications';
 import { useCaregiverName } from '../../hooks/useCaregiverName';
@@ -6,6 +7,7 @@ import { useNow } from '../../hooks/useNow';
 import { useRecords } from '../../hooks/useRecords';
 import { AppButton } from '../common/AppButton';
 import { Banner } from '../common/Banner';
+import { ButtonRow } from '../common/ButtonRow';
 import { PendingBadge } from '../common/PendingBadge';
 import { ConflictNotice } from '../sync/ConflictNotice';
 import { MEDICATION_STATUSES } from './statuses';
@@ -33,22 +35,30 @@ function HoldBanner({ hold, isCurrent, children }) {
   );
 }
 
-/** A medication's current and planned holds. `onCancel(hold)` removes a planned one. */
+/** A medication's current and planned holds, each of which can be edited. `onCancel(hold)` removes one. */
 export function HoldBanners({ medicationId, onCancel }) {
+  const navigation = useNavigation();
   const now = useNow();
   const medicationHolds = useRecords('medicationHold');
-  return listOpenHolds({ medicationId, medicationHolds, now }).map(hold => {
-    const isCurrent = hold.startsAt <= now;
-    return (
-      <HoldBanner key={hold.id} hold={hold} isCurrent={isCurrent}>
-        {!isCurrent && (
-          <AppButton
-            label="Cancel this hold"
-            variant="outlined"
-            onPress={() => onCancel(hold)}
-          />
-        )}
-      </HoldBanner>
-    );
-  });
+  return listOpenHolds({ medicationId, medicationHolds, now }).map(hold => (
+    <HoldBanner key={hold.id} hold={hold} isCurrent={hold.startsAt <= now}>
+      <ButtonRow>
+        <AppButton
+          label="Edit hold"
+          variant="outlined"
+          onPress={() =>
+            navigation.navigate('MedicationHold', {
+              medicationId,
+              holdId: hold.id,
+            })
+          }
+        />
+        <AppButton
+          label="Cancel this hold"
+          variant="outlined"
+          onPress={() => onCancel(hold)}
+        />
+      </ButtonRow>
+    </HoldBanner>
+  ));
 }

@@ -1,3 +1,9 @@
+import { useNavigation } from '@react-navigation/native';
+import max from 'lodash/max';
+import min from 'lodash/min';
+import { joinSentences } from '../../domain/format/text';
+import { describeCurrentSchedules } from '../../domain/medications/saveQuestions';
+import { addMinutes } from '../../domain/time/dates';
 import { UserFacingError } from '../../domain/errors';
 import {
   formatHoldPeriod,
@@ -13,13 +19,19 @@ import { useNow } from '../../hooks/useNow';
 import { useRecords } from '../../hooks/useRecords';
 import { useServices } from '../../hooks/useServices';
 import { useSnackbar } from '../../hooks/useSnackbar';
+import { useHoldChangeMessage } from './useHoldChangeMessage';
 import { useHoldCreation } from './useHoldCreation';
+import { useLastGivenAt } from './useLastGivenAt';
 
 const OFFERED_DAY_COUNT = 4;
 
 /** Returns `skipDay()`, `cancelHold(hold)` and `resumeDoses()`, each with its confirmation and snackbar. */
 export function useHoldActions(medication) {
   const { patientId, id: medicationId, name, schedules } = medication;
+  const navigation = useNavigation();
+  const now = useNow();
+  const lastGivenAt = useLastGivenAt(medicationId);
+  const describeChange = useHoldChangeMessage(medication);
   const { medications } = useServices();
   const createHold = useHoldCreation(medicationId);
   const { chooseOption, confirm, pickDate } = useDialogs();
@@ -30,7 +42,7 @@ export function useHoldActions(medication) {
   const holds = listOpenHolds({
     medicationId,
     medicationHolds: useRecords('medicationHold'),
-    now: useNow(),
+    now,
   });
 
   async function askForDay() {
@@ -39,7 +51,7 @@ export function useHoldActions(medication) {
       today,
       OFFERED_DAY_COUNT + holds.length,
     )
-      .filter(date => !isDayHeld(holds, date, timeZone))
+      .filter(date => !isDayHeld(holds, date, { timeZone, now }))
       .slice(0, OFFERED_DAY_COUNT);
     const answer = await chooseOption({
       title: 'Skip which day?',
@@ -64,8 +76,10 @@ export function useHoldActions(medication) {
         `${name} has no dose on that day (${formatDay(date)}), so nothing was skipped.`,
       );
     }
+    const { startsAt, endsAt } = getDayPeriod(date, timeZone);
+    const afterLastDose = lastGivenAt && addMinutes(lastGivenAt, 1);
     await createHold(
-      getDayPeriod(date, timeZone),
+      { startsAt: min([max([startsAt, afterLastDose]), endsAt]), endsAt },
       `Day skipped: ${formatDay(date)}`,
     );
   }
@@ -73,24 +87,47 @@ export function useHoldActions(medication) {
   async function cancelHold(hold) {
     const isConfirmed = await confirm({
       title: 'Cancel this hold?',
-      message: `${name} will be due as usual: ${formatHoldPeriod(hold, formatters)}.`,
+      message:
+        hold.startsAt > now
+          ? `${name} will be due as usual: ${formatHoldPeriod(hold, formatters)}.`
+          : joinSentences([
+              'This is for a hold that was entered by mistake: it is removed for everyone.',
+              describeChange(hold, null),
+            ]),
       confirmLabel: 'Cancel the hold',
       cancelLabel: 'Keep it',
     });
     if (isConfirmed) {
       await medications.cancelHold({ patientId, holdId: hold.id });
+      showSnackbar('Hold cancelled');
     }
   }
 
   async function resumeDoses() {
-    const isConfirmed = await confirm({
+    const answer = await chooseOption({
       title: `Resume ${name}?`,
       message:
         'Doses are due again from now on, for everyone on the team. Those that were held stay held.',
-      confirmLabel: 'Resume now',
-      cancelLabel: 'Keep on hold',
+      options: [
+        {
+          value: 'same',
+          label: 'Resume now',
+          description: describeCurrentSchedules(medication, formatters),
+          icon: 'play',
+          tone: 'primary',
+        },
+        {
+          value: 'different',
+          label: 'Resume with a different amount',
+          description: 'It stays on hold until you save',
+          icon: 'pencil-outline',
+          tone: 'primary',
+        },
+      ],
     });
-    if (isConfirmed) {
+    if (answer === 'different') {
+      navigation.navigate('MedicationForm', { medicationId, isResuming: true });
+    } else if (answer === 'same') {
       await medications.resumeMedication({ patientId, medicationId });
       showSnackbar(`${name} resumed`);
     }

@@ -19,7 +19,8 @@ export function listUnresolvedVersions(medication) {
     : [];
 }
 
-function listPlannedDoses(schedules) {
+/** Lists `{time, doseAmount, doseUnit}` for each time of `schedules`, in clock order. */
+export function listPlannedDoses(schedules) {
   const doses = schedules.flatMap(({ times, doseAmount, doseUnit }) =>
     times.map(time => ({ time, doseAmount, doseUnit })),
   );

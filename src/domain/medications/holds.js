@@ -1,3 +1,6 @@
+import difference from 'lodash/difference';
+import max from 'lodash/max';
+import { generateDoses, isAwaitingLog } from '../doses/doses';
 import { formatDay, formatDayAndTime } from '../format/dateFormats';
 import { addDays } from '../time/dates';
 import { toInstant, toLocalDate } from '../time/timeZones';
@@ -29,13 +32,28 @@ export function formatHoldPeriod({ startsAt, endsAt }, context) {
 }
 
 /**
- * Returns whether one of `holds` covers all of `date`.
+ * Returns whether one of `holds` covers all of `date` from `now` on.
  * @param {Schemas['MedicationHold'][]} holds
  */
-export function isDayHeld(holds, date, timeZone) {
+export function isDayHeld(holds, date, { timeZone, now }) {
   const { startsAt, endsAt } = getDayPeriod(date, timeZone);
   return holds.some(
     hold =>
-      hold.startsAt <= startsAt && (!hold.endsAt || endsAt <= hold.endsAt),
+      hold.startsAt <= max([startsAt, now]) &&
+      (!hold.endsAt || endsAt <= hold.endsAt),
   );
+}
+
+/**
+ * Counts the elapsed, unlogged doses from `fromDate` on that `medicationHolds` cover and `newHolds`
+ * do not. The other options are those of `generateDoses`.
+ */
+export function countUncoveredDoses({ medicationHolds, newHolds, ...options }) {
+  const toDate = toLocalDate(options.now, options.timeZone);
+  const listOpenKeys = holds =>
+    generateDoses({ ...options, medicationHolds: holds, toDate })
+      .filter(dose => isAwaitingLog(dose) && dose.scheduledAt <= options.now)
+      .map(dose => dose.key);
+  return difference(listOpenKeys(newHolds), listOpenKeys(medicationHolds))
+    .length;
 }

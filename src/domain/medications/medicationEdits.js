@@ -2,86 +2,22 @@ import isEqual from 'lodash/isEqual';
 import max from 'lodash/max';
 import min from 'lodash/min';
 import sortBy from 'lodash/sortBy';
-import without from 'lodash/without';
 import xorWith from 'lodash/xorWith';
-import zipObject from 'lodash/zipObject';
 import { getDoseDate } from '../doses/doseLogs';
-import { addDays, countDaysBetween, countMinutesBetween } from '../time/dates';
+import { addDays, countDaysBetween } from '../time/dates';
 import { toInstant, toLocalDate } from '../time/timeZones';
 import { listCurrentSchedules } from './medications';
 import {
   clipSchedules,
-  hasDosesOn,
   joinAdjacentSchedules,
-  listAsNeededSchedules,
   listLastSchedules,
   normalizeSchedule,
 } from './schedules';
-
-function listTimesOn(schedules, date) {
-  return sortBy(
-    schedules
-      .filter(schedule => hasDosesOn(schedule, date))
-      .flatMap(schedule => schedule.times),
-  );
-}
-
-/** Returns the `count` of `times` that lie nearest to any of `otherTimes`, in clock order. */
-function listNearestTimes(times, otherTimes, count) {
-  const toReferenceInstant = time => `2000-01-01T${time}Z`;
-  const getDistance = time =>
-    min(
-      otherTimes.map(otherTime =>
-        Math.abs(
-          countMinutesBetween(
-            toReferenceInstant(time),
-            toReferenceInstant(otherTime),
-          ),
-        ),
-      ),
-    );
-  return sortBy(sortBy(times, getDistance).slice(0, count));
-}
-
-/**
- * Returns today's schedules when `addedTimes` are deferred to tomorrow. A moved dose keeps its old
- * time and takes its new amount; an extra dose is omitted. The day therefore never has more doses
- * than either the old or the new schedules give it.
- */
-function createTransitionSchedules({
-  schedules,
-  oldSchedules,
-  addedTimes,
-  today,
-}) {
-  const oldTimes = listTimesOn(oldSchedules, today);
-  const newTimes = listTimesOn(schedules, today);
-  const removedTimes = without(oldTimes, ...newTimes);
-  const oldTimesByNewTime = zipObject(
-    listNearestTimes(addedTimes, removedTimes, removedTimes.length),
-    listNearestTimes(removedTimes, addedTimes, addedTimes.length),
-  );
-  const todaySchedules = clipSchedules(schedules, today, today);
-
-  const transitionSchedules = todaySchedules.flatMap(schedule => {
-    if (!hasDosesOn(schedule, today)) {
-      return schedule;
-    }
-    const times = schedule.times
-      .map(time => (addedTimes.includes(time) ? oldTimesByNewTime[time] : time))
-      .filter(Boolean);
-    return times.length > 0 ? { ...schedule, times: sortBy(times) } : [];
-  });
-  const isAsNeededReplaced =
-    oldTimes.length === 0 &&
-    listAsNeededSchedules(oldSchedules, today).length > 0 &&
-    listAsNeededSchedules(schedules, today).length === 0;
-  if (isAsNeededReplaced) {
-    const replacement = todaySchedules.find(item => hasDosesOn(item, today));
-    transitionSchedules.push({ ...replacement, times: [], recurrence: null });
-  }
-  return transitionSchedules;
-}
+import {
+  filterTimes,
+  hasEqualDosesOn,
+  planTransition,
+} from './scheduleTransitions';
 
 /** Returns the schedules that were in effect, so that a restart adds no dose to a past day. */
 function listEffectiveSchedules(medication, { timeZone, today }) {
@@ -91,40 +27,76 @@ function listEffectiveSchedules(medication, { timeZone, today }) {
   if (!stopDate || stopDate >= today) {
     return schedules;
   }
-  const stopDaySchedules = clipSchedules(schedules, stopDate, stopDate)
-    .map(schedule => ({
-      ...schedule,
-      times: schedule.times.filter(
-        time => toInstant(stopDate, time, timeZone) < stoppedAt,
-      ),
-    }))
-    .filter(schedule => !schedule.recurrence || schedule.times.length > 0);
   return [
     ...clipSchedules(schedules, null, addDays(stopDate, -1)),
-    ...stopDaySchedules,
+    ...filterTimes(
+      clipSchedules(schedules, stopDate, stopDate),
+      time => toInstant(stopDate, time, timeZone) < stoppedAt,
+    ),
   ];
 }
 
-/** Lists the logs of one medication's doses of `date`. */
-export function listLogsOfDay({ medicationId, doseLogs, date, timeZone }) {
-  return doseLogs.filter(
-    log =>
-      log.medicationId === medicationId && getDoseDate(log, timeZone) === date,
+/** Returns whether two lists of schedules differ on `today` or a later day. */
+export function hasScheduleChanges(schedules, otherSchedules, today) {
+  const clipToFuture = items =>
+    clipSchedules(items.map(normalizeSchedule), today, null);
+  return (
+    xorWith(clipToFuture(schedules), clipToFuture(otherSchedules), isEqual)
+      .length > 0
   );
 }
 
-/** Returns whether `schedules` differ from those of `medication` on `today` or a later day. */
-export function hasScheduleChanges({ medication, schedules, timeZone, today }) {
-  const storedSchedules = listEffectiveSchedules(medication, {
-    timeZone,
+/**
+ * Returns the schedules that today's edit entered, if the stored ones of today are only its
+ * transition, or else null. The form edits these, so that one schedule never shows as two.
+ */
+export function findTransitionTarget(medication, { timeZone, today }) {
+  const editedAt = medication.replacedSchedules?.at(-1)?.replacedAt;
+  const tomorrow = addDays(today, 1);
+  const current = listCurrentSchedules(medication, today);
+  const isCandidate =
+    editedAt &&
+    toLocalDate(editedAt, timeZone) === today &&
+    current.some(({ startDate }) => startDate === tomorrow);
+  if (!isCandidate) {
+    return null;
+  }
+  const target = current
+    .filter(({ endDate }) => endDate !== today)
+    .map(schedule =>
+      schedule.startDate === tomorrow
+        ? { ...schedule, startDate: today }
+        : schedule,
+    );
+  // The null log defers new times, as any log of today did in that edit.
+  const { schedules } = planTransition({
+    schedules: target,
+    oldSchedules: current,
+    loggedTimes: [null],
+    keptUntil: editedAt,
     today,
+    timeZone,
   });
-  const differences = xorWith(
-    clipSchedules(storedSchedules, today, null),
-    clipSchedules(schedules.map(normalizeSchedule), today, null),
-    isEqual,
+  return target.length < current.length &&
+    hasEqualDosesOn(schedules, current, today)
+    ? target
+    : null;
+}
+
+/** Returns the first day of a medication's earliest schedule. */
+export function getFirstDate({ schedules }) {
+  return min(schedules.map(({ startDate }) => startDate));
+}
+
+/** Moves the start of the earliest of `schedules` to `firstDate`, and drops any day before it. */
+function moveFirstDate(schedules, firstDate) {
+  const oldFirstDate = getFirstDate({ schedules });
+  const movedSchedules = schedules.map(schedule =>
+    schedule.startDate === oldFirstDate
+      ? { ...schedule, startDate: firstDate }
+      : schedule,
   );
-  return differences.length > 0;
+  return clipSchedules(movedSchedules, firstDate, null);
 }
 
 /** Returns the value of a medication's `asNeeded` field, which describes its latest schedule. */
@@ -132,64 +104,87 @@ export function isLatestScheduleAsNeeded(schedules) {
   return !sortBy(schedules, 'startDate').at(-1).recurrence;
 }
 
+function isUnchanged(medication, schedules, context) {
+  const storedLists = [
+    medication.schedules,
+    findTransitionTarget(medication, context),
+  ];
+  return (
+    !medication.stoppedAt &&
+    storedLists.some(
+      stored => stored && !hasScheduleChanges(stored, schedules, context.today),
+    )
+  );
+}
+
+function replaceSchedules({
+  medication,
+  schedules,
+  doseLogs,
+  keptUntil,
+  ...context
+}) {
+  const { timeZone, today } = context;
+  const oldSchedules = listEffectiveSchedules(medication, context);
+  const transition = planTransition({
+    schedules,
+    oldSchedules,
+    loggedTimes: doseLogs
+      .filter(log => log.medicationId === medication.id)
+      .filter(log => getDoseDate(log, timeZone) === today)
+      .map(log => log.scheduledTime),
+    keptUntil,
+    stoppedAt: medication.stoppedAt,
+    ...context,
+  });
+  return {
+    ...transition,
+    schedules: joinAdjacentSchedules([
+      ...clipSchedules(oldSchedules, null, addDays(today, -1)),
+      ...transition.schedules,
+      ...clipSchedules(schedules, addDays(today, 1), null),
+    ]),
+  };
+}
+
 /**
- * Replaces a medication's schedules from `today` on with `schedules`, and keeps every earlier day.
- * Returns null if that changes nothing. New times start tomorrow when a dose is logged today.
+ * Replaces a medication's schedules from today on, and keeps every earlier day unless `firstDate`
+ * corrects the start. Returns null if that changes nothing.
  *
  * @param {object} options
  * @param {object} options.medication The record as it is now, which supplies the earlier days.
- * @param {object} [options.baseMedication] The record as it was when the form opened. Schedules
- *   that equal its schedules do not revert another caregiver's edit.
+ * @param {object} [options.baseMedication] The record as it was when the form opened. Values that
+ *   equal its values do not revert another caregiver's edit.
+ * @param {{schedules: object[], firstDate?: string, startsWithNextDose?: boolean}} options.fields
  * @returns {?{schedules: object[], areNewTimesDeferred: boolean}}
  */
 export function planScheduleEdit({
   medication,
   baseMedication = medication,
-  schedules: enteredSchedules,
+  fields: { schedules, firstDate, startsWithNextDose },
   doseLogs,
   timeZone,
-  today,
+  now,
 }) {
-  const schedules = clipSchedules(
-    enteredSchedules.map(normalizeSchedule),
-    today,
-    null,
-  );
-  const isChanged = [baseMedication, medication].every(record =>
-    hasScheduleChanges({ medication: record, schedules, timeZone, today }),
-  );
-  if (!isChanged) {
-    return null;
+  const context = { timeZone, today: toLocalDate(now, timeZone) };
+  const plan = [baseMedication, medication].some(record =>
+    isUnchanged(record, schedules, context),
+  )
+    ? null
+    : replaceSchedules({
+        medication,
+        schedules: schedules.map(normalizeSchedule),
+        doseLogs,
+        keptUntil: startsWithNextDose ? now : null,
+        ...context,
+      });
+  if (!firstDate || firstDate === getFirstDate(baseMedication)) {
+    return plan;
   }
-
-  const oldSchedules = listEffectiveSchedules(medication, { timeZone, today });
-  const todayLogs = listLogsOfDay({
-    medicationId: medication.id,
-    doseLogs,
-    date: today,
-    timeZone,
-  });
-  const addedTimes = without(
-    listTimesOn(schedules, today),
-    ...listTimesOn(oldSchedules, today),
-    ...todayLogs.map(log => log.scheduledTime),
-  );
-  const areNewTimesDeferred = todayLogs.length > 0 && addedTimes.length > 0;
-  const newSchedules = areNewTimesDeferred
-    ? [
-        ...createTransitionSchedules({
-          schedules,
-          oldSchedules,
-          addedTimes,
-          today,
-        }),
-        ...clipSchedules(schedules, addDays(today, 1), null),
-      ]
-    : schedules;
-  const pastSchedules = clipSchedules(oldSchedules, null, addDays(today, -1));
   return {
-    schedules: joinAdjacentSchedules([...pastSchedules, ...newSchedules]),
-    areNewTimesDeferred,
+    areNewTimesDeferred: false,
+    ...plan,
+    schedules: moveFirstDate((plan ?? medication).schedules, firstDate),
   };
 }
 

@@ -37,10 +37,16 @@ function listGivenDates({ medication, medications, doseLogs, timeZone }) {
     .map(log => toLocalDate(log.givenAt, timeZone));
 }
 
-/** Returns another medication that is neither stopped nor ended and has the same name or an alias. */
-export function findSameNameMedication({ medication, medications, today }) {
-  return listOtherActiveMedications({ medication, medications, today }).find(
-    other => isSameMedicationName(other.name, medication.name),
+/**
+ * Lists the other medications that are neither stopped nor ended, have the same name or an alias,
+ * and were not confirmed as intended together with `medication`.
+ */
+export function listSameNameMedications({ medication, medications, today }) {
+  return listOtherActiveMedications({ medication, medications, today }).filter(
+    other =>
+      isSameMedicationName(other.name, medication.name) &&
+      !medication.intendedWithMedicationIds?.includes(other.id) &&
+      !other.intendedWithMedicationIds?.includes(medication.id),
   );
 }
 

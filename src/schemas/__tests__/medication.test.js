@@ -13,15 +13,21 @@ import {
   toMedicationHoldFormValues,
 } from '../medicationHold';
 
-const CONTEXT = { mode: 'edit', today: '2027-01-01', uses24HourClock: false };
+const CONTEXT = {
+  mode: 'edit',
+  today: '2026-12-31',
+  timeZone: 'America/New_York',
+  uses24HourClock: false,
+};
 
 const listCases = entityType =>
   validationCases.filter(row => row.entityType === entityType);
 
-function parseMedication(medication, draftChanges) {
+function parseMedication(medication, draftChanges, changes) {
   const values = toMedicationFormValues(medication, CONTEXT);
-  return createMedicationFormSchema(CONTEXT).safeParse({
+  return createMedicationFormSchema({ ...CONTEXT, medication }).safeParse({
     ...values,
+    ...changes,
     schedules: values.schedules.map(draft => ({ ...draft, ...draftChanges })),
   });
 }
@@ -79,7 +85,7 @@ describe('the medication form', () => {
 
   test('rejects a start date in the past in an edit', () => {
     const result = parseMedication(buildMedication('Senna'), {
-      startDate: '2026-12-31',
+      startDate: '2026-12-30',
     });
     expect(getMessages(result)['schedules.0.startDate']).toMatch(/Past days/);
   });
@@ -120,6 +126,46 @@ describe('the medication form', () => {
       'schedules.1.frequency',
     ]);
   });
+});
+
+describe('the label’s limits', () => {
+  const parseLimits = (frequency, changes) =>
+    parseMedication(buildMedication('Oxycodone'), { frequency }, changes);
+
+  test.each([
+    ['6', 360],
+    ['1,5', 90],
+    ['', null],
+  ])('%j hours are %s minutes', (minimumIntervalHours, expectedMinutes) => {
+    const { data } = parseLimits('asNeeded', { minimumIntervalHours });
+    expect(data.minimumIntervalMinutes).toBe(expectedMinutes);
+  });
+
+  test.each([
+    ['minimumIntervalHours', '0'],
+    ['minimumIntervalHours', '169'],
+    ['minimumIntervalHours', '4-6'],
+    ['maximumDailyDoseCount', '0'],
+    ['maximumDailyDoseCount', '2.5'],
+  ])('%s refuses %j', (name, text) => {
+    expect(
+      Object.keys(getMessages(parseLimits('asNeeded', { [name]: text }))),
+    ).toEqual([name]);
+  });
+
+  test('are cleared for a medication that is not as-needed', () => {
+    const { data } = parseLimits('daily', { maximumDailyDoseCount: '4' });
+    expect(data.maximumDailyDoseCount).toBeNull();
+  });
+});
+
+test('a corrected firstDate after the last day is refused', () => {
+  const medication = buildMedication('Senna', {
+    startDate: '2026-12-01',
+    endDate: '2027-01-05',
+  });
+  const result = parseMedication(medication, {}, { firstDate: '2027-01-06' });
+  expect(getMessages(result).firstDate).toMatch(/ends on Jan 5/);
 });
 
 describe('the hold form', () => {

@@ -13,6 +13,7 @@ import { TodaysDoses } from '../../components/home/TodaysDoses';
 import { ReminderPermissionBanner } from '../../components/reminders/ReminderPermissionBanner';
 import { EmptySchedule } from '../../components/schedule/EmptySchedule';
 import { useIsScheduleEmpty } from '../../components/schedule/useIsScheduleEmpty';
+import { ScheduleVersionBanners } from '../../components/medications/ScheduleVersionBanners';
 import { NoticeList } from '../../components/sync/NoticeList';
 import { FeverBanner } from '../../components/track/FeverBanner';
 
@@ -29,6 +30,7 @@ export function HomeScreen() {
     <HomeFrame scrollViewRef={scrollViewRef}>
       <FeverBanner onNewFever={scrollToTop} />
       <DoseAlerts />
+      <ScheduleVersionBanners />
       <NoticeList />
       <SoonAppointments />
       {isScheduleEmpty ? (

@@ -7,9 +7,11 @@ import { useRecordEditor } from '../../components/forms/useRecordEditor';
 import { useSchemaForm } from '../../components/forms/useSchemaForm';
 import { FormSummary } from '../../components/medications/form/FormSummary';
 import { NameField } from '../../components/medications/form/NameField';
+import { NextDoseSwitch } from '../../components/medications/form/NextDoseSwitch';
+import { useSaveQuestions } from '../../components/medications/form/useSaveQuestions';
+import { getScheduleVersions } from '../../domain/medications/scheduleVersions';
 import { RouteField } from '../../components/medications/form/RouteField';
 import { ScheduleListField } from '../../components/medications/form/ScheduleListField';
-import { useSaveConfirmation } from '../../components/medications/form/useSaveConfirmation';
 import { MedicationMissing } from '../../components/medications/MedicationMissing';
 import { isFinished } from '../../components/medications/statuses';
 import { useMedicationStatus } from '../../components/medications/useMedicationStatus';
@@ -34,19 +36,42 @@ const MODE_LABELS = {
   details: { ...SAVE_LABELS, title: 'Edit medication' },
   restart: { title: 'Restart medication', submitLabel: 'Restart medication' },
 };
+const RESUME_LABELS = {
+  title: 'Resume medication',
+  submitLabel: 'Save and resume',
+};
 
-function MedicationForm({ editor, mode }) {
+function getIntroduction({ medication, mode, isResuming, today }) {
+  if (
+    mode !== 'details' &&
+    medication &&
+    getScheduleVersions(medication, today)
+  ) {
+    return 'This has two versions. Enter the dose from the label and check the days and times. Saving replaces both.';
+  }
+  if (isResuming) {
+    return 'Enter the amount that your care team gave you. It stays on hold until you save.';
+  }
+  return mode === 'restart'
+    ? 'This is filled in from last time. Check the dose and dates against the label.'
+    : null;
+}
+
+function MedicationForm({ editor, mode, isResuming }) {
   const medication = editor.record;
+  const target = { baseMedication: medication, isResuming };
   const services = useServices();
   const { showSnackbar } = useSnackbar();
-  const { today, uses24HourClock } = useFormatters();
+  const { today, timeZone, uses24HourClock } = useFormatters();
   const [runAction] = useAction();
-  const confirmSave = useSaveConfirmation(medication);
+  const askSaveQuestions = useSaveQuestions(target);
   const storedPhotos = useMedicationPhotos(medication?.id);
   // Fixed when the form opens, so that midnight does not turn a prefilled date into an error.
   const [context] = useState({
     mode,
+    medication,
     today,
+    timeZone,
     uses24HourClock,
     photos: storedPhotos,
   });
@@ -74,8 +99,9 @@ function MedicationForm({ editor, mode }) {
     }
   }
 
-  async function saveMedication({ photos, ...fields }) {
-    if (!(await confirmSave(fields))) {
+  async function saveMedication({ photos, ...enteredFields }) {
+    const fields = await askSaveQuestions(enteredFields);
+    if (!fields) {
       return false;
     }
     const storedMedication = await editor.saveRecord(fields, {
@@ -89,34 +115,40 @@ function MedicationForm({ editor, mode }) {
               : fields,
         }),
       updateRecord: () =>
-        services.medications.updateMedication({ medication, fields }),
+        services.medications.updateMedication({
+          medication,
+          fields,
+          isResuming,
+        }),
     });
     // The medication is saved, so the form closes even if a photo fails.
     await runAction(() => savePhotos(storedMedication, photos));
-    showSnackbar(`${storedMedication.name} saved`);
+    showSnackbar(
+      `${storedMedication.name} ${isResuming ? 'resumed' : 'saved'}`,
+    );
   }
 
+  const introduction = getIntroduction({ ...context, isResuming });
   const hasSchedules = mode !== 'details';
   return (
     <FormScreen
-      {...MODE_LABELS[mode]}
+      {...(isResuming ? RESUME_LABELS : MODE_LABELS[mode])}
       form={form}
       editor={editor}
       onSubmit={saveMedication}
-      summary={<FormSummary medication={medication} />}
+      summary={<FormSummary target={target} mode={mode} />}
     >
-      {mode === 'restart' && (
-        <Banner message="This is filled in from last time. Check the dose and dates against the label." />
-      )}
+      {introduction && <Banner message={introduction} />}
       <NameField nextName={hasSchedules && 'schedules.0.doseAmount'} />
       {hasSchedules ? (
         <ScheduleListField
-          medication={medication}
+          target={target}
           minimumDate={getMinimumDate(context)}
         />
       ) : (
         <RouteField />
       )}
+      {(mode === 'create' || mode === 'restart') && <NextDoseSwitch />}
       <TextField
         name="instructions"
         label="Instructions (optional)"
@@ -135,9 +167,9 @@ function getMode(status, isRestart) {
   return isRestart ? 'restart' : 'details';
 }
 
-/** Adds, edits or restarts a medication. Params: `{medicationId?, isRestart?}`. */
+/** Adds, edits, restarts or resumes a medication. Params: `{medicationId?, isRestart?, isResuming?}`. */
 export function MedicationFormScreen({ route }) {
-  const { medicationId, isRestart } = route.params ?? {};
+  const { medicationId, isRestart, isResuming } = route.params ?? {};
   const editor = useRecordEditor('medication', medicationId);
   const getStatus = useMedicationStatus();
   const [mode] = useState(() =>
@@ -146,6 +178,6 @@ export function MedicationFormScreen({ route }) {
   return medicationId && !editor.record ? (
     <MedicationMissing />
   ) : (
-    <MedicationForm editor={editor} mode={mode} />
+    <MedicationForm editor={editor} mode={mode} isResuming={isResuming} />
   );
 }

@@ -1,7 +1,18 @@
+import max from 'lodash/max';
+import min from 'lodash/min';
+import omit from 'lodash/omit';
 import { createPubchemClient } from '../../api/pubchem';
 import { LIMITS } from '../../config/limits';
 import { UserFacingError } from '../../domain/errors';
+import { recordReplacedSchedules } from '../../domain/doses/doseAmounts';
+import { getDayPeriod } from '../../domain/medications/holds';
+import { chooseToneIndex } from '../../domain/medications/medicationAppearance';
 import {
+  getLatestVersionRevision,
+  getScheduleVersions,
+} from '../../domain/medications/scheduleVersions';
+import {
+  getFirstDate,
   isLatestScheduleAsNeeded,
   planScheduleEdit,
 } from '../../domain/medications/medicationEdits';
@@ -12,6 +23,9 @@ import {
   selectRecords,
   selectRecordsInRange,
 } from '../../store/selectors';
+
+/** Values of the form that `planScheduleEdit` consumes and that are not stored as entered. */
+const PLAN_INPUT_NAMES = ['schedules', 'firstDate', 'startsWithNextDose'];
 
 function toScheduleFields(schedules) {
   if (schedules.length > LIMITS.scheduleCount) {
@@ -43,38 +57,67 @@ export function createMedicationService({ adapters, store, records }) {
     }
   }
 
-  function getEditedScheduleFields(baseMedication, schedules) {
-    const { patientId, id } = baseMedication;
+  function getTimeContext(patientId) {
     const { timeZone } = getRecord(patientId, 'patient', patientId);
-    const today = toLocalDate(clock.getNow(), timeZone);
-    const doseLogs = selectRecordsInRange(
-      store.getState(),
-      patientId,
-      'doseLog',
-      today,
-      today,
-    );
-    const plan = planScheduleEdit({
-      medication: getRecord(patientId, 'medication', id),
-      baseMedication,
-      schedules,
-      doseLogs,
-      timeZone,
-      today,
-    });
-    return plan ? toScheduleFields(plan.schedules) : {};
+    const now = clock.getNow();
+    return { now, timeZone, today: toLocalDate(now, timeZone) };
   }
 
-  /** Creates a medication from the form's `{name, route, instructions, schedules}`. */
+  /** Returns the fields that store the entered schedules and resolve the versions that the user saw. */
+  function getEditedScheduleFields(baseMedication, fields) {
+    const { patientId, id } = baseMedication;
+    const context = getTimeContext(patientId);
+    const { today, timeZone } = context;
+    const medication = getRecord(patientId, 'medication', id);
+    const plan = planScheduleEdit({
+      medication,
+      baseMedication,
+      fields,
+      doseLogs: selectRecordsInRange(
+        store.getState(),
+        patientId,
+        'doseLog',
+        today,
+        today,
+      ),
+      ...context,
+    });
+    const resolution = {
+      resolvedVersionRevision: getLatestVersionRevision(baseMedication),
+    };
+    if (!plan) {
+      return getScheduleVersions(baseMedication, today) ? resolution : {};
+    }
+    const oldFirstDate = getFirstDate(medication);
+    return {
+      ...toScheduleFields(plan.schedules),
+      ...resolution,
+      replacedSchedules: recordReplacedSchedules(medication, context),
+      // The days that a corrected start date adds have no missed doses.
+      ...(getFirstDate(plan) < oldFirstDate && {
+        trackedFrom: max([
+          medication.trackedFrom,
+          getDayPeriod(min([oldFirstDate, today]), timeZone).startsAt,
+        ]),
+      }),
+    };
+  }
+
+  /** Creates a medication from the form's `fields`. Its doses are tracked from today, or from now. */
   async function createMedication({ patientId, id, fields }) {
+    const { now, today, timeZone } = getTimeContext(patientId);
     await records.createRecord({
       patientId,
       entityType: 'medication',
       id,
       fields: {
         active: true,
-        ...fields,
+        ...omit(fields, PLAN_INPUT_NAMES),
         ...toScheduleFields(fields.schedules),
+        trackedFrom: fields.startsWithNextDose
+          ? now
+          : getDayPeriod(today, timeZone).startsAt,
+        toneIndex: chooseToneIndex(getRecords(patientId, 'medication')),
         pubchemCid: null,
       },
     });
@@ -83,24 +126,35 @@ export function createMedicationService({ adapters, store, records }) {
 
   /**
    * Saves the form's `fields` over `medication`, the record as it was when the form opened. Any
-   * `schedules` replace the stored ones from today on, and restart a stopped medication.
+   * `schedules` replace the stored ones from today on, and restart a stopped medication. `isResuming`
+   * then ends its current holds.
    */
-  async function updateMedication({ medication, fields }) {
+  async function updateMedication({ medication, fields, isResuming }) {
     const { patientId, id } = medication;
-    const { schedules, ...details } = fields;
-    const isRenamed = details.name !== medication.name;
+    const isRenamed = fields.name !== medication.name;
     await updateFields(medication, {
-      ...details,
       ...(isRenamed && { pubchemCid: null }),
-      ...(schedules.length > 0 && {
-        ...getEditedScheduleFields(medication, schedules),
+      ...(fields.schedules.length > 0 && {
+        ...getEditedScheduleFields(medication, fields),
         active: true,
         stoppedAt: null,
       }),
+      ...omit(fields, PLAN_INPUT_NAMES),
     });
-    if (isRenamed) {
-      attachPubchemCid({ patientId, id, name: details.name });
+    if (isResuming) {
+      await resumeMedication({ patientId, medicationId: id });
     }
+    if (isRenamed) {
+      attachPubchemCid({ patientId, id, name: fields.name });
+    }
+  }
+
+  /** Resolves the versions of `medication` by storing the `schedules` of one from today on. */
+  function keepVersion({ medication, version: { schedules } }) {
+    return updateFields(
+      medication,
+      getEditedScheduleFields(medication, { schedules }),
+    );
   }
 
   /** Stops `medication` from `stoppedAt`, by default now. */
@@ -143,6 +197,8 @@ export function createMedicationService({ adapters, store, records }) {
         entityType: 'medicationHold',
         record,
         fields: { endsAt: now },
+        // An unsent new amount must reach the other phones before the hold ends.
+        prerequisiteId: medicationId,
       });
     }
   }
@@ -166,6 +222,7 @@ export function createMedicationService({ adapters, store, records }) {
   return {
     createMedication,
     updateMedication,
+    keepVersion,
     stopMedication,
     undoStop,
     holdMedication,

@@ -66,8 +66,11 @@ export function createRecordService({
     return id;
   }
 
-  /** Saves the `fields` that differ from `record`, the version that the user began to edit. */
-  async function updateRecord({ entityType, record, fields }) {
+  /**
+   * Saves the `fields` that differ from `record`, the version that the user began to edit. The update
+   * is sent only if the server accepts the earlier mutations of the record `prerequisiteId`.
+   */
+  async function updateRecord({ entityType, record, fields, prerequisiteId }) {
     const changedFields = getUpdateFields(entityType, record, fields);
     if (Object.keys(changedFields).length > 0) {
       await enqueueMutation({
@@ -77,6 +80,7 @@ export function createRecordService({
         entityId: record.id,
         baseRevision: record.baseRevision ?? record.revision,
         fields: changedFields,
+        prerequisiteId,
         // Shown if another phone has deleted the record.
         editedRecord: { ...record, ...fields },
       });

@@ -18,6 +18,8 @@ import {
   omitSupersededConflicts,
 } from './mutationNotices';
 
+const PREREQUISITE_MESSAGE = 'The change that it depends on wasn’t saved.';
+
 /** Returns `sendQueue()`, which sends every due mutation, one at a time for each patient. */
 export function createQueueSender({
   store,
@@ -103,6 +105,11 @@ export function createQueueSender({
       message: error.message,
       fields: Object.assign({}, ...dropped.map(item => item.fields)),
     });
+    getQueue()
+      .filter(queued => queued.prerequisiteId === entityId)
+      .forEach(dependent =>
+        refuseMutation(dependent, { message: PREREQUISITE_MESSAGE }),
+      );
   }
 
   function toRequestBody(mutation) {

@@ -58,12 +58,17 @@ export function createRetrySchedule() {
 
     /**
      * Returns the first of one patient's `mutations` that may be sent, or undefined. A delayed
-     * mutation blocks all later ones at first, and only those of its record after 3 failures.
+     * mutation blocks all later ones at first, and after 3 failures only those of its record
+     * and those that name it as `prerequisiteId`.
      */
     findNextMutation(mutations) {
       const blockedEntityIds = new Set();
       for (const mutation of mutations) {
-        if (blockedEntityIds.has(mutation.entityId)) {
+        if (
+          blockedEntityIds.has(mutation.entityId) ||
+          blockedEntityIds.has(mutation.prerequisiteId)
+        ) {
+          blockedEntityIds.add(mutation.entityId);
           continue;
         }
         const failure = failures.get(mutation.mutationId);

@@ -1,11 +1,13 @@
+import max from 'lodash/max';
+import { useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import {
   describeSchedule,
-  formatDose,
+  formatDoseAmount,
   formatNextDates,
 } from '../../../domain/format/doseFormats';
-import { formatList } from '../../../domain/format/text';
-import { toInstant } from '../../../domain/time/timeZones';
+import { formatList, joinSentences } from '../../../domain/format/text';
+import { getFirstDate } from '../../../domain/medications/medicationEdits';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useNow } from '../../../hooks/useNow';
 import { AppText } from '../../common/AppText';
@@ -15,33 +17,40 @@ import { useSchedulePreview } from './useSchedulePreview';
 // The summary is pinned above Save, so very large text would cover the fields.
 const MAXIMUM_PINNED_TEXT_SCALE = 1.3;
 
-function describeEdit({ plan, remainingSchedules }, { formatClockTime }) {
-  if (!plan.areNewTimesDeferred) {
-    return 'Applies from today. Earlier days stay as they were.';
-  }
-  const doses = remainingSchedules.map(
-    ({ doseAmount, doseUnit, times }) =>
-      `${formatDose(doseAmount, doseUnit)} at ${formatList(
-        times.map(formatClockTime),
-      )}`,
+function describeTodayDoses(doses, { formatClockTime }) {
+  const texts = doses.map(
+    dose =>
+      `${formatDoseAmount(dose)} at ${formatClockTime(dose.scheduledTime)}`,
   );
-  const remainder =
-    doses.length > 0
-      ? `Left today: ${formatList(doses)}.`
-      : 'No more doses today.';
-  return `A dose is already logged today, so new times start tomorrow. ${remainder}`;
+  return texts.length > 0
+    ? `Left today: ${formatList(texts)}.`
+    : 'No more doses today.';
 }
 
-/** Returns the note on today's times before `now`, which become due on saving, or null. */
-function describePassedTimes({ remainingSchedules }, formatters, now) {
-  const { today, timeZone, formatClockTime } = formatters;
-  const passedTimes = remainingSchedules
-    .flatMap(schedule => schedule.times)
-    .filter(time => toInstant(today, time, timeZone) < now)
-    .sort();
-  return passedTimes.length > 0
-    ? `${formatList(passedTimes.map(formatClockTime))} today will show as due or late. Log what was already given.`
+function describeEdit({ plan, todayDoses }, formatters) {
+  return plan.areNewTimesDeferred
+    ? `So that today gains no dose, new times start tomorrow. ${describeTodayDoses(todayDoses, formatters)}`
+    : 'Applies from today. Earlier days stay as they were.';
+}
+
+/** Returns the note on today's doses before `now`, which become due on saving, or null. */
+function describeElapsedDoses({ todayDoses }, { formatClockTime }, now) {
+  const times = todayDoses
+    .filter(dose => dose.scheduledAt < now)
+    .map(dose => formatClockTime(dose.scheduledTime));
+  return times.length > 0
+    ? `${formatList(times)} today will show as due or late. Log what was already given.`
     : null;
+}
+
+function describeHolds({ currentHolds }, { formatDayAndTime }) {
+  if (currentHolds.length === 0) {
+    return null;
+  }
+  const ends = currentHolds.map(hold => hold.endsAt);
+  return ends.every(Boolean)
+    ? `On hold until ${formatDayAndTime(max(ends))}.`
+    : 'On hold until someone resumes it.';
 }
 
 function formatSentence(schedule, formatters) {
@@ -63,7 +72,7 @@ function SummaryLines({ sentence, nextDates, note, ...textProps }) {
           {formatNextDates(nextDates, today)}
         </AppText>
       )}
-      {note && (
+      {Boolean(note) && (
         <AppText variant="secondary" color="onInfoContainer" {...textProps}>
           {note}
         </AppText>
@@ -73,9 +82,9 @@ function SummaryLines({ sentence, nextDates, note, ...textProps }) {
 }
 
 /** The sentence and next dates of one of several schedules, once it is complete. */
-export function DraftSentence({ index, medication }) {
+export function DraftSentence({ index, target }) {
   const formatters = useFormatters();
-  const { schedules, listNextDoseDates } = useSchedulePreview(medication);
+  const { schedules, listNextDoseDates } = useSchedulePreview(target);
   const schedule = schedules[index];
   if (!schedule) {
     return null;
@@ -90,18 +99,27 @@ export function DraftSentence({ index, medication }) {
   );
 }
 
-/** Restates the form's complete schedules, and says when an edit of `medication` applies. */
-export function FormSummary({ medication }) {
+/** Restates the form's complete schedules, and says when an edit applies. */
+export function FormSummary({ target, mode }) {
   const formatters = useFormatters();
   const now = useNow();
-  const preview = useSchedulePreview(medication);
+  const preview = useSchedulePreview(target);
+  const firstDate = useWatch({ name: 'firstDate' });
   const { schedules, isComplete, plan, listNextDoseDates } = preview;
   if (!isComplete) {
     return null;
   }
-  const note = medication
-    ? plan && describeEdit(preview, formatters)
-    : describePassedTimes(preview, formatters, now);
+  const isStartMoved =
+    firstDate && firstDate !== getFirstDate(target.baseMedication);
+  const note = joinSentences([
+    isStartMoved &&
+      `The first day becomes ${formatters.formatShortDate(firstDate)}.`,
+    plan &&
+      (plan.areNewTimesDeferred || (mode === 'edit' && !isStartMoved)) &&
+      describeEdit(preview, formatters),
+    mode !== 'edit' && describeElapsedDoses(preview, formatters, now),
+    describeHolds(preview, formatters),
+  ]);
   return (
     <SummaryLines
       sentence={
@@ -109,7 +127,7 @@ export function FormSummary({ medication }) {
           ? formatSentence(schedules[0], formatters)
           : `${schedules.length} schedules, as shown above.`
       }
-      nextDates={listNextDoseDates(plan?.schedules ?? schedules)}
+      nextDates={listNextDoseDates()}
       note={note}
       maxFontSizeMultiplier={MAXIMUM_PINNED_TEXT_SCALE}
     />

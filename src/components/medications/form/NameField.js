@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { useController } from 'react-hook-form';
+import { useController, useFormContext } from 'react-hook-form';
 import { suggestMedicationNames } from '../../../domain/medications/medicationNames';
 import { ListCard } from '../../common/ListCard';
 import { ListRow } from '../../common/ListRow';
@@ -8,6 +8,7 @@ import { TextField } from '../../forms/TextField';
 /** The medication's name. Suggestions update on input, and only pressing one changes the name. */
 export function NameField({ nextName }) {
   const { field } = useController({ name: 'name' });
+  const { setFocus } = useFormContext();
   const [settledName, setSettledName] = useState(field.value);
   const typedName = field.value.trim().toLowerCase();
   const suggestions =
@@ -20,6 +21,9 @@ export function NameField({ nextName }) {
   function chooseName(name) {
     setSettledName(name);
     field.onChange(name);
+    if (nextName) {
+      setFocus(nextName);
+    }
   }
 
   return (
@@ -29,6 +33,7 @@ export function NameField({ nextName }) {
       icon="magnify"
       placeholder="As on the label"
       autoCapitalize="sentences"
+      autoFocus={settledName === ''}
       autoComplete="off"
       autoCorrect={false}
       spellCheck={false}

@@ -51,8 +51,17 @@ function CycleFields({ name }) {
   );
 }
 
-/** The fields of the schedule draft `name`. `routeField` joins the row of the dose. */
-export function ScheduleFields({ name, minimumDate, routeField }) {
+/**
+ * The fields of the schedule draft `name`. A form's only draft also hosts the medication's own
+ * `routeField`, `limitFields` and `startField`.
+ */
+export function ScheduleFields({
+  name,
+  minimumDate,
+  routeField,
+  startField,
+  limitFields,
+}) {
   const [doseUnit, frequency, startDate, hasStarted] = useWatch({
     name: ['doseUnit', 'frequency', 'startDate', 'hasStarted'].map(
       fieldName => `${name}.${fieldName}`,
@@ -81,12 +90,20 @@ export function ScheduleFields({ name, minimumDate, routeField }) {
       />
       {frequency === 'weekly' && <WeekdaysField name={`${name}.weekdays`} />}
       {frequency === 'cycle' && <CycleFields name={name} />}
-      {frequency !== 'asNeeded' && <TimesField name={`${name}.times`} />}
+      {frequency === 'asNeeded' ? (
+        limitFields
+      ) : (
+        <TimesField scheduleName={name} />
+      )}
       <FieldRow>
         {hasStarted ? (
-          <Field label="Started">
-            <AppText style={styles.startDate}>{formatDate(startDate)}</AppText>
-          </Field>
+          (startField ?? (
+            <Field label="Started">
+              <AppText style={styles.startDate}>
+                {formatDate(startDate)}
+              </AppText>
+            </Field>
+          ))
         ) : (
           <DateField
             name={`${name}.startDate`}

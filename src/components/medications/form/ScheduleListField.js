@@ -6,7 +6,10 @@ import { useAppTheme } from '../../../hooks/useAppTheme';
 import { AppButton } from '../../common/AppButton';
 import { AppText } from '../../common/AppText';
 import { IconButton } from '../../common/IconButton';
+import { DateField } from '../../forms/DateField';
+import { FieldRow } from '../../forms/FieldRow';
 import { DraftSentence } from './FormSummary';
+import { LabelLimitFields } from './LabelLimitFields';
 import { RouteField } from './RouteField';
 import { ScheduleFields } from './ScheduleFields';
 import { useScheduleAddition } from './useScheduleAddition';
@@ -36,7 +39,7 @@ function ScheduleGroup({ index, onRemove, children }) {
 }
 
 /** The route and the form's `schedules`: one without a heading, or several, each with its sentence. */
-export function ScheduleListField({ medication, minimumDate }) {
+export function ScheduleListField({ target, minimumDate }) {
   const { getValues, subscribe, trigger } = useFormContext();
   const { isSubmitted } = useFormState();
   const { fields, replace, remove } = useFieldArray({ name: 'schedules' });
@@ -68,10 +71,18 @@ export function ScheduleListField({ medication, minimumDate }) {
           name="schedules.0"
           minimumDate={minimumDate}
           routeField={<RouteField />}
+          limitFields={<LabelLimitFields />}
+          startField={<DateField name="firstDate" label="Started" />}
         />
       ) : (
         <>
-          <RouteField />
+          <FieldRow>
+            <RouteField />
+            {getValues('firstDate') && (
+              <DateField name="firstDate" label="First day" />
+            )}
+          </FieldRow>
+          <LabelLimitFields />
           {fields.map(({ id }, index) => (
             <ScheduleGroup
               key={id}
@@ -82,7 +93,7 @@ export function ScheduleListField({ medication, minimumDate }) {
                 name={`schedules.${index}`}
                 minimumDate={minimumDate}
               />
-              <DraftSentence index={index} medication={medication} />
+              <DraftSentence index={index} target={target} />
             </ScheduleGroup>
           ))}
         </>

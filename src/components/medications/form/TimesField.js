@@ -5,6 +5,9 @@ import { LIMITS } from '../../../config/limits';
 import { SPACING } from '../../../config/theme';
 import { useDialogs } from '../../../hooks/useDialogs';
 import { useFormatters } from '../../../hooks/useFormatters';
+import { listTimePresets } from '../../../domain/medications/timePresets';
+import { useRecords } from '../../../hooks/useRecords';
+import { useToday } from '../../../hooks/useToday';
 import { AppButton } from '../../common/AppButton';
 import { RemovableChip } from '../../common/RemovableChip';
 import { TimeZoneNote } from '../../doses/TimeZoneNote';
@@ -13,17 +16,30 @@ import { Field } from '../../forms/Field';
 /** The picker opens on the first of these that is not yet in the list. */
 const INITIAL_TIMES = ['08:00', '20:00', '14:00', '12:00', '16:00', '22:00'];
 
-/** Picks the one to six distinct `HH:mm` times of the form value `name`. */
-export function TimesField({ name }) {
+const PRESET_LABELS = ['Once a day', 'Twice a day', '3 times a day'];
+
+/** Picks the one to six distinct `HH:mm` times of the draft `scheduleName`. While it has none, it offers presets. */
+export function TimesField({ scheduleName }) {
+  const name = `${scheduleName}.times`;
+  const presets = listTimePresets(useRecords('medication'), useToday());
   const { pickTime } = useDialogs();
   const { formatClockTime } = useFormatters();
-  const { setError, clearErrors } = useFormContext();
+  const { setError, clearErrors, getValues, setValue } = useFormContext();
   const { field, fieldState } = useController({ name });
   const times = field.value;
 
   function changeTimes(nextTimes) {
     clearErrors(name);
     field.onChange(nextTimes.sort());
+  }
+
+  function choosePreset(presetTimes) {
+    const frequencyName = `${scheduleName}.frequency`;
+    changeTimes([...presetTimes]);
+    if (!getValues(frequencyName)) {
+      clearErrors(frequencyName);
+      setValue(frequencyName, 'daily', { shouldDirty: true });
+    }
   }
 
   async function pickNewTime(replacedTime) {
@@ -48,6 +64,15 @@ export function TimesField({ name }) {
       error={fieldState.error?.message}
     >
       <View style={styles.times}>
+        {times.length === 0 &&
+          presets.map((presetTimes, index) => (
+            <AppButton
+              key={index}
+              label={PRESET_LABELS[index]}
+              variant="tonal"
+              onPress={() => choosePreset(presetTimes)}
+            />
+          ))}
         {times.map(time => (
           <RemovableChip
             key={time}
@@ -60,7 +85,7 @@ export function TimesField({ name }) {
           <AppButton
             label="Add a time"
             icon="plus"
-            variant={times.length > 0 ? 'text' : 'tonal'}
+            variant="text"
             onPress={pickNewTime}
           />
         )}

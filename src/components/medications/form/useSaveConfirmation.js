@@ -1,114 +1,90 @@
-import { describeSchedule } from '../../../domain/format/doseFormats';
-import { formatList } from '../../../domain/format/text';
+import takeRight from 'lodash/takeRight';
+import { useStore } from 'react-redux';
+import { LIMITS } from '../../../config/limits';
+import {
+  findEarlyCycleWarning,
+  getCycleDayCount,
+} from '../../../domain/medications/cycleWarnings';
 import {
   hasScheduleChanges,
   planScheduleEdit,
 } from '../../../domain/medications/medicationEdits';
-import { listCurrentSchedules } from '../../../domain/medications/medications';
 import {
   METHOTREXATE_INTERVAL_DAY_COUNT,
   findMethotrexateWarning,
-  findSameNameMedication,
+  listSameNameMedications,
 } from '../../../domain/medications/medicationWarnings';
+import {
+  describeConcurrentEdit,
+  describeEarlyCycleWarning,
+  describeMethotrexateWarning,
+  describeSameName,
+} from '../../../domain/medications/saveQuestions';
 import { addDays } from '../../../domain/time/dates';
 import { useAdapters } from '../../../hooks/useAdapters';
 import { useDialogs } from '../../../hooks/useDialogs';
 import { useFormatters } from '../../../hooks/useFormatters';
-import {
-  useRecord,
-  useRecords,
-  useRecordsInRange,
-} from '../../../hooks/useRecords';
+import { usePatient } from '../../../hooks/usePatient';
+import { useRecords } from '../../../hooks/useRecords';
+import { selectRecordsInRange } from '../../../store/selectors';
+import { useSaveContext } from './useSaveContext';
 
-const DESCRIBED_SCHEDULE_COUNT = 2;
 const CHECK_REQUEST = 'Check the label or ask your care team before saving.';
-
-function describeMethotrexateWarning({ type, dates }, { formatShortDate }) {
-  return type === 'asNeeded'
-    ? {
-        title: 'Methotrexate as needed?',
-        message: 'This would let it be given by mouth on any day.',
-      }
-    : {
-        title: 'Methotrexate on more than one day a week?',
-        message: `It would be given by mouth on ${dates.length} days in one week: ${formatList(dates.map(formatShortDate))}.`,
-      };
-}
-
-function describeCurrentSchedules(medication, formatters) {
-  return listCurrentSchedules(medication, formatters.today)
-    .slice(0, DESCRIBED_SCHEDULE_COUNT)
-    .map(schedule => describeSchedule(schedule, formatters))
-    .join('; ');
-}
-
-function describeSameName(other, formatters) {
-  return {
-    title: `${other.name} is already on the list`,
-    message: `It is entered as ${describeCurrentSchedules(other, formatters)}. With both entries, the doses of both are shown as due.`,
-  };
-}
-
-function describeConcurrentEdit(medication, formatters) {
-  const schedules = describeCurrentSchedules(medication, formatters);
-  return {
-    title: 'The schedule changed while you were editing',
-    message: `It is now ${schedules || 'ended'}. Saving replaces that with what you entered.`,
-  };
-}
+// Twice the interval, because a log is stored under its scheduled day and may be given later.
+const MINIMUM_LOG_DAY_COUNT = 2 * METHOTREXATE_INTERVAL_DAY_COUNT;
 
 /**
- * Returns `confirmSave(fields)`, which resolves to whether the user accepts each warning about the
- * form's `fields`. `baseMedication` is the record being edited, if any, as it was when the form opened.
+ * Returns `confirmSave(fields)`. It resolves to null if the user declines a warning, and otherwise
+ * to `fields` with the record of what was confirmed. `target` is that of `useSaveContext`.
  */
-export function useSaveConfirmation(baseMedication) {
+export function useSaveConfirmation(target) {
+  const { baseMedication } = target;
+  const store = useStore();
+  const { id: patientId } = usePatient();
   const { confirm } = useDialogs();
   const { hapticFeedback } = useAdapters();
   const formatters = useFormatters();
   const { today, timeZone } = formatters;
   const medications = useRecords('medication');
-  const storedMedication = useRecord('medication', baseMedication?.id);
-  // Twice the interval, because a log is stored under its scheduled day and may be given later.
-  const fromDate = addDays(today, -2 * METHOTREXATE_INTERVAL_DAY_COUNT);
-  const doseLogs = useRecordsInRange('doseLog', fromDate, null);
+  const { medication: stored, context } = useSaveContext(target);
 
-  function listWarnings(fields) {
-    const context = { medications, doseLogs, timeZone, today };
-    const plan =
-      storedMedication &&
-      planScheduleEdit({
-        ...context,
-        medication: storedMedication,
-        baseMedication,
-        schedules: fields.schedules,
-      });
-    const replacesOtherEdit =
-      plan &&
-      hasScheduleChanges({
-        ...context,
-        medication: { schedules: baseMedication.schedules },
-        schedules: storedMedication.schedules,
-      });
-    const { schedules } = plan ?? storedMedication ?? fields;
-    const medication = { ...fields, id: storedMedication?.id, schedules };
-    const sameName = findSameNameMedication({ ...context, medication });
-    const methotrexate = findMethotrexateWarning({ ...context, medication });
+  function listDrugWarnings(medication) {
+    const dayCount = Math.max(
+      MINIMUM_LOG_DAY_COUNT,
+      getCycleDayCount(medication, today),
+    );
+    const doseLogs = selectRecordsInRange(
+      store.getState(),
+      patientId,
+      'doseLog',
+      addDays(today, -dayCount),
+      null,
+    );
+    const options = { medication, medications, doseLogs, timeZone, today };
+    const methotrexate = findMethotrexateWarning(options);
+    const earlyCycle = findEarlyCycleWarning({
+      ...options,
+      oldSchedules: stored?.schedules ?? [],
+    });
     return [
-      replacesOtherEdit && describeConcurrentEdit(storedMedication, formatters),
-      sameName && describeSameName(sameName, formatters),
       methotrexate && describeMethotrexateWarning(methotrexate, formatters),
+      earlyCycle &&
+        describeEarlyCycleWarning(earlyCycle, medication.name, formatters),
     ].filter(Boolean);
   }
 
-  return async function confirmSave(fields) {
-    const warnings = fields.schedules.length > 0 ? listWarnings(fields) : [];
-    for (const { title, message } of warnings) {
+  async function confirmEach(warnings) {
+    for (const {
+      title,
+      message,
+      confirmLabel = 'I checked, save it',
+    } of warnings) {
       hapticFeedback.notifyWarning();
       const isConfirmed = await confirm({
         icon: 'alert-outline',
         title,
         message: `${message} ${CHECK_REQUEST}`,
-        confirmLabel: 'I checked, save it',
+        confirmLabel,
         cancelLabel: 'Go back',
         isCautionary: true,
       });
@@ -117,5 +93,53 @@ export function useSaveConfirmation(baseMedication) {
       }
     }
     return true;
+  }
+
+  return async function confirmSave(fields) {
+    if (fields.schedules.length === 0) {
+      return fields;
+    }
+    const plan =
+      stored &&
+      planScheduleEdit({
+        medication: stored,
+        baseMedication,
+        fields,
+        ...context,
+      });
+    const replacesOtherEdit =
+      plan &&
+      hasScheduleChanges(baseMedication.schedules, stored.schedules, today);
+    const { schedules } = plan ?? stored ?? fields;
+    const medication = { ...stored, ...fields, schedules };
+    const sameDrugs = listSameNameMedications({
+      medication,
+      medications,
+      today,
+    });
+    const isConfirmed = await confirmEach([
+      ...(replacesOtherEdit
+        ? [describeConcurrentEdit(stored, formatters)]
+        : []),
+      ...sameDrugs.map(other => describeSameName(other, formatters)),
+      ...listDrugWarnings(medication),
+    ]);
+    if (!isConfirmed) {
+      return null;
+    }
+    const intendedIds = [
+      ...(stored?.intendedWithMedicationIds ?? []),
+      ...sameDrugs.map(({ id }) => id),
+    ];
+    return {
+      ...fields,
+      ...(replacesOtherEdit && { resolvedVersionRevision: stored.revision }),
+      ...(sameDrugs.length > 0 && {
+        intendedWithMedicationIds: takeRight(
+          intendedIds,
+          LIMITS.intendedMedicationCount,
+        ),
+      }),
+    };
   };
 }

@@ -1,66 +1,64 @@
+import max from 'lodash/max';
 import { useWatch } from 'react-hook-form';
+import { planScheduleEdit } from '../../../domain/medications/medicationEdits';
 import {
-  listLogsOfDay,
-  planScheduleEdit,
-} from '../../../domain/medications/medicationEdits';
-import {
-  hasDosesOn,
-  listNextDates,
-} from '../../../domain/medications/schedules';
-import { addDays } from '../../../domain/time/dates';
-import { useFormatters } from '../../../hooks/useFormatters';
-import { useRecord, useRecordsInRange } from '../../../hooks/useRecords';
+  listNextOpenDates,
+  listOpenDoses,
+} from '../../../domain/medications/savePreview';
+import { toLocalDate } from '../../../domain/time/timeZones';
+import { useToday } from '../../../hooks/useToday';
 import { parseScheduleDraft } from '../../../schemas/schedule';
-
-const NEXT_DATE_COUNT = 3;
+import { useSaveContext } from './useSaveContext';
 
 /**
- * Returns what saving the form would do, as the user types.
+ * Returns what saving the form would do, as the user types. `target` is `{baseMedication, isResuming}`.
  * - `schedules`: those entered, with undefined for an incomplete one.
- * - `plan`: the result of `planScheduleEdit` for an edit of `baseMedication`, once all are complete.
- * - `remainingSchedules`: today's schedules after the save, with only their unlogged times.
- * - `listNextDoseDates(schedules)`: their next three dates with a dose left to give.
+ * - `plan`: the result of `planScheduleEdit` for an edit, once all are complete.
+ * - `todayDoses`: today's due and late doses after the save.
+ * - `listNextDoseDates(schedules?)`: the next three dates with such a dose.
  */
-export function useSchedulePreview(baseMedication) {
-  const medication = useRecord('medication', baseMedication?.id);
-  const { today, timeZone } = useFormatters();
-  const doseLogs = useRecordsInRange('doseLog', today, today);
-  const schedules = useWatch({ name: 'schedules' }).map(
-    draft => parseScheduleDraft(draft).schedule,
-  );
+export function useSchedulePreview(target) {
+  const today = useToday();
+  const { medication, currentHolds, context } = useSaveContext(target);
+  const [drafts, firstDate, startsWithNextDose] = useWatch({
+    name: ['schedules', 'firstDate', 'startsWithNextDose'],
+  });
+  const schedules = drafts.map(draft => parseScheduleDraft(draft).schedule);
   const isComplete = schedules.length > 0 && schedules.every(Boolean);
   const plan =
     medication && isComplete
       ? planScheduleEdit({
           medication,
-          baseMedication,
-          schedules,
-          doseLogs,
-          timeZone,
-          today,
+          baseMedication: target.baseMedication,
+          fields: { schedules, firstDate, startsWithNextDose },
+          ...context,
         })
       : null;
-
-  const loggedTimes = listLogsOfDay({
-    medicationId: medication?.id,
-    doseLogs,
-    date: today,
-    timeZone,
-  }).map(log => log.scheduledTime);
-  const remainingSchedules = (plan?.schedules ?? schedules.filter(Boolean))
-    .filter(schedule => hasDosesOn(schedule, today))
-    .map(schedule => ({
-      ...schedule,
-      times: schedule.times.filter(time => !loggedTimes.includes(time)),
-    }))
-    .filter(schedule => schedule.times.length > 0);
-  const fromDate = remainingSchedules.length > 0 ? today : addDays(today, 1);
+  const savedMedication = {
+    id: medication?.id,
+    schedules: (plan ?? medication)?.schedules ?? schedules.filter(Boolean),
+    trackedFrom: medication
+      ? medication.trackedFrom
+      : startsWithNextDose && context.now,
+  };
+  const fromDate = max([
+    today,
+    ...currentHolds.map(
+      ({ endsAt }) => endsAt && toLocalDate(endsAt, context.timeZone),
+    ),
+  ]);
 
   return {
     schedules,
     isComplete,
     plan,
-    remainingSchedules,
-    listNextDoseDates: items => listNextDates(items, fromDate, NEXT_DATE_COUNT),
+    currentHolds,
+    todayDoses: listOpenDoses(savedMedication, today, context),
+    listNextDoseDates: (items = savedMedication.schedules) =>
+      listNextOpenDates(
+        { ...savedMedication, schedules: items },
+        fromDate,
+        context,
+      ),
   };
 }

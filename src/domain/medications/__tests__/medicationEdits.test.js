@@ -10,23 +10,31 @@ import {
 } from '../../../../dev/testing/doseFixtures';
 import { listAsNeededDoses } from '../../doses/homeDoses';
 import { addDays } from '../../time/dates';
-import { listRestartSchedules, planScheduleEdit } from '../medicationEdits';
+import {
+  findTransitionTarget,
+  listRestartSchedules,
+  planScheduleEdit,
+} from '../medicationEdits';
 import { findScheduleCollision } from '../scheduleCollisions';
 
 const MONDAY = '2027-01-11';
 const TUESDAY = '2027-01-12';
 const WEDNESDAY = '2027-01-13';
+const NOW = parseLocalTime(`${TUESDAY} 11:00`);
 
-/** Edits `medication` on Tuesday. `listDoses(date)` then gives lines such as "08:00 3 given". */
-function editOnTuesday(medication, changes, doseLogs = []) {
+/** Edits `medication` on Tuesday at 11:00. `listDoses(date)` then gives lines such as "08:00 3 given". */
+function editOnTuesday(medication, changes, doseLogs = [], fields = {}) {
   const plan = planScheduleEdit({
     medication,
-    schedules: [changes]
-      .flat()
-      .map(change => ({ ...medication.schedules[0], ...change })),
+    fields: {
+      schedules: [changes]
+        .flat()
+        .map(change => ({ ...medication.schedules[0], ...change })),
+      ...fields,
+    },
     doseLogs,
     timeZone: TIME_ZONE,
-    today: TUESDAY,
+    now: NOW,
   });
   const listDoses = date =>
     generateTestDoses({
@@ -207,6 +215,126 @@ describe('planScheduleEdit', () => {
   });
 });
 
+describe('planScheduleEdit with startsWithNextDose', () => {
+  const medication = buildMedication('Dexamethasone', {
+    times: ['08:00', '20:00'],
+  });
+  const editFromNextDose = (record, changes) =>
+    editOnTuesday(record, changes, [], { startsWithNextDose: true });
+
+  test('keeps the amount of the unlogged 08:00 dose at 11:00', () => {
+    const { listDoses } = editFromNextDose(medication, { doseAmount: 2 });
+    expect([TUESDAY, WEDNESDAY].map(listDoses)).toEqual([
+      ['08:00 3 due', '20:00 2 due'],
+      ['08:00 2 due', '20:00 2 due'],
+    ]);
+  });
+
+  test('yields no second dose when a kept 08:00 moves to 21:00', () => {
+    const { listDoses } = editFromNextDose(buildMedication('Famotidine'), {
+      times: ['21:00'],
+    });
+    expect(listDoses(TUESDAY)).toEqual(['08:00 3 due']);
+  });
+
+  test('does not restore a dose that a stop of today removed', () => {
+    const stopped = {
+      ...medication,
+      stoppedAt: parseLocalTime(`${TUESDAY} 08:00`),
+    };
+    expect(editFromNextDose(stopped, {}).listDoses(TUESDAY)).toEqual([
+      '20:00 3 due',
+    ]);
+  });
+
+  test('keeps a dose that precedes a stop of today', () => {
+    const stopped = {
+      ...medication,
+      stoppedAt: parseLocalTime(`${TUESDAY} 09:00`),
+    };
+    expect(editFromNextDose(stopped, {}).plan.schedules).toEqual(
+      medication.schedules,
+    );
+  });
+});
+
+describe('planScheduleEdit with firstDate', () => {
+  test.each(['2026-12-20', '2027-01-05', '2027-01-20'])(
+    'moves the start to %s',
+    firstDate => {
+      const { plan } = editOnTuesday(buildMedication('Senna'), {}, [], {
+        firstDate,
+      });
+      expect(plan.schedules).toEqual([buildSchedule({ startDate: firstDate })]);
+    },
+  );
+
+  test('gives the added days the first amount, not a new one', () => {
+    const { listDoses } = editOnTuesday(
+      buildMedication('Senna'),
+      { doseAmount: 1 },
+      [],
+      { firstDate: '2026-12-20' },
+    );
+    expect(listDoses('2026-12-20')).toEqual(['08:00 3 late']);
+  });
+});
+
+describe('findTransitionTarget', () => {
+  const medication = buildMedication('Dexamethasone', {
+    times: ['08:00', '20:00'],
+  });
+  const doseLogs = [buildDoseLog(medication, `${TUESDAY} 08:00`)];
+  const withPlan = ({ plan }) => ({
+    ...medication,
+    schedules: plan.schedules,
+    replacedSchedules: [{ replacedAt: NOW, schedules: [] }],
+  });
+  const findTarget = record =>
+    findTransitionTarget(record, { timeZone: TIME_ZONE, today: TUESDAY });
+  const newTimes = { times: ['09:00', '21:00'] };
+
+  test('returns one schedule after a time change that starts tomorrow', () => {
+    expect(
+      findTarget(withPlan(editOnTuesday(medication, newTimes, doseLogs))),
+    ).toEqual([buildSchedule({ ...newTimes, startDate: TUESDAY })]);
+  });
+
+  test('returns one schedule after an amount change from the next dose', () => {
+    const edit = editOnTuesday(medication, { doseAmount: 2 }, [], {
+      startsWithNextDose: true,
+    });
+    expect(findTarget(withPlan(edit))).toMatchObject([
+      { doseAmount: 2, times: ['08:00', '20:00'] },
+    ]);
+  });
+
+  test('returns null for a taper whose step ends today', () => {
+    const edit = editOnTuesday(medication, [
+      { endDate: TUESDAY },
+      { doseAmount: 2, startDate: WEDNESDAY },
+    ]);
+    expect(findTarget(withPlan(edit))).toBeNull();
+  });
+
+  test('lets a second edit change tonight’s amount at its old time', () => {
+    const edited = withPlan(editOnTuesday(medication, newTimes, doseLogs));
+    const changes = { ...findTarget(edited)[0], doseAmount: 1 };
+    const { listDoses } = editOnTuesday(edited, changes, doseLogs, {
+      startsWithNextDose: true,
+    });
+    expect([TUESDAY, WEDNESDAY].map(listDoses)).toEqual([
+      ['08:00 3 given', '20:00 1 due'],
+      ['09:00 1 due', '21:00 1 due'],
+    ]);
+  });
+
+  test('makes an untouched second edit change nothing', () => {
+    const edited = withPlan(editOnTuesday(medication, newTimes, doseLogs));
+    expect(editOnTuesday(edited, findTarget(edited), doseLogs).plan).toBeNull();
+  });
+});
+
 describe('planScheduleEdit with arbitrary schedules', () => {
   const timesArbitrary = fc.subarray(
     ['06:00', '08:00', '10:00', '14:00', '20:00', '23:00'],
@@ -243,7 +371,8 @@ describe('planScheduleEdit with arbitrary schedules', () => {
     const property = fc.property(
       schedulesArbitrary,
       schedulesArbitrary,
-      (oldSchedules, newSchedules) => {
+      fc.boolean(),
+      (oldSchedules, newSchedules, startsWithNextDose) => {
         const medication = buildMedication('Dexamethasone', ...oldSchedules);
         const [firstDose] = generateTestDoses({
           medications: [medication],
@@ -255,7 +384,9 @@ describe('planScheduleEdit with arbitrary schedules', () => {
         ];
         assertEdit({
           before: editOnTuesday(medication, oldSchedules, logs),
-          after: editOnTuesday(medication, newSchedules, logs),
+          after: editOnTuesday(medication, newSchedules, logs, {
+            startsWithNextDose,
+          }),
           entered: editOnTuesday(medication, newSchedules),
         });
       },

@@ -1,5 +1,6 @@
 import {
   isSameMedicationName,
+  listRespelledNames,
   suggestMedicationNames,
 } from '../medicationNames';
 
@@ -10,6 +11,7 @@ test.each([
   ['Benadryl', 'diphenhydramine', true],
   ['Methotrexate2.5mg', 'MTX', true],
   ['Magic mouthwash', 'magic  Mouthwash', true],
+  ['mercaptopurin', '6-MP', true],
   ['Prednisone', 'Prednisolone', false],
   ['PEG 3350', 'PEG-asparaginase', false],
   ['Amoxicillin', 'Amoxicillin-clavulanate', false],
@@ -18,7 +20,26 @@ test.each([
   expect(isSameMedicationName(name, otherName)).toBe(isSame);
 });
 
+test.each([
+  ['metotrexate', ['Methotrexate']],
+  ['mercaptopurin', ['Mercaptopurine']],
+  ['Metotrexate 2.5 mg', ['Methotrexate 2.5 mg']],
+  ['ondansteron', ['Ondansetron']],
+  ['prednislone', ['Prednisolone', 'Prednisone']],
+  ['Prednisone', []],
+  ['Barrier cream', []],
+  ['Magic mouthwash', []],
+])('listRespelledNames(%j) is %j', (name, expectedNames) => {
+  expect([...listRespelledNames(name)].sort()).toEqual(expectedNames);
+});
+
 describe('suggestMedicationNames', () => {
+  test('lists a near spelling when no name starts with the query', () => {
+    expect(suggestMedicationNames('metotrexate')).toEqual([
+      { name: 'Methotrexate', alias: null },
+    ]);
+  });
+
   test('lists generic names that start with the query', () => {
     expect(suggestMedicationNames('predni')).toEqual([
       { name: 'Prednisolone', alias: null },
@@ -32,7 +53,7 @@ describe('suggestMedicationNames', () => {
     ]);
   });
 
-  test.each(['m', 'metotrexate', '(['])('lists nothing for %j', query => {
+  test.each(['m', 'zzzzzz', '(['])('lists nothing for %j', query => {
     expect(suggestMedicationNames(query)).toEqual([]);
   });
 });

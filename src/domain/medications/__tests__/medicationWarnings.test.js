@@ -6,7 +6,7 @@ import {
 } from '../../../../dev/testing/doseFixtures';
 import {
   findMethotrexateWarning,
-  findSameNameMedication,
+  listSameNameMedications,
 } from '../medicationWarnings';
 
 const WEDNESDAY = '2027-01-13';
@@ -33,12 +33,15 @@ describe('findMethotrexateWarning', () => {
     expect(findWarning(medication, { doseLogs })).toBeNull();
   });
 
-  test.each(['Methotrexate', 'MTX 2.5mg', 'xatmep', 'Méthotrexate'])(
-    'warns about a daily schedule of %s',
-    name => {
-      expect(findWarning(buildMedication(name)).dates).toHaveLength(7);
-    },
-  );
+  test.each([
+    'Methotrexate',
+    'MTX 2.5mg',
+    'xatmep',
+    'Méthotrexate',
+    'metotrexate',
+  ])('warns about a daily schedule of %s', name => {
+    expect(findWarning(buildMedication(name)).dates).toHaveLength(7);
+  });
 
   test('warns about an as-needed schedule', () => {
     expect(findWarning(buildAsNeededMedication('Trexall'))).toEqual({
@@ -83,13 +86,13 @@ describe('findMethotrexateWarning', () => {
   });
 });
 
-describe('findSameNameMedication', () => {
+describe('listSameNameMedications', () => {
   const findMatch = other =>
-    findSameNameMedication({
+    listSameNameMedications({
       medication: buildMedication('Mercaptopurine'),
       medications: [other],
       today: WEDNESDAY,
-    });
+    })[0];
 
   test('finds an active medication by its alias', () => {
     expect(findMatch(buildMedication('6-MP')).name).toBe('6-MP');
@@ -97,6 +100,13 @@ describe('findSameNameMedication', () => {
 
   test.each([
     ['itself', buildMedication('Mercaptopurine')],
+    [
+      'one that is intended together',
+      {
+        ...buildMedication('6-MP'),
+        intendedWithMedicationIds: ['mercaptopurine'],
+      },
+    ],
     ['a stopped one', { ...buildMedication('6-MP'), active: false }],
     ['an ended one', buildMedication('6-MP', { endDate: '2027-01-12' })],
   ])('ignores %s', (_, other) => {

@@ -1,0 +1,30 @@
+import { useWatch } from 'react-hook-form';
+import { Field } from '../../forms/Field';
+import { FieldRow } from '../../forms/FieldRow';
+import { NumberField } from '../../forms/NumberField';
+
+/** The label's minimum interval and daily maximum, shown while a schedule is as-needed. */
+export function LabelLimitFields() {
+  const drafts = useWatch({ name: 'schedules' });
+  if (!drafts.some(draft => draft.frequency === 'asNeeded')) {
+    return null;
+  }
+  return (
+    <Field hint="Optional. Copy them from the label, and Goldcrest asks before a dose that is sooner or one more.">
+      <FieldRow>
+        <NumberField
+          name="minimumIntervalHours"
+          nextName="maximumDailyDoseCount"
+          label="Time between doses"
+          unit="hours"
+        />
+        <NumberField
+          name="maximumDailyDoseCount"
+          label="Most in 24 hours"
+          unit="doses"
+          isWholeNumber
+        />
+      </FieldRow>
+    </Field>
+  );
+}

@@ -1,0 +1,44 @@
+import { generateDoses, isAwaitingLog } from '../doses/doses';
+import { toLocalDate } from '../time/timeZones';
+import { listNextDates } from './schedules';
+
+/** The number of dose days that are searched for doses that are neither held nor logged. */
+const SEARCHED_DAY_COUNT = 14;
+const NEXT_DATE_COUNT = 3;
+
+// `context` is `{medicationHolds, doseLogs, timeZone, now}` throughout.
+
+/** Lists the medication's due and late doses of `date`. */
+export function listOpenDoses(medication, date, context) {
+  return generateDoses({
+    ...context,
+    medications: [medication],
+    fromDate: date,
+    toDate: date,
+  }).filter(isAwaitingLog);
+}
+
+/** Lists the next three dates from `fromDate` on that have a due or late dose. */
+export function listNextOpenDates(medication, fromDate, context) {
+  return listNextDates(medication.schedules, fromDate, SEARCHED_DAY_COUNT)
+    .filter(date => listOpenDoses(medication, date, context).length > 0)
+    .slice(0, NEXT_DATE_COUNT);
+}
+
+/** Lists `{dose, newDose}` for today's elapsed, unlogged doses whose amount `schedules` would change. */
+export function listChangedElapsedDoses(medication, schedules, context) {
+  const today = toLocalDate(context.now, context.timeZone);
+  const newDoses = listOpenDoses({ ...medication, schedules }, today, context);
+  return listOpenDoses(medication, today, context)
+    .filter(dose => dose.scheduledAt <= context.now)
+    .map(dose => ({
+      dose,
+      newDose: newDoses.find(({ key }) => key === dose.key),
+    }))
+    .filter(
+      ({ dose, newDose }) =>
+        newDose &&
+        (newDose.doseAmount !== dose.doseAmount ||
+          newDose.doseUnit !== dose.doseUnit),
+    );
+}
