@@ -125,6 +125,7 @@ describe('deleting the account', () => {
     });
 
     test('names the child in the next confirmation', async () => {
+      await press('OK');
       await press('Delete account');
       expect(screen.getByText(/only caregiver of Sam/)).toBeOnTheScreen();
     });
