@@ -1,6 +1,10 @@
+import { ActivityScreen } from '../screens/activity/ActivityScreen';
 import { SignInCodeScreen } from '../screens/auth/SignInCodeScreen';
 import { SignInScreen } from '../screens/auth/SignInScreen';
 import { WelcomeScreen } from '../screens/auth/WelcomeScreen';
+import { GoingHomeSheet } from '../screens/care/GoingHomeSheet';
+import { HandoverSheet } from '../screens/care/HandoverSheet';
+import { HospitalStaySheet } from '../screens/care/HospitalStaySheet';
 import { CareTeamScreen } from '../screens/careTeam/CareTeamScreen';
 import { DeletePatientScreen } from '../screens/careTeam/DeletePatientScreen';
 import { InviteCaregiverScreen } from '../screens/careTeam/InviteCaregiverScreen';
@@ -128,6 +132,10 @@ export const ROUTES = [
     component: BloodCountFormScreen,
     presentation: 'form',
   },
+  { name: 'Activity', component: ActivityScreen },
+  { name: 'Handover', component: HandoverSheet, presentation: 'sheet' },
+  { name: 'HospitalStay', component: HospitalStaySheet, presentation: 'sheet' },
+  { name: 'GoingHome', component: GoingHomeSheet, presentation: 'sheet' },
   { name: 'Summary', component: SummaryScreen },
   { name: 'Resources', component: ResourcesScreen, scope: 'account' },
 ].map(route => ({ presentation: 'screen', scope: 'patient', ...route }));

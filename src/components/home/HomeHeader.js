@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { RADII, SPACING } from '../../config/theme';
 import { useAppTheme } from '../../hooks/useAppTheme';
 import { usePatient } from '../../hooks/usePatient';
+import { CareChips } from '../care/CareChips';
 import { AllergyChip } from '../patients/AllergyChip';
 import { LowAncChip } from '../track/LowAncChip';
 import { PatientBar } from './PatientBar';
@@ -18,6 +19,7 @@ export function HomeHeader({ isBarHidden }) {
           <AllergyChip key={allergy} allergy={allergy} />
         ))}
         <LowAncChip />
+        <CareChips />
       </View>
     </View>
   );

@@ -1,5 +1,8 @@
 import { useScrollToTop } from '@react-navigation/native';
 import { useRef } from 'react';
+import { ActivityLink } from '../../components/activity/ActivityLink';
+import { UnseenChangesRow } from '../../components/activity/UnseenChangesRow';
+import { Card } from '../../components/common/Card';
 import { StaleCalendarRow } from '../../components/calendar/StaleCalendarRow';
 import { DoseAlerts } from '../../components/doses/DoseAlerts';
 import { AsNeededSection } from '../../components/home/AsNeededSection';
@@ -32,6 +35,7 @@ export function HomeScreen() {
       <DoseAlerts />
       <ScheduleVersionBanners />
       <NoticeList />
+      <UnseenChangesRow />
       <SoonAppointments />
       {isScheduleEmpty ? (
         <>
@@ -48,6 +52,9 @@ export function HomeScreen() {
           <LaterAppointment />
         </TodaysDoses>
       )}
+      <Card isPadded={false}>
+        <ActivityLink />
+      </Card>
     </HomeFrame>
   );
 }

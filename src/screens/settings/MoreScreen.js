@@ -1,4 +1,5 @@
 import { useSelector } from 'react-redux';
+import { ActivityLink } from '../../components/activity/ActivityLink';
 import { ListCard } from '../../components/common/ListCard';
 import { ListRow } from '../../components/common/ListRow';
 import { ScrollContent } from '../../components/layout/ScrollContent';
@@ -40,6 +41,7 @@ export function MoreScreen({ navigation }) {
         ))}
         <PatientDetailsCard />
         <ListCard>
+          <ActivityLink />
           <ListRow
             icon="account-heart-outline"
             tone="primary"

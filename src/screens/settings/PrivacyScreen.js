@@ -9,7 +9,7 @@ const TOPICS = [
   {
     icon: 'database-outline',
     title: 'What is stored',
-    text: 'Your name and e-mail address, and what the caregivers enter about each child: details, medications, photos, doses, appointments, moods, side effects, blood counts and providers. It is kept on Goldcrest’s server, with a copy on each caregiver’s phone so that it works offline.',
+    text: 'Your name and e-mail address, and what the caregivers enter about each child: details, medications, photos, doses, appointments, moods, side effects, blood counts, providers, handovers and hospital stays. Activity keeps who changed the plan, when, what it was before, and which changes you have marked as seen. All of it is kept on Goldcrest’s server, with a copy on each caregiver’s phone so that it works offline.',
   },
   {
     icon: 'account-multiple-outline',
@@ -29,7 +29,7 @@ const TOPICS = [
   {
     icon: 'delete-outline',
     title: 'Deleting',
-    text: 'Signing out removes Goldcrest’s information from this phone. A removed caregiver’s copy is deleted the next time their phone connects. The owner can delete a child’s information for everyone in Care Team. Deleting your account erases your name and e-mail address, and the information of any child who has no other caregiver.',
+    text: 'When you delete a medication, an appointment or an entry, its details are erased from Activity too. Only its name and date stay, with who added, changed or deleted it. Signing out removes Goldcrest’s information from this phone. A removed caregiver’s copy is deleted the next time their phone connects. The owner can delete a child’s information for everyone in Care Team. Deleting your account erases your name and e-mail address, and the information of any child who has no other caregiver.',
   },
   {
     icon: 'stethoscope',
