@@ -71,8 +71,8 @@ function countFigures({ sideEffects, bloodCounts, doseLogs }) {
   return {
     feverCount: countMatches(sideEffects, entry => entry.temperatureC >= 38),
     nauseaCount: countMatches(sideEffects, entry => entry.kind === 'nausea'),
-    ancValues: bloodCounts.map(({ anc }) => anc).filter(anc => anc !== null),
-    latestWbc: bloodCounts.findLast(({ wbc }) => wbc !== null).wbc,
+    ancValues: bloodCounts.map(({ anc }) => anc).filter(Number.isFinite),
+    latestWbc: bloodCounts.findLast(({ wbc }) => wbc).wbc,
     // It is due once on each of the 90 days.
     famotidine: {
       ...countDoses(famotidineLogs),
