@@ -1,4 +1,4 @@
-/** Allows a temperature without a severity, and blood counts that are upper bounds. */
+/** Adds temperatures without a severity, count bounds, the weight, and withdrawable fever e-mails. */
 export async function up({ context: { sequelize, transaction } }) {
   await sequelize.query(
     `
@@ -14,6 +14,14 @@ export async function up({ context: { sequelize, transaction } }) {
       ADD COLUMN is_anc_bound boolean,
       ADD COLUMN is_hemoglobin_bound boolean,
       ADD COLUMN is_platelets_bound boolean;
+
+    ALTER TABLE patients
+      ADD COLUMN weight_kg double precision CHECK (weight_kg > 0),
+      ADD COLUMN weighed_on date;
+
+    ALTER TABLE outgoing_emails
+      ADD COLUMN fever_id uuid,
+      ADD COLUMN is_first_alert boolean NOT NULL DEFAULT false;
     `,
     { transaction },
   );

@@ -50,7 +50,6 @@ test('a fever e-mail is urgent', () => {
   const patient = { name: 'Sam', timeZone: 'UTC' };
 
   expect(
-    createFeverEmail({ patient, measuredAt: '2027-01-10T12:00:00.000Z' })
-      .isUrgent,
+    createFeverEmail({ patient, title: 'Fever alert for', body: '' }).isUrgent,
   ).toBe(true);
 });

@@ -1,6 +1,7 @@
 import { beforeEach, describe, expect, test } from 'vitest';
 import { buildCreate } from './support/apiClient.js';
 import { setUpTestServer } from './support/testServer.js';
+import { buildFeverFields } from './support/validationCases.js';
 
 const server = setUpTestServer();
 let owner;
@@ -49,7 +50,7 @@ describe('delivery', () => {
 
   test('lists an alert before earlier caregiver updates', async () => {
     await owner.createRecord(patientId, 'doseLog');
-    await owner.createRecord(patientId, 'sideEffect', { temperatureC: 38.4 });
+    await owner.createRecord(patientId, 'sideEffect', buildFeverFields());
 
     expect((await caregiver.poll()).notifications).toMatchObject([
       { type: 'fever' },

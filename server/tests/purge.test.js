@@ -2,6 +2,7 @@ import { beforeEach, expect, test } from 'vitest';
 import { purgeExpiredData } from '../src/jobs/purgeExpiredData.js';
 import { createEmailAddress } from './support/scenarios.js';
 import { setUpTestServer } from './support/testServer.js';
+import { buildFeverFields } from './support/validationCases.js';
 
 const server = setUpTestServer();
 let owner;
@@ -95,7 +96,7 @@ test.each([
 ])(
   'a purge after %i days leaves %i undelivered alerts',
   async (dayCount, expected) => {
-    await owner.createRecord(patientId, 'sideEffect', { temperatureC: 38.4 });
+    await owner.createRecord(patientId, 'sideEffect', buildFeverFields());
 
     expect(
       await countAfterPurge(dayCount * MINUTES_PER_DAY, 'notification', {

@@ -18,6 +18,7 @@ export const TYPOGRAPHY = {
   screenTitle: { fontFamily: FONTS.display, fontSize: 28, lineHeight: 34 },
   sheetTitle: { fontFamily: FONTS.display, fontSize: 24, lineHeight: 30 },
   sectionTitle: { fontFamily: FONTS.display, fontSize: 20, lineHeight: 26 },
+  largeFigure: { fontFamily: FONTS.bold, fontSize: 32, lineHeight: 38 },
   figure: { fontFamily: FONTS.bold, fontSize: 22, lineHeight: 28 },
   rowTitle: { fontFamily: FONTS.semibold, fontSize: 17, lineHeight: 22 },
   button: { fontFamily: FONTS.semibold, fontSize: 16, lineHeight: 22 },

@@ -7,6 +7,7 @@ import {
   createOptionalTextSchema,
   createRequiredTextSchema,
 } from './fields';
+import { createWeightSchema, toWeightInput } from './weight';
 
 const THRESHOLD_MESSAGE = 'Choose a temperature from the list.';
 
@@ -20,7 +21,12 @@ export function addAllergy(allergies, allergy) {
 }
 
 /** The patient form. Its output includes `allergyDraft`, the typed text, in `allergies`. */
-export function createPatientFormSchema({ now, timeZone }) {
+export function createPatientFormSchema({
+  now,
+  timeZone,
+  weightUnit,
+  patient,
+}) {
   const today = toLocalDate(now, timeZone);
   return z
     .object({
@@ -30,6 +36,7 @@ export function createPatientFormSchema({ now, timeZone }) {
         'The date of birth can’t be in the future.',
       ),
       diagnosis: createOptionalTextSchema(LIMITS.nameLength),
+      weight: createWeightSchema({ today, weightUnit, patient }),
       allergies: allergiesSchema,
       allergyDraft: createOptionalTextSchema(LIMITS.nameLength),
       feverInstructions: createOptionalTextSchema(),
@@ -39,8 +46,9 @@ export function createPatientFormSchema({ now, timeZone }) {
         .max(LIMITS.maximumFeverThresholdC, THRESHOLD_MESSAGE),
       timeZone: z.string().refine(isSupportedTimeZone, 'Choose a time zone.'),
     })
-    .transform(({ allergyDraft, ...fields }) => ({
+    .transform(({ allergyDraft, weight, ...fields }) => ({
       ...fields,
+      ...weight,
       allergies: addAllergy(fields.allergies, allergyDraft),
     }))
     .refine(({ allergies }) => allergies.length <= LIMITS.allergyCount, {
@@ -50,11 +58,13 @@ export function createPatientFormSchema({ now, timeZone }) {
 }
 
 /** Returns the form values of `patient`, or those of a new patient in `timeZone`. */
-export function toPatientFormValues(patient, { timeZone }) {
+export function toPatientFormValues(patient, { now, timeZone, weightUnit }) {
+  const today = toLocalDate(now, timeZone);
   return {
     name: patient?.name ?? '',
     dateOfBirth: patient?.dateOfBirth ?? null,
     diagnosis: patient?.diagnosis ?? '',
+    weight: toWeightInput({ today, weightUnit, patient }),
     allergies: patient?.allergies ?? [],
     allergyDraft: '',
     feverInstructions: patient?.feverInstructions ?? '',

@@ -43,7 +43,11 @@ function applyCreate(scope, mutation, stored) {
     version,
     fields: {
       ...fields,
-      ...hooks?.prepareWrite?.(scope, { previous: null, fields }),
+      ...hooks?.prepareWrite?.(scope, {
+        previous: null,
+        fields,
+        enteredAt: mutation.updatedAt,
+      }),
       id: entityId,
     },
   });
@@ -92,7 +96,11 @@ function applyUpdate(scope, mutation, previous) {
     fieldVersions,
     fields: {
       ...appliedFields,
-      ...hooks?.prepareWrite?.(scope, { previous, fields }),
+      ...hooks?.prepareWrite?.(scope, {
+        previous,
+        fields,
+        enteredAt: mutation.updatedAt,
+      }),
       updatedAt: version.updatedAt,
       updatedBy: scope.userId,
     },

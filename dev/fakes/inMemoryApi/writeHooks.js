@@ -1,4 +1,4 @@
-import { isFever } from '../../../server/src/domain/fever.js';
+import { resolveFeverReportedAt } from '../../../server/src/domain/fever.js';
 import { ApiError } from '../../../server/src/errors.js';
 
 function refuseDeletedMedication({ database, patient }, { fields }) {
@@ -11,7 +11,7 @@ function refuseDeletedMedication({ database, patient }, { fields }) {
  * The server's behavior that is specific to a record type. A type without any needs no entry: its
  * fields, defaults and field groups come from the server's registry.
  *
- * - `prepareWrite(scope, {previous, fields})` runs before a create or update, and returns server
+ * - `prepareWrite(scope, {previous, fields, enteredAt})` runs before a create or update, and returns server
  *   fields to store. It may throw an ApiError.
  * - `finishWrite(scope, {operation, previous, record})` runs after any mutation, and may write
  *   other records.
@@ -20,10 +20,8 @@ function refuseDeletedMedication({ database, patient }, { fields }) {
  */
 export const WRITE_HOOKS = {
   sideEffect: {
-    prepareWrite: ({ patient, now }, { previous, fields }) => ({
-      feverReportedAt: isFever(fields, patient.feverThresholdC)
-        ? (previous?.feverReportedAt ?? now)
-        : null,
+    prepareWrite: ({ patient: { feverThresholdC }, now }, write) => ({
+      feverReportedAt: resolveFeverReportedAt(write, { feverThresholdC, now }),
     }),
   },
 

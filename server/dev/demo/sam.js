@@ -7,6 +7,7 @@ export const SAM = {
   name: 'Sam',
   dateOfBirth: '2016-03-02',
   diagnosis: 'Leukemia (ALL)',
+  weightKg: 32.5,
   allergies: ['penicillin'],
   feverInstructions:
     'Call the on-call line right away. The hospital bag is in the hall closet.',

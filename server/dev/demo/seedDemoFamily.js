@@ -128,7 +128,7 @@ export function seedDemoFamily({ database: { sequelize, models }, clock }) {
       },
     );
     const sam = await insertPatient(context, {
-      fields: SAM,
+      fields: { ...SAM, weighedOn: timeline.getDate(-2) },
       users: [dana, luis],
       records: [invitation, ...createSamRecords(timeline, [dana.id, luis.id])],
     });

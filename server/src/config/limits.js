@@ -23,6 +23,8 @@ export const LIMITS = {
   maximumTemperatureC: 43,
   minimumFeverThresholdC: 37,
   maximumFeverThresholdC: 38,
+  minimumWeightKg: 0.5,
+  maximumWeightKg: 300,
   minimumDate: '1900-01-01',
   maximumDate: '2200-12-31',
 };

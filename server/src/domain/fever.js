@@ -1,3 +1,5 @@
+import { addDays } from './time.js';
+
 function toTenths(temperatureC) {
   return Math.round(temperatureC * 10);
 }
@@ -7,4 +9,46 @@ export function isFever({ kind, temperatureC }, feverThresholdC) {
   return temperatureC === null
     ? kind === 'fever'
     : toTenths(temperatureC) >= toTenths(feverThresholdC);
+}
+
+/** Returns whether a fever measured at `at` is too old to alert when it is entered at `enteredAt`. */
+export function isHistoricalFever(at, enteredAt) {
+  return at < addDays(enteredAt, -1);
+}
+
+/** Returns whether `fields` has a higher temperature than `previous`, or the first one. */
+function isTemperatureIncreased(previous, fields) {
+  return toTenths(fields.temperatureC) > toTenths(previous.temperatureC);
+}
+
+/**
+ * Returns the `feverReportedAt` of a side effect after a write: `now` if the write must be
+ * announced, null if there is no alert or it must be withdrawn, and otherwise the previous value.
+ * `enteredAt` is on the phone's clock, like `fields.at`, so a clock error cannot suppress an alert.
+ */
+export function resolveFeverReportedAt(
+  { previous, fields, enteredAt },
+  { feverThresholdC, now },
+) {
+  const reportedAt = previous?.feverReportedAt ?? null;
+  const isUnchanged = name => previous?.[name] === fields[name];
+  // An edit of the note must not change the alert because the threshold was changed since.
+  if (['kind', 'temperatureC', 'at'].every(isUnchanged)) {
+    return reportedAt;
+  }
+  if (!isFever(fields, feverThresholdC)) {
+    return null;
+  }
+  if (reportedAt && isUnchanged('at')) {
+    const isAlertActive = !isHistoricalFever(reportedAt, enteredAt);
+    return isAlertActive && isTemperatureIncreased(previous, fields)
+      ? now
+      : reportedAt;
+  }
+  if (isHistoricalFever(fields.at, enteredAt)) {
+    return null;
+  }
+  return reportedAt && !isTemperatureIncreased(previous, fields)
+    ? reportedAt
+    : now;
 }

@@ -12,3 +12,16 @@ export function addMinutes(instant, minuteCount) {
 export function addDays(instant, dayCount) {
   return addMinutes(instant, dayCount * 24 * 60);
 }
+
+/** Returns "Friday, January 8 at 2:10 AM EST" for `instant` in `timeZone`. */
+export function formatLocalDateTime(instant, timeZone) {
+  return new Date(instant).toLocaleString('en-US', {
+    timeZone,
+    weekday: 'long',
+    month: 'long',
+    day: 'numeric',
+    hour: 'numeric',
+    minute: '2-digit',
+    timeZoneName: 'short',
+  });
+}

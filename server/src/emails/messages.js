@@ -32,23 +32,13 @@ export function createInvitationEmail({ inviter, patient, lifetimeDays }) {
   });
 }
 
-/** Returns the fever alert e-mail. It gives `measuredAt` in the patient's time zone. */
-export function createFeverEmail({ patient, measuredAt }) {
-  const firstName = formatPatientName(patient);
-  const localTime = new Date(measuredAt).toLocaleString('en-US', {
-    timeZone: patient.timeZone,
-    weekday: 'long',
-    month: 'long',
-    day: 'numeric',
-    hour: 'numeric',
-    minute: '2-digit',
-    timeZoneName: 'short',
-  });
+/** Returns the e-mail form of a fever notification. The patient's name completes `title`. */
+export function createFeverEmail({ patient, title, body }) {
   const message = renderEmail({
-    subject: `Fever alert for ${firstName}`,
+    subject: `${title} ${formatPatientName(patient)}`,
     paragraphs: [
-      `A caregiver logged a fever for ${firstName}, measured on ${localTime}.`,
-      'Follow your care team’s instructions. Open Goldcrest for the details and the number to call.',
+      body,
+      'Open Goldcrest for the latest readings and the number to call.',
     ],
   });
   return { ...message, isUrgent: true };

@@ -77,6 +77,8 @@ export function defineAccountModels(sequelize) {
     isUrgent: { type: BOOLEAN, defaultValue: false },
     isSending: { type: BOOLEAN, defaultValue: false },
     inviterId: UUID,
+    feverId: UUID,
+    isFirstAlert: { type: BOOLEAN, defaultValue: false },
     createdAt: DATE,
   });
 }

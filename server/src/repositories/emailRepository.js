@@ -48,3 +48,13 @@ export async function deleteEmails({ database, transaction }, where) {
 export function deleteStaleEmails(scope, cutoff) {
   return deleteEmails(scope, { createdAt: { [Op.lt]: cutoff } });
 }
+
+/** Deletes the e-mails about one fever of the scope's patient, and returns them. */
+export function deleteFeverEmails(scope, feverId) {
+  return queryRows(
+    scope,
+    `DELETE FROM outgoing_emails WHERE patient_id = $patientId AND fever_id = $feverId
+     RETURNING recipient, is_sending AS "isSending", is_first_alert AS "isFirstAlert"`,
+    { patientId: scope.patient.id, feverId },
+  );
+}

@@ -86,3 +86,23 @@ export async function deleteStaleNotifications(
     },
   });
 }
+
+/** Returns those `userIds` on all of whose devices a notification of `type` about one record is queued. */
+export async function listUsersWithoutDelivery(
+  scope,
+  { userIds, type, entityId },
+) {
+  const deliveries = await queryRows(
+    scope,
+    `SELECT user_id AS "userId" FROM sessions
+     WHERE user_id = ANY($userIds) AND NOT EXISTS (
+       SELECT 1 FROM notifications
+       WHERE session_id = sessions.id AND acknowledged_at IS NULL
+         AND type = $type AND data ->> 'entityId' = $entityId
+     )`,
+    { userIds, type, entityId },
+  );
+  return userIds.filter(
+    userId => !deliveries.some(delivery => delivery.userId === userId),
+  );
+}

@@ -11,7 +11,13 @@ import { conflictSchema } from './sync.js';
 export const patientParametersSchema = z.object({ patientId: idSchema });
 
 export const newPatientSchema = RECORD_TYPES.patient.fieldsSchema
-  .partial({ diagnosis: true, feverInstructions: true, feverThresholdC: true })
+  .partial({
+    diagnosis: true,
+    feverInstructions: true,
+    feverThresholdC: true,
+    weightKg: true,
+    weighedOn: true,
+  })
   .extend({ id: idSchema })
   .strict()
   .openapi('NewPatient');

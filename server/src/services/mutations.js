@@ -80,6 +80,7 @@ async function applyCreate(scope, mutation) {
       entityId,
       previous: null,
       fields,
+      enteredAt: mutation.updatedAt,
     })),
     ...RECORD_TYPES[entityType].getAuthorValues(version),
     updatedAt: version.updatedAt,
@@ -129,7 +130,12 @@ async function applyUpdate(scope, mutation) {
   );
   const newRow = await updateRecord(scope, entityType, row, {
     ...appliedFields,
-    ...(await hooks?.prepareWrite?.(scope, { entityId, previous, fields })),
+    ...(await hooks?.prepareWrite?.(scope, {
+      entityId,
+      previous,
+      fields,
+      enteredAt: mutation.updatedAt,
+    })),
     updatedAt: version.updatedAt,
     fieldVersions,
   });

@@ -1,5 +1,4 @@
 import { getFirstName } from '../domain/people.js';
-import { createFeverEmail } from '../emails/messages.js';
 import { deleteEmails } from '../repositories/emailRepository.js';
 import {
   deleteUserNotifications,
@@ -8,7 +7,8 @@ import {
 
 // Notifications appear on lock screens, so their text holds the patient's first name at most.
 
-async function notifyUsers(scope, userIds, { title, body, ...options }) {
+/** Notifies `userIds` about the scope's patient, whose first name completes `title`. */
+export async function notifyUsers(scope, userIds, { title, body, ...options }) {
   if (userIds.length > 0) {
     await scope.pushGateway.notify(
       userIds,
@@ -23,7 +23,8 @@ async function notifyUsers(scope, userIds, { title, body, ...options }) {
   }
 }
 
-function listOtherMembers({ members, userId }) {
+/** Lists the members other than the user who writes. */
+export function listOtherMembers({ members, userId }) {
   return members.filter(member => member.userId !== userId);
 }
 
@@ -48,22 +49,6 @@ export function sendDuplicateDoseAlert(scope, doseLogId) {
     body: 'Open Goldcrest and check with each other.',
     data: { entityType: 'doseLog', entityId: doseLogId },
   });
-}
-
-/** Alerts the members other than the author to a fever, by notification and by e-mail. */
-export async function sendFeverAlert(scope, sideEffect) {
-  const recipients = listOtherMembers(scope);
-  await notifyUsers(scope, toUserIds(recipients), {
-    type: 'fever',
-    title: 'Fever alert for',
-    body: 'Fever: follow your care team’s instructions.',
-    data: { entityType: 'sideEffect', entityId: sideEffect.id },
-  });
-  await scope.emailOutbox.enqueue(
-    scope,
-    recipients.map(member => member.email),
-    createFeverEmail({ patient: scope.patient, measuredAt: sideEffect.at }),
-  );
 }
 
 /** Tells an existing user about an invitation. */

@@ -5,6 +5,7 @@ import {
   createProcessEnvironment,
   startServerProcess,
 } from '../support/serverProcess.js';
+import { buildFeverFields } from '../support/validationCases.js';
 
 const FEVER_WRITE_COUNT = 40;
 
@@ -46,7 +47,7 @@ async function sendUntilAcknowledged(getUrl, { owner, patientId }, mutation) {
  */
 export async function writeFeversDuringFault(team, { getUrl, injectFault }) {
   const mutations = Array.from({ length: FEVER_WRITE_COUNT }, () =>
-    buildCreate('sideEffect', { temperatureC: 38.4 }),
+    buildCreate('sideEffect', buildFeverFields()),
   );
   const records = [];
   async function sendMutations() {

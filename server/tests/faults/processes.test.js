@@ -2,6 +2,7 @@ import pg from 'pg';
 import { describe, expect, onTestFinished, test } from 'vitest';
 import { buildCreate, createApiClient } from '../support/apiClient.js';
 import { setUpTestServer } from '../support/testServer.js';
+import { buildFeverFields } from '../support/validationCases.js';
 import {
   expectStoredOnce,
   startProcess,
@@ -21,7 +22,7 @@ async function connectClient() {
 async function startSuspendedWrite(url, { owner, patientId }) {
   const client = await connectClient();
   await client.query('BEGIN; LOCK TABLE notifications IN SHARE MODE');
-  const mutation = buildCreate('sideEffect', { temperatureC: 38.4 });
+  const mutation = buildCreate('sideEffect', buildFeverFields());
   const response = createApiClient(url, owner)
     .send(patientId, mutation)
     .catch(error => error);
@@ -110,7 +111,7 @@ test('two processes that both receive each mutation store it once and send one e
     createApiClient((await startProcess(server)).url, team.owner),
   ];
   const mutations = Array.from({ length: 10 }, () =>
-    buildCreate('sideEffect', { temperatureC: 38.4 }),
+    buildCreate('sideEffect', buildFeverFields()),
   );
 
   const records = await Promise.all(

@@ -8,6 +8,11 @@ export function readRuleCases(name) {
 
 export const validRecords = readRuleCases('validRecords');
 
+/** Returns the fields of a fever that was measured just now, so that it causes an alert. */
+export function buildFeverFields(fields) {
+  return { temperatureC: 38.4, at: new Date().toISOString(), ...fields };
+}
+
 /** The smallest byte sequence that the photo route accepts as a JPEG. */
 export const JPEG_BYTES = Buffer.from([
   0xff, 0xd8, 0xff, 0xe0, 0x00, 0xff, 0xd9,

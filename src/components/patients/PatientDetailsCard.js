@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { formatDate } from '../../domain/format/dateFormats';
 import { joinDetails } from '../../domain/format/text';
 import { formatAge } from '../../domain/team/people';
+import { describeWeight } from '../../domain/tracking/weight';
 import { usePatient } from '../../hooks/usePatient';
 import { useToday } from '../../hooks/useToday';
 import { AppButton } from '../common/AppButton';
@@ -12,7 +13,7 @@ import { PendingBadge } from '../common/PendingBadge';
 import { AllergyChip } from './AllergyChip';
 import { PatientHeading } from './PatientHeading';
 
-/** The patient's age, diagnosis and allergies, with a button that edits them. */
+/** The patient's age, diagnosis, weight and allergies, with a button that edits them. */
 export function PatientDetailsCard() {
   const navigation = useNavigation();
   const {
@@ -21,6 +22,8 @@ export function PatientDetailsCard() {
     diagnosis,
     allergies,
     feverInstructions,
+    weightKg,
+    weighedOn,
     isPending,
   } = usePatient();
   const age = formatAge(dateOfBirth, useToday());
@@ -30,6 +33,12 @@ export function PatientDetailsCard() {
         details={joinDetails([age, `Born ${formatDate(dateOfBirth)}`])}
       />
       {diagnosis && <LabeledValue label="Diagnosis" text={diagnosis} />}
+      <LabeledValue
+        label="Weight"
+        text={
+          describeWeight({ weightKg, weighedOn }, formatDate) ?? 'None entered'
+        }
+      />
       {allergies.length === 0 && (
         <LabeledValue label="Allergies" text="None entered" />
       )}

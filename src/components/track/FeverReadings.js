@@ -50,7 +50,11 @@ export function FeverReadings({ fevers }) {
     <View accessible>
       <View style={styles.figureRow}>
         {figure && (
-          <AppText variant="figure" color="onAlert">
+          <AppText
+            variant="largeFigure"
+            maxFontSizeMultiplier={1.5}
+            color="onAlert"
+          >
             {figure}
           </AppText>
         )}

@@ -9,6 +9,7 @@ import { FeverFields } from '../../components/patients/FeverFields';
 import { PatientFields } from '../../components/patients/PatientFields';
 import { TimeZoneField } from '../../components/patients/TimeZoneField';
 import { useTimeZoneConfirmation } from '../../components/patients/useTimeZoneConfirmation';
+import { WeightFields } from '../../components/patients/WeightFields';
 import { PatientProvider } from '../../components/providers/PatientProvider';
 import { OfflineBanner } from '../../components/sync/OfflineBanner';
 import { DASHBOARD_STATE } from '../../config/navigationStates';
@@ -17,6 +18,7 @@ import { useNow } from '../../hooks/useNow';
 import { usePatient } from '../../hooks/usePatient';
 import { useServices } from '../../hooks/useServices';
 import { useSnackbar } from '../../hooks/useSnackbar';
+import { useTemperatureUnit } from '../../hooks/useTemperatureUnit';
 import {
   createPatientFormSchema,
   toPatientFormValues,
@@ -32,7 +34,12 @@ const CREATE_FIELD_NAMES = [
 ];
 
 function usePatientForm(patient) {
-  const context = { now: useNow(), timeZone: useFormatters().timeZone };
+  const context = {
+    now: useNow(),
+    timeZone: useFormatters().timeZone,
+    weightUnit: useTemperatureUnit() === 'F' ? 'lb' : 'kg',
+    patient,
+  };
   return useSchemaForm(
     createPatientFormSchema(context),
     toPatientFormValues(patient, context),
@@ -98,6 +105,7 @@ function EditPatientForm() {
       onSubmit={updatePatient}
     >
       <PatientFields />
+      <WeightFields />
       <AppText variant="sectionTitle">Fever</AppText>
       <FeverFields />
       <AppText variant="sectionTitle">Dose times</AppText>

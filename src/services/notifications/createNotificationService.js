@@ -35,6 +35,8 @@ function toLocalNotification({ id, type, patientId, title, body, data }, at) {
     ...(type === 'invitationDeclined' && {
       target: { route: { name: 'CareTeam' } },
     }),
+    // A correction or withdrawal replaces the alert for the same fever.
+    ...(type === 'fever' && data?.entityId && { id: `fever/${data.entityId}` }),
     // A child's updates share an id, so each replaces the previous one.
     ...(type === 'caregiverUpdate' && {
       id: `updates/${patientId}`,

@@ -24,9 +24,16 @@ export const patient = defineRecordType({
       .number()
       .min(LIMITS.minimumFeverThresholdC)
       .max(LIMITS.maximumFeverThresholdC),
+    weightKg: z
+      .number()
+      .min(LIMITS.minimumWeightKg)
+      .max(LIMITS.maximumWeightKg)
+      .nullable(),
+    weighedOn: dateSchema.nullable(),
   },
   serverFields: { ownerId: idSchema },
   defaults: { feverThresholdC: LIMITS.maximumFeverThresholdC },
+  fieldGroups: [['weightKg', 'weighedOn']],
   activity: {
     nameFields: [],
     changeFields: [
@@ -36,13 +43,18 @@ export const patient = defineRecordType({
       'feverThresholdC',
     ],
   },
-  validate({ dateOfBirth }, now) {
+  validate({ dateOfBirth, weightKg, weighedOn }, now) {
     // The family's date can be one day ahead of UTC.
     const latestDate = addDays(now, 1).slice(0, 10);
     requireCondition(
       dateOfBirth <= latestDate,
       'dateOfBirth',
       'This cannot be in the future.',
+    );
+    requireCondition(
+      (weightKg === null) === (weighedOn === null),
+      'weighedOn',
+      'A weight and its date go together.',
     );
   },
 });

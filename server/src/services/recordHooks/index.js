@@ -9,8 +9,9 @@ import { sideEffectHooks } from './sideEffect.js';
  * The optional behavior of a record type during a mutation. Both hooks run in the mutation's
  * transaction, under the patient's lock. `previous` is null for a create.
  *
- * - `prepareWrite(scope, {entityId, previous, fields})` runs before a create or update. It may
- *   refuse the write and returns server fields to store. It writes no record.
+ * - `prepareWrite(scope, {entityId, previous, fields, enteredAt})` runs before a create or update.
+ *   It may refuse the write and returns server fields to store. It writes no record. `enteredAt` is
+ *   the mutation's `updatedAt` on the phone's clock.
  * - `finishWrite(scope, {entityType, operation, previous, record})` runs after a write that changed
  *   what a user entered. It may write other records and send notifications.
  */

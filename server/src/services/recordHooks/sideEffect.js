@@ -1,26 +1,21 @@
-import { isFever } from '../../domain/fever.js';
-import { sendFeverAlert } from '../notifications.js';
-
-function getFeverReportedAt({ patient, now }, { previous, fields }) {
-  // An edit of the note must not raise an alert because the threshold was lowered since.
-  if (
-    previous?.kind === fields.kind &&
-    previous.temperatureC === fields.temperatureC
-  ) {
-    return previous.feverReportedAt;
-  }
-  return isFever(fields, patient.feverThresholdC)
-    ? (previous?.feverReportedAt ?? now)
-    : null;
-}
+import { resolveFeverReportedAt } from '../../domain/fever.js';
+import { sendFeverAlert, withdrawFeverAlert } from '../feverAlerts.js';
 
 export const sideEffectHooks = {
-  prepareWrite: (scope, write) => ({
-    feverReportedAt: getFeverReportedAt(scope, write),
+  prepareWrite: ({ patient: { feverThresholdC }, now }, write) => ({
+    feverReportedAt: resolveFeverReportedAt(write, { feverThresholdC, now }),
   }),
   async finishWrite(scope, { previous, record }) {
-    if (record.feverReportedAt && !previous?.feverReportedAt) {
-      await sendFeverAlert(scope, record);
+    const previousReportedAt = previous?.feverReportedAt;
+    if (
+      record.feverReportedAt &&
+      record.feverReportedAt !== previousReportedAt
+    ) {
+      await sendFeverAlert(scope, record, {
+        isFirstAlert: !previousReportedAt,
+      });
+    } else if (previousReportedAt && !record.feverReportedAt) {
+      await withdrawFeverAlert(scope, previous);
     }
   },
 };

@@ -2,6 +2,7 @@ import difference from 'lodash/difference';
 import { hasChangedField } from '../../activity/changedFields';
 import { formatTimeZone } from '../../format/dateFormats';
 import { formatTemperatureInBothUnits } from '../../tracking/temperature';
+import { formatWeight } from '../../tracking/weight';
 import {
   defineField,
   defineRecordType,
@@ -34,6 +35,7 @@ export const patient = defineRecordType({
   label: 'Child’s details',
   icon: 'account-heart-outline',
   describeChange,
+  fieldGroups: [{ fields: ['weightKg', 'weighedOn'] }],
   fields: {
     name: defineField('Name'),
     dateOfBirth: defineField('Date of birth', formatDateValue),
@@ -41,6 +43,8 @@ export const patient = defineRecordType({
     allergies: defineField('Allergies', formatNames),
     addAllergies: defineField('Allergies added', formatNames),
     removeAllergies: defineField('Allergies removed', formatNames),
+    weightKg: defineField('Weight', formatWeight),
+    weighedOn: defineField('Weighed on', formatDateValue),
     timeZone: defineField('Time zone', formatTimeZone),
     feverInstructions: defineField('Fever instructions'),
     feverThresholdC: defineField(

@@ -45,6 +45,15 @@ describe('display', () => {
     ]);
   });
 
+  test('a withdrawal replaces the alert for the same fever', async () => {
+    const data = { entityType: 'sideEffect', entityId: family.patientId };
+    await receiveNotification({ data });
+    await receiveNotification({ id: 'fever-2', title: 'Withdrawn', data });
+    expect(localNotifications.getDisplayed()).toMatchObject([
+      { title: 'Withdrawn' },
+    ]);
+  });
+
   test('a redelivery after a restart is not displayed again', async () => {
     const displaySpy = jest.spyOn(localNotifications, 'displayNotification');
     family.api.failRoute('POST /notifications/acknowledge', {

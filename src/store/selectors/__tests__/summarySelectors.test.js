@@ -234,6 +234,14 @@ describe('Last temperatures', () => {
   });
 });
 
+test('the weight is shown in both units with its date', async () => {
+  const patientFields = { weightKg: 32.5, weighedOn: '2027-01-08' };
+
+  const summary = await getSummary(createTestFamily({ patientFields }));
+
+  expect(summary.weightText).toBe('32.5 kg (71.7 lb) on Jan 8');
+});
+
 test('moods older than 14 days are excluded', async () => {
   const family = createTestFamily();
   family.addRecord('moodEntry', {

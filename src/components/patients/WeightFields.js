@@ -1,0 +1,63 @@
+import { useController, useFormContext, useWatch } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
+import { WEIGHT_UNITS, formatWeight } from '../../domain/tracking/weight';
+import { useToday } from '../../hooks/useToday';
+import { validateWeight } from '../../schemas/weight';
+import { SegmentedControl } from '../common/SegmentedControl';
+import { DateField } from '../forms/DateField';
+import { NumberField } from '../forms/NumberField';
+
+const UNIT_OPTIONS = Object.keys(WEIGHT_UNITS).map(value => ({
+  value,
+  label: value,
+}));
+
+/** The patient form's optional weight, its unit and the day of the weighing. */
+export function WeightFields() {
+  const today = useToday();
+  const { setValue, getFieldState } = useFormContext();
+  const weight = useWatch({ name: 'weight' });
+  const { field: textField } = useController({ name: 'weight.text' });
+  const { field: unitField } = useController({ name: 'weight.unit' });
+  const { value: weightKg } = validateWeight(weight);
+
+  // A new weight must not inherit the date of the previous one.
+  function changeText(text) {
+    textField.onChange(text);
+    if (!getFieldState('weight.date').isDirty) {
+      setValue('weight.date', today);
+    }
+  }
+
+  return (
+    <>
+      <NumberField
+        name="weight.text"
+        label="Weight (optional)"
+        hint={
+          weightKg
+            ? formatWeight(weightKg)
+            : 'It appears in Summary and the PDF.'
+        }
+        onChangeText={changeText}
+        trailing={
+          <View style={styles.units}>
+            <SegmentedControl
+              label="Weight unit"
+              options={UNIT_OPTIONS}
+              value={unitField.value}
+              onChange={unitField.onChange}
+            />
+          </View>
+        }
+      />
+      {weight.text !== '' && (
+        <DateField name="weight.date" label="Weighed on" maximumDate={today} />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  units: { width: 120 },
+});
