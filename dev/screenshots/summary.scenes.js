@@ -6,7 +6,8 @@ test('summary', async ({ openDemoPhone }) => {
   const phone = await openDemoPhone();
   await openFromMore(phone, 'Summary');
   await capture(phone, 'summary', { hasVariants: true });
-  await capture(phone, 'summary-whole', { height: 3400 });
+  await phone.page.getByRole('button', { name: /^Ondansetron/ }).click();
+  await capture(phone, 'summary-whole', { height: 4600 });
 
   await phone.setOnline(false);
   await phone.createRecord('sideEffect', {
@@ -18,7 +19,7 @@ test('summary', async ({ openDemoPhone }) => {
   await capture(phone, 'summary-offline-fever');
 
   await phone.call('adapters.pdfRenderer.failNextCall', 'renderPdf');
-  await phone.press('Export PDF');
+  await phone.page.getByRole('button', { name: 'Export PDF' }).click();
   await capture(phone, 'summary-export-failed', { hasVariants: true });
 });
 
@@ -56,4 +57,12 @@ test('resources before the first load', async ({ openPhone, demoFamily }) => {
   await phone.setOnline(false);
   await openFromMore(phone, 'Resources');
   await capture(phone, 'resources-failed');
+});
+
+test('weight', async ({ openDemoPhone }) => {
+  const phone = await openDemoPhone();
+  await phone.openTab('More');
+  await phone.press('Edit details');
+  await phone.fill('Weight (optional)', '72,4');
+  await capture(phone, 'patient-form-weight', { hasVariants: true });
 });

@@ -10,7 +10,6 @@ test('a new weight in pounds is saved with today’s date', async () => {
   const patientFields = { weightKg: 30, weighedOn: '2026-11-02' };
   await renderApp(createTestFamily({ patientFields }));
   await press('More', 'tab');
-  await press(/^Care [tT]eam/);
   await press('Edit details');
 
   await press('lb', 'radio');
