@@ -7,7 +7,7 @@ import { describeLogWarnings } from '../../domain/doses/warningDescriptions';
 import { usePatient } from '../../hooks/usePatient';
 import { useRecords } from '../../hooks/useRecords';
 import { selectNow } from '../../store/selectors';
-import { selectRelatedLogs } from '../../store/selectors/doseWarningSelectors';
+import { selectDrugLogs } from '../../store/selectors/doseWarningSelectors';
 import { DoseSyncNote } from '../sync/DoseSyncNote';
 import { useDescriptionContext } from '../sync/useDescriptionContext';
 import { InlineNote } from './InlineNote';
@@ -21,7 +21,7 @@ function WarningNote({ dose }) {
     max([selectNow(state), dose.scheduledAt]),
   );
   const doseLogs = useSelector(state =>
-    selectRelatedLogs(state, patientId, givenAt),
+    selectDrugLogs(state, patientId, dose, givenAt),
   );
   const doseLog = useMemo(
     () => createUnsavedLog({ ...getDoseFields(dose), givenAt }),

@@ -49,7 +49,12 @@ export function useLogQuestions() {
     if (!dose.scheduledTime) {
       return justNow;
     }
-    const doses = selectNearbyDoses(store.getState(), patientId, now);
+    const doses = selectNearbyDoses(
+      store.getState(),
+      patientId,
+      dose.medicationId,
+      now,
+    );
     if (!isImplausiblyLate({ dose, doses, instant: now, timeZone })) {
       return justNow;
     }

@@ -1,4 +1,3 @@
-import { isSameDrug } from '../medications/medicationNames';
 import { findHoldAt } from './doses';
 import {
   MINUTES_PER_DAY,
@@ -26,8 +25,8 @@ export function createUntimedDose(medication, { today, timeZone }) {
 }
 
 /**
- * Returns the facts of an as-needed medication at `now`. `lastLog` and `recentCount` (in 24 hours)
- * cover the `doseLogs` of every record of the drug. The label's limits are null unless entered.
+ * Returns the facts of an as-needed medication at `now`. `doseLogs` are those of its drug, under
+ * any record; `recentCount` covers 24 hours. The label's limits are null unless entered.
  */
 export function getAsNeededStatus({
   medication,
@@ -35,10 +34,7 @@ export function getAsNeededStatus({
   doseLogs,
   now,
 }) {
-  const drug = { medicationId: medication.id, medicationName: medication.name };
-  const givenLogs = listAdministrations(
-    doseLogs.filter(log => isSameDrug(log, drug)),
-  );
+  const givenLogs = listAdministrations(doseLogs);
   const lastLog = givenLogs.at(-1) ?? null;
   const countedFrom = addMinutes(now, -MINUTES_PER_DAY);
   return {

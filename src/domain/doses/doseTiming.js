@@ -10,13 +10,11 @@ export function isEarly(dose, instant) {
   return countMinutesBetween(instant, dose.scheduledAt) > EARLY_AFTER_MINUTES;
 }
 
-/** Returns the later dose of the same medication that is nearest to `instant`, if it is nearer than `dose`. */
+/** Returns the later one of the medication's `doses` that is nearest to `instant`, if nearer than `dose`. */
 export function findNearerDose({ dose, doses, instant }) {
   const laterDoses = doses.filter(
-    ({ medicationId, scheduledTime, scheduledAt }) =>
-      medicationId === dose.medicationId &&
-      scheduledTime &&
-      scheduledAt > dose.scheduledAt,
+    ({ scheduledTime, scheduledAt }) =>
+      scheduledTime && scheduledAt > dose.scheduledAt,
   );
   const nearestDose = minBy([dose, ...laterDoses], ({ scheduledAt }) =>
     Math.abs(countMinutesBetween(scheduledAt, instant)),

@@ -15,7 +15,12 @@ function listWarnings({ state, patientId, doseLog, knownLogs, now }) {
     id === doseLog.id || knownLogs.some(log => log.id === id);
   const timeWarning = findTimeWarning({
     doseLog,
-    doses: selectNearbyDoses(state, patientId, doseLog.givenAt),
+    doses: selectNearbyDoses(
+      state,
+      patientId,
+      doseLog.medicationId,
+      doseLog.givenAt,
+    ),
     timeZone: selectTimeZone(state, patientId),
     now,
   });

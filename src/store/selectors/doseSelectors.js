@@ -73,12 +73,13 @@ export function createDosesSelector(medicationId) {
  */
 export const selectDoses = createDosesSelector();
 
-/** Selects the doses within a week of `instant`. */
-export function selectNearbyDoses(state, patientId, instant) {
+/** Selects a medication's doses within a week of `instant`. It is not memoized. */
+export function selectNearbyDoses(state, patientId, medicationId, instant) {
   const date = instant.slice(0, 10);
   const fromDate = addDays(date, -NEARBY_DAY_COUNT);
   const toDate = addDays(date, NEARBY_DAY_COUNT);
-  return selectDoses(state, patientId, fromDate, toDate, instant);
+  const selectMedicationDoses = createDosesSelector(medicationId);
+  return selectMedicationDoses(state, patientId, fromDate, toDate, instant);
 }
 
 // The search for duplicates covers the whole history. It works month by month and memoizes each month,
@@ -94,7 +95,8 @@ const listMonthDuplicates = weakMapMemoize((doseLogs, nextMonthLogs = []) =>
     .flatMap(logs => findUnansweredDuplicate(logs)?.doseLog ?? []),
 );
 
-const toStableList = weakMapMemoize((...doseLogs) => doseLogs);
+/** Returns the same array for the same items. */
+export const toStableList = weakMapMemoize((...items) => items);
 
 const listDuplicates = weakMapMemoize(logsByMonth => {
   const duplicates = logsByMonth.flatMap((logs, index) =>

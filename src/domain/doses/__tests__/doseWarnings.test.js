@@ -73,7 +73,11 @@ test.each([[[0]], [[0, 60, -60]]])(
         doseLogs.slice(0, index + 1),
         medicationHolds,
       ),
-      findTimeWarning({ doseLog, doses, timeZone: TIME_ZONE }),
+      findTimeWarning({
+        doseLog,
+        doses: doses.filter(dose => dose.medicationId === doseLog.medicationId),
+        timeZone: TIME_ZONE,
+      }),
     ]);
 
     expect(warnings).toEqual(Array(173).fill(null));
