@@ -12,6 +12,7 @@ import { ProviderFormScreen } from '../screens/careTeam/ProviderFormScreen';
 import { DoseDetailSheet } from '../screens/doses/DoseDetailSheet';
 import { DoseLogFormSheet } from '../screens/doses/DoseLogFormSheet';
 import { DuplicateDoseSheet } from '../screens/doses/DuplicateDoseSheet';
+import { ExtraDoseSheet } from '../screens/doses/ExtraDoseSheet';
 import { UnloggedDosesScreen } from '../screens/doses/UnloggedDosesScreen';
 import { MedicationDetailScreen } from '../screens/medications/MedicationDetailScreen';
 import { MedicationFormScreen } from '../screens/medications/MedicationFormScreen';
@@ -78,6 +79,7 @@ export const ROUTES = [
   { name: 'Dashboard', component: DashboardTabs, scope: 'account' },
   { name: 'UnloggedDoses', component: UnloggedDosesScreen },
   { name: 'DoseDetail', component: DoseDetailSheet, presentation: 'sheet' },
+  { name: 'ExtraDose', component: ExtraDoseSheet, presentation: 'sheet' },
   { name: 'DoseLogForm', component: DoseLogFormSheet, presentation: 'sheet' },
   {
     name: 'DuplicateDose',

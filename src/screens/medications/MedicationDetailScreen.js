@@ -1,4 +1,5 @@
 import { Banner } from '../../components/common/Banner';
+import { LogExtraDoseButton } from '../../components/doses/LogExtraDoseButton';
 import { Screen } from '../../components/layout/Screen';
 import { MedicationHistory } from '../../components/medications/history/MedicationHistory';
 import { HoldBanners } from '../../components/medications/HoldBanners';
@@ -53,6 +54,7 @@ function MedicationDetail({ medication }) {
         )}
       </MedicationOverview>
       <MedicationActions medication={medication} status={status} />
+      <LogExtraDoseButton medicationId={medication.id} />
       <MedicationHistory medication={medication} status={status} />
       <PhotoSection medication={medication} />
     </Screen>

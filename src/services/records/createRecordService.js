@@ -7,6 +7,7 @@ import {
   selectUser,
 } from '../../store/selectors';
 import { mutationQueued } from '../../store/slices/queueSlice';
+import { requireCorrectClock } from './requireCorrectClock';
 
 /** Creates the service for local writes. Each resolves once its mutation is in storage. */
 export function createRecordService({
@@ -35,6 +36,7 @@ export function createRecordService({
         updatedAt: clock.getNow(),
       }),
     );
+    requireCorrectClock(store.getState(), mutation);
     await persistence.runExclusive(async () => {
       if (!selectPatientSyncState(store.getState(), mutation.patientId)) {
         throw new UserFacingError(

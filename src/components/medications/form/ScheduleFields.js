@@ -1,22 +1,17 @@
 import max from 'lodash/max';
 import { useWatch } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
-import { DOSE_UNITS } from '../../../config/labels';
 import { formatDate } from '../../../domain/format/dateFormats';
-import { getDoseParseOptions } from '../../../schemas/schedule';
 import { AppText } from '../../common/AppText';
+import { DoseAmountFields } from '../../doses/DoseAmountFields';
 import { DateField } from '../../forms/DateField';
 import { Field } from '../../forms/Field';
 import { FieldRow } from '../../forms/FieldRow';
 import { NumberField } from '../../forms/NumberField';
 import { SegmentedField } from '../../forms/SegmentedField';
-import { SelectField } from '../../forms/SelectField';
 import { TimesField } from './TimesField';
 import { WeekdaysField } from './WeekdaysField';
 
-const UNIT_OPTIONS = Object.entries(DOSE_UNITS).map(
-  ([value, { label, description }]) => ({ value, label, description }),
-);
 const FREQUENCY_OPTIONS = [
   { value: 'daily', label: 'Daily' },
   { value: 'weekly', label: 'Some days' },
@@ -62,27 +57,17 @@ export function ScheduleFields({
   startField,
   limitFields,
 }) {
-  const [doseUnit, frequency, startDate, hasStarted] = useWatch({
-    name: ['doseUnit', 'frequency', 'startDate', 'hasStarted'].map(
+  const [frequency, startDate, hasStarted] = useWatch({
+    name: ['frequency', 'startDate', 'hasStarted'].map(
       fieldName => `${name}.${fieldName}`,
     ),
   });
 
   return (
     <>
-      <FieldRow minimumWidth={108}>
-        <NumberField
-          name={`${name}.doseAmount`}
-          label="Dose"
-          {...getDoseParseOptions(doseUnit)}
-        />
-        <SelectField
-          name={`${name}.doseUnit`}
-          label="Unit"
-          options={UNIT_OPTIONS}
-        />
+      <DoseAmountFields name={name} label="Dose">
         {routeField}
-      </FieldRow>
+      </DoseAmountFields>
       <SegmentedField
         name={`${name}.frequency`}
         label="How often"
