@@ -1,4 +1,21 @@
+import { EmptyResultError } from 'sequelize';
 import { queryPrepared, queryRows } from './queries.js';
+
+/** Inserts a patient's `row`. Returns false, and inserts nothing, if its id is taken. */
+export async function insertPatientRow({ database, transaction }, row) {
+  try {
+    await database.models.patient.create(row, {
+      ignoreDuplicates: true,
+      transaction,
+    });
+    return true;
+  } catch (error) {
+    if (error instanceof EmptyResultError) {
+      return false;
+    }
+    throw error;
+  }
+}
 
 /** Locks a patient's row until the transaction ends and returns it, or undefined. */
 export async function lockPatientRow(scope, patientId) {
@@ -24,12 +41,15 @@ export async function findMembers(scope, patientId) {
 }
 
 /** Stores the latest revision that a patient's records have taken. */
-export async function updateHeadRevision(scope, patientId, headRevision) {
-  await queryPrepared(scope, {
-    name: 'updateHeadRevision',
-    text: 'UPDATE patients SET head_revision = $2 WHERE id = $1',
-    values: [patientId, headRevision],
-  });
+export async function updateHeadRevision(
+  { database, transaction },
+  patientId,
+  headRevision,
+) {
+  await database.models.patient.update(
+    { headRevision },
+    { where: { id: patientId }, transaction },
+  );
 }
 
 /** Returns a patient's `headRevision`, or undefined unless `userId` is a current member. */

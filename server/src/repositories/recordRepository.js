@@ -1,6 +1,7 @@
-import { EmptyResultError, Op } from 'sequelize';
+import { Op } from 'sequelize';
+import { queryPrepared } from './queries.js';
 
-/** Sequelize ignores a value that is not an attribute, which would lose it without an error. */
+/** A value without a column would be lost without an error. */
 function requireAttributes(model, values) {
   const attributes = model.getAttributes();
   const unknownField = Object.keys(values).find(
@@ -52,24 +53,34 @@ export function findRowsInRevisionRange(
   });
 }
 
-/** Inserts `row`. Returns false, and inserts nothing, if its id is taken. */
-export async function insertRow({ database, transaction }, entityType, row) {
-  const model = database.models[entityType];
+function toColumnValues(model, values) {
+  const attributes = model.getAttributes();
+  return Object.fromEntries(
+    Object.entries(values).map(([name, value]) => [
+      attributes[name].field,
+      value,
+    ]),
+  );
+}
+
+/**
+ * Inserts `row` and makes its revision the patient's head. Returns false, and changes nothing, if
+ * its id is taken.
+ */
+export async function insertRow(scope, entityType, row) {
+  const model = scope.database.models[entityType];
   requireAttributes(model, row);
-  try {
-    await model.create(row, {
-      ignoreDuplicates: true,
-      returning: false,
-      validate: false,
-      transaction,
-    });
-    return true;
-  } catch (error) {
-    if (error instanceof EmptyResultError) {
-      return false;
-    }
-    throw error;
-  }
+  const table = model.getTableName();
+  const { rowCount } = await queryPrepared(scope, {
+    name: `insertRow:${table}`,
+    text: `WITH inserted AS (
+        INSERT INTO ${table} SELECT * FROM json_populate_record(NULL::${table}, $1)
+        ON CONFLICT (id) DO NOTHING RETURNING patient_id, revision
+      )
+      UPDATE patients SET head_revision = inserted.revision FROM inserted WHERE id = patient_id`,
+    values: [JSON.stringify(toColumnValues(model, row))],
+  });
+  return rowCount > 0;
 }
 
 /** Writes `values` to the row with `id`. */

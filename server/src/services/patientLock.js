@@ -3,7 +3,6 @@ import {
   findHeadRevisionAsMember,
   findMembers,
   lockPatientRow,
-  updateHeadRevision,
 } from '../repositories/patientRepository.js';
 import { runInTransaction } from '../repositories/queries.js';
 
@@ -26,7 +25,7 @@ export async function lockPatient(
   }
   // A separate statement sees the membership changes that committed during the wait for the lock.
   const members = await findMembers(transactionScope, patientId);
-  const scope = {
+  return operation({
     ...transactionScope,
     patient,
     members,
@@ -34,13 +33,7 @@ export async function lockPatient(
     userId,
     now: transactionScope.clock.getNow(),
     headRevision: patient.headRevision,
-  };
-
-  const result = await operation(scope);
-  if (scope.headRevision > patient.headRevision) {
-    await updateHeadRevision(scope, patientId, scope.headRevision);
-  }
-  return result;
+  });
 }
 
 /** Throws unless the user of `scope` owns the patient. */

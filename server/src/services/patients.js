@@ -1,9 +1,11 @@
 import { changeAllergies } from '../domain/allergies.js';
 import { createFieldVersions } from '../domain/fieldMerge.js';
 import { ApiError } from '../errors.js';
-import { deletePatientRow } from '../repositories/patientRepository.js';
+import {
+  deletePatientRow,
+  insertPatientRow,
+} from '../repositories/patientRepository.js';
 import { runInTransaction } from '../repositories/queries.js';
-import { insertRow } from '../repositories/recordRepository.js';
 import { validateRecord } from '../schemas/validateRecord.js';
 import { addMember, getPatientHead } from './memberships.js';
 import { lockPatient, writeAsOwner } from './patientLock.js';
@@ -46,7 +48,7 @@ export function createPatient(
 
   return runInTransaction(dependencies, async transactionScope => {
     const user = await lockUser(transactionScope, userId);
-    const isNew = await insertRow(transactionScope, 'patient', row);
+    const isNew = await insertPatientRow(transactionScope, row);
     return lockPatient(
       transactionScope,
       { patientId: id, userId },

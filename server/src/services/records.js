@@ -1,3 +1,4 @@
+import { updateHeadRevision } from '../repositories/patientRepository.js';
 import {
   findLiveRows,
   insertRow,
@@ -72,8 +73,9 @@ export async function insertRecord(scope, entityType, values) {
 /** Writes `values` to `row` and returns the new row. */
 export async function updateRecord(scope, entityType, row, values) {
   const changes = { ...createRevisionValues(scope), ...values };
-  scope.headRevision = changes.revision;
   await updateRow(scope, entityType, row.id, changes);
+  await updateHeadRevision(scope, scope.patient.id, changes.revision);
+  scope.headRevision = changes.revision;
   return { ...row, ...changes };
 }
 
