@@ -49,6 +49,7 @@ describe.each(CREATABLE_TYPES)('%s', entityType => {
         patientId,
         revision: cursor + 1,
         deletedAt: expect.any(String),
+        deletedBy: caregiver.user.id,
       },
     ]);
   });
