@@ -10,7 +10,7 @@ const HEADING_VARIANTS = [
   'sectionTitle',
 ];
 const MAXIMUM_HEADING_SCALE = 1.5;
-const UNIT_SPACE_PATTERN = /(\d) (AM|PM|mg|mcg|mL|°C|°F)\b/g;
+const UNIT_SPACE_PATTERN = /(\d) (AM|PM|h|min|mg|mcg|mL|°C|°F)\b/g;
 
 /** Keeps a number on the same line as its unit, so that "8:00" is never read without "PM". */
 function bindUnits(text) {

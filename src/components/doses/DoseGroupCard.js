@@ -1,33 +1,44 @@
 import isEqual from 'lodash/isEqual';
 import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
-import { TONES } from '../../config/theme';
+import { SPACING, TONES } from '../../config/theme';
 import {
   DOSE_STATUSES,
   formatDoseDayAndTime,
 } from '../../domain/doses/doseDescriptions';
 import { isAwaitingLog } from '../../domain/doses/doses';
 import { formatRelativeTime } from '../../domain/format/dateFormats';
+import { MINUTES_PER_DAY, countMinutesBetween } from '../../domain/time/dates';
 import { useFormatters } from '../../hooks/useFormatters';
 import { selectNow } from '../../store/selectors';
 import { AppButton } from '../common/AppButton';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
+import { Icon } from '../common/Icon';
 import { DoseGroupHeader } from './DoseGroupHeader';
 import { DoseGroupRows } from './DoseGroupRows';
 import { useDoseLogging } from './useDoseLogging';
 
-function RelativeTime({ dose, color }) {
-  const relativeTime = useSelector(state =>
-    formatRelativeTime(dose.scheduledAt, selectNow(state)),
-  );
+function GroupStatus({ dose, color }) {
+  const { label, icon } = DOSE_STATUSES[dose.status];
+  const isLate = dose.status === 'late';
+  const relativeTime = useSelector(state => {
+    const now = selectNow(state);
+    return countMinutesBetween(dose.scheduledAt, now) < MINUTES_PER_DAY
+      ? `${isLate ? ',' : ''} ${formatRelativeTime(dose.scheduledAt, now)}`
+      : '';
+  });
   return (
-    <AppText variant="secondary" color={color}>
-      <AppText variant="label" color={color}>
-        {DOSE_STATUSES[dose.status].label}
+    <View style={styles.status}>
+      {isLate && <Icon name={icon} size={16} color={color} />}
+      <AppText variant="secondary" color={color} style={styles.statusText}>
+        <AppText variant="label" color={color}>
+          {label}
+        </AppText>
+        {relativeTime}
       </AppText>
-      {`${dose.status === 'late' ? ',' : ''} ${relativeTime}`}
-    </AppText>
+    </View>
   );
 }
 
@@ -61,7 +72,7 @@ function DoseGroupCardContent({ doses }) {
           )
         }
       >
-        <RelativeTime dose={firstDose} color={TONES[tone].foreground} />
+        <GroupStatus dose={firstDose} color={TONES[tone].foreground} />
       </DoseGroupHeader>
       <DoseGroupRows doses={doses} />
     </Card>
@@ -70,3 +81,13 @@ function DoseGroupCardContent({ doses }) {
 
 /** The `doses` of one time, at least one of them unlogged, below their time and "Log all". */
 export const DoseGroupCard = memo(DoseGroupCardContent, isEqual);
+
+const styles = StyleSheet.create({
+  status: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.xs,
+    maxWidth: '100%',
+  },
+  statusText: { flexShrink: 1 },
+});

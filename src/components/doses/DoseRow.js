@@ -8,6 +8,7 @@ import {
   formatDoseDayAndTime,
 } from '../../domain/doses/doseDescriptions';
 import { findPrimaryLog } from '../../domain/doses/doseLogs';
+import { DOSE_RESULTS, getDoseResult } from '../../domain/doses/doseResults';
 import { getDoseReference } from '../../domain/doses/doses';
 import { joinDetails } from '../../domain/format/text';
 import { useCaregiverName } from '../../hooks/useCaregiverName';
@@ -25,6 +26,7 @@ function DoseRowContent({ dose, details, hasDueChip = true }) {
   const formatters = useFormatters();
   const getCaregiverName = useCaregiverName();
   const status = DOSE_STATUSES[dose.status];
+  const result = DOSE_RESULTS[getDoseResult(dose)];
   const log = findPrimaryLog(dose.doseLogs);
   const hasChip = !log && (hasDueChip || dose.status !== 'due');
   const detailText = joinDetails(
@@ -46,7 +48,7 @@ function DoseRowContent({ dose, details, hasDueChip = true }) {
       subtitle={logText ?? detailText}
       badge={hasChip && <StatusChip {...status} />}
       trailing={
-        log && <Icon name={status.icon} color={TONES[status.tone].foreground} />
+        log && <Icon name={result.icon} color={TONES[result.tone].foreground} />
       }
       hasChevron={false}
       accessibilityHint="Opens the details of this dose"

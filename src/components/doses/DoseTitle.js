@@ -11,7 +11,7 @@ export function DoseTitle({ dose }) {
         {dose.medicationName}
       </AppText>{' '}
       <AppText variant="rowTitle" style={styles.amount}>
-        {formatDoseAmount(dose)}
+        {formatDoseAmount(dose).replace(' ', '\u00A0')}
       </AppText>
     </>
   );

@@ -1,14 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import isEqual from 'lodash/isEqual';
 import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import { MEDICATION_ROUTES } from '../../config/labels';
 import { SPACING, TOUCH_TARGET_SIZE } from '../../config/theme';
 import { describeCycleDay } from '../../domain/doses/agenda';
 import { getDoseReference } from '../../domain/doses/doses';
 import { formatDoseAmount } from '../../domain/format/doseFormats';
 import { joinDetails } from '../../domain/format/text';
-import { useFontScale } from '../../hooks/useFontScale';
 import { useRecord } from '../../hooks/useRecords';
 import { DoseChangeNote } from '../activity/DoseChangeNote';
 import { AppText } from '../common/AppText';
@@ -19,7 +18,9 @@ import { DoseNotes } from './DoseNotes';
 import { useDoseLogging } from './useDoseLogging';
 
 const INSTRUCTION_LINE_COUNT = 3;
-const BUTTONS_WIDTH = 216;
+const BUTTONS_WIDTH = 196;
+// The window width, in points at the default text size, at which the buttons fit beside the amount.
+const SIDE_BY_SIDE_WINDOW_WIDTH = 360;
 
 function LoggingButtons({ dose }) {
   const { logGiven, logSkipped } = useDoseLogging();
@@ -33,7 +34,8 @@ function LoggingButtons({ dose }) {
 
 function UnloggedDoseRowContent({ dose }) {
   const navigation = useNavigation();
-  const { fontScale } = useFontScale();
+  const { width, fontScale } = useWindowDimensions();
+  const isStacked = width / fontScale < SIDE_BY_SIDE_WINDOW_WIDTH;
   const medication = useRecord('medication', dose.medicationId);
   const details = joinDetails([
     describeCycleDay(dose, medication),
@@ -64,7 +66,10 @@ function UnloggedDoseRowContent({ dose }) {
         <DoseChangeNote dose={dose} />
         <DoseNotes dose={dose} />
         <View style={styles.actions}>
-          <View accessible style={styles.amount}>
+          <View
+            accessible
+            style={[styles.amount, isStacked && styles.stackedAmount]}
+          >
             <AppText variant="figure">{formatDoseAmount(dose)}</AppText>
             {routePhrase && (
               <AppText variant="secondary">{routePhrase}</AppText>
@@ -106,6 +111,13 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: SPACING.sm,
   },
-  amount: { minWidth: 96, maxWidth: '100%' },
+  amount: { minWidth: 88, maxWidth: '100%' },
+  stackedAmount: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: SPACING.sm,
+    width: '100%',
+  },
   buttons: { flexGrow: 1, maxWidth: '100%' },
 });

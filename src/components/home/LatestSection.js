@@ -9,7 +9,6 @@ import { useFormatters } from '../../hooks/useFormatters';
 import { usePatient } from '../../hooks/usePatient';
 import { useLatestRecords } from '../../hooks/useRecords';
 import { useTemperatureUnit } from '../../hooks/useTemperatureUnit';
-import { AppText } from '../common/AppText';
 import { ListCard } from '../common/ListCard';
 import { ListRow } from '../common/ListRow';
 import { PendingBadge } from '../common/PendingBadge';
@@ -18,8 +17,6 @@ import { MoodFace } from '../track/MoodFace';
 import { useLatestCounts } from '../track/useLatestCounts';
 import { useLatestTemperature } from '../track/useLatestTemperature';
 import { CountTiles } from './CountTiles';
-
-const NOTE_LINE_COUNT = 2;
 
 function LatestEntryRow({ entityType, entry, label, ...props }) {
   const navigation = useNavigation();
@@ -36,11 +33,6 @@ function LatestEntryRow({ entityType, entry, label, ...props }) {
       onPress={() => navigation.navigate('Track', { entityType })}
       {...props}
     >
-      {entry.note ? (
-        <AppText variant="secondary" numberOfLines={NOTE_LINE_COUNT}>
-          {`“${entry.note}”`}
-        </AppText>
-      ) : null}
       {entry.isPending && <PendingBadge />}
     </ListRow>
   );

@@ -1,15 +1,14 @@
 import { useSelector } from 'react-redux';
-import { useNow } from '../../hooks/useNow';
 import { useServices } from '../../hooks/useServices';
+import { selectNow } from '../../store/selectors';
 import { selectUnsnoozedNotificationProblem } from '../../store/selectors/reminderSelectors';
 import { NotificationProblemBanner } from './NotificationProblemBanner';
 
 /** Home's request for notification permission, and its warning when reminders cannot arrive. */
 export function ReminderPermissionBanner() {
   const { reminders } = useServices();
-  const now = useNow();
   const problem = useSelector(state =>
-    selectUnsnoozedNotificationProblem(state, now),
+    selectUnsnoozedNotificationProblem(state, selectNow(state)),
   );
   if (!problem) {
     return null;

@@ -28,7 +28,13 @@ export function AgendaDoseGroup({ doses }) {
   const time = formatDoseTime(doses[0], useFormatters());
   return (
     <>
-      <DoseGroupHeader title={time} tone="neutral" isCompact />
+      <DoseGroupHeader
+        title={time}
+        tone={
+          doses.some(dose => dose.status === 'late') ? 'warning' : 'primary'
+        }
+        isCompact
+      />
       {doses.map((dose, index) => (
         <Fragment key={dose.key}>
           {index > 0 && <Divider />}

@@ -1,17 +1,19 @@
-import { useMemo } from 'react';
-import { useSelector } from 'react-redux';
+import { shallowEqual, useSelector } from 'react-redux';
 import { listActiveFevers } from '../../domain/tracking/fever';
-import { useNow } from '../../hooks/useNow';
 import { usePatient } from '../../hooks/usePatient';
+import { selectNow } from '../../store/selectors';
 import { selectFevers } from '../../store/selectors/trackingSelectors';
 
 /** Returns the patient's fevers that the banner shows, the latest measurement first. */
 export function useActiveFevers() {
   const { id: patientId, feverThresholdC } = usePatient();
-  const now = useNow();
-  const fevers = useSelector(state => selectFevers(state, patientId));
-  return useMemo(
-    () => listActiveFevers({ sideEffects: fevers, feverThresholdC, now }),
-    [fevers, feverThresholdC, now],
+  return useSelector(
+    state =>
+      listActiveFevers({
+        sideEffects: selectFevers(state, patientId),
+        feverThresholdC,
+        now: selectNow(state),
+      }),
+    shallowEqual,
   );
 }

@@ -7,7 +7,7 @@ import { DOSE_RESULTS } from '../doses/doseResults';
 import { SUSPENSION_LABELS } from '../doses/warningDescriptions';
 import { formatDuration, formatShortDate } from '../format/dateFormats';
 import { formatDoseAmount, formatScheduleDates } from '../format/doseFormats';
-import { formatCount, formatList, joinDetails } from '../format/text';
+import { formatCount, joinDetails } from '../format/text';
 import {
   MINUTES_PER_DAY,
   addDays,
@@ -18,13 +18,20 @@ import { toLocalDate } from '../time/timeZones';
 
 const WARNING_STYLE = { icon: 'alert-outline', tone: 'warning' };
 
+// "50 mg and 75 mg" would read as one dose.
+function formatAmounts(amounts) {
+  return amounts.length > 1
+    ? `${amounts.join(' or ')}, as scheduled`
+    : amounts[0];
+}
+
 function describeAmountChange(change, { today }) {
   const { date, amounts, previousAmounts, isLatest } = change;
   const pastVerb = isLatest ? 'Now' : 'Changed to';
   return {
     icon: 'swap-horizontal',
-    title: `${date > today ? 'Changes to' : pastVerb} ${formatList(amounts)}`,
-    detail: `Was ${formatList(previousAmounts)} until ${formatShortDate(addDays(date, -1), today)}`,
+    title: `${date > today ? 'Changes to' : pastVerb} ${formatAmounts(amounts)}`,
+    detail: `Was ${previousAmounts.join(' or ')} until ${formatShortDate(addDays(date, -1), today)}`,
   };
 }
 

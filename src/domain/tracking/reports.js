@@ -1,10 +1,6 @@
-import countBy from 'lodash/countBy';
-import groupBy from 'lodash/groupBy';
 import isNil from 'lodash/isNil';
 import meanBy from 'lodash/meanBy';
-import orderBy from 'lodash/orderBy';
 import round from 'lodash/round';
-import { listAdministrations } from '../doses/doseLogs';
 import { addDays } from '../time/dates';
 import { toLocalTime } from '../time/timeZones';
 import { getCount } from './bloodCounts';
@@ -74,32 +70,4 @@ export function listTemperaturePoints(sideEffects, timeZone) {
   return sideEffects
     .filter(({ temperatureC }) => !isNil(temperatureC))
     .map(entry => toTimedPoint(entry, entry.temperatureC, timeZone));
-}
-
-/**
- * Counts each medication's `doses` by outcome, in order of name. A dose is not logged once it is
- * late; one that is still due is left out. `repeatedCount` doses have several administrations.
- */
-export function countDosesByMedication(doses, medications) {
-  const pastDoses = doses.filter(dose => dose.status !== 'due');
-  const totals = Object.entries(groupBy(pastDoses, 'medicationId')).map(
-    ([medicationId, medicationDoses]) => {
-      const counts = countBy(medicationDoses, 'status');
-      return {
-        medicationId,
-        name:
-          medications.find(({ id }) => id === medicationId)?.name ??
-          medicationDoses.at(-1).medicationName,
-        isAsNeeded: medicationDoses.every(dose => !dose.scheduledTime),
-        givenCount: counts.given ?? 0,
-        skippedCount: counts.skipped ?? 0,
-        unloggedCount: counts.late ?? 0,
-        heldCount: counts.held ?? 0,
-        repeatedCount: medicationDoses.filter(
-          dose => listAdministrations(dose.doseLogs).length > 1,
-        ).length,
-      };
-    },
-  );
-  return orderBy(totals, total => total.name.toLowerCase());
 }

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import partition from 'lodash/partition';
 import { useState } from 'react';
 import { AppButton } from '../../components/common/AppButton';
+import { Deferred } from '../../components/common/Deferred';
 import { EmptyState } from '../../components/common/EmptyState';
 import { ListCard } from '../../components/common/ListCard';
 import { ListRow } from '../../components/common/ListRow';
@@ -25,38 +25,93 @@ const PERIOD_OPTIONS = [7, 30, 90].map(value => ({
   label: `${value} days`,
 }));
 const DEFAULT_DAY_COUNT = 30;
+const FIRST_SCREEN_CARD_COUNT = 2;
 const NO_TREND_MESSAGE = 'Add at least two entries to see a trend.';
 
-/** The Reports tab: trends, side effects and doses over 7, 30 or 90 days, and the PDF export. */
-export function ReportsScreen() {
-  const navigation = useNavigation();
-  const [dayCount, setDayCount] = useState(DEFAULT_DAY_COUNT);
+const hasTrend = points => points.length >= MINIMUM_TREND_POINT_COUNT;
+
+function listChartCards(report) {
   const {
     period,
     countTrends,
     moodPoints,
     temperaturePoints,
     sideEffectCounts,
-  } = useReport(dayCount);
-  const doseTotals = useDoseTotals(period);
+  } = report;
+  return [
+    ...countTrends
+      .filter(({ points }) => hasTrend(points))
+      .map(trend => (
+        <CountTrendCard key={trend.name} period={period} {...trend} />
+      )),
+    hasTrend(temperaturePoints) && (
+      <TemperatureTrendCard
+        key="temperature"
+        points={temperaturePoints}
+        period={period}
+      />
+    ),
+    hasTrend(moodPoints) && (
+      <MoodTrendCard key="mood" points={moodPoints} period={period} />
+    ),
+    sideEffectCounts.length > 0 && (
+      <SideEffectFrequencyCard key="sideEffects" counts={sideEffectCounts} />
+    ),
+  ].filter(Boolean);
+}
 
-  const [shownCountTrends, missingCountTrends] = partition(
-    countTrends,
-    ({ points }) => points.length >= MINIMUM_TREND_POINT_COUNT,
+function MissingTrends({ report: { countTrends, moodPoints } }) {
+  const navigation = useNavigation();
+  const countLabels = countTrends
+    .filter(({ points }) => !hasTrend(points))
+    .map(({ name }) => COUNT_FIELDS[name].label);
+  const labels = [...countLabels, ...(hasTrend(moodPoints) ? [] : ['Mood'])];
+  if (labels.length === 0) {
+    return null;
+  }
+  const entityType = countLabels.length > 0 ? 'bloodCount' : 'moodEntry';
+  return (
+    <ListCard>
+      <ListRow
+        icon="chart-line"
+        title={formatList(labels)}
+        subtitle={NO_TREND_MESSAGE}
+        onPress={() => navigation.navigate('Track', { entityType })}
+      />
+    </ListCard>
   );
-  const hasMoodTrend = moodPoints.length >= MINIMUM_TREND_POINT_COUNT;
-  const hasTemperatureTrend =
-    temperaturePoints.length >= MINIMUM_TREND_POINT_COUNT;
-  const missingTrendLabels = [
-    ...missingCountTrends.map(({ name }) => COUNT_FIELDS[name].label),
-    ...(hasMoodTrend ? [] : ['Mood']),
-  ];
-  const isEmpty =
-    shownCountTrends.length === 0 &&
-    !hasMoodTrend &&
-    !hasTemperatureTrend &&
-    sideEffectCounts.length === 0 &&
-    doseTotals.length === 0;
+}
+
+function ReportFooter({ report, dayCount, hasCharts }) {
+  const navigation = useNavigation();
+  const doseTotals = useDoseTotals(report.period);
+  if (!hasCharts && doseTotals.length === 0) {
+    return (
+      <EmptyState
+        title={`No trend in the last ${dayCount} days`}
+        message={NO_TREND_MESSAGE}
+      >
+        <AppButton
+          label="Add an entry"
+          icon="plus"
+          onPress={() => navigation.navigate('Track')}
+        />
+      </EmptyState>
+    );
+  }
+  return (
+    <>
+      {doseTotals.length > 0 && <DoseTotalsCard totals={doseTotals} />}
+      <MissingTrends report={report} />
+    </>
+  );
+}
+
+/** The Reports tab: trends, side effects and doses over 7, 30 or 90 days, and the PDF export. */
+export function ReportsScreen() {
+  const [dayCount, setDayCount] = useState(DEFAULT_DAY_COUNT);
+  const report = useReport(dayCount);
+  const cards = listChartCards(report);
 
   return (
     <TabScreen
@@ -72,44 +127,15 @@ export function ReportsScreen() {
     >
       <ScrollContent>
         <ExportPdfRow dayCount={dayCount} />
-        {shownCountTrends.map(trend => (
-          <CountTrendCard key={trend.name} period={period} {...trend} />
-        ))}
-        {hasTemperatureTrend && (
-          <TemperatureTrendCard points={temperaturePoints} period={period} />
-        )}
-        {hasMoodTrend && <MoodTrendCard points={moodPoints} period={period} />}
-        {sideEffectCounts.length > 0 && (
-          <SideEffectFrequencyCard counts={sideEffectCounts} />
-        )}
-        {doseTotals.length > 0 && <DoseTotalsCard totals={doseTotals} />}
-        {isEmpty && (
-          <EmptyState
-            title={`No trend in the last ${dayCount} days`}
-            message={NO_TREND_MESSAGE}
-          >
-            <AppButton
-              label="Add an entry"
-              icon="plus"
-              onPress={() => navigation.navigate('Track')}
-            />
-          </EmptyState>
-        )}
-        {!isEmpty && missingTrendLabels.length > 0 && (
-          <ListCard>
-            <ListRow
-              icon="chart-line"
-              title={formatList(missingTrendLabels)}
-              subtitle={NO_TREND_MESSAGE}
-              onPress={() =>
-                navigation.navigate('Track', {
-                  entityType:
-                    missingCountTrends.length > 0 ? 'bloodCount' : 'moodEntry',
-                })
-              }
-            />
-          </ListCard>
-        )}
+        {cards.slice(0, FIRST_SCREEN_CARD_COUNT)}
+        <Deferred>
+          {cards.slice(FIRST_SCREEN_CARD_COUNT)}
+          <ReportFooter
+            report={report}
+            dayCount={dayCount}
+            hasCharts={cards.length > 0}
+          />
+        </Deferred>
       </ScrollContent>
     </TabScreen>
   );

@@ -111,3 +111,30 @@ test("counts a medication's doses given, skipped and not logged", async () => {
   expect(screen.getByText('1 skipped')).toBeOnTheScreen();
   expect(screen.getByText('1 not logged')).toBeOnTheScreen();
 });
+
+describe('with a vomited dose', () => {
+  beforeEach(async () => {
+    const family = createTestFamily();
+    const medication = buildMedication('Senna', { startDate: '2027-01-10' });
+    family.addRecord('medication', medication);
+    family.addRecord(
+      'doseLog',
+      buildDoseLog(medication, '2027-01-10 08:00', {
+        administrationOutcome: 'vomited',
+      }),
+    );
+    await renderApp(family);
+    await press('Reports', 'tab');
+  });
+
+  test('the total counts it as vomited and not as given', () => {
+    expect(screen.getByText('1 vomited')).toBeOnTheScreen();
+    expect(screen.queryByText('1 given')).not.toBeOnTheScreen();
+  });
+
+  test("a press on the total opens the medication's history", async () => {
+    await press('1 vomited');
+
+    expect(screen.getByText('Given, then vomited')).toBeOnTheScreen();
+  });
+});
