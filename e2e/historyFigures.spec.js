@@ -6,6 +6,7 @@ import { openFromMore } from '../dev/playwright/teamScreens.js';
 
 const FIRST_DATE = '2026-10-13';
 const WEEK_START = '2027-01-03T14:41:00.000Z';
+const DAY_MILLISECONDS = 86400000;
 const TALL_VIEWPORT = { width: 390, height: 9000 };
 const ADDED_RECORDS = [
   [
@@ -40,6 +41,7 @@ async function readRecords(phone) {
   const { id } = await phone.select('selectCurrentPatient');
   const list = entityType => phone.select('selectRecords', id, entityType);
   return {
+    hospitalStays: await list('hospitalStay'),
     sideEffects: (await list('sideEffect')).filter(
       ({ at }) => toLocalDate(at) >= FIRST_DATE,
     ),
@@ -65,7 +67,15 @@ function countDoses(logs) {
   };
 }
 
-function countFigures({ sideEffects, bloodCounts, doseLogs }) {
+function countFigures({ sideEffects, bloodCounts, doseLogs, hospitalStays }) {
+  const hospitalDayCount = hospitalStays.reduce(
+    (sum, { startsAt, endsAt }) =>
+      sum +
+      Math.round(
+        (Date.parse(endsAt) - Date.parse(startsAt)) / DAY_MILLISECONDS,
+      ),
+    0,
+  );
   const listLogs = name => doseLogs.filter(log => log.medicationName === name);
   const famotidineLogs = listLogs('Famotidine');
   return {
@@ -76,7 +86,7 @@ function countFigures({ sideEffects, bloodCounts, doseLogs }) {
     // It is due once on each of the 90 days.
     famotidine: {
       ...countDoses(famotidineLogs),
-      unlogged: 90 - famotidineLogs.length,
+      unlogged: 90 - famotidineLogs.length - hospitalDayCount,
     },
     mercaptopurine: countDoses(listLogs('Mercaptopurine')),
   };
@@ -100,7 +110,7 @@ function createDosePatterns({ famotidine, mercaptopurine }) {
       `Famotidine\\D*${famotidine.given} given\\D*${famotidine.skipped} skipped\\D*${famotidine.unlogged} not logged`,
     ),
     new RegExp(
-      `Mercaptopurine\\D*${mercaptopurine.given} given\\D*${mercaptopurine.vomited} vomited`,
+      `Mercaptopurine\\D*${mercaptopurine.given} given.*\\D${mercaptopurine.vomited} vomited\\D*${mercaptopurine.skipped} skipped`,
     ),
   ];
 }

@@ -1,4 +1,3 @@
-import isEqual from 'lodash/isEqual';
 import { z } from 'zod';
 import { LIMITS } from '../config/limits';
 import { formatNumberInput } from '../domain/format/numbers';
@@ -51,7 +50,9 @@ export function createWeightSchema(context) {
       if (message) {
         addIssue({ code: 'custom', message, path: ['text'] });
       }
-      const isUntouched = isEqual(input, toWeightInput(context));
+      const isUntouched =
+        input.text ===
+        toWeightInput({ ...context, weightUnit: input.unit }).text;
       return {
         weightKg: isUntouched ? (patient?.weightKg ?? null) : value,
         weighedOn: value ? input.date : null,

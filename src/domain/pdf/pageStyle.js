@@ -12,8 +12,8 @@ export const FONT_SIZE = 11;
 export const LINE_HEIGHT = 14;
 export const NAME_FONT_SIZE = 22;
 export const NAME_LINE_HEIGHT = 28;
-export const HEADING_HEIGHT = 30;
-export const ROW_SPACING = 5;
+export const HEADING_HEIGHT = 28;
+export const ROW_SPACING = 4;
 
 export const CONTENT_WIDTH = PAGE_WIDTH - 2 * PAGE_MARGIN;
 export const COLUMN_WIDTH = (CONTENT_WIDTH - COLUMN_GAP) / 2;
@@ -42,10 +42,10 @@ export const PAGE_STYLE = `
   svg { display: block; }
   footer { padding-top: 8px; }
   .line { display: flex; justify-content: space-between; align-items: baseline; white-space: nowrap; }
-  .heading { box-sizing: border-box; height: ${HEADING_HEIGHT}px; padding-top: 10px; }
+  .heading { box-sizing: border-box; height: ${HEADING_HEIGHT}px; padding-top: 8px; }
   .columns { display: flex; justify-content: space-between; }
   .column { width: ${COLUMN_WIDTH}px; }
-  .row { display: flex; padding: 2px 0; border-top: 1px solid ${COLORS.outlineVariant}; }
+  .row { display: flex; padding: 1px 0 2px; border-top: 1px solid ${COLORS.outlineVariant}; }
   .title { flex: none; width: ${TITLE_WIDTH}px; margin-right: ${CELL_GAP}px; font-weight: bold; }
   .body, .cell { flex: 1; min-width: 0; }
   .cell + .cell { text-align: right; }

@@ -49,7 +49,9 @@ function buildHistoryRow(history, format) {
     notes: [
       isAsNeeded && `As needed, on ${formatDayRanges(Object.keys(days))}`,
       ...describeDepartures(departures, format),
-    ],
+    ]
+      .filter(Boolean)
+      .map(note => `• ${note}`),
   };
 }
 

@@ -50,9 +50,9 @@ test('lists the dates of missed, skipped and vomited doses', async () => {
   addDoseLog(medication, '2027-01-07 08:00');
 
   expect(await listDoseNotes()).toEqual([
-    'Not logged (4): Jan 4, Jan 8 to Jan 10',
-    'Skipped (1): Jan 5',
-    'Vomited (1): Jan 6',
+    '• Not logged (4): Jan 4, Jan 8 to Jan 10',
+    '• Skipped (1): Jan 5',
+    '• Vomited (1): Jan 6',
   ]);
 });
 
@@ -65,7 +65,7 @@ test('lists a hold with its reason', async () => {
   });
 
   expect(await listDoseNotes()).toContain(
-    'On hold for 3 days · Jan 5 to Jan 7 · Low counts',
+    '• On hold for 3 days · Jan 5 to Jan 7 · Low counts',
   );
 });
 
