@@ -169,7 +169,7 @@ test('Undo replaces the other caregiver’s alert with a withdrawal', async ({
   const luis = await openDemoPhone('Luis');
   await dana.press('Log');
   await dana.page
-    .getByRole('button', { name: /^Temperature A reading/ })
+    .getByRole('button', { name: /^Temperature, A reading/ })
     .click();
   await dana.fill('Temperature', '101.3');
   await dana.press('Save temperature');
