@@ -1,13 +1,19 @@
 import fc from 'fast-check';
+import range from 'lodash/range';
 import sortBy from 'lodash/sortBy';
 import { expect, test } from 'vitest';
-import { createFamily, setUpServer, syncAll } from './support/createFamily';
+import { selectLostWrites } from '../../src/store/selectors/syncSelectors';
+import {
+  createFamily,
+  openPhone,
+  setUpServer,
+  syncAll,
+} from './support/createFamily';
 import { createSimulation } from './support/createSimulation';
 
-// For a long run: SYNC_RUN_COUNT=500 SYNC_SEED=7 npm run test:sync -- convergence
+// One run for each seed. For a long test: SYNC_SEED=100 SYNC_RUN_COUNT=500 npm run test:sync -- convergence
+const FIRST_SEED = Number(process.env.SYNC_SEED ?? 1);
 const RUN_COUNT = Number(process.env.SYNC_RUN_COUNT ?? 12);
-const SEED = Number(process.env.SYNC_SEED ?? 1);
-const RUN_TIMEOUT_MILLISECONDS = 60000;
 
 const COMMAND_WEIGHTS = {
   create: 3,
@@ -24,6 +30,7 @@ const COMMAND_WEIGHTS = {
   restart: 1,
   restartInBackground: 2,
   crashDuringEdit: 2,
+  failOver: 1,
 };
 
 const commandArbitrary = fc.record({
@@ -33,7 +40,7 @@ const commandArbitrary = fc.record({
       weight,
     })),
   ),
-  phoneIndex: fc.nat(2),
+  phoneIndex: fc.nat(3),
   recordIndex: fc.nat(20),
   // Both recent months and months that load after launch.
   ageInDays: fc.constantFrom(0, 40, 200, 400),
@@ -46,36 +53,49 @@ const server = setUpServer();
 
 /** Returns the saved writes that are neither stored, nor knowingly replaced, nor reported. */
 function findLostWrites({ writes, moods, allergies }) {
-  function isAccountedFor({ type, phone, id, value }) {
+  function isAccountedFor({ type, phone, id, value }, index) {
     const mood = moods.find(record => record.id === id);
+    const recordWrites = writes.filter(write => write.id === id);
     if (type === 'addAllergy') {
       return allergies.includes(value);
     }
     if (type === 'delete') {
       return !mood;
     }
-    if (!mood) {
-      return writes.some(write => write.type === 'delete' && write.id === id);
+    // A create is seen by whoever deletes or moves the record.
+    if (type === 'move' || (type === 'create' && !mood)) {
+      return (
+        Boolean(mood) || recordWrites.some(write => write.type === 'delete')
+      );
     }
+    const isReplacedByAuthor = writes
+      .slice(index + 1)
+      .some(
+        write =>
+          write.id === id && write.phone === phone && write.type !== 'move',
+      );
     return (
-      type === 'move' ||
-      mood.note === value ||
-      writes.some(write => write.replacedValue === value) ||
+      mood?.note === value ||
+      isReplacedByAuthor ||
+      recordWrites.some(write => write.replacedValue === value) ||
       phone
         .getNotices()
-        .some(notice =>
-          notice.conflicts?.some(({ lostValue }) => lostValue === value),
+        .some(
+          notice =>
+            (notice.type === 'deletedEdit' && notice.entityId === id) ||
+            notice.conflicts?.some(({ lostValue }) => lostValue === value),
         )
     );
   }
   return writes
-    .filter(write => write.isSaved && !isAccountedFor(write))
+    .filter((write, index) => write.isSaved && !isAccountedFor(write, index))
     .map(({ type, value }) => `${type} of ${value}`);
 }
 
 async function runSimulation(commands) {
   const family = await createFamily(server, ['Dana', 'Luis', 'Rosa']);
   const { phones, patientId, readServerRecords } = family;
+  phones.push(await openPhone(server, phones[0].user));
   const { writes, runCommand, endFaults, isHistoryLoaded } = createSimulation(
     server,
     family,
@@ -100,6 +120,7 @@ async function runSimulation(commands) {
   const [patient] = await readServerRecords('patient');
   for (const phone of phones) {
     expect(phone.getQueue()).toEqual([]);
+    expect(phone.select(selectLostWrites, patientId)).toEqual([]);
     expect(sortBy(phone.getRecords(patientId, 'moodEntry'), 'id')).toEqual(
       sortBy(moods, 'id'),
     );
@@ -116,19 +137,20 @@ async function runSimulation(commands) {
   phones.forEach(phone => phone.terminate());
 }
 
-test(
-  'three phones converge under random faults with no saved write lost or duplicated',
-  { timeout: RUN_COUNT * RUN_TIMEOUT_MILLISECONDS },
-  async () => {
-    const commandsArbitrary = fc.array(commandArbitrary, {
-      minLength: 1,
-      maxLength: 100,
-      size: 'max',
-    });
-    await fc.assert(fc.asyncProperty(commandsArbitrary, runSimulation), {
-      seed: SEED,
-      numRuns: RUN_COUNT,
-      timeout: RUN_TIMEOUT_MILLISECONDS,
-    });
-  },
+const commandsArbitrary = fc.array(commandArbitrary, {
+  minLength: 1,
+  maxLength: 70,
+  size: 'max',
+});
+
+test.each(range(FIRST_SEED, FIRST_SEED + RUN_COUNT))(
+  'four phones converge under random faults with no saved write lost or duplicated, seed %i',
+  seed =>
+    fc.assert(fc.asyncProperty(commandsArbitrary, runSimulation), {
+      seed,
+      numRuns: 1,
+      unbiased: true,
+      // Request timing is not seeded, so shrinking would mostly lose the failure.
+      endOnFailure: true,
+    }),
 );

@@ -85,8 +85,8 @@ export function createSimulation(server, family) {
         ),
       ),
     delete: (phone, { recordIndex }) =>
-      withMood(phone, recordIndex, ({ id }) =>
-        logWrite({ type: 'delete', phone, id }, () =>
+      withMood(phone, recordIndex, ({ id, note: replacedValue }) =>
+        logWrite({ type: 'delete', phone, id, replacedValue }, () =>
           deleteRecord(phone, 'moodEntry', id),
         ),
       ),
@@ -115,6 +115,11 @@ export function createSimulation(server, family) {
     skewClock: (phone, { skewInMinutes }) =>
       phone.adapters.clock.setNow(
         addMinutes(server.clock.getNow(), skewInMinutes),
+      ),
+    // To the server, an unknown identity is a failover. This one loses nothing.
+    failOver: () =>
+      server.database.sequelize.query(
+        'UPDATE database_epoch SET database_identity = NULL',
       ),
     restart: phone => phone.restart(),
     restartInBackground(phone) {

@@ -67,9 +67,23 @@ function getLostCreate({ entityType, record }) {
   };
 }
 
+// The user's own edit is always sent: the server's merge then decides by time, field by field.
+function isSentAgainByOthers(
+  { record, baseRevision, ownUserId },
+  storedRecord,
+) {
+  const isCreatedAgain = storedRecord.createdAt !== record.createdAt;
+  return (
+    record.updatedBy !== ownUserId &&
+    storedRecord.revision > baseRevision &&
+    storedRecord.updatedAt >= record.updatedAt &&
+    (isCreatedAgain || storedRecord.updatedBy === record.updatedBy)
+  );
+}
+
 function getLostUpdate(lostWrite, storedRecord) {
   const { entityType, record, restoredRecord, baseRevision } = lostWrite;
-  if (!restoredRecord && storedRecord.updatedAt >= record.updatedAt) {
+  if (isSentAgainByOthers(lostWrite, storedRecord)) {
     return null;
   }
   // A field that was written since the loss was found is settled.

@@ -126,6 +126,29 @@ test('an expired session shows a note and prefills the address', async () => {
   );
 });
 
+test('an expired session can clear the phone', async () => {
+  const { services, adapters } = await renderApp(family);
+  await expireSessionWithUnsentEntry(services);
+  await press('Clear this phone instead');
+  await press('Clear');
+  expect(JSON.stringify(adapters.keyValueStorage.getEntries())).not.toContain(
+    family.patientId,
+  );
+  expect(screen.getByLabelText('E-mail address')).toHaveDisplayValue('');
+});
+
+test('a phone that another one signed out says why', async () => {
+  await renderApp(family);
+  const { token } = family.api.createSession(family.dana.id);
+  await family.api.httpAdapter({
+    method: 'post',
+    url: '/auth/sign-out-others',
+    headers: { Authorization: `Bearer ${token}` },
+  });
+  await advanceTime(6000);
+  expect(screen.getByText('This phone was signed out')).toBeOnTheScreen();
+});
+
 describe('another address while an expired session has queued mutations', () => {
   async function submitOtherAddress() {
     const { services } = await renderApp(family);

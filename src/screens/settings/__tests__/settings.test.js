@@ -87,6 +87,14 @@ describe('signing out', () => {
   });
 });
 
+test('signing out the other phones states their number', async () => {
+  family.api.createSession(family.dana.id);
+  await openSettings();
+  await press(/^Sign out my other phones/);
+  await press('Sign them out');
+  expect(screen.getByText('Signed out 1 other phone')).toBeOnTheScreen();
+});
+
 describe('deleting the account', () => {
   test('opens Care Team for an owner with other caregivers', async () => {
     await openSettings();

@@ -1,3 +1,4 @@
+import times from 'lodash/times';
 import { createSyncScenario } from '../../../../dev/testing/createSyncScenario';
 import { flushPromises } from '../../../../dev/testing/promises';
 import { POLL_REQUEST } from '../../../../dev/testing/requestPatterns';
@@ -75,3 +76,21 @@ test('patientRemoved is emitted again when the app stopped during its listeners'
   await phone.services.lifecycle.launch();
   expect(listener).toHaveBeenCalledWith({ patientId });
 });
+
+test.each([
+  [0, []],
+  [1, [{ type: 'unsentLost', unsentCount: 1 }]],
+])(
+  'rejoining after a removal with %i queued mutations withdraws the removal notice',
+  async (mutationCount, expectedNotices) => {
+    const { phone, api, patientId, luis, saveMood } =
+      await createSyncScenario();
+    await phone.setOnline(false);
+    await Promise.all(times(mutationCount, () => saveMood()));
+    api.removeMember({ patientId, userId: luis.id });
+    await phone.setOnline(true);
+    api.addMember({ patientId, userId: luis.id });
+    await phone.syncNow();
+    expect(phone.getNotices()).toMatchObject(expectedNotices);
+  },
+);
