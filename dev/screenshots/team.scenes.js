@@ -303,8 +303,8 @@ test('notices', async ({ openDemoPhone }) => {
   });
   await dana.syncNow();
   await luis.setOnline(true);
-  await luis.getText('Your change wasn’t saved').waitFor();
-  await capture(luis, 'notice-refusal', VARIANTS);
+  await luis.getButton('Add it again').waitFor();
+  await capture(luis, 'notice-deleted-edit', VARIANTS);
 
   await luis.setOnline(false);
   await luis.createRecord('moodEntry', { score: 4, at: START_TIME });

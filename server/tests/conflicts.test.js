@@ -307,6 +307,17 @@ describe('an edit', () => {
     ]);
   });
 
+  test('is sent to its author when it is overwritten and deleted before that phone polls', async () => {
+    await sendScore(caregiver, mood, 1, createPastTime(10));
+    await sendScore(owner, mood, 2);
+
+    await owner.send(patientId, buildDelete('moodEntry', mood));
+
+    expect(await caregiver.listNotifications('editConflict')).toMatchObject([
+      { data: { deletedRecord: { score: 1 } } },
+    ]);
+  });
+
   test('is not sent to its author when the delete saw it', async () => {
     const { body } = await sendScore(caregiver, mood, 2);
 

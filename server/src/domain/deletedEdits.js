@@ -1,17 +1,32 @@
+const getDeviceKey = ({ userId, deviceToken }) => `${userId} ${deviceToken}`;
+
 /**
- * Returns one `{userId, deviceToken}` for each other device whose edit a delete discards unseen:
- * those that wrote a field group after the delete's `baseRevision`. A delete without one has none.
+ * Returns `{userId, deviceToken, lostFields}` for each other device whose edit a delete discards
+ * unnoticed: it wrote a field group after the delete's `baseRevision`, or it has yet to receive one
+ * of `undeliveredConflicts`, whose lost values become its `lostFields`.
+ * @param {{userId: string, deviceToken: string, conflicts: object[]}[]} undeliveredConflicts
  */
-export function listUnseenEditors(fieldVersions, { baseRevision, version }) {
-  const getDeviceKey = ({ userId, deviceToken }) => `${userId} ${deviceToken}`;
-  const editors = new Map(
-    Object.entries(fieldVersions)
-      .filter(
-        ([group, edit]) => group !== 'creation' && edit.revision > baseRevision,
-      )
-      .map(([, { userId, deviceToken }]) => ({ userId, deviceToken }))
-      .map(editor => [getDeviceKey(editor), editor]),
-  );
+export function listUnseenEditors(
+  fieldVersions,
+  { baseRevision, version },
+  undeliveredConflicts = [],
+) {
+  const unseenVersions = Object.entries(fieldVersions)
+    .filter(
+      ([group, edit]) => group !== 'creation' && edit.revision > baseRevision,
+    )
+    .map(([, edit]) => edit);
+  const editors = new Map();
+  for (const edit of [...unseenVersions, ...undeliveredConflicts]) {
+    const { userId, deviceToken, conflicts = [] } = edit;
+    const lostFields = {
+      ...editors.get(getDeviceKey(edit))?.lostFields,
+      ...Object.fromEntries(
+        conflicts.map(({ field, lostValue }) => [field, lostValue]),
+      ),
+    };
+    editors.set(getDeviceKey(edit), { userId, deviceToken, lostFields });
+  }
   editors.delete(getDeviceKey(version));
   return [...editors.values()];
 }

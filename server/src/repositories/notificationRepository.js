@@ -60,6 +60,19 @@ export async function deleteUserNotifications(scope, { patientId, userId }) {
   );
 }
 
+/** Returns `{userId, deviceToken, conflicts}` for each undelivered conflict of one record, oldest first. */
+export function findUndeliveredConflicts(scope, { patientId, entityId }) {
+  return queryRows(
+    scope,
+    `SELECT user_id AS "userId", device_token AS "deviceToken", data->'conflicts' AS conflicts
+     FROM notifications JOIN sessions ON sessions.id = session_id
+     WHERE patient_id = $patientId AND type = 'editConflict' AND data->>'entityId' = $entityId
+       AND acknowledged_at IS NULL
+     ORDER BY sequence_number`,
+    { patientId, entityId },
+  );
+}
+
 /** Deletes the notifications of `type` about one record. */
 export async function deleteRecordNotifications(
   { database, transaction },

@@ -12,7 +12,10 @@ import {
   insertAppliedMutation,
   updateMutationConflicts,
 } from '../repositories/appliedMutationRepository.js';
-import { deleteRecordNotifications } from '../repositories/notificationRepository.js';
+import {
+  deleteRecordNotifications,
+  findUndeliveredConflicts,
+} from '../repositories/notificationRepository.js';
 import { findRowById } from '../repositories/recordRepository.js';
 import { RECORD_TYPES } from '../schemas/records/index.js';
 import { validateRecord } from '../schemas/validateRecord.js';
@@ -174,11 +177,19 @@ async function applyDelete(scope, mutation) {
     await deleteRecord(scope, entityType, row),
   );
   const previous = serializeRecord(entityType, row);
+  const editors = listUnseenEditors(
+    row.fieldVersions,
+    mutation,
+    await findUndeliveredConflicts(scope, {
+      patientId: scope.patient.id,
+      entityId,
+    }),
+  );
   await eraseConflicts(scope, entityId);
   await sendDeletedEditNotices(scope, {
     entityType,
     deletedRecord: previous,
-    editors: listUnseenEditors(row.fieldVersions, mutation),
+    editors,
   });
   await finishWrite(scope, mutation, { previous, record });
   return { record };

@@ -120,7 +120,7 @@ export async function sendDeletedEditNotices(
       entityType,
       entityId: deletedRecord.id,
       conflicts: [],
-      deletedRecord,
+      deletedRecord: { ...deletedRecord, ...editor.lostFields },
       deletedBy: scope.userId,
     });
   }

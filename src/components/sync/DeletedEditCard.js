@@ -12,10 +12,10 @@ function useDeletionMessage(deletedBy) {
   const getCaregiverName = useCaregiverName();
   const userId = useSelector(state => selectUser(state)?.id);
   if (deletedBy === userId) {
-    return 'It was deleted on your other phone, before your change got there.';
+    return 'It was deleted on your other phone, and your change went with it.';
   }
   const name = deletedBy ? getCaregiverName(deletedBy) : 'Someone';
-  return `${name} deleted it without seeing your change.`;
+  return `${name} deleted it, and your change went with it.`;
 }
 
 /** A notice that a delete discarded the user's edit, with the record as the user left it. */

@@ -50,6 +50,11 @@ export function createQueueSender({
     if (selectPatientSyncState(store.getState(), patientId)) {
       await recordCache.storeChanges(patientId, [{ entityType, record }]);
     }
+    // A repeated update is answered with the tombstone, and its conflicts are erased.
+    if (record.deletedAt && mutation.editedRecord) {
+      settleDeletedEdits(mutation);
+      return;
+    }
     store.dispatch(mutationsSettled([mutation.mutationId]));
     const lostConflicts = omitSupersededConflicts(
       conflicts,
@@ -61,13 +66,16 @@ export function createQueueSender({
     }
   }
 
-  // The last mutation holds the record as the user left it, or is the user's own delete.
-  function reportDeletedEdit({
-    patientId,
-    entityType,
-    entityId,
-    editedRecord,
-  }) {
+  /** Removes the queued mutations of a record, and returns them. */
+  function dropMutations(entityId) {
+    const dropped = getQueue().filter(queued => queued.entityId === entityId);
+    store.dispatch(mutationsSettled(dropped.map(item => item.mutationId)));
+    return dropped;
+  }
+
+  function settleDeletedEdits({ patientId, entityType, entityId }) {
+    // The last mutation holds the record as the user left it, or is the user's own delete.
+    const { editedRecord } = dropMutations(entityId).at(-1);
     if (editedRecord) {
       const tombstone = selectStoredRecord(
         store.getState(),
@@ -88,17 +96,14 @@ export function createQueueSender({
   }
 
   function refuseMutation(mutation, error) {
-    const { operation, entityId, editedRecord } = mutation;
-    const isDeletedEdit = error.code === 'record_deleted' && editedRecord;
-    const dropped =
-      operation === 'create' || isDeletedEdit
-        ? getQueue().filter(queued => queued.entityId === entityId)
-        : [mutation];
-    store.dispatch(mutationsSettled(dropped.map(item => item.mutationId)));
-    if (isDeletedEdit) {
-      reportDeletedEdit(dropped.at(-1));
+    const { mutationId, operation, entityId, editedRecord } = mutation;
+    if (error.code === 'record_deleted' && editedRecord) {
+      settleDeletedEdits(mutation);
       return;
     }
+    const dropped =
+      operation === 'create' ? dropMutations(entityId) : [mutation];
+    store.dispatch(mutationsSettled([mutationId]));
     addNotice(mutation, {
       type: 'refusal',
       operation,
