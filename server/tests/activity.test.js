@@ -115,6 +115,22 @@ describe('activity event', () => {
     });
   });
 
+  test('names the on-call provider that another one replaces', async () => {
+    const { id } = await owner.createRecord(patientId, 'provider', {
+      isOnCall: true,
+    });
+
+    await caregiver.createRecord(patientId, 'provider', { isOnCall: true });
+
+    expect(await listEvents()).toContainEqual(
+      expect.objectContaining({
+        subjectId: id,
+        operation: 'update',
+        by: caregiver.user.id,
+      }),
+    );
+  });
+
   test('is stored once for a repeated mutation', async () => {
     const mutation = buildCreate('appointment');
 

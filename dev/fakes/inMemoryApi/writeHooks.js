@@ -1,5 +1,6 @@
 import { resolveFeverReportedAt } from '../../../server/src/domain/fever.js';
 import { ApiError } from '../../../server/src/errors.js';
+import { recordActivity } from './recordActivity';
 
 function refuseDeletedMedication({ database, patient }, { fields }) {
   if (database.findRecord(patient.id, fields.medicationId)?.deletedAt) {
@@ -46,16 +47,22 @@ export const WRITE_HOOKS = {
   },
 
   provider: {
-    finishWrite({ database, patient }, { previous, record }) {
+    finishWrite({ database, patient, userId, now }, { previous, record }) {
       if (record.isOnCall && !previous?.isOnCall) {
         database
           .getRecords(patient.id, 'provider')
           .filter(({ id, isOnCall }) => isOnCall && id !== record.id)
-          .forEach(({ id, patientId }) =>
-            database.updateRecord({
-              id,
-              patientId,
-              fields: { isOnCall: false },
+          .forEach(provider =>
+            recordActivity(database, {
+              entityType: 'provider',
+              operation: 'update',
+              previous: provider,
+              record: database.updateRecord({
+                ...provider,
+                fields: { isOnCall: false },
+              }),
+              at: now,
+              by: userId,
             }),
           );
       }

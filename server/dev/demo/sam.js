@@ -1,7 +1,8 @@
+import { addEdit } from './activity.js';
 import { HISTORY_DAY_COUNT } from './doseLogs.js';
 import { createRecordFactories } from './recordFactories.js';
 import { createSamMedicationRecords } from './samMedications.js';
-import { listRange } from './timeline.js';
+import { createRecord, listRange } from './timeline.js';
 
 export const SAM = {
   name: 'Sam',
@@ -105,17 +106,42 @@ function listAppointments(providerId) {
       { title: 'Echocardiogram', type: 'scan', location: 'Heart center' },
     ],
     [
-      3,
-      '15:30',
-      45,
-      { title: 'Physical therapy', type: 'other', location: 'Rehab gym' },
-    ],
-    [
       12,
       '11:00',
       45,
       { title: 'Check-up', type: 'clinic', location: 'Clinic 4B', providerId },
     ],
+  ];
+}
+
+/** Returns yesterday's handover, and an appointment that Dana has yet to see Luis move. */
+function createSharingRecords(
+  { getInstant },
+  factories,
+  [ownerId, caregiverId],
+) {
+  const therapy = factories.createAppointment([
+    3,
+    '15:30',
+    45,
+    { title: 'Physical therapy', type: 'other', location: 'Rehab gym' },
+  ]);
+  const startsAt = getInstant(-1, '17:30');
+  return [
+    createRecord('handover', ownerId, startsAt, {
+      caregiverId,
+      startsAt,
+      endsAt: getInstant(-1, '19:45'),
+      note: 'Ate half his dinner.',
+    }),
+    addEdit(therapy, {
+      userId: caregiverId,
+      at: getInstant(-1, '19:10'),
+      formerFields: {
+        start: getInstant(3, '14:00'),
+        end: getInstant(3, '14:45'),
+      },
+    }),
   ];
 }
 
@@ -141,6 +167,7 @@ export function createSamRecords(timeline, userIds) {
       phone: '(212) 555-0167',
     }),
     ...listAppointments(oncologist.id).map(factories.createAppointment),
+    ...createSharingRecords(timeline, factories, userIds),
     ...createSamMedicationRecords(timeline, userIds),
     ...listMoods().map(factories.createMood),
     ...SIDE_EFFECTS.map(factories.createSideEffect),

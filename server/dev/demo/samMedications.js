@@ -1,3 +1,4 @@
+import { addEdit } from './activity.js';
 import { createAsNeededLog, createScheduledLogs } from './doseLogs.js';
 import { createRecordFactories } from './recordFactories.js';
 import { createRecord } from './timeline.js';
@@ -112,11 +113,18 @@ export function createSamMedicationRecords(timeline, userIds) {
   function createPause(entityType, [firstDayOffset, lastDayOffset], fields) {
     const startsAt = getInstant(firstDayOffset, '12:00');
     const endsAt = lastDayOffset ? getInstant(lastDayOffset, '12:00') : null;
-    return createRecord(entityType, userIds[0], startsAt, {
+    const record = createRecord(entityType, userIds[0], startsAt, {
       ...fields,
       startsAt,
       endsAt,
     });
+    return endsAt
+      ? addEdit(record, {
+          userId: userIds[1],
+          at: endsAt,
+          formerFields: { endsAt: null },
+        })
+      : record;
   }
   const createHold = (medication, dayOffsets, note) =>
     createPause('medicationHold', dayOffsets, {
@@ -134,7 +142,13 @@ export function createSamMedicationRecords(timeline, userIds) {
     createScheduledLogs({ timeline, medication, userIds, pauses, exceptions });
 
   return [
-    mercaptopurine,
+    addEdit(mercaptopurine, {
+      userId: userIds[1],
+      at: getInstant(-9, '12:05'),
+      formerFields: {
+        schedules: [{ ...mercaptopurine.fields.schedules[0], endDate: null }],
+      },
+    }),
     methotrexate,
     dexamethasone,
     famotidine,

@@ -2,6 +2,7 @@ import { createFieldVersions } from '../../src/domain/fieldMerge.js';
 import { isFever } from '../../src/domain/fever.js';
 import { RECORD_TYPES } from '../../src/schemas/records/index.js';
 import { validateRecord } from '../../src/schemas/validateRecord.js';
+import { createActivityRecords } from './activity.js';
 import { HISTORY_DAY_COUNT } from './doseLogs.js';
 import { createMateoRecords, MATEO } from './mateo.js';
 import { createSamRecords, SAM } from './sam.js';
@@ -67,7 +68,11 @@ async function insertPatient(
       role: index === 0 ? 'owner' : 'caregiver',
     }),
   );
-  const history = [patient, ...memberships, ...records]
+  const activityRecords = createActivityRecords(records, {
+    userIds: users.map(user => user.id),
+    seenThrough: timeline.getInstant(-1, '18:00'),
+  });
+  const history = [patient, ...memberships, ...records, ...activityRecords]
     .filter(record => record.createdAt <= now)
     .sort((record, otherRecord) =>
       record.createdAt.localeCompare(otherRecord.createdAt),

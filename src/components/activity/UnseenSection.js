@@ -1,6 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../config/theme';
-import { toTimelineItem } from '../../domain/activity/timeline';
+import {
+  sortTimelineItems,
+  toTimelineItem,
+} from '../../domain/activity/timeline';
 import { useAction } from '../../hooks/useAction';
 import { useAppTheme } from '../../hooks/useAppTheme';
 import { usePatient } from '../../hooks/usePatient';
@@ -11,12 +14,15 @@ import { ListCard } from '../common/ListCard';
 import { SectionHeader } from '../common/SectionHeader';
 import { ActivityRow } from './ActivityRow';
 
-/** The newest unseen `events`, and the button that marks them and `earlierCount` more as seen. */
+/** The unseen `events` that arrived last, and the button that marks them and `earlierCount` more as seen. */
 export function UnseenSection({ events, earlierCount, context }) {
   const { colors } = useAppTheme();
   const { id: patientId } = usePatient();
   const { records } = useServices();
   const [runAction, isSaving] = useAction();
+  const items = sortTimelineItems(
+    events.map(event => toTimelineItem('activityEvent', event)),
+  );
   const markAsSeen = () =>
     runAction(() =>
       records.createRecord({
@@ -38,10 +44,10 @@ export function UnseenSection({ events, earlierCount, context }) {
         />
       </SectionHeader>
       <ListCard style={{ borderColor: colors.onInfoContainer }}>
-        {events.map(event => (
+        {items.map(item => (
           <ActivityRow
-            key={event.id}
-            item={toTimelineItem('activityEvent', event)}
+            key={item.records[0].id}
+            item={item}
             context={context}
             hasDay
           />

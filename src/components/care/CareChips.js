@@ -11,12 +11,11 @@ import { useCurrentHandover, useOpenStay } from './useCare';
 // Keeps the row of chips at a chip's height while the touch target stays full size.
 const TARGET_OVERHANG = 11;
 
-function ChipButton({ label, icon, routeName, hint }) {
+function ChipButton({ label, icon, routeName, action }) {
   const navigation = useNavigation();
   return (
     <Touchable
-      aria-label={label}
-      accessibilityHint={hint}
+      aria-label={`${label}. ${action}`}
       onPress={() => navigation.navigate(routeName)}
       style={styles.button}
     >
@@ -37,7 +36,7 @@ export function CareChips() {
           label="In hospital"
           icon="hospital-building"
           routeName="GoingHome"
-          hint="Opens the going-home list"
+          action="Open the stay"
         />
       )}
       {handover && (
@@ -45,7 +44,7 @@ export function CareChips() {
           label={describeHandover(handover, context)}
           icon="account-heart"
           routeName="Handover"
-          hint="Opens the handover and its note"
+          action="Open the handover"
         />
       )}
     </>

@@ -29,7 +29,7 @@ export function GoingHomeForm({ stay, isOpen }) {
 
   return (
     <Sheet
-      title={`${getFirstName(name)} is going home`}
+      title={`Is ${getFirstName(name)} going home?`}
       message={`In hospital since ${startDay}. Check each medication against the discharge sheet.`}
     >
       {stay.note ? (

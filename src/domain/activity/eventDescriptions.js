@@ -80,11 +80,15 @@ export function splitChangeLine({ text, label, newText, formerText }) {
     : [text];
 }
 
-/** Returns "Mercaptopurine · Now 25 mg, was 50 mg": the title and first line of `event`. */
+/** Returns "Mercaptopurine is now 25 mg", or else the title and first line of `event`. */
 export function summarizeEvent(event, context) {
-  const { title, lines } = describeEvent(event, context);
-  const text = lines.length > 0 && splitChangeLine(lines[0]).join('');
-  return joinDetails([title, text]);
+  const {
+    title,
+    lines: [line],
+  } = describeEvent(event, context);
+  return line?.newText && !line.label
+    ? `${title} is now ${line.newText}`
+    : joinDetails([title, line && splitChangeLine(line).join('')]);
 }
 
 /** Returns "today", "yesterday" or "Fri, Jan 8" for the day on which `event` happened. */

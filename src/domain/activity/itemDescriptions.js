@@ -10,9 +10,9 @@ function describeDoseGroup(doseLogs, context) {
   return {
     title: `${doseLogs.length} doses given`,
     lines: [
-      { text: names.join(', ') },
-      { text: `Due ${formatTime(doseLogs[0].scheduledAt, context)}` },
-    ],
+      `Due ${formatTime(doseLogs[0].scheduledAt, context)}`,
+      ...names,
+    ].map(text => ({ text })),
     icon,
     tone,
   };

@@ -1,4 +1,17 @@
-import { findRecords, updateRecord } from '../records.js';
+import { recordActivity } from '../activity.js';
+import { findRecords, serializeRecord, updateRecord } from '../records.js';
+
+async function removeFromCall(scope, row) {
+  const newRow = await updateRecord(scope, 'provider', row, {
+    isOnCall: false,
+  });
+  await recordActivity(scope, {
+    entityType: 'provider',
+    operation: 'update',
+    previous: serializeRecord('provider', row),
+    record: serializeRecord('provider', newRow),
+  });
+}
 
 export const providerHooks = {
   /** Choosing an on-call provider replaces the former one, which the phone may not have known. */
@@ -10,7 +23,7 @@ export const providerHooks = {
       isOnCall: true,
     })) {
       if (provider.id !== record.id) {
-        await updateRecord(scope, 'provider', provider, { isOnCall: false });
+        await removeFromCall(scope, provider);
       }
     }
   },

@@ -14,7 +14,7 @@ function describeChange({ subject: { name }, formerValues, newValues }) {
   if (!newValues.isOnCall) {
     return {
       ...row,
-      lines: [{ text: `No longer ${name}` }],
+      lines: [{ text: `No longer ${joinDetails([name, formerValues.phone])}` }],
       describedFields: ['isOnCall'],
     };
   }
