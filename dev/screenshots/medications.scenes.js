@@ -5,6 +5,7 @@ import {
   fillSchedule,
   openMedication,
   openMedicationList,
+  saveMedication,
 } from '../playwright/medicationSteps.js';
 import { capture } from './capture.js';
 
@@ -94,7 +95,15 @@ test('hold and stop', async ({ openDemoPhone }) => {
   await capture(phone, 'medication-held', WITH_VARIANTS);
   await phone.press('Resume');
   await capture(phone, 'medication-resume');
-  await phone.press('Keep on hold');
+  await chooseOption(phone, 'Resume with a different amount');
+  await capture(phone, 'medication-resume-form');
+  await phone.press('Close');
+  await phone.press('Edit hold');
+  await capture(phone, 'medication-hold-edit');
+  await phone.page.keyboard.press('Escape');
+  await phone.press('Cancel this hold');
+  await capture(phone, 'medication-hold-cancel');
+  await phone.press('Keep it');
   await phone.press('Back');
   await capture(phone, 'medications-list-held', { height: 1200 });
 });
@@ -134,9 +143,58 @@ test('new medication', async ({ openDemoPhone }) => {
   await phone.choose('Daily');
   await phone.press('Save medication');
   await capture(phone, 'medication-form-same-name');
-  await phone.press('I checked, save it');
+  await phone.press('Both are intended, save');
   await expect(phone.getText(/more than one day a week/)).toBeVisible();
   await capture(phone, 'medication-form-methotrexate', WITH_VARIANTS);
+});
+
+test('discharge medication', async ({ openDemoPhone }) => {
+  const phone = await openEmptyForm(openDemoPhone);
+  await phone.fill('Name', 'oxicodone');
+  await phone.fill('Dose', '2.5');
+  await phone.page.getByRole('button', { name: /^Unit/ }).click();
+  await capture(phone, 'medication-form-units');
+  await chooseOption(phone, 'mL');
+  await phone.press('Twice a day');
+  await capture(phone, 'medication-form-next-dose', { height: 1200 });
+  await phone.choose('As needed');
+  await phone.fill('Time between doses', '6');
+  await capture(phone, 'medication-form-limits', {
+    ...WITH_VARIANTS,
+    height: 1000,
+  });
+  await phone.press('Save medication');
+  await capture(phone, 'medication-form-spelling');
+});
+
+test('two versions', async ({ openDemoPhone }) => {
+  const dana = await openDemoMedication(openDemoPhone, 'Mercaptopurine');
+  const luis = await openDemoMedication(
+    openDemoPhone,
+    'Mercaptopurine',
+    'Luis',
+  );
+  await luis.setOnline(false);
+  await dana.press('Edit');
+  await dana.page.getByRole('textbox', { name: 'Dose' }).first().fill('12.5');
+  await saveMedication(dana);
+  await luis.advanceMinutes(1);
+  await luis.press('Edit');
+  await luis.pickTime('Change 8:00 PM', '19:00');
+  await saveMedication(luis);
+  await luis.setOnline(true);
+  await dana.syncNow();
+  await capture(dana, 'medication-versions-detail', { height: 1100 });
+  await dana.press('Back');
+  await capture(dana, 'medication-versions-list');
+  await dana.openTab('Home');
+  await capture(dana, 'medication-versions-home', { height: 1500 });
+  await dana.page.getByRole('button', { name: /has two versions/ }).click();
+  await capture(dana, 'medication-versions', WITH_VARIANTS);
+  await dana.page.getByRole('radio', { name: /Dana changed/ }).click();
+  await capture(dana, 'medication-versions-selected');
+  await dana.press('Keep this version');
+  await capture(dana, 'medication-versions-kept');
 });
 
 test('taper', async ({ openDemoPhone }) => {
@@ -165,6 +223,9 @@ test('edits', async ({ openDemoPhone }) => {
   await phone.press('Edit');
   await phone.fill('Dose', '2.5');
   await capture(phone, 'medication-form-cycle', { height: 1150 });
+  await phone.press('Save medication');
+  await capture(phone, 'medication-form-earlier-dose');
+  await phone.page.keyboard.press('Escape');
   await phone.press('Close');
   await phone.press('Discard');
   await phone.press('Back');

@@ -3,6 +3,7 @@ import { changeAllergies } from '../src/domain/allergies.js';
 import { listUnansweredDuplicates } from '../src/domain/duplicateDoses.js';
 import { isFever } from '../src/domain/fever.js';
 import { findScheduleCollision } from '../src/domain/scheduleCollisions.js';
+import { RECORD_TYPES } from '../src/schemas/records/index.js';
 import { readRuleCases } from './support/validationCases.js';
 
 test.each(readRuleCases('fever'))('isFever: $title', feverCase => {
@@ -27,5 +28,14 @@ test.each(readRuleCases('scheduleCollisions'))(
   'findScheduleCollision: $title',
   ({ schedules, collision }) => {
     expect(findScheduleCollision(schedules)).toEqual(collision);
+  },
+);
+
+test.each(Object.keys(RECORD_TYPES))(
+  'the field groups of %s equal the shared table',
+  entityType => {
+    expect(RECORD_TYPES[entityType].fieldGroups).toEqual(
+      readRuleCases('fieldGroups')[entityType] ?? [],
+    );
   },
 );

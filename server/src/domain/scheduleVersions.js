@@ -59,7 +59,8 @@ export function mergeMedicationFields(update) {
       !hasSchedules(candidate, fields.schedules) &&
       (isConcurrent(candidate) || hasSchedules(candidate, storedSchedules)),
   );
-  if (otherCandidates.length === 0 && !record.scheduleVersions) {
+  const isApplied = 'schedules' in result.appliedFields;
+  if (!isApplied && otherCandidates.length === 0 && !record.scheduleVersions) {
     return result;
   }
 
@@ -69,6 +70,8 @@ export function mergeMedicationFields(update) {
     ...result,
     appliedFields: {
       ...result.appliedFields,
+      // Only a phone's unsent update needs this value. Stored, it would outlive a database restore.
+      resolvedVersionRevision: null,
       scheduleVersions: hasConflict
         ? candidates.map(({ scheduleVersion }) => scheduleVersion)
         : null,

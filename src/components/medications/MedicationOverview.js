@@ -8,6 +8,7 @@ import {
 } from '../../domain/format/doseFormats';
 import { joinDetails } from '../../domain/format/text';
 import { listShownSchedules } from '../../domain/medications/medications';
+import { getScheduleVersions } from '../../domain/medications/scheduleVersions';
 import { useFormatters } from '../../hooks/useFormatters';
 import { AppText } from '../common/AppText';
 import { PendingBadge } from '../common/PendingBadge';
@@ -15,6 +16,7 @@ import { InlineNote } from '../doses/InlineNote';
 import { TimeZoneNote } from '../doses/TimeZoneNote';
 import { MedicationIcon } from './MedicationIcon';
 import { NextDoseNote } from './NextDoseNote';
+import { ScheduleVersionsNote } from './ScheduleVersionsNote';
 import { isFinished } from './statuses';
 
 function ScheduleText({ schedule, route, isCurrent }) {
@@ -41,13 +43,17 @@ function ScheduleText({ schedule, route, isCurrent }) {
 /** A medication's icon, name and schedules, its instructions and next dose, then `children`. */
 export function MedicationOverview({ medication, status, children }) {
   const { today, timeZone } = useFormatters();
-  const schedules = listShownSchedules(medication, { today, timeZone });
+  const hasVersions = Boolean(getScheduleVersions(medication, today));
+  const schedules = hasVersions
+    ? []
+    : listShownSchedules(medication, { today, timeZone });
   return (
     <>
       <View style={styles.heading}>
         <MedicationIcon medicationId={medication.id} size={60} />
         <View style={styles.headingText}>
           <AppText variant="sheetTitle">{medication.name}</AppText>
+          {hasVersions && <ScheduleVersionsNote medication={medication} />}
           {schedules.map((schedule, index) => (
             <ScheduleText
               key={index}

@@ -11,6 +11,7 @@ import {
   getFinishDate,
   listCurrentSchedules,
 } from '../../domain/medications/medications';
+import { getScheduleVersions } from '../../domain/medications/scheduleVersions';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useToday } from '../../hooks/useToday';
 import { AppText } from '../common/AppText';
@@ -18,6 +19,7 @@ import { ListRow } from '../common/ListRow';
 import { PendingBadge } from '../common/PendingBadge';
 import { StatusChip } from '../common/StatusChip';
 import { MedicationIcon } from './MedicationIcon';
+import { ScheduleVersionsNote } from './ScheduleVersionsNote';
 import { MEDICATION_STATUSES, isFinished } from './statuses';
 
 const VISIBLE_SCHEDULE_COUNT = 3;
@@ -42,7 +44,11 @@ function ScheduleLine({ schedule }) {
 }
 
 function ScheduleLines({ medication }) {
-  const schedules = listCurrentSchedules(medication, useToday());
+  const today = useToday();
+  if (getScheduleVersions(medication, today)) {
+    return <ScheduleVersionsNote medication={medication} />;
+  }
+  const schedules = listCurrentSchedules(medication, today);
   const hiddenCount = schedules.length - VISIBLE_SCHEDULE_COUNT;
   return (
     <View style={styles.lines}>

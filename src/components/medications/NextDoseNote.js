@@ -1,4 +1,4 @@
-import { formatDose } from '../../domain/format/doseFormats';
+import { formatDoseAmount } from '../../domain/format/doseFormats';
 import { joinDetails } from '../../domain/format/text';
 import { findNextDose } from '../../domain/medications/medications';
 import { useFormatters } from '../../hooks/useFormatters';
@@ -22,7 +22,7 @@ export function NextDoseNote({ medication }) {
   }
   const details = joinDetails([
     formatters.formatDayAndTime(dose.scheduledAt),
-    formatDose(dose.doseAmount, dose.doseUnit),
+    formatDoseAmount(dose),
   ]);
   const isLate = dose.status === 'late';
   return (

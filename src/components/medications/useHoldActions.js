@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import max from 'lodash/max';
 import min from 'lodash/min';
 import { joinSentences } from '../../domain/format/text';
-import { describeCurrentSchedules } from '../../domain/medications/saveQuestions';
+import { describeCurrentSchedules } from '../../domain/medications/scheduleDescriptions';
 import { addMinutes } from '../../domain/time/dates';
 import { UserFacingError } from '../../domain/errors';
 import {

@@ -2,7 +2,7 @@ import { useStore } from 'react-redux';
 import { findHoldAt } from '../../domain/doses/doses';
 import { formatCount, joinSentences } from '../../domain/format/text';
 import { countUncoveredDoses } from '../../domain/medications/holds';
-import { describeCurrentSchedules } from '../../domain/medications/saveQuestions';
+import { describeCurrentSchedules } from '../../domain/medications/scheduleDescriptions';
 import { toLocalDate } from '../../domain/time/timeZones';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useNow } from '../../hooks/useNow';

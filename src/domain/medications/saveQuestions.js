@@ -1,26 +1,8 @@
 import uniq from 'lodash/uniq';
-import { describeSchedule } from '../format/doseFormats';
 import { formatList } from '../format/text';
-import { listCurrentSchedules } from './medications';
-import { getScheduleVersions } from './scheduleVersions';
+import { describeCurrentSchedules } from './scheduleDescriptions';
 
 // Each question is `{title, message}`. `formatters` is the result of `useFormatters`.
-
-const DESCRIBED_SCHEDULE_COUNT = 2;
-
-/** Returns "5 mg every day at 8:00 PM", with "or" between unresolved versions. It is empty once ended. */
-export function describeCurrentSchedules(medication, formatters) {
-  const { today } = formatters;
-  return (getScheduleVersions(medication, today) ?? [medication])
-    .map(version =>
-      listCurrentSchedules(version, today)
-        .slice(0, DESCRIBED_SCHEDULE_COUNT)
-        .map(schedule => describeSchedule(schedule, formatters))
-        .join('; '),
-    )
-    .filter(Boolean)
-    .join(', or ');
-}
 
 /** Describes a result of `findMethotrexateWarning`. */
 export function describeMethotrexateWarning(

@@ -20,6 +20,10 @@ export function describeConflicts({ entityType, conflicts }, record, context) {
   const { fields } = getRecordType(entityType);
   return conflicts
     .filter(conflict => conflict.field in fields)
+    .filter(
+      ({ field, lostValue }) =>
+        !fields[field].hidesConflict?.(lostValue, record, context),
+    )
     .map(({ field: name, lostValue, storedValue, updatedBy }) => {
       const field = fields[name];
       const formatValue = value =>

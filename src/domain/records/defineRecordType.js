@@ -22,6 +22,8 @@ import { formatDate } from '../format/dateFormats';
  * @property {string} emptyText The text of an absent value.
  * @property {(values: any[], context: DescriptionContext) => string[]} [formatPair] Formats two
  *   values for a comparison, without the parts that they share.
+ * @property {(lostValue: any, record: Model, context: DescriptionContext) => boolean} [hidesConflict]
+ *   Whether a conflict notice omits this field's values.
  */
 
 /**

@@ -11,6 +11,7 @@ import {
   listCurrentSchedules,
   listOpenHolds,
 } from '../medications/medications';
+import { getScheduleVersions } from '../medications/scheduleVersions';
 import { MINUTES_PER_DAY, countMinutesBetween } from '../time/dates';
 import { toLocalDate } from '../time/timeZones';
 
@@ -40,6 +41,24 @@ function describeScheduleWithDates(schedule, format) {
     startDate > format.today && `from ${format.formatDate(startDate)}`,
     endDate && `until ${format.formatDate(endDate)}`,
   ]);
+}
+
+function listScheduleLines(medication, format) {
+  const describeEach = record =>
+    listCurrentSchedules(record, format.today).map(schedule =>
+      describeScheduleWithDates(schedule, format),
+    );
+  const versions = getScheduleVersions(medication, format.today);
+  if (!versions) {
+    return describeEach(medication);
+  }
+  return [
+    `Not settled: entered in ${versions.length} versions. Check the label.`,
+    ...versions.map(
+      (version, index) =>
+        `${index === 0 ? 'Either' : 'or'} ${describeEach(version).join('; ') || 'no more doses'}`,
+    ),
+  ];
 }
 
 function describeHold({ startsAt, endsAt, note }, format) {
@@ -82,9 +101,7 @@ function buildCurrentRow(medication, lastDoseLog, records, format) {
   return {
     title: medication.name,
     flag: STATUS_FLAGS[getStatus(medication, records)],
-    lines: listCurrentSchedules(medication, format.today).map(schedule =>
-      describeScheduleWithDates(schedule, format),
-    ),
+    lines: listScheduleLines(medication, format),
     notes: [
       joinDetails([
         medication.route !== 'other' &&

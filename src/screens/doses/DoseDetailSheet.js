@@ -20,7 +20,7 @@ import {
 } from '../../domain/doses/doseDescriptions';
 import { findUnansweredDuplicate } from '../../domain/doses/doseLogs';
 import { findHoldAt } from '../../domain/doses/doses';
-import { formatDose } from '../../domain/format/doseFormats';
+import { formatDoseAmount } from '../../domain/format/doseFormats';
 import { joinDetails } from '../../domain/format/text';
 import { useCaregiverName } from '../../hooks/useCaregiverName';
 import { useDose } from '../../hooks/useDoses';
@@ -73,7 +73,7 @@ export function DoseDetailSheet({ route }) {
       <View style={styles.summary}>
         <AppText color="onSurfaceVariant" style={styles.details}>
           {joinDetails([
-            formatDose(dose.doseAmount, dose.doseUnit),
+            formatDoseAmount(dose),
             MEDICATION_ROUTES[medication?.route]?.phrase,
             !dose.scheduledTime && 'as needed',
             `${formatters.formatDay(dose.scheduledDate)}, ${formatDoseTime(dose, formatters)}`,

@@ -13,6 +13,7 @@ import {
   MEDICATION_STATUSES,
   isFinished,
 } from '../../components/medications/statuses';
+import { ScheduleVersionBanners } from '../../components/medications/ScheduleVersionBanners';
 import { useHoldActions } from '../../components/medications/useHoldActions';
 import { useMedicationStatus } from '../../components/medications/useMedicationStatus';
 import { PhotoSection } from '../../components/photos/PhotoSection';
@@ -46,6 +47,7 @@ function MedicationDetail({ medication }) {
       action={<MedicationMenu medication={medication} status={status} />}
     >
       <MedicationOverview medication={medication} status={status}>
+        <ScheduleVersionBanners medicationId={medication.id} />
         <ConflictNotice entityType="medication" entityId={medication.id} />
         {isFinished(status) ? (
           <FinishBanner medication={medication} status={status} />

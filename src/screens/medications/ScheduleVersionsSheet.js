@@ -8,7 +8,7 @@ import { TimeZoneNote } from '../../components/doses/TimeZoneNote';
 import { Sheet } from '../../components/layout/Sheet';
 import { ScheduleVersionCard } from '../../components/medications/ScheduleVersionCard';
 import { SPACING } from '../../config/theme';
-import { describeCurrentSchedules } from '../../domain/medications/saveQuestions';
+import { describeCurrentSchedules } from '../../domain/medications/scheduleDescriptions';
 import { getScheduleVersions } from '../../domain/medications/scheduleVersions';
 import {
   describeVersions,

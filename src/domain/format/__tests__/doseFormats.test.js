@@ -13,6 +13,11 @@ test.each([
   [2.5, 'mL', '2.5 mL'],
   [1000, 'units', '1,000 units'],
   [1, 'units', '1 unit'],
+  [17, 'g', '17 g'],
+  [1, 'application', '1 application'],
+  [2, 'puff', '2 puffs'],
+  [0.5, 'patch', '½ patch'],
+  [2, 'patch', '2 patches'],
   [0.5, 'tablet', '½ tablet'],
   [1, 'tablet', '1 tablet'],
   [1.5, 'tablet', '1½ tablets'],
@@ -33,6 +38,9 @@ test.each([
     { type: 'cycle', activeDayCount: 5, cycleDayCount: 28 },
     'for 5 days in every 28',
   ],
+  [{ type: 'cycle', activeDayCount: 1, cycleDayCount: 2 }, 'every other day'],
+  [{ type: 'cycle', activeDayCount: 1, cycleDayCount: 3 }, 'every 3 days'],
+  [{ type: 'cycle', activeDayCount: 1, cycleDayCount: 168 }, 'every 24 weeks'],
   [null, 'as needed'],
 ])('formatRecurrence(%j) is %s', (recurrence, text) => {
   expect(formatRecurrence(recurrence)).toBe(text);

@@ -5,7 +5,18 @@ import {
   formatSchedulePair,
   formatSchedules,
 } from '../../format/scheduleListFormats';
+import { hasScheduleChanges } from '../../medications/medicationEdits';
+import { getScheduleVersions } from '../../medications/scheduleVersions';
 import { defineField, defineRecordType } from '../defineRecordType';
+
+/** Lost schedules are not reported as lost while they are a version, nor once they are the stored ones. */
+function isLostScheduleRetained(lostSchedules, record, { today }) {
+  return (
+    Boolean(record.schedules) &&
+    (Boolean(getScheduleVersions(record, today)) ||
+      !hasScheduleChanges(lostSchedules, record.schedules, today))
+  );
+}
 
 /** @type {import('../defineRecordType').RecordType<import('../../../api/schema').components['schemas']['Medication']>} */
 export const medication = defineRecordType({
@@ -31,6 +42,7 @@ export const medication = defineRecordType({
     schedules: {
       ...defineField('Dose and schedule', formatSchedules),
       formatPair: formatSchedulePair,
+      hidesConflict: isLostScheduleRetained,
     },
     minimumIntervalMinutes: defineField('Time between doses', formatDuration),
     maximumDailyDoseCount: defineField('Most doses in 24 hours', String),

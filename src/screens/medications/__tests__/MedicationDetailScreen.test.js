@@ -182,7 +182,10 @@ describe('photos', () => {
 
   test('the add button is absent at five photos', async () => {
     await renderMedicationDetail(SENNA, {
-      medicationPhoto: Array(5).fill({ medicationId: SENNA.id }),
+      medicationPhoto: Array(5).fill({
+        medicationId: SENNA.id,
+        isUploaded: false,
+      }),
     });
     expect(screen.getByText('5 of 5')).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: 'Add a photo' })).toBeNull();

@@ -3,12 +3,14 @@ import {
   buildDoseLog,
   buildMedication,
   buildSchedule,
+  parseLocalTime,
 } from '../../../../dev/testing/doseFixtures';
 import {
   renderMedicationDetail,
   renderMedicationList,
 } from '../../../../dev/testing/medicationScreens';
 import {
+  TEST_NOW,
   advanceTime,
   fill,
   pickValue,
@@ -86,6 +88,50 @@ describe('a new medication', () => {
     expect(getRecords('medication')[0].schedules[0].doseAmount).toBe(1.2);
   });
 
+  test('is tracked from midnight, whatever its start date', async () => {
+    const { getRecords } = await openNewForm();
+    await fillDailyMedication('Senna');
+    await pickValue(/^Starts/, '2026-12-29');
+    await press('Save medication');
+    expect(getRecords('medication')[0].trackedFrom).toBe(
+      parseLocalTime(`${TODAY} 00:00`),
+    );
+  });
+
+  test('is tracked from now with "Start with the next dose"', async () => {
+    const { getRecords } = await openNewForm();
+    await fillDailyMedication('Senna');
+    await press(/^Start with the next dose/, 'switch');
+    await press('Save medication');
+    expect(getRecords('medication')[0].trackedFrom).toBe(TEST_NOW);
+  });
+
+  test('is saved with the label’s limits when it is as-needed', async () => {
+    const { getRecords } = await openNewForm();
+    await fillDailyMedication('Oxycodone');
+    await press('As needed', 'radio');
+    await fill('Time between doses', '6');
+    await fill('Most in 24 hours', '4');
+    await press('Save medication');
+    expect(getRecords('medication')).toMatchObject([
+      { minimumIntervalMinutes: 360, maximumDailyDoseCount: 4 },
+    ]);
+  });
+
+  test.each([
+    ['Use “Mercaptopurine”', 'Mercaptopurine'],
+    ['Keep “mercaptopurinn”', 'mercaptopurinn'],
+  ])(
+    'with a near spelling and the answer %s is named %s',
+    async (answer, expectedName) => {
+      const { getRecords } = await openNewForm();
+      await fillDailyMedication('mercaptopurinn');
+      await press('Save medication');
+      await press(answer);
+      expect(getRecords('medication')[0].name).toBe(expectedName);
+    },
+  );
+
   test('refuses a time that is already in the list', async () => {
     await openNewForm();
     await pickValue('Add a time', '08:00');
@@ -155,6 +201,14 @@ describe('confirmations', () => {
         /7 days in one week.*Check the label or ask your care team before saving\./,
       ),
     ).toBeOnTheScreen();
+  });
+
+  test('a kept misspelling of methotrexate requires the same confirmation', async () => {
+    await openNewForm();
+    await fillDailyMedication('metotrexate');
+    await press('Save medication');
+    await press('Keep “metotrexate”');
+    expect(screen.getByText(/7 days in one week/)).toBeOnTheScreen();
   });
 
   test('a declined confirmation saves nothing', async () => {
