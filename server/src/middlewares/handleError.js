@@ -3,9 +3,9 @@ import { ConnectionError } from 'sequelize';
 import { describeError } from '../config/logger.js';
 import { ApiError } from '../errors.js';
 
-// SQLSTATE 08 is a connection failure, 53 a lack of resources, 57 a shutdown or statement timeout,
-// 55P03 a lock timeout and 25006 a read-only replica. The others are socket errors.
-const UNAVAILABLE_ERROR_CODE = /^(08|53|57|55P03|25006|ECONN|EPIPE|ETIMEDOUT)/;
+// SQLSTATE 08 is a connection failure, 53 a lack of resources, 55 a lock timeout or a standby, 57 a
+// shutdown or statement timeout, and 25006 a read-only database. The others are socket errors.
+const UNAVAILABLE_ERROR_CODE = /^(08|53|55|57|25006|ECONN|EPIPE|ETIMEDOUT)/;
 
 // node-postgres gives these errors no code.
 const UNAVAILABLE_ERROR_MESSAGE =

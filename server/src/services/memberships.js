@@ -37,7 +37,7 @@ export function recordMembershipChange(scope, previousRow, row) {
   });
 }
 
-/** Makes `user` a member and returns the row. A former member's row is reused, since old entries take its name. */
+/** Makes `user` a member and returns the row. A former member's row is reused, since old records take its name. */
 export async function addMember(scope, user, role) {
   const values = {
     userId: user.id,
