@@ -63,13 +63,46 @@ test('a due dose reads late after the clock advances 61 minutes', async ({
   await expect(getDoseRow(phone, /8:00 AM Late$/)).toBeVisible();
 });
 
-test('a double click on Given logs one dose', async ({ openDemoPhone }) => {
+test('a double click on Given logs one dose and opens no sheet', async ({
+  openDemoPhone,
+}) => {
   const dana = await openDemoPhone('Dana');
 
   await dana.getButton(MORNING_GIVEN).dblclick({ delay: 120 });
 
-  await expect(dana.getButton(/^Given: /).first()).toBeEnabled();
   await expect(dana.getText('2 of 6 given')).toBeVisible();
+  // The trial click waits until Home takes touches again, which a sheet would prevent.
+  await dana
+    .getButton(/^Log a dose/)
+    .first()
+    .click({ trial: true });
+});
+
+test('a dose given offline during a hold is reported on both phones', async ({
+  openDemoPhone,
+}) => {
+  const dana = await openDemoPhone('Dana');
+  const luis = await openDemoPhone('Luis');
+  const { id: patientId } = await dana.select('selectCurrentPatient');
+  const medications = await dana.select(
+    'selectRecords',
+    patientId,
+    'medication',
+  );
+  await luis.setOnline(false);
+  await dana.createRecord('medicationHold', {
+    medicationId: medications.find(({ name }) => name === 'Dexamethasone').id,
+    startsAt: '2027-01-10T12:00:00.000Z',
+  });
+
+  await luis.press(MORNING_GIVEN);
+  await luis.setOnline(true);
+
+  for (const phone of [dana, luis]) {
+    await expect(
+      phone.getText('Dexamethasone was given during a hold').first(),
+    ).toBeVisible(SYNC_TIMEOUT);
+  }
 });
 
 test.describe('one online and one offline Given log of the same dose', () => {

@@ -2,9 +2,21 @@ import { createEmail, expect, test } from '../playwright/fixtures.js';
 import { capture } from './capture.js';
 
 const MORNING_GIVEN = 'Given: Dexamethasone 3 mg, 8:00 AM';
+const AS_NEEDED_LOG = /^Log a dose: Ondansetron/;
 const VARIANTS = { hasVariants: true };
 
 const closeSheet = phone => phone.getButton('Close').last().click();
+
+const openLateDose = phone =>
+  phone
+    .getButton(/^Dexamethasone/)
+    .first()
+    .click();
+
+async function showAlert(phone) {
+  await expect(phone.getButton(/^We’ve checked/)).toBeEnabled();
+  await phone.getButton(/^We’ve checked/).scrollIntoViewIfNeeded();
+}
 
 async function findMedication(phone, name) {
   const { id } = await phone.select('selectCurrentPatient');
@@ -80,13 +92,14 @@ test('empty and long text', async ({ openPhone }) => {
 
 test('dose sheets', async ({ openDemoPhone }) => {
   const phone = await openDemoPhone();
-  await phone.press(/^Dexamethasone.*Late/);
+  await openLateDose(phone);
   await capture(phone, 'dose-detail-late', VARIANTS);
   await phone.press(/^Given at another time/);
   await capture(phone, 'dose-log-form', VARIANTS);
   await phone.choose('Vomited');
   await phone.fill('Note (optional)', 'Came back up after ten minutes.');
   await phone.press('Log as given');
+  await phone.press(/^8:00 AM · /);
   await phone.press(/^Dexamethasone.*Vomited/);
   await capture(phone, 'dose-detail-given', VARIANTS);
   await phone.press(/^It was given again/);
@@ -108,20 +121,21 @@ test('dose sheets', async ({ openDemoPhone }) => {
 
 test('skipped and as-needed doses', async ({ openDemoPhone }) => {
   const dana = await openDemoPhone('Dana');
-  await dana.press('Skipped: Dexamethasone 3 mg, 8:00 AM');
+  await openLateDose(dana);
+  await dana.press(/^Skipped, with a reason/);
+  await dana.fill('Reason (optional)', 'Nothing by mouth before the scan.');
+  await capture(dana, 'dose-skip-form');
+  await dana.press('Log as skipped');
+  await dana.press(/^8:00 AM · /);
   await dana.press(/^Dexamethasone.*Skipped by/);
   await capture(dana, 'dose-detail-skipped');
   await closeSheet(dana);
-  await dana.press(/^Log a dose/);
-  await dana.press(/^Ondansetron.*just now/);
+  await dana.press(/^Log a dose: Lidocaine/);
+  await dana.press(/^Lidocaine.*by Dana/);
   await capture(dana, 'dose-detail-as-needed');
   const { id: patientId } = await dana.select('selectCurrentPatient');
-  const [{ id: doseLogId }] = await dana.select(
-    'selectLatestRecords',
-    patientId,
-    'doseLog',
-    1,
-  );
+  const doseLogs = await dana.select('selectRecords', patientId, 'doseLog');
+  const { id: doseLogId } = doseLogs.findLast(log => !log.scheduledTime);
   await dana.call('services.doses.removeLog', { patientId, doseLogId });
   await capture(dana, 'dose-detail-removed');
 });
@@ -149,34 +163,69 @@ test('close logs', async ({ openDemoPhone }) => {
   const dana = await openDemoPhone('Dana');
   const luis = await openDemoPhone('Luis');
   await luis.setOnline(false);
-  await dana.press(/^Log a dose/);
+  await dana.press(AS_NEEDED_LOG);
+  await capture(dana, 'dose-confirmation-as-needed', VARIANTS);
+  await dana.press('Log as given');
   await luis.advanceMinutes(8);
-  await luis.press(/^Log a dose/);
+  await luis.press(AS_NEEDED_LOG);
+  await luis.press('Log as given');
   await luis.setOnline(true);
-  await expect(luis.getButton(/^We’ve checked/)).toBeEnabled();
-  await luis
-    .getText(/^Two people logged/)
-    .first()
-    .scrollIntoViewIfNeeded();
-  await capture(luis, 'home-close-logs', { ...VARIANTS, height: 1100 });
+  await showAlert(luis);
+  await capture(luis, 'home-close-logs', VARIANTS);
 });
 
-test('a drug with two entries', async ({ openDemoPhone }) => {
-  const phone = await openDemoPhone();
-  const { schedules } = await findMedication(phone, 'Ondansetron');
-  await phone.press(/^Log a dose/);
-  await phone.createRecord('medication', {
-    name: 'Zofran',
-    route: 'oral',
-    asNeeded: true,
-    active: true,
-    schedules,
+test('a dose during a hold', async ({ openDemoPhone }) => {
+  const dana = await openDemoPhone('Dana');
+  const luis = await openDemoPhone('Luis');
+  await luis.setOnline(false);
+  await dana.createRecord('medicationHold', {
+    medicationId: (await findMedication(dana, 'Dexamethasone')).id,
+    startsAt: '2027-01-10T14:00:00.000Z',
+    note: 'The clinic called about the blood pressure.',
   });
-  await phone.getText(/^Dana gave Ondansetron/).scrollIntoViewIfNeeded();
-  await capture(phone, 'home-other-entry');
+  await dana.getButton(MORNING_GIVEN).scrollIntoViewIfNeeded();
+  await capture(dana, 'dose-row-held', VARIANTS);
+  await dana.press(MORNING_GIVEN);
+  await capture(dana, 'dose-confirmation-held');
+  await luis.press(MORNING_GIVEN);
+  await luis.setOnline(true);
+  await showAlert(luis);
+  await capture(luis, 'home-given-during-hold', { height: 1500 });
 });
 
-test('a lost schedule edit', async ({ openDemoPhone }) => {
+test('a very late dose', async ({ server, openDemoPhone }) => {
+  server.clock.setNow('2027-01-11T00:55:00.000Z');
+  const phone = await openDemoPhone();
+  await phone.press(/^8:00 AM · /);
+  await phone.press(MORNING_GIVEN);
+  await capture(phone, 'dose-time-question', VARIANTS);
+});
+
+test('a dose on a day without one', async ({ openDemoPhone }) => {
+  const phone = await openDemoPhone();
+  await phone.openTab('Schedule');
+  await phone.choose('Medications');
+  await phone.press(/^Methotrexate/);
+  await capture(phone, 'medication-extra-dose');
+  await phone.press('Log a dose');
+  await capture(phone, 'extra-dose-form');
+  await phone.press('Log as given');
+  await capture(phone, 'dose-confirmation-extra', VARIANTS);
+});
+
+test('a wrong clock', async ({ openDemoPhone }) => {
+  const phone = await openDemoPhone();
+  await phone.call('adapters.clock.setOffsetMinutes', 1440);
+  await phone.syncNow();
+  await capture(phone, 'home-wrong-clock', VARIANTS);
+  await phone
+    .getButton(/^Skipped: /)
+    .first()
+    .click();
+  await capture(phone, 'wrong-clock-refusal');
+});
+
+test('a dose with two versions', async ({ openDemoPhone }) => {
   const dana = await openDemoPhone('Dana');
   const luis = await openDemoPhone('Luis');
   const medication = await findMedication(luis, 'Dexamethasone');
@@ -185,10 +234,11 @@ test('a lost schedule edit', async ({ openDemoPhone }) => {
   await changeAmount(dana, medication, 2.5);
   await dana.syncNow();
   await luis.setOnline(true);
-  await luis.getText('Updated by another caregiver.').first().waitFor();
-  await capture(luis, 'dose-card-conflict', { ...VARIANTS, height: 1700 });
-  await luis.press(/^Dexamethasone.*Late/);
-  await capture(luis, 'dose-detail-conflict', VARIANTS);
+  await openLateDose(luis);
+  await capture(luis, 'dose-detail-versions');
+  await luis.press(/^Given at another time/);
+  await luis.press('Log as given');
+  await capture(luis, 'dose-log-form-versions');
 });
 
 test('schedule', async ({ openDemoPhone }) => {
