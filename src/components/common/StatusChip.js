@@ -24,6 +24,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: SPACING.xs,
     maxWidth: '100%',
+    pointerEvents: 'none',
     paddingHorizontal: 10,
     paddingVertical: SPACING.xs,
     borderRadius: RADII.control,

@@ -13,7 +13,7 @@ export function HomeHeader({ isBarHidden }) {
   const { allergies } = usePatient();
   return (
     <View style={[styles.header, { backgroundColor: colors.header }]}>
-      <PatientBar aria-hidden={isBarHidden} style={styles.bar} />
+      <PatientBar aria-hidden={isBarHidden} />
       <View style={styles.chips}>
         {allergies.map(allergy => (
           <AllergyChip key={allergy} allergy={allergy} />
@@ -31,13 +31,13 @@ const styles = StyleSheet.create({
     borderBottomLeftRadius: RADII.sheet,
     borderBottomRightRadius: RADII.sheet,
   },
-  // Above the chips, into which the sync state's touch target extends.
-  bar: { zIndex: 1 },
   chips: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
     gap: SPACING.sm,
+    // The sync state's touch target extends under the chips.
+    pointerEvents: 'box-none',
     paddingTop: 2,
     paddingHorizontal: SPACING.lg,
   },

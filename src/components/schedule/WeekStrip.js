@@ -1,10 +1,10 @@
-import { StyleSheet, View, useWindowDimensions } from 'react-native';
-import { CalendarProvider, WeekCalendar } from 'react-native-calendars';
+import clamp from 'lodash/clamp';
+import { FlatList, StyleSheet, View, useWindowDimensions } from 'react-native';
 import { LIMITS } from '../../config/limits';
 import { RADII, SPACING, TOUCH_TARGET_SIZE } from '../../config/theme';
+import { getWeekStart } from '../../domain/doses/agenda';
 import { formatDate } from '../../domain/format/dateFormats';
-import { addDays, countDaysBetween } from '../../domain/time/dates';
-import { useAppTheme } from '../../hooks/useAppTheme';
+import { addDays, listDates } from '../../domain/time/dates';
 import { useDialogs } from '../../hooks/useDialogs';
 import { useToday } from '../../hooks/useToday';
 import { AppText } from '../common/AppText';
@@ -13,9 +13,9 @@ import { IconButton } from '../common/IconButton';
 import { Touchable } from '../common/Touchable';
 import { WEEK_STRIP_HEIGHT, WeekStripDay } from './WeekStripDay';
 
-// `WeekCalendar` holds 50 weeks on either side of its first date and reads its width and theme
-// once, so it is remounted for each period of this length, and for a new width or theme.
-const PERIOD_DAY_COUNT = 26 * 7;
+// The pager holds the selected week and its neighbors, and is remounted for each selected week.
+const PAGE_DAY_OFFSETS = [-7, 0, 7];
+const SELECTED_PAGE_INDEX = 1;
 const MAXIMUM_TEXT_SCALE = 1.3;
 
 function WeekControls({ selectedDate, onSelect }) {
@@ -78,45 +78,71 @@ function WeekControls({ selectedDate, onSelect }) {
   );
 }
 
+function Week({ startDate, selectedDate, onSelect, width }) {
+  // The margins shrink before a day becomes narrower than a touch target.
+  const paddingHorizontal = clamp(
+    (width - 7 * TOUCH_TARGET_SIZE) / 2,
+    0,
+    SPACING.lg,
+  );
+  return (
+    <View
+      aria-hidden={startDate !== getWeekStart(selectedDate)}
+      style={[styles.week, { width, paddingHorizontal }]}
+    >
+      {listDates(startDate, addDays(startDate, 6)).map(date => (
+        <WeekStripDay
+          key={date}
+          date={date}
+          isSelected={date === selectedDate}
+          onSelect={onSelect}
+        />
+      ))}
+    </View>
+  );
+}
+
 /** The week of `selectedDate`. A press, a swipe, an arrow, Today or the date picker calls `onSelect`. */
 export function WeekStrip({ selectedDate, onSelect }) {
-  const { colors, dark } = useAppTheme();
   const { width } = useWindowDimensions();
-  const today = useToday();
-  const period = Math.round(
-    countDaysBetween(today, selectedDate) / PERIOD_DAY_COUNT,
-  );
-  // The margins shrink before a day becomes narrower than a touch target.
-  const margin = Math.min(
-    SPACING.lg,
-    Math.max(0, (width - 7 * TOUCH_TARGET_SIZE) / 2),
-  );
+  const weekStart = getWeekStart(selectedDate);
 
-  function handleDateChange(date, updateSource) {
-    if (updateSource !== 'propUpdate') {
-      onSelect(date);
+  function handleSwipeEnd({ nativeEvent }) {
+    const dayOffset =
+      PAGE_DAY_OFFSETS[Math.round(nativeEvent.contentOffset.x / width)];
+    if (dayOffset) {
+      onSelect(addDays(selectedDate, dayOffset));
     }
   }
 
   return (
     <View>
       <WeekControls selectedDate={selectedDate} onSelect={onSelect} />
-      <CalendarProvider
-        key={`${period} ${width} ${dark}`}
-        date={selectedDate}
-        onDateChanged={handleDateChange}
-        style={styles.calendar}
-      >
-        <WeekCalendar
-          hideDayNames
-          allowShadow={false}
-          calendarWidth={width}
-          calendarHeight={WEEK_STRIP_HEIGHT}
-          dayComponent={WeekStripDay}
-          theme={{ calendarBackground: colors.background }}
-          style={[styles.week, { paddingLeft: margin, paddingRight: margin }]}
-        />
-      </CalendarProvider>
+      <FlatList
+        key={`${weekStart} ${width}`}
+        horizontal
+        pagingEnabled
+        showsHorizontalScrollIndicator={false}
+        data={PAGE_DAY_OFFSETS.map(dayOffset => addDays(weekStart, dayOffset))}
+        keyExtractor={startDate => startDate}
+        renderItem={({ item }) => (
+          <Week
+            startDate={item}
+            selectedDate={selectedDate}
+            onSelect={onSelect}
+            width={width}
+          />
+        )}
+        getItemLayout={(_, index) => ({
+          index,
+          length: width,
+          offset: width * index,
+        })}
+        initialScrollIndex={SELECTED_PAGE_INDEX}
+        initialNumToRender={1}
+        onMomentumScrollEnd={handleSwipeEnd}
+        style={styles.pager}
+      />
     </View>
   );
 }
@@ -136,10 +162,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     paddingHorizontal: SPACING.sm,
   },
-  calendar: {
-    flex: 0,
-    flexBasis: WEEK_STRIP_HEIGHT,
-    marginBottom: SPACING.xs,
-  },
-  week: { marginTop: 0, marginBottom: 0 },
+  pager: { flexGrow: 0, height: WEEK_STRIP_HEIGHT, marginBottom: SPACING.xs },
+  week: { flexDirection: 'row' },
 });

@@ -1,11 +1,6 @@
-import { useContext } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { CalendarContext } from 'react-native-calendars';
 import { RADII } from '../../config/theme';
-import {
-  getWeekStart,
-  listAppointmentsOnDate,
-} from '../../domain/doses/agenda';
+import { listAppointmentsOnDate } from '../../domain/doses/agenda';
 import { formatDate } from '../../domain/format/dateFormats';
 import { formatCount } from '../../domain/format/text';
 import { useAppTheme } from '../../hooks/useAppTheme';
@@ -17,15 +12,12 @@ import { Touchable } from '../common/Touchable';
 export const WEEK_STRIP_HEIGHT = 68;
 const MAXIMUM_TEXT_SCALE = 1.2;
 
-/** The `dayComponent` of the week strip. A dot marks a day with an appointment. */
-export function WeekStripDay({ date: dateData, onPress }) {
-  const date = dateData.dateString;
-  const { date: selectedDate } = useContext(CalendarContext);
+/** A day of the week strip. A dot marks a day with an appointment. */
+export function WeekStripDay({ date, isSelected, onSelect }) {
   const { colors } = useAppTheme();
   const { today, timeZone } = useFormatters();
   const appointments = useRecords('appointment');
   const count = listAppointmentsOnDate(appointments, date, timeZone).length;
-  const isSelected = date === selectedDate;
   const isToday = date === today;
   const label = [
     formatDate(date, 'ddd D MMMM'),
@@ -42,9 +34,7 @@ export function WeekStripDay({ date: dateData, onPress }) {
   return (
     <Touchable
       aria-label={label.filter(Boolean).join(', ')}
-      // The library also renders the weeks on either side of the visible one.
-      aria-hidden={getWeekStart(date) !== getWeekStart(selectedDate)}
-      onPress={() => onPress(dateData)}
+      onPress={() => onSelect(date)}
       style={styles.day}
       contentStyle={[
         styles.content,
@@ -67,7 +57,7 @@ export function WeekStripDay({ date: dateData, onPress }) {
 
 const styles = StyleSheet.create({
   day: {
-    alignSelf: 'stretch',
+    flex: 1,
     height: WEEK_STRIP_HEIGHT,
     borderRadius: RADII.card,
   },

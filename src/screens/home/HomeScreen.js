@@ -4,6 +4,7 @@ import { ActivityLink } from '../../components/activity/ActivityLink';
 import { UnseenChangesRow } from '../../components/activity/UnseenChangesRow';
 import { Card } from '../../components/common/Card';
 import { StaleCalendarRow } from '../../components/calendar/StaleCalendarRow';
+import { Deferred } from '../../components/common/Deferred';
 import { DoseAlerts } from '../../components/doses/DoseAlerts';
 import { AsNeededSection } from '../../components/home/AsNeededSection';
 import {
@@ -19,6 +20,18 @@ import { useIsScheduleEmpty } from '../../components/schedule/useIsScheduleEmpty
 import { ScheduleVersionBanners } from '../../components/medications/ScheduleVersionBanners';
 import { NoticeList } from '../../components/sync/NoticeList';
 import { FeverBanner } from '../../components/track/FeverBanner';
+
+function LowerSections({ children }) {
+  return (
+    <Deferred>
+      <LatestSection />
+      {children}
+      <Card isPadded={false}>
+        <ActivityLink />
+      </Card>
+    </Deferred>
+  );
+}
 
 /** The Home tab: alerts, changes, the next two days' appointments, doses and the latest entries. */
 export function HomeScreen() {
@@ -41,20 +54,18 @@ export function HomeScreen() {
         <>
           <EmptySchedule title="Start with the plan" />
           <ReminderPermissionBanner />
-          <LatestSection />
+          <LowerSections />
         </>
       ) : (
         <TodaysDoses>
           <ReminderPermissionBanner />
           <StaleCalendarRow />
           <AsNeededSection />
-          <LatestSection />
-          <LaterAppointment />
+          <LowerSections>
+            <LaterAppointment />
+          </LowerSections>
         </TodaysDoses>
       )}
-      <Card isPadded={false}>
-        <ActivityLink />
-      </Card>
     </HomeFrame>
   );
 }

@@ -76,7 +76,7 @@ export function createLifecycleService({
     return !isDisposed && ['signedIn', 'signedOut'].includes(status);
   }
 
-  // One month per timer task, so that touches and rendering run in between.
+  // One step per timer task, so that touches and rendering run in between.
   function scheduleHistoryLoad() {
     if (
       historyTimer === null &&
@@ -84,7 +84,7 @@ export function createLifecycleService({
       recordCache.hasUnloadedShards()
     ) {
       historyTimer = setTimeout(async () => {
-        await persistence.applyThenSave(recordCache.loadNextMonth);
+        await persistence.applyThenSave(recordCache.loadOlderMonths);
         historyTimer = null;
         scheduleHistoryLoad();
       }, 0);

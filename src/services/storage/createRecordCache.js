@@ -2,6 +2,7 @@ import groupBy from 'lodash/groupBy';
 import keyBy from 'lodash/keyBy';
 import mapValues from 'lodash/mapValues';
 import min from 'lodash/min';
+import uniq from 'lodash/uniq';
 import { v4 as createUuid } from 'uuid';
 import { RECENT_HISTORY_DAY_COUNT } from '../../config/history';
 import {
@@ -25,6 +26,11 @@ import { CACHE_DAMAGED_NOTICE } from './storageNotices';
 
 // The margin covers the difference between UTC dates and the patient's.
 const RECENT_DAY_COUNT = RECENT_HISTORY_DAY_COUNT + 2;
+// Selectors visit every loaded month after each step, so a step per month would cost quadratic time.
+const MAXIMUM_LOAD_STEP_COUNT = 36;
+
+const listMonths = locations =>
+  uniq(locations.map(({ shardName }) => shardName));
 
 /**
  * Moves the server's records between storage and the store.
@@ -39,7 +45,7 @@ export function createRecordCache({
   documentStorage,
   persistence,
 }) {
-  // By cacheId: `{recordsByType: {[entityType]: Map<id, record>}, unloadedShards}`.
+  // By cacheId: `{recordsByType: {[entityType]: Map<id, record>}, unloadedShards, monthsPerStep}`.
   const caches = new Map();
 
   function getCache(patientId) {
@@ -158,7 +164,11 @@ export function createRecordCache({
     const locationsByCacheId = groupBy(locations, 'cacheId');
     caches.clear();
     for (const { id, cacheId } of selectPatientSyncStates(store.getState())) {
-      getCache(id).unloadedShards = locationsByCacheId[cacheId] ?? [];
+      const cache = getCache(id);
+      cache.unloadedShards = locationsByCacheId[cacheId] ?? [];
+      cache.monthsPerStep = Math.ceil(
+        listMonths(cache.unloadedShards).length / MAXIMUM_LOAD_STEP_COUNT,
+      );
       await loadMonthsFrom(id, getFirstRecentMonth());
     }
     if (Object.keys(locationsByCacheId).some(id => !caches.has(id))) {
@@ -172,12 +182,13 @@ export function createRecordCache({
     );
   }
 
-  /** Loads the newest month that one of the patients has not loaded. */
-  async function loadNextMonth() {
+  /** Loads the newest `monthsPerStep` months that one of the patients has not loaded. */
+  async function loadOlderMonths() {
     const patient = findPatientWithUnloadedShards();
     if (patient) {
-      const [{ shardName }] = getCache(patient.id).unloadedShards;
-      await loadMonthsFrom(patient.id, shardName);
+      const { unloadedShards, monthsPerStep } = getCache(patient.id);
+      const months = listMonths(unloadedShards).slice(0, monthsPerStep);
+      await loadMonthsFrom(patient.id, months.at(-1));
     }
   }
 
@@ -242,7 +253,7 @@ export function createRecordCache({
   // The asynchronous functions must run under the persistence lock.
   return {
     loadRecentRecords,
-    loadNextMonth,
+    loadOlderMonths,
     loadAllMonths: patientId => loadMonthsFrom(patientId, ''),
     storeChanges,
     replaceCache,

@@ -67,7 +67,7 @@ export function selectCarePlanInputs(state, now) {
       selectRecords(state, patient.id, 'membership'),
       selectRecordsInRange(state, patient.id, 'doseLog', fromDate),
       selectRecordsInRange(state, patient.id, 'appointment', fromDate),
-      // The history loads a month at a time, and counts as one change when it is complete.
+      // The history loads in steps, and counts as one change when it is complete.
       selectIsHistoryLoaded(state, patient.id) &&
         selectRecords(state, patient.id, 'appointment'),
     ]),

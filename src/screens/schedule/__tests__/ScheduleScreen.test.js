@@ -1,4 +1,5 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 import {
   buildMedication,
   parseLocalTime,
@@ -122,6 +123,37 @@ describe('agenda', () => {
 
     expect(screen.getByText(/Jan 17$/)).toBeOnTheScreen();
     expect(screen.queryByText('Sunday, Jan 10')).not.toBeOnTheScreen();
+  });
+
+  test('a swipe of the week strip selects the same weekday of the next week', async () => {
+    await openSchedule({ appointment: VISIT });
+    const x = 2 * Dimensions.get('window').width;
+
+    fireEvent(
+      screen.getByRole('button', { name: /^Sun 10 January/ }),
+      'momentumScrollEnd',
+      { nativeEvent: { contentOffset: { x } } },
+    );
+    await advanceTime();
+
+    expect(
+      screen.getByRole('button', { name: 'Sun 17 January, selected' }),
+    ).toBeOnTheScreen();
+  });
+
+  test('lists the doses of one time below one heading', async () => {
+    const family = createTestFamily();
+    ['Famotidine', 'Senna'].forEach(name =>
+      family.addRecord(
+        'medication',
+        buildMedication(name, { endDate: '2027-01-10' }),
+      ),
+    );
+    await renderApp(family);
+
+    await press('Schedule', 'tab');
+
+    expect(screen.getAllByRole('heading', { name: '8:00 AM' })).toHaveLength(1);
   });
 
   test('returns to today from the next week', async () => {

@@ -1,3 +1,4 @@
+import range from 'lodash/range';
 import {
   OLD_INSTANT,
   createSyncScenario,
@@ -45,6 +46,26 @@ test('the older months load after launch', async () => {
   const { getIds, reloadFromStorage } = await createScenario();
   await reloadFromStorage();
   expect(getIds()).toEqual(['old', 'recent']);
+});
+
+test('ten years of months load in at most 36 steps', async () => {
+  const { phone, loadHistory, getMoods } = await createSyncScenario(
+    ({ addRecord }) =>
+      range(120).forEach(index =>
+        addRecord('moodEntry', {
+          score: 3,
+          at: new Date(Date.UTC(2016, index, 15)).toISOString(),
+        }),
+      ),
+  );
+  await phone.restart();
+  const moodCounts = new Set();
+  phone.store.subscribe(() => moodCounts.add(getMoods().length));
+
+  await loadHistory();
+
+  expect(moodCounts).toContain(120);
+  expect(moodCounts.size).toBeLessThanOrEqual(36);
 });
 
 test('launch loads a record from 100 days ago', async () => {
