@@ -1,8 +1,8 @@
 /**
- * Installs a global XMLHttpRequest that answers from `getResponseBody(request)`, and returns the
- * array of sent requests. axios looks for the global when it is first imported.
+ * Installs a global XMLHttpRequest that answers with the `{status, data}` of `sendRequest(request)`,
+ * and returns the array of sent requests. A rejection is a network error. axios looks for the global when it is first imported.
  */
-export function installXmlHttpRequestMock(getResponseBody) {
+export function installXmlHttpRequestMock(sendRequest) {
   const requests = [];
   global.XMLHttpRequest = class {
     headers = {};
@@ -20,10 +20,15 @@ export function installXmlHttpRequestMock(getResponseBody) {
       return 'content-type: application/json';
     }
 
-    async send() {
-      requests.push(this);
-      this.responseText = JSON.stringify(await getResponseBody(this));
-      this.status = 200;
+    async send(body) {
+      requests.push(Object.assign(this, { body }));
+      const response = await sendRequest(this).catch(() => null);
+      if (!response) {
+        this.onerror({});
+        return;
+      }
+      this.status = response.status;
+      this.responseText = response.data;
       this.onloadend();
     }
   };
