@@ -70,10 +70,6 @@ test('Track and Reports without entries', async ({ openPhone }) => {
 
 test('Log shortcut and mood sheet', async ({ openDemoPhone }) => {
   const phone = await openDemoPhone();
-  await phone.getText('Last mood').scrollIntoViewIfNeeded();
-  await phone.page.mouse.move(195, 400);
-  await phone.page.mouse.wheel(0, 2000);
-  await capture(phone, 'home-tracking-sections');
   await phone.press('Log');
   await capture(phone, 'home-log-shortcut', { hasVariants: true });
   await phone.page.getByRole('button', { name: /^Mood/ }).click();

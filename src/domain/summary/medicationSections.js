@@ -3,6 +3,7 @@ import keyBy from 'lodash/keyBy';
 import sortBy from 'lodash/sortBy';
 import { MEDICATION_ROUTES } from '../../config/labels';
 import { listAdministrations } from '../doses/doseLogs';
+import { DOSE_RESULTS } from '../doses/doseResults';
 import { formatDayRanges } from '../format/dateRanges';
 import { describeSchedule, formatDose } from '../format/doseFormats';
 import { formatCount, joinDetails } from '../format/text';
@@ -20,7 +21,10 @@ export const LAST_DOSE_DAY_COUNT = 90;
 
 const RECENT_DAY_COUNT = 7;
 
-const OUTCOME_LABELS = { vomited: 'Vomited', partial: 'Only part of the dose' };
+const OUTCOME_LABELS = {
+  vomited: DOSE_RESULTS.vomited.label,
+  partial: DOSE_RESULTS.partial.label,
+};
 const STATUS_FLAGS = {
   held: { label: 'On hold', tone: 'info', icon: 'pause-circle-outline' },
   ended: { label: 'Ended', tone: 'neutral' },
