@@ -204,3 +204,18 @@ test.each([
     expect(dana.getNotices()).toEqual([]);
   },
 );
+
+test('an overwritten edit whose response was lost is reported', async () => {
+  const { phones, createSharedRecord, editRecord } = await createFamily(server);
+  const [dana, luis] = phones;
+  const id = await createSharedRecord('moodEntry');
+  dana.dropResponses(ENTRIES_REQUEST);
+  await editRecord(dana, 'moodEntry', id, { note: 'First' });
+  await dana.syncNow();
+  advanceClocks(phones, 10);
+  await editRecord(luis, 'moodEntry', id, { note: 'Second' });
+  await syncAll(phones);
+  expect(dana.getNotices()).toMatchObject([
+    { conflicts: [{ lostValue: 'First' }] },
+  ]);
+});

@@ -1,13 +1,19 @@
+import isEqual from 'lodash/isEqual';
 import { v4 as createUuid } from 'uuid';
 import { getWritableFields } from '../../domain/records/writableFields';
 
-/** Omits the conflicts whose lost value a later edit on this phone has replaced anyway. */
-export function omitSupersededConflicts(conflicts, entityId, laterMutations) {
+/** Omits the conflicts whose lost value a later edit in `queue` has replaced anyway. */
+export function omitSupersededConflicts(conflicts, entityId, queue) {
+  const queuedFields = Object.assign(
+    {},
+    ...queue
+      .filter(mutation => mutation.entityId === entityId)
+      .map(({ fields }) => fields),
+  );
+  // The edit that lost is itself still queued if its response was lost.
   return conflicts.filter(
-    ({ field }) =>
-      !laterMutations.some(
-        later => later.entityId === entityId && field in later.fields,
-      ),
+    ({ field, lostValue }) =>
+      !(field in queuedFields) || isEqual(queuedFields[field], lostValue),
   );
 }
 
