@@ -5,6 +5,7 @@ import { RADII, SPACING, TOUCH_TARGET_SIZE } from '../../config/theme';
 import { SnackbarContext } from '../../context/contexts';
 import { useAppTheme } from '../../hooks/useAppTheme';
 import { usePressGuard } from '../../hooks/usePressGuard';
+import { useServices } from '../../hooks/useServices';
 import { AppText } from '../common/AppText';
 import { Touchable } from '../common/Touchable';
 
@@ -80,6 +81,15 @@ export function SnackbarProvider({ children }) {
     }),
     [],
   );
+
+  // A snackbar can name a medication, and its action needs the erased records.
+  const { lifecycle } = useServices();
+  useEffect(() => {
+    const removers = ['patientRemoved', 'signOut'].map(eventName =>
+      lifecycle.addListener(eventName, controls.hideSnackbar),
+    );
+    return () => removers.forEach(removeListener => removeListener());
+  }, [lifecycle, controls]);
 
   return (
     <SnackbarContext value={controls}>

@@ -39,7 +39,7 @@ const STATES = {
     tone: 'warning',
     title: 'Missing updates',
     message:
-      'There are updates that this phone hasn’t been able to get yet. Goldcrest keeps trying. Until then, check with the other caregivers before you give a dose.',
+      'This phone doesn’t have everything that the others entered. Goldcrest keeps trying. Until then, check with the other caregivers before you give a dose.',
   },
   failing: {
     tone: 'warning',

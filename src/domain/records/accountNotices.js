@@ -66,7 +66,7 @@ const DESCRIBERS = {
     icon: 'backup-restore',
     title: 'Goldcrest was restored from a backup',
     message:
-      'Recent entries and team changes may be missing. Each phone sends its own entries again when it connects. Check with the other caregivers before you give a dose.',
+      'Recent entries and team changes may be missing. Check with the other caregivers before you give a dose.',
   }),
   storage: ({ message }) => ({
     tone: 'error',

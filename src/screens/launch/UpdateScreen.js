@@ -1,5 +1,5 @@
 import { useSelector } from 'react-redux';
-import { formatCount, joinSentences } from '../../domain/format/text';
+import { formatCount } from '../../domain/format/text';
 import { useServices } from '../../hooks/useServices';
 import { selectUnsentLoss } from '../../store/selectors/unsentSelectors';
 import { RecoveryScreen } from './RecoveryScreen';
@@ -11,12 +11,13 @@ export function UpdateScreen() {
   return (
     <RecoveryScreen
       title="Please update Goldcrest"
-      message={joinSentences([
-        'This version is too old to show doses correctly. Update it in your phone’s app store, and don’t delete it first.',
+      message={[
+        'This version is too old to show doses correctly. Update it in your phone’s app store without deleting it. Until then, check with the other caregivers before you give a dose.',
         unsentCount > 0 &&
           `${formatCount(unsentCount, 'unsent entry is', 'unsent entries are')} safe on this phone and will be sent after the update.`,
-        'Until then, check with the other caregivers before you give a dose.',
-      ])}
+      ]
+        .filter(Boolean)
+        .join('\n\n')}
       buttonLabel="Check again"
       onPress={sync.syncNow}
     />

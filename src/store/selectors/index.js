@@ -1,4 +1,5 @@
 import { createSelector, lruMemoize } from '@reduxjs/toolkit';
+import { selectLacksUpdates } from './syncSelectors';
 
 export * from './patientSelectors';
 export * from './recordSelectors';
@@ -33,7 +34,7 @@ export const selectNotices = state => state.notices;
 export const selectSyncStatus = createSelector(
   [
     state => state.sync.connection,
-    state => state.sync.behindPatientIds.length > 0,
+    selectLacksUpdates,
     state => state.sync.lastSyncedAt,
   ],
   (connection, isBehind, lastSyncedAt) => ({

@@ -50,3 +50,12 @@ const listMissingWrites = weakMapMemoize(lostWrites =>
  */
 export const selectMissingWrites = (state, patientId) =>
   listMissingWrites(selectLostWrites(state, patientId));
+
+/** Selects whether any patient is behind, or lacks what a restore lost. */
+export const selectLacksUpdates = state =>
+  Object.keys(state.patients.byId).some(
+    id =>
+      selectIsBehind(state, id) ||
+      selectIsMissingFromBackup(state, id) ||
+      selectMissingWrites(state, id).length > 0,
+  );

@@ -163,3 +163,15 @@ test('a medication with an unknown recurrence type is named on Home', async () =
     screen.getByText('Doses of Mercaptopurine aren’t shown'),
   ).toBeOnTheScreen();
 });
+
+test("a removal hides the snackbar about that child's dose", async () => {
+  await renderApp(family, { user: family.luis });
+  await press(/^Given: Mercaptopurine/);
+  const undoButton = screen.getByText('Undo');
+  family.api.removeMember({
+    patientId: family.patientId,
+    userId: family.luis.id,
+  });
+  await advanceTime(5000);
+  expect(undoButton).not.toBeOnTheScreen();
+});
