@@ -267,21 +267,16 @@ test('notices', async ({ openDemoPhone }) => {
     ({ name }) => name === 'Dexamethasone',
   );
   const moodEntry = await findRecord(luis, 'moodEntry', Boolean);
-  const changeAmount = (phone, doseAmount) =>
+  const changeInstructions = (phone, instructions) =>
     phone.call('services.records.updateRecord', {
       entityType: 'medication',
       record: medication,
-      fields: {
-        schedules: medication.schedules.map(schedule => ({
-          ...schedule,
-          doseAmount,
-        })),
-      },
+      fields: { instructions },
     });
 
   await luis.setOnline(false);
-  await changeAmount(luis, 2);
-  await changeAmount(dana, 2.5);
+  await changeInstructions(luis, 'With yogurt');
+  await changeInstructions(dana, 'After breakfast');
   await dana.syncNow();
   await luis.setOnline(true);
   await luis.getText('Updated by another caregiver.').first().waitFor();
