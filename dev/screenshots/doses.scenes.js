@@ -99,7 +99,6 @@ test('dose sheets', async ({ openDemoPhone }) => {
   await phone.choose('Vomited');
   await phone.fill('Note (optional)', 'Came back up after ten minutes.');
   await phone.press('Log as given');
-  await phone.press(/^8:00 AM · /);
   await phone.press(/^Dexamethasone.*Vomited/);
   await capture(phone, 'dose-detail-given', VARIANTS);
   await phone.press(/^It was given again/);
@@ -126,7 +125,6 @@ test('skipped and as-needed doses', async ({ openDemoPhone }) => {
   await dana.fill('Reason (optional)', 'Nothing by mouth before the scan.');
   await capture(dana, 'dose-skip-form');
   await dana.press('Log as skipped');
-  await dana.press(/^8:00 AM · /);
   await dana.press(/^Dexamethasone.*Skipped by/);
   await capture(dana, 'dose-detail-skipped');
   await closeSheet(dana);
@@ -164,11 +162,11 @@ test('close logs', async ({ openDemoPhone }) => {
   const luis = await openDemoPhone('Luis');
   await luis.setOnline(false);
   await dana.press(AS_NEEDED_LOG);
+  await dana.press(AS_NEEDED_LOG);
   await capture(dana, 'dose-confirmation-as-needed', VARIANTS);
   await dana.press('Log as given');
   await luis.advanceMinutes(8);
   await luis.press(AS_NEEDED_LOG);
-  await luis.press('Log as given');
   await luis.setOnline(true);
   await showAlert(luis);
   await capture(luis, 'home-close-logs', VARIANTS);

@@ -46,8 +46,14 @@ export function useDoseLogging() {
     );
   }
 
-  function saveSkippedLog(dose) {
-    return doseService.logDose({ patientId, dose, status: 'skipped' });
+  async function saveSkippedLog(dose) {
+    const doseLog = await doseService.logDose({
+      patientId,
+      dose,
+      status: 'skipped',
+    });
+    // A skip settles no amount, so its snackbar still states every version.
+    return { ...doseLog, versions: dose.versions };
   }
 
   async function logDoses(doses, saveLog) {

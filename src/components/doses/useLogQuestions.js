@@ -22,8 +22,17 @@ import { usePatient } from '../../hooks/usePatient';
 import { selectNearbyDoses } from '../../store/selectors/doseSelectors';
 import { useDescriptionContext } from '../sync/useDescriptionContext';
 
-const CLOSING_LINE =
-  'If you already gave this one, log it. If you are unsure, ask your care team.';
+const NEW_LOG_TEXTS = {
+  closingLine:
+    'If you already gave this one, log it. If you are unsure, ask your care team.',
+  confirmLabel: 'Log as given',
+  cancelLabel: 'Don’t log it',
+};
+const CORRECTION_TEXTS = {
+  closingLine: 'Save this time only if it is when the dose was given.',
+  confirmLabel: 'Save this time',
+  cancelLabel: 'Go back',
+};
 
 function toAmountOption(source, description) {
   const value = pickAmount(source);
@@ -133,14 +142,16 @@ export function useLogQuestions() {
 
   function confirmWarnings(warnings, doseLog) {
     const { title, lines } = describeLogWarnings(warnings, doseLog, context);
+    const { closingLine, ...labels } = doseLog.loggedAt
+      ? CORRECTION_TEXTS
+      : NEW_LOG_TEXTS;
     hapticFeedback.notifyWarning();
     return confirm({
       title,
-      message: [...lines, CLOSING_LINE].join('\n'),
+      message: [...lines, closingLine].join('\n'),
       icon: 'alert-outline',
       isCautionary: true,
-      confirmLabel: 'Log as given',
-      cancelLabel: 'Don’t log it',
+      ...labels,
     });
   }
 

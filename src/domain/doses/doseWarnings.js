@@ -23,17 +23,17 @@ import { findHoldAt } from './doses';
 
 /**
  * @typedef {object} DoseWarning
- * @property {'held'|'stopped'|'sameDose'|'dailyMaximum'|'interval'|'plannedCount'} type
+ * @property {'held'|'heldDose'|'stopped'|'sameDose'|'dailyMaximum'|'interval'|'plannedCount'} type
  * @property {object[]} doseLogs The logs involved, in time order.
- * @property {string} [causeId] Identifies what the logs conflict with, other than each other.
- * @property {object} [hold] For `held`.
- * @property {string} [stoppedAt] For `stopped`.
+ * @property {string} [causeId] The hold's id, the instant of the stop or the planned date.
+ * @property {object} [hold] For `held` and `heldDose`.
  * @property {?number} [limit] The label's minutes or count, or the planned count.
  */
 
 // By descending severity, followed by the types of `findTimeWarning`.
 const WARNING_TYPES = [
   'held',
+  'heldDose',
   'stopped',
   'sameDose',
   'dailyMaximum',
@@ -60,26 +60,29 @@ export function getLookbackMinutes(medications) {
   return Math.max(MINIMUM_LOOKBACK_DAY_COUNT, ...halfCycles) * MINUTES_PER_DAY;
 }
 
+function findHoldWarning(doseLog, medicationHolds) {
+  const { medicationId, givenAt, scheduledAt } = doseLog;
+  const currentHold = findHoldAt(medicationHolds, medicationId, givenAt);
+  const knownHolds = medicationHolds.filter(hold => hold.createdAt <= givenAt);
+  const hold =
+    currentHold ??
+    (scheduledAt && findHoldAt(knownHolds, medicationId, scheduledAt));
+  const type = currentHold ? 'held' : 'heldDose';
+  return hold && { type, doseLogs: [doseLog], causeId: hold.id, hold };
+}
+
 /**
- * Lists the `held` and `stopped` warnings of a Given log. A hold applies if it covers `givenAt`, or
- * if it already covered the dose's planned time when the dose was given.
+ * Lists the warnings of a Given log that concern a hold or the stop. `held` means that a hold covers
+ * `givenAt`, and `heldDose` that one already covered only the dose's planned time.
  * @returns {DoseWarning[]}
  */
 export function listSuspensionWarnings(doseLog, medication, medicationHolds) {
-  const { medicationId, givenAt, scheduledAt } = doseLog;
-  const knownHolds = medicationHolds.filter(hold => hold.createdAt <= givenAt);
-  const hold =
-    findHoldAt(medicationHolds, medicationId, givenAt) ??
-    (scheduledAt && findHoldAt(knownHolds, medicationId, scheduledAt));
-  const stoppedAt = medication?.stoppedAt;
-  const doseLogs = [doseLog];
   return [
-    hold && { type: 'held', doseLogs, causeId: hold.id, hold },
-    isStoppedAt(medication, givenAt) && {
+    findHoldWarning(doseLog, medicationHolds),
+    isStoppedAt(medication, doseLog.givenAt) && {
       type: 'stopped',
-      doseLogs,
-      causeId: stoppedAt,
-      stoppedAt,
+      doseLogs: [doseLog],
+      causeId: medication.stoppedAt,
     },
   ].filter(Boolean);
 }

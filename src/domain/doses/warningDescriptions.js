@@ -15,13 +15,15 @@ import { sortBySeverity } from './doseWarnings';
 /** The labels that mark a log in the history, by the type of its `listSuspensionWarnings`. */
 export const SUSPENSION_LABELS = {
   held: 'Given during a hold',
+  heldDose: 'Given despite a hold',
   stopped: 'Given after the stop',
 };
 
-function describeHold({ by, startsAt, note }, context) {
-  const when = formatTimePhrase(startsAt, context);
+function describeHold({ by, startsAt, endsAt, note }, context) {
+  const start = formatTimePhrase(startsAt, context);
+  const end = endsAt ? ` and ending ${formatTimePhrase(endsAt, context)}` : '';
   const reason = note ? ` Note: “${note}”` : '';
-  return `${context.getCaregiverName(by)} set a hold that began ${when}.${reason}`;
+  return `${context.getCaregiverName(by)} set a hold starting ${start}${end}.${reason}`;
 }
 
 /**
@@ -37,11 +39,17 @@ function getTexts(warning, { medicationName: name, scheduledAt }, context) {
         alert: `${name} was given during a hold`,
         fact: describeHold(warning.hold, context),
       };
+    case 'heldDose':
+      return {
+        question: `This dose of ${name} is on hold`,
+        alert: `${name} was given despite a hold`,
+        fact: describeHold(warning.hold, context),
+      };
     case 'stopped':
       return {
         question: `${name} was stopped`,
         alert: `${name} was given after it was stopped`,
-        fact: `It was stopped ${formatTimePhrase(warning.stoppedAt, context)}.`,
+        fact: `It was stopped ${formatTimePhrase(warning.causeId, context)}.`,
       };
     case 'sameDose':
       return { question: 'This dose is already logged' };
@@ -49,7 +57,7 @@ function getTexts(warning, { medicationName: name, scheduledAt }, context) {
       return {
         question: `This makes ${warning.doseLogs.length} doses in 24 hours`,
         alert: `${name} was logged ${warning.doseLogs.length} times in 24 hours`,
-        fact: `The label says at most ${limit} a day.`,
+        fact: `The label says at most ${limit} in 24 hours.`,
       };
     case 'interval':
       return {

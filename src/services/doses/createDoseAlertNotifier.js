@@ -8,6 +8,7 @@ import { createReconciler } from '../createReconciler';
 // The texts name no drug, because they appear on the lock screen.
 const TITLES = {
   held: 'A dose was given during a hold',
+  heldDose: 'A dose was given despite a hold',
   stopped: 'A dose was given after a stop',
   dailyMaximum: 'More doses were logged than the label says',
   interval: 'Doses were logged close together',

@@ -368,7 +368,7 @@ describe('holds and stops', () => {
   });
 
   test.each([
-    ['12:00', ['held']],
+    ['12:00', ['heldDose']],
     ['19:45', []],
   ])(
     'the 20:00 dose given at 19:30, with a hold from 19:45 entered at %s, raises %j',

@@ -177,7 +177,7 @@ describe('dose detail', () => {
     await pickValue(/^Given at, date/, '2027-01-07');
     await press('Save changes');
     await advanceTime(1000);
-    await press('Log as given');
+    await press('Save this time');
 
     expect(
       screen.getByText(/^Given on Thu, Jan 7 at 9:00 AM/),
