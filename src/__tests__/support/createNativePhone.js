@@ -82,9 +82,10 @@ function forwardRequest(api, { method, url, headers, body }) {
 
 /** Evaluates index.js in an empty module registry, as a new process does. */
 function evaluateEntryPoint({ libraries, notifications }) {
-  // resetModules also resets the fake system time.
-  const now = Date.now();
   jest.resetModules();
+  // Importing Testing Library reinstalls the fake timers, which resets the system time.
+  const now = Date.now();
+  const testingLibrary = require('@testing-library/react-native/pure');
   jest.setSystemTime(now);
   for (const [name, library] of Object.entries(libraries)) {
     jest.doMock(name, () => library);
@@ -107,7 +108,7 @@ function evaluateEntryPoint({ libraries, notifications }) {
     root,
     reactNative,
     headlessTasks: Object.fromEntries(registerHeadlessTask.mock.calls),
-    testingLibrary: require('@testing-library/react-native/pure'),
+    testingLibrary,
   };
 }
 
