@@ -40,7 +40,10 @@ export function createServices(adapters) {
   const services = {
     ...sharedServices,
     session,
-    patients: createPatientService(core),
+    patients: createPatientService({
+      ...core,
+      records: sharedServices.records,
+    }),
     team: createTeamService(core),
     care: createCareService(dependencies),
     doses: createDoseService(dependencies),

@@ -15,6 +15,7 @@ export const newPatientSchema = RECORD_TYPES.patient.fieldsSchema
     diagnosis: true,
     feverInstructions: true,
     feverThresholdC: true,
+    timeZoneChange: true,
     weightKg: true,
     weighedOn: true,
   })

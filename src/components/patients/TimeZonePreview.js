@@ -72,7 +72,9 @@ export function TimeZonePreview({ preview: { doses, holds }, contexts }) {
           key={hold.id}
           title={`Hold on ${hold.medicationName}`}
           contexts={contexts}
-          texts={contexts.map(context => formatHoldPeriod(hold, context))}
+          texts={[hold, hold.movedPeriod].map((period, index) =>
+            formatHoldPeriod(period, contexts[index]),
+          )}
         />
       ))}
     </>

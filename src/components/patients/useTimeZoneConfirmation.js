@@ -36,7 +36,7 @@ export function useTimeZoneConfirmation() {
     return confirm({
       title: `Switch to ${formatTimeZone(nextTimeZone)}?`,
       message:
-        'On every caregiver’s phone, doses keep their clock times in the new zone. Holds and appointments stay at the same moment.',
+        'On every caregiver’s phone, doses keep their clock times in the new zone. Whole-day holds keep their days. Other holds and appointments stay at the same moment.',
       icon: 'earth',
       content: <TimeZonePreview preview={preview} contexts={contexts} />,
       confirmLabel: 'Change time zone',

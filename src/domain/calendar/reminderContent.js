@@ -3,7 +3,7 @@ import { listOpenDoseTimes } from '../doses/doseTimes';
 import { formatDate, formatTime, formatTimeZone } from '../format/dateFormats';
 import { formatCount, joinSentences } from '../format/text';
 import { getFirstName } from '../team/people';
-import { addDays, addMinutes, listDates } from '../time/dates';
+import { MINUTES_PER_DAY, addDays, addMinutes, listDates } from '../time/dates';
 import { hasSameOffset, toInstant, toLocalDate } from '../time/timeZones';
 
 // A reminder can appear on a locked screen, so it holds no drug name and no appointment title. It
@@ -40,6 +40,7 @@ export function buildDoseReminders({ patient, doses }, phone) {
   const name = getFirstName(patient.name);
   return listOpenDoseTimes(doses).flatMap(doseTime => {
     const { scheduledAt } = doseTime;
+    const [{ zoneMove }] = doseTime.doses;
     const time = formatPatientTime(scheduledAt, patient, phone);
     const doseCount = formatCount(doseTime.doses.length, 'dose');
     const target = { homeParams: { doseTime: scheduledAt } };
@@ -58,6 +59,11 @@ export function buildDoseReminders({ patient, doses }, phone) {
         body: `Someone else may have given it, so check Goldcrest first. Planned for ${time}.`,
         target,
         ignoresHandover: true,
+        // The reminder at the dose's new time was never scheduled.
+        ...(zoneMove && {
+          at: zoneMove.at,
+          catchUpUntil: addMinutes(zoneMove.at, MINUTES_PER_DAY),
+        }),
       },
     ];
   });

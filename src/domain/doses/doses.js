@@ -1,6 +1,7 @@
 import groupBy from 'lodash/groupBy';
 import keyBy from 'lodash/keyBy';
 import sortBy from 'lodash/sortBy';
+import { isWholeDayHold } from '../medications/wholeDayHolds';
 import { isInHospitalAt } from '../team/hospitalStays';
 import {
   countDaysBetween,
@@ -35,6 +36,8 @@ export const LATE_AFTER_MINUTES = 60;
  * @property {?import('./doseVersions').DoseVersion[]} versions Non-null for an unlogged dose on which
  *   concurrent edits disagree. `formatDoseAmount` then states every amount.
  * @property {'due'|'late'|'held'|'inHospital'|'untracked'|'given'|'skipped'} status
+ * @property {{at: string, formerScheduledAt: string}} [zoneMove] Set on an unlogged dose that a
+ *   change of the patient's zone, made `at`, moved into the past.
  * @property {object[]} doseLogs In time order.
  * @property {boolean} isUnscheduled True for an as-needed log and for one that no schedule yields.
  */
@@ -101,16 +104,21 @@ export function listScheduleDates(schedule, fromDate, toDate) {
   );
 }
 
+function coversInstant(hold, medicationId, instant) {
+  return (
+    hold.medicationId === medicationId &&
+    hold.startsAt <= instant &&
+    (!hold.endsAt || instant < hold.endsAt)
+  );
+}
+
 /**
  * Returns a hold of the medication that covers `instant`, if there is one.
  * @param {Schemas['MedicationHold'][]} medicationHolds
  */
 export function findHoldAt(medicationHolds, medicationId, instant) {
-  return medicationHolds.find(
-    hold =>
-      hold.medicationId === medicationId &&
-      hold.startsAt <= instant &&
-      (!hold.endsAt || instant < hold.endsAt),
+  return medicationHolds.find(hold =>
+    coversInstant(hold, medicationId, instant),
   );
 }
 
@@ -146,22 +154,58 @@ function listOccurrences(medication, { fromDate, toDate, timeZone }) {
   );
 }
 
+/** Returns the `zoneMove` of `occurrence` if `timeZoneChange` moved it from the future to the past. */
+function getZoneMove(occurrence, timeZoneChange) {
+  const { scheduledDate, scheduledTime, scheduledAt } = occurrence;
+  if (!timeZoneChange || scheduledAt > timeZoneChange.at) {
+    return undefined;
+  }
+  const { at, formerTimeZone } = timeZoneChange;
+  const formerScheduledAt = toInstant(
+    scheduledDate,
+    scheduledTime,
+    formerTimeZone,
+  );
+  return formerScheduledAt > at ? { at, formerScheduledAt } : undefined;
+}
+
+/**
+ * Returns when the family expected `dose`. It differs from `scheduledAt` only after a zone move,
+ * which must not carry a dose across a stop, a timed hold or an admission.
+ */
+export function getExpectedTime({ scheduledAt, zoneMove }) {
+  return zoneMove?.formerScheduledAt ?? scheduledAt;
+}
+
+function isHeld(occurrence, { medicationHolds, timeZone }) {
+  const { medicationId, scheduledAt, zoneMove } = occurrence;
+  // A whole-day hold moved with the zone, as the dose did.
+  const getInstant = hold =>
+    zoneMove && !isWholeDayHold(hold, timeZone)
+      ? zoneMove.formerScheduledAt
+      : scheduledAt;
+  return medicationHolds.some(hold =>
+    coversInstant(hold, medicationId, getInstant(hold)),
+  );
+}
+
 function getUnloggedStatus(
   occurrence,
   medication,
-  { medicationHolds, hospitalStays, now },
+  { medicationHolds, hospitalStays, timeZone, now },
 ) {
-  const { medicationId, scheduledAt } = occurrence;
-  if (medication.trackedFrom && scheduledAt < medication.trackedFrom) {
+  const expectedAt = getExpectedTime(occurrence);
+  if (medication.trackedFrom && expectedAt < medication.trackedFrom) {
     return 'untracked';
   }
-  if (findHoldAt(medicationHolds, medicationId, scheduledAt)) {
+  if (isHeld(occurrence, { medicationHolds, timeZone })) {
     return 'held';
   }
-  if (isInHospitalAt(hospitalStays, scheduledAt)) {
+  if (isInHospitalAt(hospitalStays, expectedAt)) {
     return 'inHospital';
   }
-  const isLate = countMinutesBetween(scheduledAt, now) > LATE_AFTER_MINUTES;
+  const isLate =
+    countMinutesBetween(occurrence.scheduledAt, now) > LATE_AFTER_MINUTES;
   return isLate ? 'late' : 'due';
 }
 
@@ -196,6 +240,7 @@ export function generateDoses({
   hospitalStays = [],
   doseLogs,
   timeZone,
+  timeZoneChange,
   fromDate,
   toDate,
   now,
@@ -203,9 +248,14 @@ export function generateDoses({
   const medicationsById = keyBy(medications, 'id');
   const logsByKey = groupBy(doseLogs, getDoseKey);
   const occurrencesByKey = keyBy(
-    medications.flatMap(medication =>
-      listOccurrences(medication, { fromDate, toDate, timeZone }),
-    ),
+    medications
+      .flatMap(medication =>
+        listOccurrences(medication, { fromDate, toDate, timeZone }),
+      )
+      .map(occurrence => ({
+        ...occurrence,
+        zoneMove: getZoneMove(occurrence, timeZoneChange),
+      })),
     getDoseKey,
   );
 
@@ -222,9 +272,12 @@ export function generateDoses({
     .filter(dose => dose.scheduledDate <= toDate);
 
   const unloggedDoses = Object.entries(occurrencesByKey)
-    .filter(([key, { medicationId, scheduledAt }]) => {
-      const { stoppedAt } = medicationsById[medicationId];
-      return !logsByKey[key] && (!stoppedAt || scheduledAt < stoppedAt);
+    .filter(([key, occurrence]) => {
+      const { stoppedAt } = medicationsById[occurrence.medicationId];
+      return (
+        !logsByKey[key] &&
+        (!stoppedAt || getExpectedTime(occurrence) < stoppedAt)
+      );
     })
     .map(([key, occurrence]) => ({
       key,
@@ -232,7 +285,7 @@ export function generateDoses({
       status: getUnloggedStatus(
         occurrence,
         medicationsById[occurrence.medicationId],
-        { medicationHolds, hospitalStays, now },
+        { medicationHolds, hospitalStays, timeZone, now },
       ),
       doseLogs: [],
       isUnscheduled: false,

@@ -8,7 +8,7 @@ import { listAsNeededSchedules } from '../medications/schedules';
 import { getUntimedDoseVersions } from '../medications/scheduleVersions';
 import { countMinutesBetween } from '../time/dates';
 import { arrangeDoseGroups } from './doseGroups';
-import { isAwaitingLog } from './doses';
+import { getExpectedTime, isAwaitingLog } from './doses';
 
 /** @typedef {import('../../api/schema').components['schemas']} Schemas */
 
@@ -22,7 +22,7 @@ export function isCurrentDose(dose, { today, now }) {
   return (
     dose.scheduledDate === today ||
     (dose.scheduledDate < today &&
-      countMinutesBetween(dose.scheduledAt, now) <= CARRY_OVER_MINUTES)
+      countMinutesBetween(getExpectedTime(dose), now) <= CARRY_OVER_MINUTES)
   );
 }
 

@@ -2,6 +2,7 @@ import keyBy from 'lodash/keyBy';
 import uniqBy from 'lodash/uniqBy';
 import { generateDoses } from '../doses/doses';
 import { listOpenHolds } from '../medications/medications';
+import { getMovedHoldPeriod } from '../medications/wholeDayHolds';
 import { addDays, countMinutesBetween } from './dates';
 import { toLocalDate } from './timeZones';
 
@@ -19,15 +20,26 @@ function getPreviewRange(now, timeZone) {
 
 /**
  * Compares the plan in `timeZone` and in `nextTimeZone`. A dose keeps its clock time, so its
- * instant moves by `shiftMinutes`; a hold keeps its instants, so a dose may enter or leave it.
+ * instant moves by `shiftMinutes`; a timed hold keeps its instants, so a dose may enter or leave it.
  * @returns {{doses: {before, after, shiftMinutes}[], holds: object[]}} `doses` has each
- * medication's next dose and every dose whose status changes; `holds` those that have not ended.
+ * medication's next dose and every dose whose status changes; `holds` those that have not ended,
+ * each with its `movedPeriod`.
  */
 export function previewTimeZoneChange({ nextTimeZone, ...plan }) {
   const { medications, medicationHolds, timeZone, now } = plan;
   const parameters = { ...plan, ...getPreviewRange(now, timeZone) };
+  const getMovedPeriod = hold =>
+    getMovedHoldPeriod(hold, { timeZone, nextTimeZone });
   const dosesAfter = keyBy(
-    generateDoses({ ...parameters, timeZone: nextTimeZone }),
+    generateDoses({
+      ...parameters,
+      medicationHolds: medicationHolds.map(hold => ({
+        ...hold,
+        ...getMovedPeriod(hold),
+      })),
+      timeZone: nextTimeZone,
+      timeZoneChange: { at: now, formerTimeZone: timeZone },
+    }),
     'key',
   );
   const changes = generateDoses(parameters)
@@ -56,6 +68,7 @@ export function previewTimeZoneChange({ nextTimeZone, ...plan }) {
         listOpenHolds({ medicationId, medicationHolds, now }).map(hold => ({
           ...hold,
           medicationName: name,
+          movedPeriod: getMovedPeriod(hold),
         })),
       ),
   };

@@ -77,7 +77,7 @@ function NewPatientForm({ navigation }) {
 }
 
 function EditPatientForm() {
-  const { records } = useServices();
+  const { patients } = useServices();
   const { showSnackbar } = useSnackbar();
   const confirmTimeZone = useTimeZoneConfirmation();
   const [initialPatient] = useState(usePatient());
@@ -88,11 +88,7 @@ function EditPatientForm() {
     if (hasNewTimeZone && !(await confirmTimeZone(fields.timeZone))) {
       return false;
     }
-    await records.updateRecord({
-      entityType: 'patient',
-      record: initialPatient,
-      fields,
-    });
+    await patients.updatePatient(initialPatient, fields);
     showSnackbar('Details saved');
     return true;
   }

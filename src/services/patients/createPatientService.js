@@ -1,14 +1,19 @@
 import omit from 'lodash/omit';
 import * as patientsApi from '../../api/patientsApi';
+import { getMovedHoldPeriod } from '../../domain/medications/wholeDayHolds';
 import { getWritableFields } from '../../domain/records/writableFields';
+import { selectRecords } from '../../store/selectors';
+import { selectTimeZone } from '../../store/selectors/doseSelectors';
 import { patientOpened } from '../../store/slices/patientsSlice';
 
-/** Creates the service that adds, opens and deletes patients. */
+/** Creates the service that adds, edits, opens and deletes patients. */
 export function createPatientService({
+  adapters: { clock },
   store,
   apiClient,
   persistence,
   patientRegistry,
+  records,
   sync,
 }) {
   /** Resolves when the patient is in the store. After a failure, repeat it with the same `id`. */
@@ -17,6 +22,32 @@ export function createPatientService({
       patientsApi.createPatient(apiClient, patient),
     );
     await sync.pullPatient(id);
+  }
+
+  /** Saves an edit of `record`. A new time zone also moves the whole-day holds, to keep their days. */
+  async function updatePatient(record, fields) {
+    const entityType = 'patient';
+    const nextTimeZone = fields.timeZone;
+    const timeZone = selectTimeZone(store.getState(), record.id);
+    if ([record.timeZone, timeZone].includes(nextTimeZone)) {
+      await records.updateRecord({ entityType, record, fields });
+      return;
+    }
+    const timeZoneChange = { at: clock.getNow(), formerTimeZone: timeZone };
+    const holds = selectRecords(store.getState(), record.id, 'medicationHold');
+    await records.updateRecord({
+      entityType,
+      record,
+      fields: { ...fields, timeZoneChange },
+    });
+    for (const hold of holds) {
+      await records.updateRecord({
+        entityType: 'medicationHold',
+        record: hold,
+        fields: getMovedHoldPeriod(hold, { timeZone, nextTimeZone }),
+        prerequisiteId: record.id,
+      });
+    }
   }
 
   /** Creates a patient that the backup lacks again, which sends the user's records of it again. */
@@ -45,6 +76,7 @@ export function createPatientService({
 
   return {
     createPatient,
+    updatePatient,
     recreatePatient,
     discardCopy,
     deletePatient,

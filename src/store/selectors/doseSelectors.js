@@ -32,6 +32,8 @@ export function createDosesSelector(medicationId) {
       (state, patientId, fromDate, toDate) =>
         selectRecordsInRange(state, patientId, 'doseLog', fromDate, toDate),
       selectTimeZone,
+      (state, patientId) =>
+        selectRecord(state, patientId, 'patient', patientId)?.timeZoneChange,
       (state, patientId, fromDate) => fromDate,
       (state, patientId, fromDate, toDate) => toDate,
       (state, patientId, fromDate, toDate, now) => now,
@@ -42,6 +44,7 @@ export function createDosesSelector(medicationId) {
       hospitalStays,
       doseLogs,
       timeZone,
+      timeZoneChange,
       fromDate,
       toDate,
       now,
@@ -53,6 +56,7 @@ export function createDosesSelector(medicationId) {
             hospitalStays,
             doseLogs: doseLogs.filter(log => isIncluded(log.medicationId)),
             timeZone,
+            timeZoneChange,
             fromDate,
             toDate,
             now,

@@ -4,6 +4,7 @@ import { addDays } from '../../domain/time.js';
 import {
   dateSchema,
   idSchema,
+  instantSchema,
   nameSchema,
   noteSchema,
   shortTextSchema,
@@ -19,6 +20,10 @@ export const patient = defineRecordType({
     diagnosis: shortTextSchema.nullable(),
     allergies: z.array(nameSchema).max(LIMITS.allergyCount),
     timeZone: timeZoneSchema,
+    timeZoneChange: z
+      .object({ at: instantSchema, formerTimeZone: timeZoneSchema })
+      .strict()
+      .nullable(),
     feverInstructions: noteSchema.nullable(),
     feverThresholdC: z
       .number()
@@ -33,7 +38,11 @@ export const patient = defineRecordType({
   },
   serverFields: { ownerId: idSchema },
   defaults: { feverThresholdC: LIMITS.maximumFeverThresholdC },
-  fieldGroups: [['weightKg', 'weighedOn']],
+  fieldGroups: [
+    ['weightKg', 'weighedOn'],
+    ['timeZone', 'timeZoneChange'],
+  ],
+  derivedFields: ['timeZoneChange'],
   activity: {
     nameFields: [],
     changeFields: [

@@ -35,7 +35,10 @@ export const patient = defineRecordType({
   label: 'Child’s details',
   icon: 'account-heart-outline',
   describeChange,
-  fieldGroups: [{ fields: ['weightKg', 'weighedOn'] }],
+  fieldGroups: [
+    { fields: ['weightKg', 'weighedOn'] },
+    { fields: ['timeZone', 'timeZoneChange'] },
+  ],
   fields: {
     name: defineField('Name'),
     dateOfBirth: defineField('Date of birth', formatDateValue),
