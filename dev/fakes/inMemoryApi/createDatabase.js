@@ -1,8 +1,7 @@
-import cloneDeep from 'lodash/cloneDeep';
-import max from 'lodash/max';
 import { v4 as createUuid } from 'uuid';
 import { createFieldVersions } from '../../../server/src/domain/fieldMerge.js';
 import { RECORD_TYPES } from '../../../server/src/schemas/records/index.js';
+import { createBackups } from './createBackups';
 import { assertDocumentedRecord } from './documentedResponses';
 
 const COMMON_FIELD_NAMES = [
@@ -33,18 +32,6 @@ export function createDatabase(clock) {
   const notifications = new Map();
   const conflictsByMutationId = new Map();
   const revocationReasonsByToken = new Map();
-  const tables = [
-    users,
-    userIdsByToken,
-    patients,
-    notifications,
-    conflictsByMutationId,
-  ];
-  let epoch = {
-    id: createUuid(),
-    latestJoinedAt: null,
-    headRevisions: new Map(),
-  };
 
   function addUser({ email, displayName = null }) {
     const user = { id: createUuid(), email, displayName };
@@ -218,38 +205,11 @@ export function createDatabase(clock) {
     return tokens.length;
   }
 
-  function startEpoch() {
-    const memberships = [...patients.keys()].flatMap(id =>
-      getRecords(id, 'membership'),
-    );
-    epoch = {
-      id: createUuid(),
-      latestJoinedAt: max(memberships.map(({ joinedAt }) => joinedAt)) ?? null,
-      headRevisions: new Map(
-        [...patients.values()].map(({ id, headRevision }) => [
-          id,
-          headRevision,
-        ]),
-      ),
-    };
-  }
-
-  /** Copies the database, and returns the function that restores the copy. */
-  function createBackup() {
-    const copies = cloneDeep(tables);
-    return () => {
-      tables.forEach((table, index) => {
-        table.clear();
-        cloneDeep(copies[index]).forEach((row, key) => table.set(key, row));
-      });
-      startEpoch();
-    };
-  }
-
   return {
-    getEpoch: () => epoch,
-    startEpoch,
-    createBackup,
+    ...createBackups(
+      { users, userIdsByToken, patients, notifications, conflictsByMutationId },
+      getRecords,
+    ),
     revokeSessions,
     revocationReasonsByToken,
     conflictsByMutationId,

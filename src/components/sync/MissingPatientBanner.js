@@ -51,7 +51,7 @@ export function MissingPatientBanner() {
       title={
         isOwner
           ? `The backup doesn’t have ${name}`
-          : `The backup doesn’t have you on ${name}’s team`
+          : `The backup doesn’t have ${name}, or you on ${name}’s team`
       }
       message={joinSentences([
         'Goldcrest was restored from a backup. Everything is still on this phone, but nothing is shared.',

@@ -1,12 +1,6 @@
-import { createFakeKeyValueStorage } from '../../../../dev/fakes/keyValueStorage';
-import { createFakeSecureStorage } from '../../../../dev/fakes/secureStorage';
-import { createFamilyPhone } from '../../../../dev/testing/createSyncScenario';
-import { createTestFamily } from '../../../../dev/testing/createTestPhone';
-import {
-  selectCurrentPatient,
-  selectSessionStatus,
-  selectSettings,
-} from '../../../store/selectors';
+import { openStorageFixture } from '../../../../dev/testing/openStorageFixture';
+import { selectSessionStatus, selectSettings } from '../../../store/selectors';
+import { FORMAT_VERSION } from '../storageMigrations';
 // The storage of a phone that synced with the real server and then made two writes offline.
 import initialEntries from './storageVersion1.json';
 
@@ -27,22 +21,7 @@ const EXPECTED_RECORD_COUNTS = {
   bloodCount: 1,
 };
 
-async function openFixture() {
-  const family = createTestFamily();
-  family.api.setOnline(false);
-  const phone = createFamilyPhone(family, {
-    keyValueStorage: createFakeKeyValueStorage({ initialEntries }),
-    secureStorage: createFakeSecureStorage({ token: 'token' }),
-  });
-  await phone.services.lifecycle.launch();
-  await jest.advanceTimersByTimeAsync(100);
-  const patient = phone.select(selectCurrentPatient);
-  return {
-    phone,
-    patient,
-    getRecords: entityType => phone.getRecords(patient.id, entityType),
-  };
-}
+const openFixture = () => openStorageFixture(initialEntries);
 
 test('opens signed in, with the current patient', async () => {
   const { phone, patient } = await openFixture();
@@ -55,12 +34,10 @@ test('opens signed in, with the current patient', async () => {
 });
 
 test('opens every record of every entity type', async () => {
-  const { getRecords } = await openFixture();
-  const counts = Object.keys(EXPECTED_RECORD_COUNTS).map(entityType => [
-    entityType,
-    getRecords(entityType).length,
-  ]);
-  expect(Object.fromEntries(counts)).toEqual(EXPECTED_RECORD_COUNTS);
+  const { countRecords } = await openFixture();
+  expect(countRecords(Object.keys(EXPECTED_RECORD_COUNTS))).toEqual(
+    EXPECTED_RECORD_COUNTS,
+  );
 });
 
 test('opens the queue and applies it to the records', async () => {
@@ -92,4 +69,14 @@ test('opens the settings', async () => {
     temperatureUnit: 'F',
     updatesOn: false,
   });
+});
+
+test('is migrated once and keeps its queue across a further restart', async () => {
+  const { phone } = await openFixture();
+  await phone.services.lifecycle.enterBackground();
+  await phone.restart();
+  expect(
+    await phone.adapters.keyValueStorage.getItem('core/formatVersion'),
+  ).toBe(String(FORMAT_VERSION));
+  expect(phone.getQueue()).toHaveLength(2);
 });
