@@ -4,7 +4,7 @@ import {
   findMedication,
 } from '../dev/playwright/activitySteps.js';
 import { createEmail, expect, test } from '../dev/playwright/fixtures.js';
-import { pressRow } from '../dev/playwright/teamScreens.js';
+import { openFromMore, pressRow } from '../dev/playwright/teamScreens.js';
 
 /** Returns the instant of a day in January 2027 and a clock time in New York. */
 const getInstant = (day, time) =>
@@ -160,7 +160,7 @@ test('a phone that was closed through a handover and an admission shows what cha
     await pressRow(rose, '\\d+ changes since you last looked');
     for (const name of [
       /^Dexamethasone\sNow\s15\smg\s?, was 10\smg.*Dana$/,
-      /^Famotidine\sStopped from Today, 11:20\sAM.*Dana$/,
+      /^Famotidine\sStopped\s11:20\sAM.*Dana$/,
       /^Dexamethasone 10\smg\sGiven, due 8:00\sPM.*Luis$/,
     ]) {
       await expect(rose.getButton(name)).toBeVisible();
@@ -173,4 +173,21 @@ test('a phone that was closed through a handover and an admission shows what cha
       await expect(rose.getText(text)).toBeVisible();
     }
   });
+});
+
+test('Activity pages back to the start of the history while offline', async ({
+  openDemoPhone,
+}) => {
+  const phone = await openDemoPhone();
+  await phone.setOnline(false);
+  await openFromMore(phone, 'Activity');
+  await phone.choose('Health');
+  await phone.page.mouse.move(200, 500);
+
+  await expect(async () => {
+    await phone.page.mouse.wheel(0, 3000);
+    await expect(phone.getText('“Legs ache after the stairs.”')).toBeVisible({
+      timeout: 500,
+    });
+  }).toPass();
 });

@@ -6,7 +6,7 @@ const HANDOVER_OPTION = {
   value: 'Handover',
   label: 'Handover',
   description: 'Who is in charge, and until when',
-  icon: 'account-arrow-right-outline',
+  icon: 'account-heart',
   tone: 'info',
 };
 const ADMISSION_OPTION = {

@@ -42,7 +42,7 @@ export function useDischarge(stay) {
         now: clock.getNow(),
       });
       const stayIds = await care.endStay({ patientId, endsAt });
-      showSnackbar(`Back home. Doses are due again from: ${firstDose.label}`, {
+      showSnackbar('Back home. Doses and reminders are on again.', {
         label: 'Undo',
         onPress: () =>
           runAction(() => care.reopenStays({ patientId, stayIds })),

@@ -1,4 +1,3 @@
-import { formatDayAndTime } from '../format/dateFormats';
 import { describeSchedule, formatScheduleDates } from '../format/doseFormats';
 import { joinDetails } from '../format/text';
 import { getMedicationTone } from '../medications/medicationAppearance';
@@ -6,6 +5,7 @@ import { listCurrentSchedules } from '../medications/medications';
 import { getScheduleVersions } from '../medications/scheduleVersions';
 import { toLocalDate } from '../time/timeZones';
 import { hasChangedField } from './changedFields';
+import { formatEffect } from './eventTimes';
 import { describeScheduleChange } from './scheduleChanges';
 
 function listScheduleLines({ newValues }, date, context) {
@@ -38,7 +38,12 @@ function describeOperation(event, context) {
   return hasChangedField(event, 'stoppedAt')
     ? {
         icon: 'stop',
-        statusText: `Stopped from ${formatDayAndTime(newValues.stoppedAt, context)}`,
+        statusText: formatEffect(
+          'Stopped',
+          newValues.stoppedAt,
+          event,
+          context,
+        ),
         scheduleLines,
       }
     : { icon: 'swap-horizontal', scheduleLines };

@@ -73,7 +73,7 @@ const styles = StyleSheet.create({
   filtersContent: {
     gap: SPACING.sm,
     paddingHorizontal: SPACING.lg,
-    paddingBottom: SPACING.xs,
+    paddingVertical: SPACING.xs,
   },
   chip: { borderRadius: RADII.pill, paddingHorizontal: SPACING.xs },
 });

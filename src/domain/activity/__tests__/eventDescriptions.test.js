@@ -54,11 +54,20 @@ test.each([
     {},
     ['Mercaptopurine', 'On hold: Mon, Jan 4, 12:00 PM until resumed'],
   ],
+  [
+    'medicationHold',
+    { startsAt: NOW },
+    ['Mercaptopurine', 'On hold until resumed'],
+  ],
   ['appointment', {}, ['Vincristine and labs', 'Added for Tomorrow, 9:30 AM']],
   ['provider', {}, ['On-call number', 'Now Dr. Okafor · (212) 555-0142']],
   ['membership', {}, ['Rose', 'Joined the team']],
   ['handover', {}, ['With Rose until 6:00 PM']],
-  ['hospitalStay', {}, ['In hospital', 'Since Mon, Jan 4, 12:00 PM']],
+  [
+    'hospitalStay',
+    {},
+    ['In hospital', 'The hospital gives the doses from Mon, Jan 4, 12:00 PM'],
+  ],
 ])('describes a new %s', (entityType, fields, expectedLines) => {
   expect(describeWrite(entityType, 'create', fields)).toEqual(expectedLines);
 });
@@ -69,21 +78,13 @@ test.each([
     { schedules: halvedSchedules },
     ['Mercaptopurine', 'Now 25 mg, was 50 mg'],
   ],
-  [
-    'medication',
-    { stoppedAt: NOW },
-    ['Mercaptopurine', 'Stopped from Today, 9:41 AM'],
-  ],
+  ['medication', { stoppedAt: NOW }, ['Mercaptopurine', 'Stopped']],
   [
     'medication',
     { instructions: 'With food' },
     ['Mercaptopurine', 'Instructions: now With food, was None'],
   ],
-  [
-    'medicationHold',
-    { endsAt: NOW },
-    ['Mercaptopurine', 'Resumed from Today, 9:41 AM'],
-  ],
+  ['medicationHold', { endsAt: NOW }, ['Mercaptopurine', 'Resumed']],
   [
     'medicationHold',
     { endsAt: '2027-01-11T14:00:00.000Z' },
@@ -113,7 +114,7 @@ test.each([
   [
     'hospitalStay',
     { endsAt: NOW },
-    ['Back home', 'The family gives the doses from Today, 9:41 AM'],
+    ['Back home', 'The family gives the doses'],
   ],
 ])(
   'describes an update of a %s with %j',

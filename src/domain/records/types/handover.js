@@ -24,7 +24,7 @@ function describeChange({ formerValues, newValues }, context) {
 /** @type {import('../defineRecordType').RecordType<import('../../../api/schema').components['schemas']['Handover']>} */
 export const handover = defineRecordType({
   label: 'Handover',
-  icon: 'account-arrow-right-outline',
+  icon: 'account-heart',
   authorField: 'by',
   describeChange,
   fields: {

@@ -1,23 +1,31 @@
+import { formatEffect } from '../../activity/eventTimes';
 import { formatDayAndTime } from '../../format/dateFormats';
 import { defineField, defineRecordType } from '../defineRecordType';
 
-function describeChange({ formerValues, newValues }, context) {
-  const { startsAt, endsAt, note } = newValues;
+function describeChange(event, context) {
+  const { startsAt, endsAt, note } = event.newValues;
   if (endsAt) {
+    const text = formatEffect(
+      'The family gives the doses',
+      endsAt,
+      event,
+      context,
+    );
     return {
       title: 'Back home',
-      lines: [
-        {
-          text: `The family gives the doses from ${formatDayAndTime(endsAt, context)}`,
-        },
-      ],
+      lines: [{ text }],
       describedFields: ['endsAt'],
       icon: 'home-outline',
       tone: 'primary',
     };
   }
-  if (!formerValues) {
-    const text = `Since ${formatDayAndTime(startsAt, context)}`;
+  if (!event.formerValues) {
+    const text = formatEffect(
+      'The hospital gives the doses',
+      startsAt,
+      event,
+      context,
+    );
     return { title: 'In hospital', lines: [{ text }], note };
   }
   return { title: 'Still in hospital', describedFields: ['endsAt'] };

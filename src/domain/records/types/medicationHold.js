@@ -1,6 +1,5 @@
-import { hasChangedField } from '../../activity/changedFields';
+import { formatEffect, isEventTime } from '../../activity/eventTimes';
 import { formatHoldPeriod } from '../../medications/holds';
-import { addMinutes } from '../../time/dates';
 import { formatDayAndTime } from '../../format/dateFormats';
 import {
   defineField,
@@ -8,33 +7,35 @@ import {
   getMedicationName,
 } from '../defineRecordType';
 
-// The server corrects `at` for the phone's clock error, and `endsAt` keeps that error.
-const RESUME_TOLERANCE_MINUTES = 5;
+function formatNewHold(event, context) {
+  const { startsAt, endsAt } = event.newValues;
+  if (!isEventTime(startsAt, event)) {
+    return `On hold: ${formatHoldPeriod(event.newValues, context)}`;
+  }
+  return `On hold until ${endsAt ? formatDayAndTime(endsAt, context) : 'resumed'}`;
+}
+
+function isResume(event) {
+  const { formerValues, newValues, at } = event;
+  const hasEnded = ({ endsAt }) =>
+    Boolean(endsAt) && (endsAt <= at || isEventTime(endsAt, event));
+  return hasEnded(newValues) && !hasEnded(formerValues);
+}
 
 function describeChange(event, context) {
-  const { subject, formerValues, newValues, at } = event;
+  const { subject, formerValues, newValues } = event;
   const title = getMedicationName(subject, context) ?? 'A deleted medication';
   if (!formerValues) {
-    const text = `On hold: ${formatHoldPeriod(newValues, context)}`;
-    return { title, lines: [{ text }], note: newValues.note, icon: 'pause' };
+    const lines = [{ text: formatNewHold(event, context) }];
+    return { title, lines, note: newValues.note, icon: 'pause' };
   }
-  const isResumed =
-    (!formerValues.endsAt || formerValues.endsAt > at) &&
-    Boolean(newValues.endsAt) &&
-    newValues.endsAt <= addMinutes(at, RESUME_TOLERANCE_MINUTES) &&
-    hasChangedField(event, 'endsAt');
-  return isResumed
-    ? {
-        title,
-        lines: [
-          {
-            text: `Resumed from ${formatDayAndTime(newValues.endsAt, context)}`,
-          },
-        ],
-        describedFields: ['endsAt'],
-        icon: 'play',
-      }
-    : { title, icon: 'pause' };
+  if (isResume(event)) {
+    const lines = [
+      { text: formatEffect('Resumed', newValues.endsAt, event, context) },
+    ];
+    return { title, lines, describedFields: ['endsAt'], icon: 'play' };
+  }
+  return { title, icon: 'pause' };
 }
 
 /** @type {import('../defineRecordType').RecordType<import('../../../api/schema').components['schemas']['MedicationHold']>} */

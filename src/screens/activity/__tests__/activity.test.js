@@ -12,6 +12,13 @@ import {
   renderApp,
 } from '../../../../dev/testing/renderApp';
 
+async function updateAsLuis(family, update) {
+  const phonePromise = createTestPhone(family, { user: family.luis });
+  await advanceTime();
+  await (await phonePromise).services.records.updateRecord(update);
+  await advanceTime();
+}
+
 /** Returns a family in which Luis has lowered the 10 AM dose from 50 to 25 mg. */
 async function createFamilyWithChange() {
   const family = createTestFamily();
@@ -21,17 +28,13 @@ async function createFamilyWithChange() {
     startDate: '2027-01-10',
   });
   const record = family.addRecord('medication', fields);
-  const phonePromise = createTestPhone(family, { user: family.luis });
-  await advanceTime();
-  const { services } = await phonePromise;
-  await services.records.updateRecord({
+  await updateAsLuis(family, {
     entityType: 'medication',
     record,
     fields: {
       schedules: [buildSchedule({ ...fields.schedules[0], doseAmount: 25 })],
     },
   });
-  await advanceTime();
   return family;
 }
 
@@ -72,4 +75,26 @@ test('the Health filter lists an entry without the plan changes', async () => {
       Boolean(screen.queryByText(text)),
     ),
   ).toEqual([true, false]);
+});
+
+test('a moved appointment’s sheet names its former time and who moved it', async () => {
+  const family = createTestFamily();
+  const record = family.addRecord('appointment', {
+    title: 'Lumbar puncture',
+    type: 'chemo',
+    start: '2027-01-11T16:00:00.000Z',
+    end: '2027-01-11T17:00:00.000Z',
+  });
+  await updateAsLuis(family, {
+    entityType: 'appointment',
+    record,
+    fields: { start: '2027-01-11T14:30:00.000Z' },
+  });
+  await renderApp(family);
+
+  await press(/^Lumbar puncture$/);
+
+  expect(
+    screen.getByText('Was 11:00 AM · Luis moved it today'),
+  ).toBeOnTheScreen();
 });
