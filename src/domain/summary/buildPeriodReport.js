@@ -96,12 +96,17 @@ function buildSideEffectSections(records, format) {
 export function buildPeriodReport(records) {
   const { fromDate, toDate } = records.period;
   const format = createSummaryFormat(records);
+  const [feverSection, sideEffectSection] = buildSideEffectSections(
+    records,
+    format,
+  );
   return {
     title: `Record of ${formatDate(fromDate)} to ${formatDate(toDate)}`,
     sections: [
       ...buildDoseRecordSections(records, format),
+      feverSection,
       buildCountTableSection(records),
-      ...buildSideEffectSections(records, format),
+      sideEffectSection,
     ].map(removeBlankText),
   };
 }
