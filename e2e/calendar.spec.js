@@ -1,5 +1,6 @@
 import { createEmail, expect, test } from '../dev/playwright/fixtures.js';
 import { openFromMore, pressRow } from '../dev/playwright/teamScreens.js';
+import { addMinutes } from '../src/domain/time/dates.js';
 
 const APPOINTMENT = {
   title: 'Clinic visit',
@@ -94,4 +95,28 @@ test('a restart keeps the same events', async ({ openDemoPhone }) => {
   await phone.call('services.lifecycle.runBackgroundTask');
   expect(eventsBefore.length).toBeGreaterThan(0);
   expect(await getEvents(phone)).toEqual(eventsBefore);
+});
+
+test("another caregiver's appointment within the hour reminds at once, and the reminder opens it", async ({
+  openDemoPhone,
+}) => {
+  const dana = await openDemoPhone('Dana');
+  const luis = await openDemoPhone('Luis');
+  const now = await luis.call('adapters.clock.getNow');
+  const start = addMinutes(now, 30);
+  const end = addMinutes(now, 60);
+  await luis.createRecord('appointment', {
+    ...APPOINTMENT,
+    title: 'Echo',
+    start,
+    end,
+  });
+  await dana.syncNow();
+  await dana.call('services.reminders.refreshReminders');
+  const displayed = await dana.call('adapters.localNotifications.getDisplayed');
+  const { id } = displayed.find(
+    ({ title }) => title === 'Sam: appointment soon',
+  );
+  await dana.call('adapters.localNotifications.pressNotification', id);
+  await expect(dana.page.getByRole('heading', { name: 'Echo' })).toBeVisible();
 });

@@ -15,6 +15,7 @@ import {
   parseLocalTime,
 } from '../../../../dev/testing/doseFixtures';
 import { flushPromises } from '../../../../dev/testing/promises';
+import { addTwoVersionMedication } from '../../../../dev/testing/scheduleVersions';
 import { selectCalendarState } from '../../../store/slices/calendarSlice';
 
 const MINUTES_PER_DAY = 24 * 60;
@@ -237,6 +238,24 @@ describe('dose times', () => {
       endsAt: null,
     });
     expect(listStarts()).toEqual([TONIGHT]);
+  });
+
+  test('a hospital stay removes the events inside it', async () => {
+    await startSync();
+    await createRecord('hospitalStay', {
+      startsAt: parseLocalTime('2027-01-11 00:00'),
+      endsAt: null,
+      note: null,
+    });
+    expect(listStarts()).toEqual([TONIGHT]);
+  });
+
+  test('a title states both amounts while a schedule has two versions', async () => {
+    addTwoVersionMedication(family, { times: ['19:00'] });
+    await startSync();
+    await phone.services.settings.updateSettings({ showMedicationNames: true });
+    await flushPromises();
+    expect(getEvents()[0].title).toBe('Sam: Methotrexate 5 mg or 7.5 mg');
   });
 
   test('a stop removes every upcoming event', async () => {
