@@ -1,21 +1,10 @@
+import { openEveningPhone } from '../playwright/eveningPhone.js';
 import { test } from '../playwright/fixtures.js';
 import {
   openMedication,
   openMedicationList,
 } from '../playwright/medicationSteps.js';
 import { capture } from './capture.js';
-
-const EVENING = '2027-01-11T00:52:00.000Z';
-
-/** Opens the demo family at 7:52 PM, with the morning's doses given. */
-async function openEveningPhone({ server, openPhone }) {
-  server.clock.setNow(EVENING);
-  await server.seedDemoFamily();
-  const phone = await openPhone();
-  await phone.signIn('dana@example.com');
-  await phone.openPatient('Sam');
-  return phone;
-}
 
 test('Home at dose time', async ({ server, openPhone }) => {
   const phone = await openEveningPhone({ server, openPhone });
@@ -25,9 +14,48 @@ test('Home at dose time', async ({ server, openPhone }) => {
   await phone.syncNow();
   await phone.openTab('Home');
   await phone.getButton('Undo').waitFor({ state: 'hidden' });
-  await capture(phone, 'home-whole', { hasVariants: true, height: 2000 });
+  await capture(phone, 'home-whole', { hasVariants: true, height: 2200 });
   await phone.getText('Latest').scrollIntoViewIfNeeded();
   await capture(phone, 'home-scrolled', { hasVariants: true });
+});
+
+test('Home offline, with long text and unsent logs', async ({
+  server,
+  openPhone,
+}) => {
+  const phone = await openEveningPhone({ server, openPhone });
+  await phone.createRecord('medication', {
+    name: 'Amoxicillin-clavulanate extra strength oral suspension',
+    route: 'feedingTube',
+    instructions: 'Keep it in the fridge and shake it well. '.repeat(6).trim(),
+    schedules: [
+      {
+        doseAmount: 1250.75,
+        doseUnit: 'mg',
+        times: ['20:00'],
+        startDate: '2027-01-10',
+        recurrence: { type: 'daily' },
+      },
+    ],
+  });
+  await phone.syncNow();
+  await phone.setOnline(false);
+  await phone.advanceMinutes(5);
+  await phone.press(/^Given: Mercaptopurine/);
+  await phone.getButton('Undo').waitFor();
+  await capture(phone, 'home-offline-long', {
+    hasVariants: true,
+    height: 1300,
+  });
+});
+
+test('Home with everything logged', async ({ server, openPhone }) => {
+  const phone = await openEveningPhone({ server, openPhone });
+  await phone.press(/^Log all 3/);
+  await phone.getText('8:00 PM · 3 given').waitFor();
+  await capture(phone, 'home-logged');
+  await phone.press(/^8:00.PM · 3 given/);
+  await capture(phone, 'home-group-expanded');
 });
 
 test('earlier doses that were not logged', async ({ openDemoPhone }) => {

@@ -3,7 +3,7 @@ import { createLinearScale } from '../../domain/tracking/trendAxis';
 import { useAppTheme } from '../../hooks/useAppTheme';
 
 const WIDTH = 56;
-const HEIGHT = 32;
+export const SPARKLINE_HEIGHT = 32;
 const DOT_RADIUS = 3.5;
 const MARGIN = DOT_RADIUS + 1.5;
 
@@ -12,11 +12,14 @@ export function Sparkline({ values }) {
   const { colors } = useAppTheme();
   const getX = createLinearScale([0, values.length - 1], [1, WIDTH - MARGIN]);
   // The scale includes zero, so that a small change looks small.
-  const getY = createLinearScale([0, ...values], [HEIGHT - MARGIN, MARGIN]);
+  const getY = createLinearScale(
+    [0, ...values],
+    [SPARKLINE_HEIGHT - MARGIN, MARGIN],
+  );
   const points = values.map((value, index) => [getX(index), getY(value)]);
   const [lastX, lastY] = points.at(-1);
   return (
-    <Svg width={WIDTH} height={HEIGHT} aria-hidden>
+    <Svg width={WIDTH} height={SPARKLINE_HEIGHT} aria-hidden>
       <Polyline
         points={points.join(' ')}
         fill="none"

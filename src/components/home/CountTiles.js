@@ -14,7 +14,7 @@ import {
 import { MINIMUM_TREND_POINT_COUNT } from '../../domain/tracking/reports';
 import { useFontScale } from '../../hooks/useFontScale';
 import { useFormatters } from '../../hooks/useFormatters';
-import { Sparkline } from '../charts/Sparkline';
+import { SPARKLINE_HEIGHT, Sparkline } from '../charts/Sparkline';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
 import { PendingBadge } from '../common/PendingBadge';
@@ -89,5 +89,6 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
+    minHeight: SPARKLINE_HEIGHT,
   },
 });

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { RADII, SPACING, TOUCH_TARGET_SIZE } from '../../config/theme';
 import { getFirstName } from '../../domain/team/people';
+import { useFontScale } from '../../hooks/useFontScale';
 import { usePatient } from '../../hooks/usePatient';
 import { AppText } from '../common/AppText';
 import { Avatar } from '../common/Avatar';
@@ -13,11 +14,18 @@ import { LogButton } from './LogButton';
 /** The child, which switches to another, and Log. Unless `isCompact`, the sync state is below the name. */
 export function PatientBar({ isCompact = false, style, ...props }) {
   const { name } = usePatient();
+  const { fontScale } = useFontScale();
   const switchPatient = usePatientSwitcher();
   return (
     <View style={[styles.bar, style]} {...props}>
       <Avatar name={name} tone="accent" size={isCompact ? 32 : 48} />
-      <View style={[styles.text, !isCompact && styles.stackedTargets]}>
+      <View
+        style={[
+          styles.text,
+          !isCompact && styles.lowerOverhang,
+          !isCompact && fontScale <= 1 && styles.upperOverhang,
+        ]}
+      >
         <Touchable
           aria-label={`${name}. Switch child`}
           onPress={switchPatient}
@@ -51,7 +59,9 @@ const styles = StyleSheet.create({
   },
   text: { flex: 1 },
   // Two lines of text with a full touch target each: one extends upward and the other downward.
-  stackedTargets: { marginTop: -17, marginBottom: -31 },
+  // Larger text fills the upper target, so the scroll view would clip its overhang.
+  upperOverhang: { marginTop: -17 },
+  lowerOverhang: { marginBottom: -29 },
   upperTarget: { justifyContent: 'flex-end' },
   switcher: {
     alignSelf: 'flex-start',

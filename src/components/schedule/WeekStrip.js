@@ -162,6 +162,11 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     paddingHorizontal: SPACING.sm,
   },
-  pager: { flexGrow: 0, height: WEEK_STRIP_HEIGHT, marginBottom: SPACING.xs },
+  pager: {
+    flexGrow: 0,
+    flexShrink: 0,
+    height: WEEK_STRIP_HEIGHT,
+    marginBottom: SPACING.xs,
+  },
   week: { flexDirection: 'row' },
 });

@@ -25,7 +25,12 @@ function PageHeader({ fromDate, toDate, showEarlier, showLater }) {
   const { formatShortDate } = useFormatters();
   return (
     <View style={styles.header}>
-      <AppText variant="rowTitle" role="heading" style={styles.period}>
+      <AppText
+        variant="rowTitle"
+        role="heading"
+        maxFontSizeMultiplier={1.5}
+        style={styles.period}
+      >
         {`${formatDate(fromDate, 'MMM D')} to ${formatShortDate(toDate)}`}
       </AppText>
       <IconButton

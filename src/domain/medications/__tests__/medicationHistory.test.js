@@ -7,6 +7,7 @@ import {
   parseLocalTime,
 } from '../../../../dev/testing/doseFixtures';
 import { describeTotals } from '../../doses/doseResults';
+import { describeDeparture } from '../departureDescriptions';
 import { listMedicationHistories } from '../medicationHistory';
 
 const daily = buildMedication('Mercaptopurine');
@@ -111,6 +112,29 @@ test('a dose with two administrations is a departure', () => {
   ]);
 });
 
+test('a dose that was given during a hold is a departure', () => {
+  const startsAt = parseLocalTime('2027-01-05 00:00');
+
+  const [history] = listHistories({
+    medicationHolds: [{ id: 'hold', medicationId: daily.id, startsAt }],
+    doseLogs: [buildDoseLog(daily, '2027-01-06 08:00')],
+  });
+
+  expect(listDepartures(history, 'held')).toMatchObject([
+    { date: '2027-01-06' },
+  ]);
+});
+
+test('a hospital stay is one departure, and its doses are not missed', () => {
+  const startsAt = parseLocalTime('2027-01-04 00:00');
+
+  const [history] = listHistories({
+    hospitalStays: [{ id: 'stay', startsAt }],
+  });
+
+  expect(history.departures).toMatchObject([{ type: 'hospitalStay' }]);
+});
+
 describe('amount changes', () => {
   function listChanges(...scheduleOverrides) {
     const medications = [buildMedication('Prednisone', ...scheduleOverrides)];
@@ -126,6 +150,20 @@ describe('amount changes', () => {
     ).toMatchObject([
       { date: '2027-01-06', amounts: ['25 mg'], previousAmounts: ['50 mg'] },
     ]);
+  });
+
+  test('call only the last one "Now"', () => {
+    const changes = listChanges(
+      { doseAmount: 50, endDate: '2027-01-04' },
+      { doseAmount: 25, startDate: '2027-01-05', endDate: '2027-01-06' },
+      { doseAmount: 10, startDate: '2027-01-07' },
+    );
+
+    expect(
+      changes.map(
+        change => describeDeparture(change, { today: '2027-01-09' }).title,
+      ),
+    ).toEqual(['Now 10 mg', 'Changed to 25 mg']);
   });
 
   test('exclude a change of time', () => {

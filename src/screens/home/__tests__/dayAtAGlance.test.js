@@ -6,11 +6,13 @@ import {
   parseLocalTime,
 } from '../../../../dev/testing/doseFixtures';
 import {
+  advanceTime,
   createTestFamily,
   press,
   renderApp,
 } from '../../../../dev/testing/renderApp';
 import { HomeFrame } from '../../../components/home/HomeFrame';
+import { HomeScreen } from '../HomeScreen';
 
 async function openHome(localTime, recordsByType) {
   const family = createTestFamily({ now: parseLocalTime(localTime) });
@@ -48,6 +50,29 @@ describe('three medications twice a day, at 7:52 PM', () => {
     await press('8:00 AM · 3 late');
 
     expect(listGivenButtons('8:00 AM')).toHaveLength(3);
+  });
+
+  describe('after a press on the morning’s reminder', () => {
+    beforeEach(async () => {
+      act(() => {
+        screen
+          .UNSAFE_getByType(HomeScreen)
+          .props.navigation.setParams({
+            doseTime: parseLocalTime('2027-01-10 08:00'),
+          });
+      });
+      await advanceTime();
+    });
+
+    test('the morning group is open', () => {
+      expect(listGivenButtons('8:00 AM')).toHaveLength(3);
+    });
+
+    test('the morning group folds again after 10 minutes', async () => {
+      await advanceTime(10 * 60 * 1000);
+
+      expect(listGivenButtons('8:00 AM')).toHaveLength(0);
+    });
   });
 
   test('Log all 3 logs the evening doses only', async () => {
