@@ -7,7 +7,11 @@ test('the due doses and tomorrow’s appointment are on the first screen', async
   server,
   openPhone,
 }) => {
-  const phone = await openEveningPhone({ server, openPhone });
+  // Luis has no unseen change, which would come first.
+  const phone = await openEveningPhone(
+    { server, openPhone },
+    'luis@example.com',
+  );
 
   const givenButtons = phone.getButton(/^Given: .*8:00 PM$/);
   await expect(givenButtons).toHaveCount(3);

@@ -1,14 +1,18 @@
 import { useSelector } from 'react-redux';
 import { describeDose } from '../../domain/doses/doseDescriptions';
+import { isNearTime } from '../../domain/doses/doseGroups';
 import { isEarly } from '../../domain/doses/doseTiming';
 import { useFormatters } from '../../hooks/useFormatters';
 import { selectNow } from '../../store/selectors';
 import { AppButton } from '../common/AppButton';
 import { FieldRow } from '../forms/FieldRow';
 
-/** Skipped and Given for an unlogged dose. Given is filled once its time is near. */
+/** Skipped and Given for an unlogged dose. Given is filled while its time is near. */
 export function DoseButtons({ dose, onLog, isDisabled }) {
-  const isNear = useSelector(state => !isEarly(dose, selectNow(state)));
+  const isNear = useSelector(state => {
+    const now = selectNow(state);
+    return isNearTime(dose, now) && !isEarly(dose, now);
+  });
   const description = describeDose(dose, useFormatters());
   return (
     <FieldRow minimumWidth={72}>

@@ -52,7 +52,7 @@ function UnloggedDoseRowContent({ dose }) {
         }
         contentStyle={styles.heading}
       >
-        <MedicationIcon medicationId={dose.medicationId} size={40} />
+        <MedicationIcon medicationId={dose.medicationId} />
         <View style={styles.text}>
           <AppText variant="rowTitle">{dose.medicationName}</AppText>
           {details ? (
@@ -97,7 +97,7 @@ const styles = StyleSheet.create({
     minHeight: TOUCH_TARGET_SIZE,
     paddingHorizontal: SPACING.lg,
     paddingTop: SPACING.md,
-    paddingBottom: SPACING.sm,
+    paddingBottom: 6,
   },
   text: { flex: 1 },
   body: {

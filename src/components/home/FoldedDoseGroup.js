@@ -1,5 +1,6 @@
 import isEqual from 'lodash/isEqual';
 import { memo, useState } from 'react';
+import { View } from 'react-native';
 import { formatDoseDayAndTime } from '../../domain/doses/doseDescriptions';
 import {
   describeGroupDoses,
@@ -8,6 +9,7 @@ import {
 import { DOSE_RESULTS, getOverallResult } from '../../domain/doses/doseResults';
 import { isAwaitingLog } from '../../domain/doses/doses';
 import { joinDetails } from '../../domain/format/text';
+import { useAppTheme } from '../../hooks/useAppTheme';
 import { useCaregiverName } from '../../hooks/useCaregiverName';
 import { useFormatters } from '../../hooks/useFormatters';
 import { Icon } from '../common/Icon';
@@ -17,6 +19,7 @@ import { DoseGroupRows } from '../doses/DoseGroupRows';
 import { DoseRow } from '../doses/DoseRow';
 
 function FoldedDoseGroupContent({ doses }) {
+  const { colors } = useAppTheme();
   const formatters = useFormatters();
   const getCaregiverName = useCaregiverName();
   const [isExpanded, setIsExpanded] = useState(false);
@@ -48,7 +51,11 @@ function FoldedDoseGroupContent({ doses }) {
       >
         {isPending && !isExpanded && <PendingBadge />}
       </ListRow>
-      {isExpanded && <DoseGroupRows doses={doses} />}
+      {isExpanded && (
+        <View style={{ backgroundColor: colors.background }}>
+          <DoseGroupRows doses={doses} />
+        </View>
+      )}
     </>
   );
 }

@@ -18,6 +18,11 @@ import { isAwaitingLog } from './doses';
 const MAXIMUM_OPEN_DOSE_COUNT = 4;
 const NEAR_MINUTES = 3 * 60;
 
+/** Returns whether a dose's or a group's `scheduledAt` is within 3 hours of `now`. */
+export function isNearTime({ scheduledAt }, now) {
+  return Math.abs(countMinutesBetween(now, scheduledAt)) <= NEAR_MINUTES;
+}
+
 /** Returns the `DoseGroup`s of `doses`, in their order. */
 export function groupDosesByTime(doses) {
   return Object.entries(groupBy(doses, 'scheduledAt')).map(
@@ -41,7 +46,7 @@ export function arrangeDoseGroups(doses, { now, requestedTime }) {
   ).filter(
     (group, index) =>
       index === 0 ||
-      getDistance(group) <= NEAR_MINUTES ||
+      isNearTime(group, now) ||
       countsByDate[group.doses[0].scheduledDate] <= MAXIMUM_OPEN_DOSE_COUNT,
   );
   return {

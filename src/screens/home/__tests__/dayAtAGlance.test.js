@@ -55,11 +55,9 @@ describe('three medications twice a day, at 7:52 PM', () => {
   describe('after a press on the morning’s reminder', () => {
     beforeEach(async () => {
       act(() => {
-        screen
-          .UNSAFE_getByType(HomeScreen)
-          .props.navigation.setParams({
-            doseTime: parseLocalTime('2027-01-10 08:00'),
-          });
+        screen.UNSAFE_getByType(HomeScreen).props.navigation.setParams({
+          doseTime: parseLocalTime('2027-01-10 08:00'),
+        });
       });
       await advanceTime();
     });
