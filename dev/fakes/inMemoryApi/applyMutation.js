@@ -130,7 +130,6 @@ function applyDelete(scope, mutation, previous) {
       entityId,
       conflicts: [],
       deletedRecord: previous,
-      deletedBy,
     });
   }
   const record = database.deleteRecord({ ...previous, deletedBy });

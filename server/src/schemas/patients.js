@@ -59,7 +59,6 @@ const notificationSchema = z
         entityId: idSchema,
         conflicts: z.array(conflictSchema),
         deletedRecord: z.record(z.string(), z.unknown()),
-        deletedBy: idSchema,
       })
       .partial(),
     createdAt: instantSchema,

@@ -121,7 +121,6 @@ export async function sendDeletedEditNotices(
       entityId: deletedRecord.id,
       conflicts: [],
       deletedRecord: { ...deletedRecord, ...editor.lostFields },
-      deletedBy: scope.userId,
     });
   }
 }

@@ -4,11 +4,16 @@ import { useCaregiverName } from '../../hooks/useCaregiverName';
 import { useServices } from '../../hooks/useServices';
 import { useSnackbar } from '../../hooks/useSnackbar';
 import { selectUser } from '../../store/selectors';
+import { selectStoredRecord } from '../../store/selectors/syncSelectors';
 import { AppButton } from '../common/AppButton';
 import { DismissibleNotice } from './DismissibleNotice';
 import { WriteCard } from './WriteCard';
 
-function useDeletionMessage(deletedBy) {
+function useDeletionMessage({ patientId, entityType, entityId }) {
+  const deletedBy = useSelector(
+    state =>
+      selectStoredRecord(state, patientId, entityType, entityId)?.deletedBy,
+  );
   const getCaregiverName = useCaregiverName();
   const userId = useSelector(state => selectUser(state)?.id);
   if (deletedBy === userId) {
@@ -20,8 +25,7 @@ function useDeletionMessage(deletedBy) {
 
 /** A notice that a delete discarded the user's edit, with the record as the user left it. */
 export function DeletedEditCard({ notice }) {
-  const { id, patientId, entityType, fields, replacementId, deletedBy } =
-    notice;
+  const { id, patientId, entityType, fields, replacementId } = notice;
   const { records, sync } = useServices();
   const { showSnackbar } = useSnackbar();
   const [runAction, isSaving] = useAction();
@@ -43,7 +47,7 @@ export function DeletedEditCard({ notice }) {
       tone="warning"
       icon="delete-alert-outline"
       title="Something you changed was deleted"
-      message={useDeletionMessage(deletedBy)}
+      message={useDeletionMessage(notice)}
     >
       <WriteCard
         entityType={entityType}

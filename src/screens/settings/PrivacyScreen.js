@@ -29,7 +29,7 @@ const TOPICS = [
   {
     icon: 'delete-outline',
     title: 'Deleting',
-    text: 'When you delete a medication, an appointment or an entry, its details are erased from Activity too. Only its name and date stay, with who added, changed or deleted it. Signing out removes Goldcrest’s information from this phone. A removed caregiver’s copy is deleted the next time their phone connects. The owner can delete a child’s information for everyone in Care Team. Deleting your account erases your name and e-mail address, and the information of any child who has no other caregiver.',
+    text: 'When you delete a medication, an appointment or an entry, its details are erased from Activity too. Only its name and date stay, with who added, changed or deleted it. A caregiver who was changing it at the same time gets a copy, so that they can add it again. Signing out removes Goldcrest’s information from this phone. A removed caregiver’s copy is deleted the next time their phone connects. The owner can delete a child’s information for everyone in Care Team. Deleting your account erases your name and e-mail address, and the information of any child who has no other caregiver.',
   },
   {
     icon: 'stethoscope',

@@ -27,16 +27,14 @@ export function createNotificationInbox({
     if (!selectPatientSyncState(store.getState(), patientId)) {
       return;
     }
-    const { entityType, entityId, deletedRecord, deletedBy } = data;
+    const { entityType, entityId, deletedRecord } = data;
     if (deletedRecord) {
       const editedRecord = queue
         .filter(mutation => mutation.entityId === entityId)
         .reduce(applyMutation, deletedRecord);
       if (editedRecord) {
         store.dispatch(
-          noticeAdded(
-            createDeletedEditNotice(entityType, editedRecord, deletedBy),
-          ),
+          noticeAdded(createDeletedEditNotice(entityType, editedRecord)),
         );
       }
       return;

@@ -6,10 +6,7 @@ import {
   selectPatientSyncState,
   selectPendingMutations,
 } from '../../store/selectors';
-import {
-  selectIsUpdateRequired,
-  selectStoredRecord,
-} from '../../store/selectors/syncSelectors';
+import { selectIsUpdateRequired } from '../../store/selectors/syncSelectors';
 import { noticeAdded } from '../../store/slices/noticesSlice';
 import { mutationsSettled } from '../../store/slices/queueSlice';
 import { coalesceCallsByKey } from './coalesceCalls';
@@ -73,24 +70,12 @@ export function createQueueSender({
     return dropped;
   }
 
-  function settleDeletedEdits({ patientId, entityType, entityId }) {
+  function settleDeletedEdits({ entityType, entityId }) {
     // The last mutation holds the record as the user left it, or is the user's own delete.
     const { editedRecord } = dropMutations(entityId).at(-1);
     if (editedRecord) {
-      const tombstone = selectStoredRecord(
-        store.getState(),
-        patientId,
-        entityType,
-        entityId,
-      );
       store.dispatch(
-        noticeAdded(
-          createDeletedEditNotice(
-            entityType,
-            editedRecord,
-            tombstone?.deletedBy,
-          ),
-        ),
+        noticeAdded(createDeletedEditNotice(entityType, editedRecord)),
       );
     }
   }

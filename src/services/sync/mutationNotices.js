@@ -18,7 +18,7 @@ export function omitSupersededConflicts(conflicts, entityId, queue) {
 }
 
 /** Returns the notice that a delete discarded the user's edit of `record`, which can be added again. */
-export function createDeletedEditNotice(entityType, record, deletedBy) {
+export function createDeletedEditNotice(entityType, record) {
   return {
     id: `deletedEdit/${record.id}`,
     type: 'deletedEdit',
@@ -26,7 +26,6 @@ export function createDeletedEditNotice(entityType, record, deletedBy) {
     entityType,
     entityId: record.id,
     fields: getWritableFields(entityType, record),
-    deletedBy,
     replacementId: createUuid(),
   };
 }

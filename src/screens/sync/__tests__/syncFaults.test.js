@@ -108,20 +108,33 @@ describe("another caregiver's dose log that a restore lost", () => {
   });
 });
 
-test('an edit that a delete discarded can be added again', async () => {
-  const record = family.addRecord('appointment', buildAppointment());
-  const { services } = await renderApp(family);
-  family.api.deleteRecord({ ...record, deletedBy: family.luis.id });
-  services.records.updateRecord({
-    entityType: 'appointment',
-    record,
-    fields: { notes: 'Fasting' },
+describe('an edit that a delete discarded', () => {
+  let record;
+
+  beforeEach(async () => {
+    record = family.addRecord('appointment', buildAppointment());
+    const { services } = await renderApp(family);
+    family.api.deleteRecord({ ...record, deletedBy: family.luis.id });
+    services.records.updateRecord({
+      entityType: 'appointment',
+      record,
+      fields: { notes: 'Fasting' },
+    });
+    await advanceTime(POLL_MILLISECONDS);
   });
-  await advanceTime(POLL_MILLISECONDS);
-  await press('Add it again');
-  expect(family.api.getRecords(family.patientId, 'appointment')).toMatchObject([
-    { title: record.title, start: record.start, notes: 'Fasting' },
-  ]);
+
+  test('names who deleted the record', () => {
+    expect(screen.getByText(/^Luis deleted it/)).toBeOnTheScreen();
+  });
+
+  test('can be added again', async () => {
+    await press('Add it again');
+    expect(
+      family.api.getRecords(family.patientId, 'appointment'),
+    ).toMatchObject([
+      { title: record.title, start: record.start, notes: 'Fasting' },
+    ]);
+  });
 });
 
 test("a removal notice on a sibling's Home says that it is about another child and a dose", async () => {
