@@ -13,6 +13,8 @@ const WITH_VARIANTS = { hasVariants: true };
 const PHOTO_URL_PATTERN = '**/photos/*';
 const LABEL_TEXT = 'MERCAPTOPURINE\n50 mg tablets\nTake at bedtime';
 
+const closeSheet = phone => phone.getButton('Close').last().click();
+
 async function openDemoMedication(openDemoPhone, name, caregiver) {
   const phone = await openDemoPhone(caregiver);
   await openMedicationList(phone);
@@ -86,7 +88,7 @@ test('hold and stop', async ({ openDemoPhone }) => {
   await phone.press('Stop or delete');
   await chooseOption(phone, 'Stop');
   await capture(phone, 'medication-stop');
-  await phone.page.keyboard.press('Escape');
+  await closeSheet(phone);
 
   await phone.press('Hold');
   await phone.fill('Note (optional)', 'Dr. Okafor: until the next counts');
@@ -100,7 +102,7 @@ test('hold and stop', async ({ openDemoPhone }) => {
   await phone.press('Close');
   await phone.press('Edit hold');
   await capture(phone, 'medication-hold-edit');
-  await phone.page.keyboard.press('Escape');
+  await closeSheet(phone);
   await phone.press('Cancel this hold');
   await capture(phone, 'medication-hold-cancel');
   await phone.press('Keep it');
@@ -154,7 +156,9 @@ test('discharge medication', async ({ openDemoPhone }) => {
   await phone.fill('Dose', '2.5');
   await phone.page.getByRole('button', { name: /^Unit/ }).click();
   await capture(phone, 'medication-form-units');
-  await chooseOption(phone, 'mL');
+  await chooseOption(phone, 'applications');
+  await phone.page.getByRole('button', { name: /^Route/ }).click();
+  await chooseOption(phone, 'Feeding tube');
   await phone.press('Twice a day');
   await capture(phone, 'medication-form-next-dose', { height: 1200 });
   await phone.choose('As needed');
@@ -168,16 +172,13 @@ test('discharge medication', async ({ openDemoPhone }) => {
 });
 
 test('two versions', async ({ openDemoPhone }) => {
-  const dana = await openDemoMedication(openDemoPhone, 'Mercaptopurine');
-  const luis = await openDemoMedication(
-    openDemoPhone,
-    'Mercaptopurine',
-    'Luis',
-  );
+  const dana = await openDemoMedication(openDemoPhone, 'Dexamethasone');
+  const luis = await openDemoMedication(openDemoPhone, 'Dexamethasone', 'Luis');
   await luis.setOnline(false);
   await dana.press('Edit');
-  await dana.page.getByRole('textbox', { name: 'Dose' }).first().fill('12.5');
-  await saveMedication(dana);
+  await dana.fill('Dose', '2');
+  await dana.press('Save medication');
+  await chooseOption(dana, 'Including earlier today');
   await luis.advanceMinutes(1);
   await luis.press('Edit');
   await luis.pickTime('Change 8:00 PM', '19:00');
@@ -189,7 +190,9 @@ test('two versions', async ({ openDemoPhone }) => {
   await capture(dana, 'medication-versions-list');
   await dana.openTab('Home');
   await capture(dana, 'medication-versions-home', { height: 1500 });
-  await dana.page.getByRole('button', { name: /has two versions/ }).click();
+  await dana.page
+    .getByRole('button', { name: /^Dexamethasone has two/ })
+    .click();
   await capture(dana, 'medication-versions', WITH_VARIANTS);
   await dana.page.getByRole('radio', { name: /Dana changed/ }).click();
   await capture(dana, 'medication-versions-selected');
@@ -225,7 +228,7 @@ test('edits', async ({ openDemoPhone }) => {
   await capture(phone, 'medication-form-cycle', { height: 1150 });
   await phone.press('Save medication');
   await capture(phone, 'medication-form-earlier-dose');
-  await phone.page.keyboard.press('Escape');
+  await closeSheet(phone);
   await phone.press('Close');
   await phone.press('Discard');
   await phone.press('Back');

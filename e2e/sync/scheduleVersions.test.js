@@ -53,7 +53,10 @@ async function createScenario() {
     const version = getScheduleVersions(medication, today).find(
       ({ schedules }) => schedules[0].doseAmount === doseAmount,
     );
-    return phone.services.medications.keepVersion({ medication, version });
+    return phone.services.medications.keepVersion({
+      medication,
+      fields: { schedules: version.schedules },
+    });
   }
 
   /** Runs each `[phone, write]` offline and in order, then reconnects in `arrivalOrder`. */

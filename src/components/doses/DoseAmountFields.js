@@ -5,6 +5,8 @@ import { FieldRow } from '../forms/FieldRow';
 import { NumberField } from '../forms/NumberField';
 import { SelectField } from '../forms/SelectField';
 
+// A longer label does not fit a third of the row.
+const SHORT_UNIT_LENGTH = 8;
 const UNIT_OPTIONS = Object.entries(DOSE_UNITS).map(
   ([value, { label, description }]) => ({ value, label, description }),
 );
@@ -13,8 +15,9 @@ const UNIT_OPTIONS = Object.entries(DOSE_UNITS).map(
 export function DoseAmountFields({ name, label, children }) {
   const prefix = name ? `${name}.` : '';
   const doseUnit = useWatch({ name: `${prefix}doseUnit` });
+  const hasLongUnit = DOSE_UNITS[doseUnit]?.label.length > SHORT_UNIT_LENGTH;
   return (
-    <FieldRow minimumWidth={108}>
+    <FieldRow minimumWidth={hasLongUnit ? 150 : 108}>
       <NumberField
         name={`${prefix}doseAmount`}
         label={label}

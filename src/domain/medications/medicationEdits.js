@@ -3,7 +3,7 @@ import max from 'lodash/max';
 import min from 'lodash/min';
 import sortBy from 'lodash/sortBy';
 import xorWith from 'lodash/xorWith';
-import { getDoseDate } from '../doses/doseLogs';
+import { generateDoses } from '../doses/doses';
 import { addDays, countDaysBetween } from '../time/dates';
 import { toInstant, toLocalDate } from '../time/timeZones';
 import { listCurrentSchedules } from './medications';
@@ -68,11 +68,11 @@ export function findTransitionTarget(medication, { timeZone, today }) {
         ? { ...schedule, startDate: today }
         : schedule,
     );
-  // The null log defers new times, as any log of today did in that edit.
+  // Any settled time defers new times, as it did in that edit.
   const { schedules } = planTransition({
     schedules: target,
     oldSchedules: current,
-    loggedTimes: [null],
+    settledTimes: [null],
     keptUntil: editedAt,
     today,
     timeZone,
@@ -117,25 +117,34 @@ function isUnchanged(medication, schedules, context) {
   );
 }
 
-function replaceSchedules({
-  medication,
-  schedules,
-  doseLogs,
-  keptUntil,
-  ...context
-}) {
+/** Lists the times of today's doses that are logged, or that elapsed without anyone having to log them. */
+function listSettledTimes(medication, { now, today, ...options }) {
+  const isGivenElsewhere = ({ status, scheduledAt }) =>
+    ['inHospital', 'untracked'].includes(status) && scheduledAt <= now;
+  return generateDoses({
+    medicationHolds: [],
+    ...options,
+    medications: [medication],
+    fromDate: today,
+    toDate: today,
+    now,
+  })
+    .filter(dose => dose.medicationId === medication.id)
+    .filter(dose => dose.doseLogs.length > 0 || isGivenElsewhere(dose))
+    .map(dose => dose.scheduledTime);
+}
+
+function replaceSchedules({ medication, schedules, keptUntil, ...context }) {
   const { timeZone, today } = context;
   const oldSchedules = listEffectiveSchedules(medication, context);
   const transition = planTransition({
     schedules,
     oldSchedules,
-    loggedTimes: doseLogs
-      .filter(log => log.medicationId === medication.id)
-      .filter(log => getDoseDate(log, timeZone) === today)
-      .map(log => log.scheduledTime),
+    settledTimes: listSettledTimes(medication, context),
     keptUntil,
     stoppedAt: medication.stoppedAt,
-    ...context,
+    timeZone,
+    today,
   });
   return {
     ...transition,
@@ -149,7 +158,8 @@ function replaceSchedules({
 
 /**
  * Replaces a medication's schedules from today on, and keeps every earlier day unless `firstDate`
- * corrects the start. Returns null if that changes nothing.
+ * corrects the start. Returns null if that changes nothing. Other options are those of
+ * `generateDoses`, with today's `doseLogs`.
  *
  * @param {object} options
  * @param {object} options.medication The record as it is now, which supplies the earlier days.
@@ -162,11 +172,10 @@ export function planScheduleEdit({
   medication,
   baseMedication = medication,
   fields: { schedules, firstDate, startsWithNextDose },
-  doseLogs,
-  timeZone,
-  now,
+  ...options
 }) {
-  const context = { timeZone, today: toLocalDate(now, timeZone) };
+  const { now, timeZone } = options;
+  const context = { ...options, today: toLocalDate(now, timeZone) };
   const plan = [baseMedication, medication].some(record =>
     isUnchanged(record, schedules, context),
   )
@@ -174,7 +183,6 @@ export function planScheduleEdit({
     : replaceSchedules({
         medication,
         schedules: schedules.map(normalizeSchedule),
-        doseLogs,
         keptUntil: startsWithNextDose ? now : null,
         ...context,
       });

@@ -6,16 +6,20 @@ import { listNextDates } from './schedules';
 const SEARCHED_DAY_COUNT = 14;
 const NEXT_DATE_COUNT = 3;
 
-// `context` is `{medicationHolds, doseLogs, timeZone, now}` throughout.
+// `context` is `{medicationHolds, hospitalStays, doseLogs, timeZone, now}` throughout.
 
-/** Lists the medication's due and late doses of `date`. */
+/** Lists the medication's due and late doses of `date`, and those that a discharge would make due. */
 export function listOpenDoses(medication, date, context) {
   return generateDoses({
     ...context,
     medications: [medication],
     fromDate: date,
     toDate: date,
-  }).filter(isAwaitingLog);
+  }).filter(
+    dose =>
+      isAwaitingLog(dose) ||
+      (dose.status === 'inHospital' && dose.scheduledAt > context.now),
+  );
 }
 
 /** Lists the next three dates from `fromDate` on that have a due or late dose. */

@@ -1,3 +1,4 @@
+import uniq from 'lodash/uniq';
 import { describeSchedule } from '../format/doseFormats';
 import { formatCount } from '../format/text';
 import { listCurrentSchedules } from './medications';
@@ -23,15 +24,14 @@ function describeSchedules(schedules, context) {
  */
 export function describeCurrentSchedules(medication, context) {
   const versions = getScheduleVersions(medication, context.today);
-  return versions
-    ? versions
-        .map(
-          ({ schedules }) =>
-            describeSchedules(schedules, context) || 'no more doses',
-        )
-        .join(', or ')
-    : describeSchedules(
-        listCurrentSchedules(medication, context.today),
-        context,
-      );
+  if (!versions) {
+    return describeSchedules(
+      listCurrentSchedules(medication, context.today),
+      context,
+    );
+  }
+  const texts = versions.map(
+    ({ schedules }) => describeSchedules(schedules, context) || 'no more doses',
+  );
+  return uniq(texts).join(', or ');
 }

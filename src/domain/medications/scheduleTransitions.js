@@ -89,19 +89,19 @@ export function hasEqualDosesOn(schedules, otherSchedules, date) {
 
 /**
  * Returns `{schedules, areNewTimesDeferred}` for `today` alone. New times are deferred to tomorrow
- * once a dose of today is logged or kept.
+ * once a dose of today is settled or kept.
  *
  * @param {object} options
  * @param {object[]} options.schedules The new schedules.
  * @param {object[]} options.oldSchedules
- * @param {Array<?string>} options.loggedTimes The `scheduledTime` of each of today's logs.
+ * @param {Array<?string>} options.settledTimes The times of today's doses that may have been given.
  * @param {?string} options.keptUntil Until this instant, today keeps exactly its old doses.
  * @param {?string} options.stoppedAt Old doses from this instant on do not exist.
  */
 export function planTransition({
   schedules,
   oldSchedules,
-  loggedTimes,
+  settledTimes,
   keptUntil,
   stoppedAt,
   today,
@@ -119,11 +119,11 @@ export function planTransition({
   const addedTimes = without(
     listTimesOn(schedules, today),
     ...listTimesOn(oldSchedules, today),
-    ...loggedTimes,
+    ...settledTimes,
   );
   const areNewTimesDeferred =
     addedTimes.length > 0 &&
-    (loggedTimes.length > 0 || keptSchedules.length > 0);
+    (settledTimes.length > 0 || keptSchedules.length > 0);
   const newSchedules = areNewTimesDeferred
     ? deferAddedTimes({ schedules, oldSchedules, addedTimes, today })
     : clipSchedules(schedules, today, today);

@@ -6,6 +6,7 @@ import { AppButton } from '../../components/common/AppButton';
 import { ButtonRow } from '../../components/common/ButtonRow';
 import { TimeZoneNote } from '../../components/doses/TimeZoneNote';
 import { Sheet } from '../../components/layout/Sheet';
+import { useSaveConfirmation } from '../../components/medications/form/useSaveConfirmation';
 import { ScheduleVersionCard } from '../../components/medications/ScheduleVersionCard';
 import { SPACING } from '../../config/theme';
 import { describeCurrentSchedules } from '../../domain/medications/scheduleDescriptions';
@@ -27,11 +28,19 @@ function VersionChoice({ medication, versions }) {
   const { medications } = useServices();
   const getCaregiverName = useCaregiverName();
   const careTeamCall = useCareTeamCall();
+  const confirmSave = useSaveConfirmation({ baseMedication: medication });
   const [runAction, isSaving] = useAction();
   const [selectedRevision, setSelectedRevision] = useState(null);
   const version = versions.find(
     ({ revision }) => revision === selectedRevision,
   );
+
+  async function keepVersion() {
+    const fields = await confirmSave({ schedules: version.schedules });
+    if (fields) {
+      await medications.keepVersion({ medication, fields });
+    }
+  }
 
   return (
     <Sheet
@@ -56,9 +65,7 @@ function VersionChoice({ medication, versions }) {
         label="Keep this version"
         isDisabled={!version}
         isLoading={isSaving}
-        onPress={() =>
-          runAction(() => medications.keepVersion({ medication, version }))
-        }
+        onPress={() => runAction(keepVersion)}
       />
       <ButtonRow>
         <AppButton

@@ -73,6 +73,8 @@ export function createMedicationService({ adapters, store, records }) {
       medication,
       baseMedication,
       fields,
+      medicationHolds: getRecords(patientId, 'medicationHold'),
+      hospitalStays: getRecords(patientId, 'hospitalStay'),
       doseLogs: selectRecordsInRange(
         store.getState(),
         patientId,
@@ -149,12 +151,12 @@ export function createMedicationService({ adapters, store, records }) {
     }
   }
 
-  /** Resolves the versions of `medication` by storing the `schedules` of one from today on. */
-  function keepVersion({ medication, version: { schedules } }) {
-    return updateFields(
-      medication,
-      getEditedScheduleFields(medication, { schedules }),
-    );
+  /** Resolves the versions of `medication` by storing `fields.schedules`, those of one version. */
+  function keepVersion({ medication, fields }) {
+    return updateFields(medication, {
+      ...getEditedScheduleFields(medication, fields),
+      ...omit(fields, PLAN_INPUT_NAMES),
+    });
   }
 
   /** Stops `medication` from `stoppedAt`, by default now. */

@@ -10,7 +10,7 @@ export function LabelLimitFields() {
     return null;
   }
   return (
-    <Field hint="Optional. Copy them from the label, and Goldcrest asks before a dose that is sooner or one more.">
+    <Field hint="Optional, from the label. You are asked before logging a dose that goes past either.">
       <FieldRow>
         <NumberField
           name="minimumIntervalHours"

@@ -30,6 +30,7 @@ export function useSaveContext({ baseMedication, isResuming }) {
           ? { ...hold, endsAt: now }
           : hold,
       ),
+      hospitalStays: useRecords('hospitalStay'),
       doseLogs: useRecordsInRange('doseLog', today, null),
       timeZone,
       now,

@@ -33,6 +33,7 @@ export function useSaveQuestions(target) {
       return name;
     }
     return chooseOption({
+      isGuarded: true,
       title: `Did you mean ${names.join(' or ')}?`,
       message:
         'Compare it with the label. Different drugs can have similar names.',
@@ -78,7 +79,8 @@ export function useSaveQuestions(target) {
     );
     return chooseOption({
       title: 'When does the new amount start?',
-      message: `${times} today is not logged yet.`,
+      message: `Not logged yet today: ${times}.`,
+      isGuarded: true,
       options: [
         {
           value: true,

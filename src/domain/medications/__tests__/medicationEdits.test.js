@@ -72,6 +72,32 @@ describe('planScheduleEdit', () => {
     ]);
   });
 
+  test.each([
+    [
+      'during a hospital stay',
+      {},
+      [{ startsAt: parseLocalTime(`${MONDAY} 09:00`), endsAt: NOW }],
+    ],
+    [
+      'before the medication was tracked',
+      { trackedFrom: parseLocalTime(`${TUESDAY} 10:00`) },
+      [],
+    ],
+  ])(
+    'defers a new time after a dose that elapsed %s',
+    (_, fields, hospitalStays) => {
+      const plan = planScheduleEdit({
+        medication: { ...buildMedication('Famotidine'), ...fields },
+        fields: { schedules: [buildSchedule({ times: ['20:00'] })] },
+        hospitalStays,
+        doseLogs: [],
+        timeZone: TIME_ZONE,
+        now: NOW,
+      });
+      expect(plan.areNewTimesDeferred).toBe(true);
+    },
+  );
+
   test('applies new times today when no dose is logged today', () => {
     const { listDoses } = editOnTuesday(buildMedication('Famotidine'), {
       times: ['10:00'],

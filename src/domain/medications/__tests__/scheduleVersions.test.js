@@ -3,6 +3,7 @@ import {
   buildSchedule,
   generateTestDoses,
 } from '../../../../dev/testing/doseFixtures';
+import { buildDoseEvents } from '../../calendar/calendarEvents';
 import { formatDoseAmount } from '../../format/doseFormats';
 import { getScheduleVersions } from '../scheduleVersions';
 
@@ -55,6 +56,20 @@ test.each([
     );
   },
 );
+
+test('a calendar title states both amounts', () => {
+  const [{ title }] = buildDoseEvents({
+    userId: 'dana',
+    patient: { id: 'sam', name: 'Sam' },
+    doses: generateTestDoses({
+      medications: [buildVersions([{}], [{ doseAmount: 5 }])],
+      fromDate: TODAY,
+    }),
+    showMedicationNames: true,
+    now: `${TODAY}T00:00:00.000Z`,
+  });
+  expect(title).toBe('Sam: Methotrexate 3 mg or 5 mg');
+});
 
 test('a dose of a day before both edits has one amount', () => {
   const medication = buildVersions(

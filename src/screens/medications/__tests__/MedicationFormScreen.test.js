@@ -127,6 +127,7 @@ describe('a new medication', () => {
       const { getRecords } = await openNewForm();
       await fillDailyMedication('mercaptopurinn');
       await press('Save medication');
+      await advanceTime();
       await press(answer);
       expect(getRecords('medication')[0].name).toBe(expectedName);
     },
@@ -207,6 +208,7 @@ describe('confirmations', () => {
     await openNewForm();
     await fillDailyMedication('metotrexate');
     await press('Save medication');
+    await advanceTime();
     await press('Keep “metotrexate”');
     expect(screen.getByText(/7 days in one week/)).toBeOnTheScreen();
   });

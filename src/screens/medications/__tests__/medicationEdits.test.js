@@ -45,6 +45,7 @@ describe('a new amount after the unlogged 08:00 dose', () => {
     await press('Edit');
     await fill('Dose', '2');
     await press('Save medication');
+    await advanceTime();
     await press(answer);
     expect(listDoses()).toEqual([expectedDose, '20:00 2 due']);
   });

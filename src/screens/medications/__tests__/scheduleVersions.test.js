@@ -9,6 +9,7 @@ import {
 import { addTwoVersionMedication } from '../../../../dev/testing/scheduleVersions';
 
 const BANNER = /Methotrexate has two versions/;
+const SUNDAYS = { recurrence: { type: 'weekly', weekdays: [7] } };
 const AS_NEEDED = { times: [], recurrence: null };
 
 async function renderVersions(changes) {
@@ -93,12 +94,20 @@ test('the sheet preselects no version', async () => {
 });
 
 test('keeping a version offline shows its amount on Home at once', async () => {
-  const { api } = await renderVersions();
+  const { api } = await renderVersions(SUNDAYS);
   api.setOnline(false);
   await keepDanasVersion();
   await press('Done');
   expect(
     screen.getByRole('button', { name: 'Given: Methotrexate 5 mg, 8:00 PM' }),
+  ).toBeOnTheScreen();
+});
+
+test('keeping a version raises the warnings of a save', async () => {
+  await renderVersions();
+  await keepDanasVersion();
+  expect(
+    screen.getByText('Methotrexate on more than one day a week?'),
   ).toBeOnTheScreen();
 });
 
