@@ -9,7 +9,7 @@ const closeSheet = phone => phone.getButton('Close').last().click();
 
 const openLateDose = phone =>
   phone
-    .getButton(/^Dexamethasone/)
+    .getButton(/^Dexamethasone.*Day 2 of 5/)
     .first()
     .click();
 

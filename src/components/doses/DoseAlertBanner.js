@@ -17,7 +17,7 @@ export function DoseAlertBanner({ alert }) {
   const careTeamCall = useCareTeamCall();
   const [runAction] = useAction();
   const { title, lines } = describeDoseAlert(alert, useDescriptionContext());
-  const message = [...lines, CLOSING_LINE].join('\n');
+  const message = `${lines.join('\n')}\n\n${CLOSING_LINE}`;
   // The banner appears without user input, so a press in progress must not dismiss it.
   const isGuarded = usePressGuard(message, { isInitiallyGuarded: true });
   return (

@@ -148,7 +148,7 @@ export function useLogQuestions() {
     hapticFeedback.notifyWarning();
     return confirm({
       title,
-      message: [...lines, closingLine].join('\n'),
+      message: `${lines.join('\n')}\n\n${closingLine}`,
       icon: 'alert-outline',
       isCautionary: true,
       ...labels,

@@ -33,7 +33,7 @@ export const LATE_AFTER_MINUTES = 60;
  * @property {string} scheduledAt For an as-needed dose, when it was given.
  * @property {number} doseAmount
  * @property {string} doseUnit
- * @property {?import('./doseVersions').DoseVersion[]} versions Non-null for an unlogged dose on which
+ * @property {?import('./doseVersions').DoseVersion[]} versions Non-null for a dose not yet given on which
  *   concurrent edits disagree. `formatDoseAmount` then states every amount.
  * @property {'due'|'late'|'held'|'inHospital'|'untracked'|'given'|'skipped'} status
  * @property {{at: string, formerScheduledAt: string}} [zoneMove] Set on an unlogged dose that a
@@ -209,7 +209,7 @@ function getUnloggedStatus(
   return isLate ? 'late' : 'due';
 }
 
-function createLoggedDose({ key, doseLogs, isUnscheduled, timeZone }) {
+function createLoggedDose({ key, doseLogs, occurrence, timeZone }) {
   const log = findPrimaryLog(doseLogs);
   return {
     key,
@@ -222,10 +222,11 @@ function createLoggedDose({ key, doseLogs, isUnscheduled, timeZone }) {
       : getLogTime(log),
     doseAmount: log.doseAmount,
     doseUnit: log.doseUnit,
-    versions: null,
+    // A skip settles no amount.
+    versions: (log.status === 'skipped' && occurrence?.versions) || null,
     status: log.status,
     doseLogs: sortDoseLogs(doseLogs),
-    isUnscheduled,
+    isUnscheduled: !occurrence,
   };
 }
 
@@ -264,7 +265,7 @@ export function generateDoses({
       createLoggedDose({
         key,
         doseLogs: logs,
-        isUnscheduled: !occurrencesByKey[key],
+        occurrence: occurrencesByKey[key],
         timeZone,
       }),
     )

@@ -1,4 +1,5 @@
 import {
+  buildDoseLog,
   buildMedication,
   buildSchedule,
   generateTestDoses,
@@ -69,6 +70,19 @@ test('a calendar title states both amounts', () => {
     now: `${TODAY}T00:00:00.000Z`,
   });
   expect(title).toBe('Sam: Methotrexate 3 mg or 5 mg');
+});
+
+test.each([
+  ['skipped', '3 mg or 5 mg'],
+  ['given', '3 mg'],
+])('a %s dose with two versions states %s', (status, expectedAmount) => {
+  const medication = buildVersions([{}], [{ doseAmount: 5 }]);
+  const [dose] = generateTestDoses({
+    medications: [medication],
+    doseLogs: [buildDoseLog(medication, `${TODAY} 08:00`, { status })],
+    fromDate: TODAY,
+  });
+  expect(formatDoseAmount(dose)).toBe(expectedAmount);
 });
 
 test('a dose of a day before both edits has one amount', () => {
