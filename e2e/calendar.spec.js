@@ -1,6 +1,5 @@
 import { createEmail, expect, test } from '../dev/playwright/fixtures.js';
 import { openFromMore, pressRow } from '../dev/playwright/teamScreens.js';
-import { addMinutes } from '../src/domain/time/dates.js';
 
 const APPOINTMENT = {
   title: 'Clinic visit',
@@ -103,8 +102,9 @@ test("another caregiver's appointment within the hour reminds at once, and the r
   const dana = await openDemoPhone('Dana');
   const luis = await openDemoPhone('Luis');
   const now = await luis.call('adapters.clock.getNow');
-  const start = addMinutes(now, 30);
-  const end = addMinutes(now, 60);
+  const [start, end] = [30, 60].map(minuteCount =>
+    new Date(Date.parse(now) + minuteCount * 60000).toISOString(),
+  );
   await luis.createRecord('appointment', {
     ...APPOINTMENT,
     title: 'Echo',

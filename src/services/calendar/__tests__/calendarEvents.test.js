@@ -37,9 +37,14 @@ async function advanceMinutes(minuteCount) {
   await flushPromises();
 }
 
-async function createRecord(entityType, fields) {
+async function createRecord(entityType, { id, ...fields }) {
   const { patientId } = family;
-  await phone.services.records.createRecord({ patientId, entityType, fields });
+  await phone.services.records.createRecord({
+    patientId,
+    entityType,
+    id,
+    fields,
+  });
   await flushPromises();
 }
 
