@@ -68,7 +68,8 @@ export function createInMemoryApi({ clock }) {
     if (body?.appVersion < serverState.minimumAppVersion) {
       throw new ApiError('update_required');
     }
-    if (body?.databaseEpoch && body.databaseEpoch !== database.getEpoch().id) {
+    const databaseEpoch = body?.databaseEpoch ?? config.params?.databaseEpoch;
+    if (databaseEpoch && databaseEpoch !== database.getEpoch().id) {
       throw new ApiError('database_restored');
     }
     if (!params.patientId) {

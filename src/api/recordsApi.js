@@ -8,16 +8,16 @@ const LARGE_PAGE_CHANGE_COUNT = 100;
 const LARGE_PAGE_TIMEOUT_MILLISECONDS = 60000;
 
 /**
- * Fetches the next page of changes after revision `since`.
+ * Fetches the next page of changes after revision `since` of `databaseEpoch`.
  * @returns {Promise<Schemas['SyncPage']>}
  */
 export async function fetchChanges(
   apiClient,
-  { patientId, since, headRevision },
+  { patientId, since, headRevision, databaseEpoch },
 ) {
   const isLargePage = headRevision - since > LARGE_PAGE_CHANGE_COUNT;
   const response = await apiClient.get(`/patients/${patientId}/sync`, {
-    params: { since },
+    params: { since, databaseEpoch },
     ...(isLargePage && { timeout: LARGE_PAGE_TIMEOUT_MILLISECONDS }),
   });
   return readBody(

@@ -83,11 +83,16 @@ syncRoutes.openapi(
     summary: 'Read one page of the changes after a revision',
     middleware: [compress()],
     params: patientParametersSchema,
-    query: z.object({ since: revisionParameterSchema.default(0) }),
+    query: z.object({
+      since: revisionParameterSchema.default(0),
+      databaseEpoch: idSchema.optional(),
+    }),
     result: syncPageSchema,
+    errors: ['database_restored'],
   }),
   async context => {
-    const { since } = context.req.valid('query');
+    const { since, databaseEpoch } = context.req.valid('query');
+    requireCurrentSender(context.var.session, { databaseEpoch });
     const page = await readChanges(context.var.dependencies, {
       ...getPatientAccess(context),
       since,

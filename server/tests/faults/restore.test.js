@@ -100,6 +100,17 @@ test('a mutation of the epoch before the restore is answered with database_resto
   expect(getOutcome(response)).toBe('database_restored');
 });
 
+test('a pull of another epoch is answered with database_restored', async () => {
+  const { owner, patientId } = await server.createTeam();
+
+  const response = await owner.request(
+    'GET',
+    `/patients/${patientId}/sync?databaseEpoch=${crypto.randomUUID()}`,
+  );
+
+  expect(getOutcome(response)).toBe('database_restored');
+});
+
 test('concurrent first requests after a restore get one epoch', async () => {
   const { owner } = await server.createTeam();
   const restoredOwner = await restoreBackup(await createBackup(), owner);

@@ -30,7 +30,12 @@ export function createPuller({
     const applyResponse = requestGuard.beginRequest();
     let page;
     try {
-      page = await fetchChanges(apiClient, { patientId, since, headRevision });
+      page = await fetchChanges(apiClient, {
+        patientId,
+        since,
+        headRevision,
+        databaseEpoch: store.getState().patients.databaseEpoch,
+      });
     } catch (error) {
       if (!isMembershipError(error)) {
         throw error;

@@ -59,7 +59,12 @@ export function createRecovery({
     let page;
     do {
       const since = download.cursor;
-      page = await fetchChanges(apiClient, { patientId, since, headRevision });
+      page = await fetchChanges(apiClient, {
+        patientId,
+        since,
+        headRevision,
+        databaseEpoch,
+      });
       download.changes.push(...page.changes);
       download.cursor = page.cursor;
     } while (page.hasMore);

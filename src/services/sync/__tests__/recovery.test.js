@@ -245,6 +245,18 @@ test('a phone that was behind the backup sends and lists nothing', async () => {
   expect(getStored('moodEntry')).toMatchObject([{ score: 5 }]);
 });
 
+test('a pull that arrives after the restore adds nothing to the former copy', async () => {
+  const { family, dana, restore } = await createScenario();
+  family.addRecord('moodEntry', MOOD);
+  dana.intercept(SYNC_REQUEST, ({ forward }) => {
+    restore();
+    family.addRecord('doseLog', DOSE_LOG);
+    return forward();
+  });
+  await dana.syncNow();
+  expect(dana.getRecords(family.patientId, 'doseLog')).toEqual([]);
+});
+
 test('a removal before the backup is reported as a removal', async () => {
   const { family, luis } = await createScenario();
   family.api.removeMember({
