@@ -170,6 +170,14 @@ describe('a fever that was entered at the time and delivered late', () => {
       Date.parse(startTime),
     );
   });
+
+  test('stays reported after a correction of its time', async () => {
+    const { body } = await sendFever();
+
+    await updateFever(body.record, { at: addMinutes(at, 10) });
+
+    expect(await listMessages()).toEqual(ONE_ALERT);
+  });
 });
 
 describe('an update', () => {

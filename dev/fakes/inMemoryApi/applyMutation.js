@@ -47,6 +47,7 @@ function applyCreate(scope, mutation, stored) {
         previous: null,
         fields,
         enteredAt: mutation.updatedAt,
+        isAlertCanceled: mutation.isAlertCanceled,
       }),
       id: entityId,
     },

@@ -27,7 +27,7 @@ function isTemperatureIncreased(previous, fields) {
  * `enteredAt` is on the phone's clock, like `fields.at`, so a clock error cannot suppress an alert.
  */
 export function resolveFeverReportedAt(
-  { previous, fields, enteredAt },
+  { previous, fields, enteredAt, isAlertCanceled },
   { feverThresholdC, now },
 ) {
   const reportedAt = previous?.feverReportedAt ?? null;
@@ -36,19 +36,18 @@ export function resolveFeverReportedAt(
   if (['kind', 'temperatureC', 'at'].every(isUnchanged)) {
     return reportedAt;
   }
-  if (!isFever(fields, feverThresholdC)) {
+  if (isAlertCanceled || !isFever(fields, feverThresholdC)) {
     return null;
   }
-  if (reportedAt && isUnchanged('at')) {
-    const isAlertActive = !isHistoricalFever(reportedAt, enteredAt);
-    return isAlertActive && isTemperatureIncreased(previous, fields)
-      ? now
-      : reportedAt;
+  const isHistorical = instant => isHistoricalFever(instant, enteredAt);
+  if (!reportedAt) {
+    return isHistorical(fields.at) ? null : now;
   }
-  if (isHistoricalFever(fields.at, enteredAt)) {
+  if (isHistorical(fields.at) && !isHistorical(previous.at)) {
     return null;
   }
-  return reportedAt && !isTemperatureIncreased(previous, fields)
-    ? reportedAt
-    : now;
+  const isActive = !isHistorical(fields.at) || !isHistorical(reportedAt);
+  return isActive && isTemperatureIncreased(previous, fields)
+    ? now
+    : reportedAt;
 }

@@ -90,6 +90,8 @@ function createMutationSchema(entityType) {
       sentAt: z.iso.datetime().optional(),
       appVersion: naturalNumberSchema.optional(),
       databaseEpoch: idSchema.optional(),
+      // Set on a fever's create when a later mutation in the phone's queue would withdraw its alert.
+      isAlertCanceled: z.boolean().optional(),
       fields: z.strictObject(fields).partial().default({}),
     })
     .openapi(`${toComponentName(entityType)}Mutation`);

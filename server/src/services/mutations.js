@@ -84,6 +84,7 @@ async function applyCreate(scope, mutation) {
       previous: null,
       fields,
       enteredAt: mutation.updatedAt,
+      isAlertCanceled: mutation.isAlertCanceled,
     })),
     ...RECORD_TYPES[entityType].getAuthorValues(version),
     updatedAt: version.updatedAt,

@@ -3,6 +3,8 @@ import orderBy from 'lodash/orderBy';
 import { LIMITS } from '../../config/limits';
 import { addMinutes } from '../time/dates';
 
+/** @typedef {import('../../api/schema').components['schemas']} Schemas */
+
 export const FEVER_MESSAGE = "Fever: follow your care team's instructions";
 
 const FEVER_ALERT_MINUTES = 24 * 60;
@@ -37,6 +39,17 @@ export function isFeverAlertPending(fever) {
   const isCreateQueued = fever.revision === 0;
   const enteredAt = isCreateQueued ? fever.createdAt : fever.updatedAt;
   return !isHistoricalFever(fever.at, enteredAt);
+}
+
+/**
+ * Returns whether the queued mutations that follow a create with `fields` cancel its fever alert.
+ * @param {Schemas['SideEffectMutation']['fields']} fields
+ * @param {Schemas['SideEffect'] | undefined} record With the whole queue applied; undefined after a delete.
+ */
+export function isFeverAlertCanceled(fields, record, feverThresholdC) {
+  const isAlertDue =
+    record && isFever(record, feverThresholdC) && isFeverAlertPending(record);
+  return isFever(fields, feverThresholdC) && !isAlertDue;
 }
 
 /**

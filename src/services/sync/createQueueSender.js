@@ -7,6 +7,7 @@ import {
   selectPendingMutations,
 } from '../../store/selectors';
 import { selectIsUpdateRequired } from '../../store/selectors/syncSelectors';
+import { selectIsAlertCanceled } from '../../store/selectors/trackingSelectors';
 import { noticeAdded } from '../../store/slices/noticesSlice';
 import { mutationsSettled } from '../../store/slices/queueSlice';
 import { coalesceCallsByKey } from './coalesceCalls';
@@ -114,6 +115,9 @@ export function createQueueSender({
       databaseEpoch: store.getState().patients.databaseEpoch ?? undefined,
       // Without `sentAt`, the server does not correct `updatedAt` for this phone's clock.
       ...(!mutation.hasServerTime && { sentAt: clock.getNow() }),
+      ...(selectIsAlertCanceled(store.getState(), mutation) && {
+        isAlertCanceled: true,
+      }),
       ...(operation !== 'delete' && { fields: mutation.fields }),
       ...(operation !== 'create' && { baseRevision: mutation.baseRevision }),
     };

@@ -2,7 +2,10 @@ import { weakMapMemoize } from '@reduxjs/toolkit';
 import isNil from 'lodash/isNil';
 import mapValues from 'lodash/mapValues';
 import { COUNT_FIELDS, getCount } from '../../domain/tracking/bloodCounts';
-import { isFeverEntry } from '../../domain/tracking/fever';
+import {
+  isFeverAlertCanceled,
+  isFeverEntry,
+} from '../../domain/tracking/fever';
 import { selectRecord, selectRecordsByMonth } from '.';
 
 // Each scan is memoized per month, so a change or a newly loaded month rescans only that month.
@@ -68,4 +71,18 @@ export function selectFevers(state, patientId) {
   const patient = selectRecord(state, patientId, 'patient', patientId);
   const months = selectRecordsByMonth(state, patientId, 'sideEffect');
   return listFevers(months, patient?.feverThresholdC);
+}
+
+/** Selects whether the queued `mutation` creates a fever that was since deleted or corrected on this phone. */
+export function selectIsAlertCanceled(state, mutation) {
+  const { operation, patientId, entityType, entityId, fields } = mutation;
+  return (
+    operation === 'create' &&
+    entityType === 'sideEffect' &&
+    isFeverAlertCanceled(
+      fields,
+      selectRecord(state, patientId, entityType, entityId),
+      selectRecord(state, patientId, 'patient', patientId)?.feverThresholdC,
+    )
+  );
 }

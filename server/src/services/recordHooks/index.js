@@ -11,7 +11,7 @@ import { sideEffectHooks } from './sideEffect.js';
  *
  * - `prepareWrite(scope, {entityId, previous, fields, enteredAt})` runs before a create or update.
  *   It may refuse the write and returns server fields to store. It writes no record. `enteredAt` is
- *   the mutation's `updatedAt` on the phone's clock.
+ *   the mutation's `updatedAt` on the phone's clock. A create also passes its `isAlertCanceled`.
  * - `finishWrite(scope, {entityType, operation, previous, record})` runs after a write that changed
  *   what a user entered. It may write other records and send notifications.
  */
