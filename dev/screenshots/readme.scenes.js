@@ -18,6 +18,8 @@ test('the README’s picture', async ({ server, openPhone }) => {
   const { page } = phone;
   const images = [];
   async function addImage() {
+    // Moves the pointer off the controls, which a browser highlights on hover.
+    await page.mouse.move(0, 0);
     await page.waitForTimeout(SETTLE_MILLISECONDS);
     const data = (await page.screenshot()).toString('base64');
     images.push(
