@@ -67,6 +67,7 @@ module.exports = {
   ],
   // The first render of a test file exceeds the 5 s default on a cold transform cache.
   testTimeout: 60000,
-  // Screen tests leave up to 2 GB of garbage, and such a worker misses Jest's 500 ms exit deadline.
-  workerIdleMemoryLimit: '512MB',
+  // With `--expose-gc`, this collects garbage after each file. Otherwise a worker's heap reaches
+  // 2 GB, and its teardown misses Jest's 500 ms exit deadline.
+  logHeapUsage: true,
 };
