@@ -5,6 +5,8 @@ const PARSE_ERROR_MESSAGES = {
   ambiguous: 'Which do you mean?',
   negative: 'Enter the number without a minus sign.',
   has_text: 'Numbers only, no unit.',
+  has_space: 'Enter the number without spaces.',
+  has_comparison: 'Enter the number without the sign in front of it.',
   not_a_number: 'Enter a number in digits.',
   unsupported_fraction: 'Enter this as a decimal number.',
   too_many_digits: 'This number has too many digits.',

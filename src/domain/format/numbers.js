@@ -13,6 +13,7 @@ const FRACTION_PATTERN = /^(?:(\d+) +)?(\d+) *\/ *([2458])$/;
 const DECIMAL_PATTERN = /^(?=.*\d)(\d*)(?:[.,](\d*))?$/;
 const SINGLE_GROUP_PATTERN = /^([1-9]\d{0,2})([.,])(\d{3})$/;
 const LEADING_ZERO_PATTERN = /^0(\d*[1-9]\d*)$/;
+const SPACE_GROUPED_PATTERN = /^[1-9]\d{0,2}(?:\s\d{3})+$/;
 const GROUPED_PATTERNS = [
   /^([1-9]\d{0,2}(?:,\d{3})+)(?:\.(\d*))?$/,
   /^([1-9]\d{0,2}(?:\.\d{3})+)(?:,(\d*))?$/,
@@ -74,6 +75,12 @@ function parseSingleGroup(match, { isWholeNumber, isDotGroupingLikely }) {
 }
 
 function parsePositionalNumber(text, options) {
+  if (options.isWholeNumber && SPACE_GROUPED_PATTERN.test(text)) {
+    return parseDigits(text.replace(/\s/g, ''));
+  }
+  if (/[\d.,]\s+[\d.,]/.test(text)) {
+    return { errorCode: 'has_space' };
+  }
   const singleGroupMatch = SINGLE_GROUP_PATTERN.exec(text);
   if (singleGroupMatch) {
     return parseSingleGroup(singleGroupMatch, options);
@@ -97,12 +104,12 @@ function parsePositionalNumber(text, options) {
 
 /**
  * Parses a non-negative number that a user typed. `errorCode` is empty, negative, has_text,
- * not_a_number, unsupported_fraction, too_many_digits, or ambiguous with both values as
- * `candidates`.
+ * has_space, has_comparison, not_a_number, unsupported_fraction, too_many_digits, or ambiguous with
+ * both values as `candidates`.
  *
  * @param {string} text
  * @param {object} [options]
- * @param {boolean} [options.isWholeNumber] "1,200" is 1200, and "1.200" is ambiguous.
+ * @param {boolean} [options.isWholeNumber] "1,200" and "1 200" are 1200, and "1.200" is ambiguous.
  * @param {boolean} [options.isDotGroupingLikely] "1.200" is ambiguous.
  * @returns {{value: number} | {errorCode: string, candidates?: number[]}}
  */
@@ -115,6 +122,9 @@ export function parseDecimal(text, options = {}) {
   }
   if (/^[-−–]/.test(normalizedText)) {
     return { errorCode: 'negative' };
+  }
+  if (/^[<>≤≥]/.test(normalizedText)) {
+    return { errorCode: 'has_comparison' };
   }
   if (/\d.*[a-zµ°%]/i.test(normalizedText)) {
     return { errorCode: 'has_text' };

@@ -54,18 +54,24 @@ describe('parseDecimal', () => {
     });
   });
 
-  test('reads "1,200" as 1200 in a whole-number field', () => {
-    expect(parseDecimal('1,200', { isWholeNumber: true })).toEqual({
-      value: 1200,
-    });
-  });
+  test.each(['1,200', '1 200', '1\u202f200'])(
+    'reads %j as 1200 in a whole-number field',
+    text => {
+      expect(parseDecimal(text, { isWholeNumber: true })).toEqual({
+        value: 1200,
+      });
+    },
+  );
 
   test.each([
     ['', 'empty'],
     ['  ', 'empty'],
     ['abc', 'not_a_number'],
     ['.', 'not_a_number'],
-    ['1 200', 'not_a_number'],
+    ['1 200', 'has_space'],
+    ['38. 5', 'has_space'],
+    ['<1', 'has_comparison'],
+    ['≥ 100', 'has_comparison'],
     ['1.2.3', 'not_a_number'],
     ['1,20,000', 'not_a_number'],
     ['1e3', 'has_text'],
