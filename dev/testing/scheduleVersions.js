@@ -2,11 +2,12 @@ import { buildMedication, buildSchedule, parseLocalTime } from './doseFixtures';
 
 /**
  * Stores Methotrexate, of which Dana entered 5 mg daily at 20:00 and then Luis, whose version is
- * stored, 7.5 mg at 19:00. `changes` apply to both schedules.
+ * stored, 7.5 mg at 19:00. `changes` apply to both schedules, and `storedChanges` to Luis's.
  */
 export function addTwoVersionMedication(
   { api, patientId, addRecord, dana, luis },
   changes,
+  storedChanges,
 ) {
   const original = buildSchedule({ doseAmount: 7.5, times: ['20:00'] });
   const buildVersion = (revision, by, time, edit) => ({
@@ -18,7 +19,7 @@ export function addTwoVersionMedication(
   });
   const scheduleVersions = [
     buildVersion(1, dana.id, '10:00', { doseAmount: 5 }),
-    buildVersion(2, luis.id, '11:00', { times: ['19:00'] }),
+    buildVersion(2, luis.id, '11:00', { times: ['19:00'], ...storedChanges }),
   ];
   const { id } = addRecord(
     'medication',

@@ -15,6 +15,7 @@ import { isScheduleInForce } from '../doses/doses';
 import { listUnresolvedVersions } from '../doses/doseVersions';
 import { listSuspensionWarnings } from '../doses/doseWarnings';
 import { formatDose } from '../format/doseFormats';
+import { listAdmissions } from '../team/hospitalStays';
 import { addDays } from '../time/dates';
 import { toInstant, toLocalDate } from '../time/timeZones';
 import { clipSchedules, listLastSchedules } from './schedules';
@@ -150,7 +151,9 @@ export function buildMedicationHistory({
   const holds = medicationHolds.filter(
     hold => hold.medicationId === medicationId,
   );
-  const stays = hospitalStays.filter(stay => hasDoseInStay(doses, stay));
+  const stays = listAdmissions(hospitalStays).filter(stay =>
+    hasDoseInStay(doses, stay),
+  );
   const departures = [
     ...listDoseDepartures(doses, medication, holds),
     ...(medication ? listAmountChanges(medication, period) : []),

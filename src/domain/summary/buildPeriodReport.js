@@ -2,6 +2,7 @@ import { SEVERITY_LABELS, SIDE_EFFECT_KINDS } from '../../config/labels';
 import { formatDate } from '../format/dateFormats';
 import { formatMonthAndDay } from '../format/dateRanges';
 import { formatCount } from '../format/text';
+import { toInstant } from '../time/timeZones';
 import {
   COUNT_FIELDS,
   COUNT_NAMES,
@@ -16,7 +17,8 @@ import {
   listCountPoints,
 } from '../tracking/reports';
 import { groupSideEffectsByKind } from '../tracking/sideEffects';
-import { buildDoseRecordSections } from './doseRecordSections';
+import { buildDoseRecordSection } from './doseRecordSection';
+import { buildStaySections } from './staySections';
 import { createSummaryFormat, removeBlankText } from './summaryFormat';
 import { buildTemperatureRow } from './trackingSections';
 
@@ -96,6 +98,7 @@ function buildSideEffectSections(records, format) {
 export function buildPeriodReport(records) {
   const { fromDate, toDate } = records.period;
   const format = createSummaryFormat(records);
+  const periodStart = toInstant(fromDate, '00:00', format.timeZone);
   const [feverSection, sideEffectSection] = buildSideEffectSections(
     records,
     format,
@@ -103,7 +106,8 @@ export function buildPeriodReport(records) {
   return {
     title: `Record of ${formatDate(fromDate)} to ${formatDate(toDate)}`,
     sections: [
-      ...buildDoseRecordSections(records, format),
+      buildDoseRecordSection(records.medicationHistories, format),
+      ...buildStaySections(records.hospitalStays, periodStart, format),
       feverSection,
       buildCountTableSection(records),
       sideEffectSection,

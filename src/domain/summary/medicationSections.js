@@ -13,8 +13,9 @@ import {
   listOpenHolds,
 } from '../medications/medications';
 import { getScheduleVersions } from '../medications/scheduleVersions';
-import { MINUTES_PER_DAY, countMinutesBetween } from '../time/dates';
+import { MINUTES_PER_DAY, addMinutes } from '../time/dates';
 import { toLocalDate } from '../time/timeZones';
+import { buildStaySections } from './staySections';
 
 /** How far back a medication's last dose is searched. */
 export const LAST_DOSE_DAY_COUNT = 90;
@@ -32,8 +33,12 @@ const STATUS_FLAGS = {
   deleted: { label: 'Deleted', tone: 'neutral' },
 };
 
+function getRecentCutoff(now) {
+  return addMinutes(now, -RECENT_DAY_COUNT * MINUTES_PER_DAY);
+}
+
 function isRecent({ givenAt }, now) {
-  return countMinutesBetween(givenAt, now) < RECENT_DAY_COUNT * MINUTES_PER_DAY;
+  return givenAt > getRecentCutoff(now);
 }
 
 function describeScheduleWithDates(schedule, format) {
@@ -89,10 +94,22 @@ function describeLastDose(doseLog, format) {
 }
 
 function getStatus(medication, { medicationHolds, patient, now }) {
+  if (!medication) {
+    return 'deleted';
+  }
   const { timeZone } = patient;
-  return medication
-    ? getMedicationStatus({ medication, medicationHolds, timeZone, now })
-    : 'deleted';
+  const status = getMedicationStatus({
+    medication,
+    medicationHolds,
+    timeZone,
+    now,
+  });
+  // The stored schedules are only one of the unresolved versions.
+  const hasVersions = getScheduleVersions(
+    medication,
+    toLocalDate(now, timeZone),
+  );
+  return status === 'ended' && hasVersions ? 'active' : status;
 }
 
 function buildCurrentRow(medication, lastDoseLog, records, format) {
@@ -161,7 +178,8 @@ function buildGivenRow(doseLogs, records, format) {
 
 /**
  * Returns the sections "Current medications", by name, and "Given in the last 7 days", the most
- * recently given first. The second includes ended, stopped and deleted medications.
+ * recently given first, then the hospital stays of those days. The second section includes ended,
+ * stopped and deleted medications.
  */
 export function buildMedicationSections(records, format) {
   const administrations = listAdministrations(records.doseLogs);
@@ -194,5 +212,10 @@ export function buildMedicationSections(records, format) {
         .reverse()
         .map(doseLogs => buildGivenRow(doseLogs, records, format)),
     },
+    ...buildStaySections(
+      records.hospitalStays,
+      getRecentCutoff(records.now),
+      format,
+    ),
   ];
 }

@@ -1,6 +1,8 @@
 import max from 'lodash/max';
 import min from 'lodash/min';
 import sortBy from 'lodash/sortBy';
+import uniq from 'lodash/uniq';
+import { joinDetails } from '../format/text';
 import { addMinutes } from '../time/dates';
 
 /** @typedef {import('../../api/schema').components['schemas']} Schemas */
@@ -29,6 +31,31 @@ export function isInHospitalAt(hospitalStays, instant) {
     const endsAt = getStayEnd(stay, hospitalStays);
     return stay.startsAt <= instant && (!endsAt || instant < endsAt);
   });
+}
+
+/**
+ * Lists one stay for each admission, earliest first, with its actual end. Records that overlap are
+ * merged into the first, with all their notes.
+ * @param {Schemas['HospitalStay'][]} hospitalStays
+ * @returns {Schemas['HospitalStay'][]}
+ */
+export function listAdmissions(hospitalStays) {
+  const groups = [];
+  for (const stay of sortBy(hospitalStays, ['startsAt', 'id'])) {
+    const endsAt = getStayEnd(stay, hospitalStays) ?? null;
+    const group = groups.at(-1);
+    if (group && (!group.endsAt || stay.startsAt < group.endsAt)) {
+      group.stays.push(stay);
+      group.endsAt = max([group.endsAt, endsAt]) ?? null;
+    } else {
+      groups.push({ stays: [stay], endsAt });
+    }
+  }
+  return groups.map(({ stays, endsAt }) => ({
+    ...stays[0],
+    endsAt,
+    note: joinDetails(uniq(stays.map(({ note }) => note))) || null,
+  }));
 }
 
 /**

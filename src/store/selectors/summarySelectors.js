@@ -54,6 +54,7 @@ function readSummary(state, patientId, options) {
     ...context,
     medications: selectAll('medication'),
     medicationHolds: selectAll('medicationHold'),
+    hospitalStays: selectAll('hospitalStay'),
     providers: selectAll('provider'),
     doseLogs: selectRecent('doseLog', LAST_DOSE_DAY_COUNT),
     moodEntries: selectRecent('moodEntry', MOOD_DAY_COUNT),

@@ -69,6 +69,17 @@ test('lists a hold with its reason', async () => {
   );
 });
 
+test('lists a dose that was given during a hold', async () => {
+  const medication = addMedication();
+  family.addRecord('medicationHold', {
+    medicationId: medication.id,
+    startsAt: parseLocalTime('2027-01-05 00:00'),
+  });
+  addDoseLog(medication, '2027-01-06 08:00');
+
+  expect(await listDoseNotes()).toContain('• Given during a hold (1): Jan 6');
+});
+
 test('lists an amount change', async () => {
   addMedication(
     { doseAmount: 50, endDate: '2027-01-06' },
@@ -81,12 +92,12 @@ test('lists an amount change', async () => {
 });
 
 test('lists only the hospital stays that reach into the period', async () => {
-  for (const [endDate, note] of [
-    ['2026-12-30', 'Earlier'],
-    ['2027-01-05', 'Fever'],
+  for (const [startDate, endDate, note] of [
+    ['2026-12-28', '2026-12-30', 'Earlier'],
+    ['2027-01-02', '2027-01-05', 'Fever'],
   ]) {
     family.addRecord('hospitalStay', {
-      startsAt: parseLocalTime('2026-12-28 12:00'),
+      startsAt: parseLocalTime(`${startDate} 12:00`),
       endsAt: parseLocalTime(`${endDate} 12:00`),
       note,
     });
@@ -95,6 +106,36 @@ test('lists only the hospital stays that reach into the period', async () => {
   expect((await getSection('Hospital stays')).rows).toMatchObject([
     { notes: ['Fever'] },
   ]);
+});
+
+describe('an admission that two phones recorded and one ended', () => {
+  beforeEach(() => {
+    addMedication();
+    family.addRecord('hospitalStay', {
+      startsAt: parseLocalTime('2027-01-05 12:00'),
+      endsAt: parseLocalTime('2027-01-07 12:00'),
+      note: 'Fever',
+    });
+    family.addRecord('hospitalStay', {
+      startsAt: parseLocalTime('2027-01-05 13:00'),
+      endsAt: null,
+      note: 'Room 4',
+    });
+  });
+
+  test('is one stay with both notes', async () => {
+    expect((await getSection('Hospital stays')).rows).toMatchObject([
+      { title: 'In hospital for 2 days', notes: ['Fever · Room 4'] },
+    ]);
+  });
+
+  test('is listed once under a medication', async () => {
+    const notes = await listDoseNotes();
+
+    expect(notes.filter(note => note.includes('In hospital'))).toEqual([
+      '• In hospital for 2 days · Jan 5 to Jan 7 · Fever · Room 4',
+    ]);
+  });
 });
 
 test('the count table has the period’s sets, with bounds and low values marked', async () => {

@@ -3,6 +3,7 @@ import {
   createTestFamily,
   createTestPhone,
 } from '../../../../dev/testing/createTestPhone';
+import { addTwoVersionMedication } from '../../../../dev/testing/scheduleVersions';
 import { addMinutes } from '../../../domain/time/dates';
 import { selectSummary } from '../summarySelectors';
 
@@ -120,6 +121,47 @@ test('a held medication is flagged and lists its hold', async () => {
   expect(row.notes).toContain(
     'Hold from Jan 8, 12:00 PM, no end date · Low counts',
   );
+});
+
+describe('a medication with two versions', () => {
+  const listScheduleLines = async family =>
+    (await getSection(family, 'Current medications')).rows[0]?.lines;
+
+  test('states both', async () => {
+    const family = createTestFamily();
+    addTwoVersionMedication(family);
+
+    expect(await listScheduleLines(family)).toEqual([
+      'Not settled: entered in 2 versions. Check the label.',
+      'Either 5 mg every day at 8:00 PM',
+      'or 7.5 mg every day at 7:00 PM',
+    ]);
+  });
+
+  test('stays current after the stored version has ended', async () => {
+    const family = createTestFamily();
+    addTwoVersionMedication(family, {}, { endDate: '2027-01-09' });
+
+    expect(await listScheduleLines(family)).toContain('or no more doses');
+  });
+});
+
+test.each([
+  ['an open stay', null, ['In hospital since Jan 1']],
+  [
+    'a stay that ended 6 days ago',
+    '2027-01-04T17:00:00.000Z',
+    ['In hospital for 3 days'],
+  ],
+  ['no stay that ended 8 days ago', '2027-01-02T17:00:00.000Z', undefined],
+])('Hospital stays lists %s', async (_title, endsAt, expectedTitles) => {
+  const family = createTestFamily();
+  const startsAt = '2027-01-01T17:00:00.000Z';
+  family.addRecord('hospitalStay', { startsAt, endsAt });
+
+  const section = await getSection(family, 'Hospital stays');
+
+  expect(section?.rows.map(({ title }) => title)).toEqual(expectedTitles);
 });
 
 function addGivenLog(family, medication, fields) {

@@ -2,10 +2,12 @@ import groupBy from 'lodash/groupBy';
 import partition from 'lodash/partition';
 import sortBy from 'lodash/sortBy';
 import { DOSE_RESULTS, describeTotals } from '../doses/doseResults';
+import { SUSPENSION_LABELS } from '../doses/warningDescriptions';
 import { formatDayRanges } from '../format/dateRanges';
 import { joinDetails } from '../format/text';
 import { describeDeparture } from '../medications/departureDescriptions';
-import { toLocalDate } from '../time/timeZones';
+
+/** @typedef {import('../medications/medicationHistory').MedicationHistory} MedicationHistory */
 
 const DOSE_DEPARTURE_LABELS = {
   unlogged: DOSE_RESULTS.unlogged.label,
@@ -13,6 +15,7 @@ const DOSE_DEPARTURE_LABELS = {
   vomited: DOSE_RESULTS.vomited.label,
   partial: DOSE_RESULTS.partial.label,
   repeated: 'Logged more than once',
+  ...SUSPENSION_LABELS,
 };
 
 /** Lists the dates of each kind of dose departure, then each hold, stay and amount change. */
@@ -31,15 +34,7 @@ function describeDepartures(departures, format) {
   ];
 }
 
-function buildStayRow(stay, format) {
-  const date = toLocalDate(stay.startsAt, format.timeZone);
-  const { title, detail, note } = describeDeparture(
-    { type: 'hospitalStay', date, record: stay },
-    format,
-  );
-  return { title, lines: [detail], notes: [note] };
-}
-
+/** @param {MedicationHistory} history */
 function buildHistoryRow(history, format) {
   const { name, medication, isAsNeeded, days, totals, departures } = history;
   return {
@@ -55,28 +50,12 @@ function buildHistoryRow(history, format) {
   };
 }
 
-/** Returns the section "Doses" for `medicationHistories`, and "Hospital stays" if the period has any. */
-export function buildDoseRecordSections(
-  { medicationHistories, hospitalStays, period, patient: { timeZone } },
-  format,
-) {
-  const stayRows = sortBy(hospitalStays, 'startsAt')
-    .filter(
-      ({ endsAt }) =>
-        !endsAt || toLocalDate(endsAt, timeZone) >= period.fromDate,
-    )
-    .map(stay => buildStayRow(stay, format));
-  return [
-    {
-      title: 'Doses',
-      detail: 'As logged by the family',
-      emptyText: 'No doses in this period.',
-      rows: medicationHistories.map(history =>
-        buildHistoryRow(history, format),
-      ),
-    },
-    ...(stayRows.length > 0
-      ? [{ title: 'Hospital stays', rows: stayRows }]
-      : []),
-  ];
+/** @param {MedicationHistory[]} medicationHistories */
+export function buildDoseRecordSection(medicationHistories, format) {
+  return {
+    title: 'Doses',
+    detail: 'As logged by the family',
+    emptyText: 'No doses in this period.',
+    rows: medicationHistories.map(history => buildHistoryRow(history, format)),
+  };
 }
