@@ -111,6 +111,7 @@ test("another caregiver's appointment within the hour reminds at once, and the r
     start,
     end,
   });
+  await luis.syncNow();
   await dana.syncNow();
   await dana.call('services.reminders.refreshReminders');
   const displayed = await dana.call('adapters.localNotifications.getDisplayed');

@@ -1,31 +1,18 @@
-import escape from 'lodash/escape';
-import unescape from 'lodash/unescape';
-import { Platform } from 'react-native';
 import notifee, {
   AlarmType,
   AndroidImportance,
   AndroidNotificationSetting,
-  AndroidStyle,
-  AndroidVisibility,
   AuthorizationStatus,
   EventType,
   TriggerType,
 } from 'react-native-notify-kit';
-import { SNOOZE_LABEL } from '../config/reminders';
-
-/**
- * @typedef {object} LocalNotification
- * @property {string} id A notification replaces the one with the same id.
- * @property {'reminders' | 'alerts' | 'updates'} channel
- * @property {string} title
- * @property {string} body
- * @property {string | null} patientId
- * @property {string} [at] When it is due.
- * @property {object} [target] The fields that a press reports besides `patientId`.
- * @property {boolean} [canSnooze] True if it has the snooze action.
- * @property {boolean} [isSilent] True for a correction, which must not alert again.
- * @property {string} [phoneTimeZone] The phone's zone when it was scheduled.
- */
+import {
+  SNOOZE_ACTION_ID,
+  SNOOZE_CATEGORY,
+  URGENT_CHANNEL_IDS,
+  fromLibraryNotification,
+  toLibraryNotification,
+} from './notificationFormat';
 
 const CHANNELS = [
   {
@@ -46,13 +33,6 @@ const CHANNELS = [
     importance: AndroidImportance.DEFAULT,
   },
 ];
-const URGENT_CHANNEL_IDS = ['reminders', 'alerts'];
-
-const SNOOZE_ACTION_ID = 'snooze';
-const SNOOZE_CATEGORY = {
-  id: 'snoozable',
-  actions: [{ id: SNOOZE_ACTION_ID, title: SNOOZE_LABEL }],
-};
 
 const PERMISSION_STATUSES = {
   [AuthorizationStatus.NOT_DETERMINED]: 'undetermined',
@@ -60,73 +40,6 @@ const PERMISSION_STATUSES = {
   [AuthorizationStatus.AUTHORIZED]: 'granted',
   [AuthorizationStatus.PROVISIONAL]: 'granted',
 };
-
-// Android parses the title and the body as HTML.
-const encodeText = text => (Platform.OS === 'android' ? escape(text) : text);
-const decodeText = text => (Platform.OS === 'android' ? unescape(text) : text);
-
-function toAndroidOptions({ channel, body, at, canSnooze, isSilent }) {
-  return {
-    channelId: channel,
-    smallIcon: 'ic_notification',
-    visibility: AndroidVisibility.PRIVATE,
-    pressAction: { id: 'default' },
-    // The default style truncates the body to one line.
-    style: { type: AndroidStyle.BIGTEXT, text: encodeText(body) },
-    showTimestamp: true,
-    onlyAlertOnce: Boolean(isSilent),
-    ...(at && { timestamp: Date.parse(at) }),
-    ...(canSnooze && {
-      actions: [{ title: SNOOZE_LABEL, pressAction: { id: SNOOZE_ACTION_ID } }],
-    }),
-  };
-}
-
-function toIosOptions({ channel, patientId, canSnooze, isSilent }) {
-  const isUrgent = URGENT_CHANNEL_IDS.includes(channel);
-  return {
-    threadId: patientId ?? channel,
-    ...(canSnooze && { categoryId: SNOOZE_CATEGORY.id }),
-    ...(isSilent
-      ? { interruptionLevel: 'passive' }
-      : isUrgent && { sound: 'default', interruptionLevel: 'timeSensitive' }),
-  };
-}
-
-function toLibraryNotification(notification) {
-  const { id, title, body, channel, patientId, at, phoneTimeZone } =
-    notification;
-  const { target, canSnooze } = notification;
-  return {
-    id,
-    title: encodeText(title),
-    body: encodeText(body),
-    // The library rejects null, undefined and boolean values in `data`.
-    data: {
-      channel,
-      patientId: patientId ?? '',
-      at: at ?? '',
-      phoneTimeZone: phoneTimeZone ?? '',
-      options: JSON.stringify({ target, canSnooze }),
-    },
-    android: toAndroidOptions(notification),
-    ios: toIosOptions(notification),
-  };
-}
-
-/** @returns {LocalNotification} */
-function fromLibraryNotification({ id, title, body, data = {} }) {
-  return {
-    id,
-    channel: data.channel,
-    title: decodeText(title),
-    body: decodeText(body),
-    patientId: data.patientId || null,
-    at: data.at || undefined,
-    phoneTimeZone: data.phoneTimeZone || undefined,
-    ...JSON.parse(data.options ?? '{}'),
-  };
-}
 
 /** Registers the library's event handlers, and returns the functions that subscribe to them. */
 function registerEventHandlers() {
