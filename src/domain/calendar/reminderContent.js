@@ -26,6 +26,7 @@ const APPOINTMENT_LEAD_MINUTES = 60;
 const EVENING_REMINDER_TIME = '18:00';
 // After most discharges, and before the evening doses.
 const HOSPITAL_QUESTION_TIME = '17:00';
+const HOSPITAL_QUESTION_DELAY_MINUTES = 4 * 60;
 
 function formatPatientTime(instant, { timeZone }, phone) {
   const { uses24HourClock } = phone;
@@ -103,22 +104,27 @@ export function buildAppointmentReminders(appointment, patient, phone) {
   ];
 }
 
-/** Builds one question a day, from the day after the admission, while `openStay` has no end. */
+/** Builds one question a day while `openStay` has no end, also on the day of a morning admission. */
 export function buildHospitalReminders({ patient, openStay, lastDate }, now) {
   if (!openStay) {
     return [];
   }
   const { id, name, timeZone } = patient;
-  const admissionDate = toLocalDate(openStay.startsAt, timeZone);
+  const earliestAt = addMinutes(
+    openStay.startsAt,
+    HOSPITAL_QUESTION_DELAY_MINUTES,
+  );
   return listDates(toLocalDate(now, timeZone), lastDate)
-    .filter(date => date > admissionDate)
     .map(date => ({
       id: `hospital/${id}/${date}`,
       at: toInstant(date, HOSPITAL_QUESTION_TIME, timeZone),
       title: `Is ${getFirstName(name)} still in hospital?`,
       body: 'Dose reminders are off until you end the stay in Goldcrest.',
       target: { route: { name: 'GoingHome' } },
-    }));
+      // A stay also turns off the late reminders, so this is the others' only safeguard.
+      ignoresHandover: true,
+    }))
+    .filter(({ at }) => at >= earliestAt);
 }
 
 /** Builds the last reminder that is scheduled when the plan continues beyond it. */

@@ -158,11 +158,27 @@ describe('during a hospital stay', () => {
 
   test('one question a day replaces the dose reminders', () => {
     expect(scenario.getScheduled()).toMatchObject(
-      [11, 12, 13, 14, 15, 16, 17].map(day => ({
+      [10, 11, 12, 13, 14, 15, 16, 17].map(day => ({
         at: parseLocalTime(`2027-01-${day} 17:00`),
         title: 'Is Sam still in hospital?',
       })),
     );
+  });
+
+  test('the question is not asked in the first hours of the stay', async () => {
+    const fields = { startsAt: parseLocalTime('2027-01-10 15:00') };
+    scenario.api.updateRecord({ ...stay, fields });
+    await scenario.setLocalTime('2027-01-10 15:00');
+    await scenario.pull();
+    expect(scenario.listScheduledTimes()[0]).toBe(toMondayInstant('17:00'));
+  });
+
+  test('a handover to another caregiver does not silence the question', async () => {
+    await scenario.addSyncedRecord(
+      'handover',
+      buildHandover(scenario.luis, '2027-01-20 12:00'),
+    );
+    expect(scenario.listScheduledTimes()).toContain(toMondayInstant('17:00'));
   });
 
   test('a press on the question opens Going home', async () => {
