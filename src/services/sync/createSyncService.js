@@ -1,3 +1,4 @@
+import partition from 'lodash/partition';
 import { ApiError } from '../../api/ApiError';
 import {
   selectPatientSyncStates,
@@ -82,9 +83,15 @@ export function createSyncService(core) {
       return false;
     }
     retrySchedule.recordSuccessfulPoll();
+    const [updates, alerts] = partition(result.notifications, {
+      type: 'caregiverUpdate',
+    });
+    const deliver = notifications =>
+      deliverNotifications({ ...result, notifications }).catch(reportFailure);
     await Promise.all([
-      pullOutdatedPatients(result),
-      deliverNotifications(result).catch(reportFailure),
+      // Whether an update is displayed depends on the handover, which the pull may change.
+      pullOutdatedPatients(result).then(() => deliver(updates)),
+      deliver(alerts),
       wasBlocked && sendNow(),
     ]);
     return true;

@@ -4,8 +4,12 @@ import {
   pullChanges,
   restartPhone,
 } from '../../../../dev/testing/carePlans';
-import { createTestFamily } from '../../../../dev/testing/createTestPhone';
+import {
+  TEST_NOW,
+  createTestFamily,
+} from '../../../../dev/testing/createTestPhone';
 import { flushPromises } from '../../../../dev/testing/promises';
+import { addMinutes } from '../../../domain/time/dates';
 
 let family;
 let phone;
@@ -175,6 +179,26 @@ describe('caregiver updates', () => {
     await receiveUpdate('update-1');
     await localNotifications.pressNotification(listDisplayedIds()[0]);
     expect(listener.mock.lastCall[0].route).toEqual({ name: 'Activity' });
+  });
+
+  test('the update that hands the child from Luis to Dana shows for Dana, however slow the pull', async () => {
+    async function httpAdapter(config) {
+      if (config.url.endsWith('/sync')) {
+        await flushPromises();
+      }
+      return family.api.httpAdapter(config);
+    }
+    await phone.services.lifecycle.dispose();
+    phone = await createPlatformPhone(family, { adapters: { httpAdapter } });
+    await addHandover(family.luis);
+    family.addRecord('handover', {
+      ...buildHandover(family.dana),
+      startsAt: addMinutes(TEST_NOW, 1),
+    });
+
+    await receiveUpdate('update-1');
+
+    expect(phone.adapters.localNotifications.getDisplayed()).toHaveLength(1);
   });
 
   test.each([
