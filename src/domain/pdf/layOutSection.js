@@ -54,6 +54,7 @@ function groupParagraphs(paragraphs) {
   return groups;
 }
 
+/** @param {import('../summary/buildSummary').SummaryRow} row */
 function layOutRow({ title, flag, lines, notes, tone = '' }) {
   const flagHtml = flag
     ? ` <span class="flag ${flag.tone}">${escape(flag.label)}</span>`

@@ -49,6 +49,8 @@ function renderPage({ name, birthText, timeText }, page, pageText) {
 /**
  * Returns the PDF's HTML: the result of `buildSummary`, then that of `buildPeriodReport` if given.
  * It loads nothing and runs no script.
+ * @param {ReturnType<typeof import('../summary/buildSummary').buildSummary>} summary
+ * @param {ReturnType<typeof import('../summary/buildPeriodReport').buildPeriodReport>} [periodReport]
  */
 export function renderPdfHtml(summary, periodReport) {
   const parts = [

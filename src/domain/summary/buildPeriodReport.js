@@ -22,8 +22,20 @@ import { buildStaySections } from './staySections';
 import { createSummaryFormat, removeBlankText } from './summaryFormat';
 import { buildTemperatureRow } from './trackingSections';
 
+/** @typedef {import('../../api/schema').components['schemas']} Schemas */
+
+/**
+ * @typedef {import('./buildSummary').SummaryContext & {
+ *   period: {fromDate: string, toDate: string},
+ *   medicationHistories: import('../medications/medicationHistory').MedicationHistory[],
+ *   bloodCounts: Schemas['BloodCount'][],
+ *   sideEffects: Schemas['SideEffect'][],
+ * }} PeriodRecords
+ */
+
 const toCells = texts => texts.map(text => ({ text }));
 
+/** @param {Schemas['BloodCount']} bloodCount */
 function buildCountCell(bloodCount, name, unit) {
   const count = getCount(bloodCount, name);
   const text = count ? formatCountValue(count, unit) : '–';
@@ -32,6 +44,7 @@ function buildCountCell(bloodCount, name, unit) {
     : { text };
 }
 
+/** @param {PeriodRecords} records */
 function buildCountTableSection({ bloodCounts, countUnits, period }) {
   const points = listCountPoints(bloodCounts, 'anc');
   const hasTrend = points.length >= MINIMUM_TREND_POINT_COUNT;
@@ -70,6 +83,7 @@ function buildSideEffectRow({ kind, entries }, timeZone) {
   };
 }
 
+/** @param {PeriodRecords} records */
 function buildSideEffectSections(records, format) {
   const { feverThresholdC, timeZone } = records.patient;
   const groups = groupSideEffectsByKind(records.sideEffects, feverThresholdC);
@@ -94,7 +108,10 @@ function buildSideEffectSections(records, format) {
   ];
 }
 
-/** Returns `{title, sections}` of the PDF's second part. The entries of `records` ascend and lie in `period`. */
+/**
+ * Returns `{title, sections}` of the PDF's second part. The entries of `records` ascend and lie in `period`.
+ * @param {PeriodRecords} records
+ */
 export function buildPeriodReport(records) {
   const { fromDate, toDate } = records.period;
   const format = createSummaryFormat(records);

@@ -11,6 +11,32 @@ import {
   buildTemperatureSection,
 } from './trackingSections';
 
+/** @typedef {import('../../api/schema').components['schemas']} Schemas */
+
+/**
+ * @typedef {object} SummaryContext What both parts of the PDF read.
+ * @property {Schemas['Patient']} patient
+ * @property {Schemas['Membership'][]} memberships
+ * @property {Schemas['HospitalStay'][]} hospitalStays
+ * @property {string} now
+ * @property {boolean} uses24HourClock
+ * @property {'C' | 'F'} temperatureUnit
+ * @property {Record<string, string>} countUnits
+ */
+
+/**
+ * @typedef {SummaryContext & {
+ *   medications: Schemas['Medication'][],
+ *   medicationHolds: Schemas['MedicationHold'][],
+ *   providers: Schemas['Provider'][],
+ *   doseLogs: Schemas['DoseLog'][],
+ *   moodEntries: Schemas['MoodEntry'][],
+ *   latestTemperatures: Schemas['SideEffect'][],
+ *   activeFevers: Schemas['SideEffect'][],
+ *   latestCounts: Record<string, ?object>,
+ * }} SummaryRecords
+ */
+
 /**
  * @typedef {object} SummaryRow
  * @property {string} title
@@ -33,7 +59,10 @@ import {
  * @property {{points: object[], period: object, unit: string}} [ancTrend] The data of an ANC chart.
  */
 
-/** Returns the text of the Summary screen and of the PDF's first part, so that they cannot differ. */
+/**
+ * Returns the text of the Summary screen and of the PDF's first part, so that they cannot differ.
+ * @param {SummaryRecords} records
+ */
 export function buildSummary(records) {
   const { patient, now, uses24HourClock } = records;
   const { timeZone, dateOfBirth } = patient;

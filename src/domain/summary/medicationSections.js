@@ -17,6 +17,9 @@ import { MINUTES_PER_DAY, addMinutes } from '../time/dates';
 import { toLocalDate } from '../time/timeZones';
 import { buildStaySections } from './staySections';
 
+/** @typedef {import('../../api/schema').components['schemas']} Schemas */
+/** @typedef {import('./buildSummary').SummaryRecords} SummaryRecords */
+
 /** How far back a medication's last dose is searched. */
 export const LAST_DOSE_DAY_COUNT = 90;
 
@@ -41,6 +44,7 @@ function isRecent({ givenAt }, now) {
   return givenAt > getRecentCutoff(now);
 }
 
+/** @param {Schemas['Schedule']} schedule */
 function describeScheduleWithDates(schedule, format) {
   const { startDate, endDate, recurrence } = schedule;
   return joinDetails([
@@ -52,6 +56,7 @@ function describeScheduleWithDates(schedule, format) {
   ]);
 }
 
+/** @param {Schemas['Medication']} medication */
 function listScheduleLines(medication, format) {
   const describeEach = record =>
     listCurrentSchedules(record, format.today).map(schedule =>
@@ -70,6 +75,7 @@ function listScheduleLines(medication, format) {
   ];
 }
 
+/** @param {Schemas['MedicationHold']} hold */
 function describeHold({ startsAt, endsAt, note }, format) {
   const end = endsAt
     ? ` until ${format.formatInstant(endsAt)}`
@@ -80,6 +86,7 @@ function describeHold({ startsAt, endsAt, note }, format) {
   ]);
 }
 
+/** @param {Schemas['DoseLog']} doseLog */
 function describeAdministration(doseLog, format) {
   const { doseAmount, doseUnit, givenAt, loggedBy } = doseLog;
   const outcome = OUTCOME_LABELS[doseLog.administrationOutcome];
@@ -93,6 +100,7 @@ function describeLastDose(doseLog, format) {
     : `Not logged as given in the last ${LAST_DOSE_DAY_COUNT} days`;
 }
 
+/** @param {Schemas['Medication'] | undefined} medication */
 function getStatus(medication, { medicationHolds, patient, now }) {
   if (!medication) {
     return 'deleted';
@@ -112,6 +120,10 @@ function getStatus(medication, { medicationHolds, patient, now }) {
   return status === 'ended' && hasVersions ? 'active' : status;
 }
 
+/**
+ * @param {Schemas['Medication']} medication
+ * @param {Schemas['DoseLog'] | undefined} lastDoseLog
+ */
 function buildCurrentRow(medication, lastDoseLog, records, format) {
   const { medicationHolds, now } = records;
   const holds = listOpenHolds({
@@ -137,7 +149,10 @@ function buildCurrentRow(medication, lastDoseLog, records, format) {
   };
 }
 
-/** Returns "10 doses of 3 mg: Jan 4 to Jan 9" for each amount among ascending `doseLogs`. */
+/**
+ * Returns "10 doses of 3 mg: Jan 4 to Jan 9" for each amount among ascending `doseLogs`.
+ * @param {Schemas['DoseLog'][]} doseLogs
+ */
 function describeAmounts(doseLogs, format) {
   const logsByAmount = groupBy(doseLogs, ({ doseAmount, doseUnit }) =>
     formatDose(doseAmount, doseUnit),
@@ -150,6 +165,7 @@ function describeAmounts(doseLogs, format) {
   });
 }
 
+/** @param {Schemas['DoseLog'][]} doseLogs */
 function describeOutcomes(doseLogs, format) {
   return Object.entries(OUTCOME_LABELS).map(([outcome, label]) => {
     const times = doseLogs
@@ -159,6 +175,7 @@ function describeOutcomes(doseLogs, format) {
   });
 }
 
+/** @param {Schemas['DoseLog'][]} doseLogs */
 function buildGivenRow(doseLogs, records, format) {
   const { medicationId, medicationName, givenAt, loggedBy } = doseLogs.at(-1);
   const medication = records.medications.find(({ id }) => id === medicationId);
@@ -180,6 +197,7 @@ function buildGivenRow(doseLogs, records, format) {
  * Returns the sections "Current medications", by name, and "Given in the last 7 days", the most
  * recently given first, then the hospital stays of those days. The second section includes ended,
  * stopped and deleted medications.
+ * @param {SummaryRecords} records
  */
 export function buildMedicationSections(records, format) {
   const administrations = listAdministrations(records.doseLogs);

@@ -2,7 +2,10 @@ import { formatShortDate, formatTime } from '../format/dateFormats';
 import { getCaregiverName } from '../team/careTeam';
 import { toLocalDate } from '../time/timeZones';
 
-/** Returns a summary's formatters. Dates are absolute, because a printed "Today" is wrong a day later. */
+/**
+ * Returns a summary's formatters. Dates are absolute, because a printed "Today" is wrong a day later.
+ * @param {import('./buildSummary').SummaryContext} context
+ */
 export function createSummaryFormat({
   patient: { timeZone },
   memberships,

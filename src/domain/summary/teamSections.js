@@ -6,9 +6,14 @@ import {
   sortProviders,
 } from '../team/careTeam';
 
+/** @typedef {import('./buildSummary').SummaryRecords} SummaryRecords */
+
 const ON_CALL_FLAG = { label: 'On call', tone: 'primary' };
 
-/** Returns the sections "Medical providers", the on-call number first, and "Caregivers". */
+/**
+ * Returns the sections "Medical providers", the on-call number first, and "Caregivers".
+ * @param {SummaryRecords} records
+ */
 export function buildTeamSections({ providers, memberships }) {
   const onCallProvider = findOnCallProvider(providers);
 

@@ -20,11 +20,17 @@ import {
 import { isFeverEntry } from '../tracking/fever';
 import { formatTemperatureInBothUnits } from '../tracking/temperature';
 
+/** @typedef {import('../../api/schema').components['schemas']} Schemas */
+/** @typedef {import('./buildSummary').SummaryRecords} SummaryRecords */
+
 export const MOOD_DAY_COUNT = 14;
 const MAXIMUM_MOOD_COUNT = 20;
 export const TEMPERATURE_COUNT = 3;
 
-/** Returns the row of a temperature, or of a fever without one. */
+/**
+ * Returns the row of a temperature, or of a fever without one.
+ * @param {Schemas['SideEffect']} sideEffect
+ */
 export function buildTemperatureRow(sideEffect, records, format) {
   const { temperatureC, at, by, note } = sideEffect;
   const { patient, temperatureUnit } = records;
@@ -40,7 +46,10 @@ export function buildTemperatureRow(sideEffect, records, format) {
   };
 }
 
-/** Returns the latest temperatures of any age, with the latest and the highest active fever. */
+/**
+ * Returns the latest temperatures of any age, with the latest and the highest active fever.
+ * @param {SummaryRecords} records
+ */
 export function buildTemperatureSection(records, format) {
   const { latestTemperatures, activeFevers } = records;
   const entries = unionBy(
@@ -57,7 +66,10 @@ export function buildTemperatureSection(records, format) {
   };
 }
 
-/** Returns the row of the latest ANC with its date, or null without one. */
+/**
+ * Returns the row of the latest ANC with its date, or null without one.
+ * @param {SummaryRecords} records
+ */
 export function buildAncRow({ latestCounts: { anc }, countUnits }, format) {
   return (
     anc && {
@@ -69,6 +81,7 @@ export function buildAncRow({ latestCounts: { anc }, countUnits }, format) {
   );
 }
 
+/** @param {Schemas['BloodCount']} bloodCount */
 function describeAncSource({ isAncCalculated, neutrophilPct }) {
   return joinDetails([
     !isNil(neutrophilPct) && `Neutrophils ${formatNumber(neutrophilPct)}%`,
@@ -76,7 +89,10 @@ function describeAncSource({ isAncCalculated, neutrophilPct }) {
   ]);
 }
 
-/** Returns the latest value of each count. One from an earlier day than the newest has its date. */
+/**
+ * Returns the latest value of each count. One from an earlier day than the newest has its date.
+ * @param {SummaryRecords} records
+ */
 export function buildCountSection({ latestCounts, countUnits }, format) {
   const names = COUNT_NAMES.filter(name => latestCounts[name]);
   const latestDate = max(names.map(name => latestCounts[name].drawnAt));
@@ -104,6 +120,7 @@ export function buildCountSection({ latestCounts, countUnits }, format) {
   };
 }
 
+/** @param {Schemas['MoodEntry'][]} moodEntries */
 function listMoodDays(moodEntries, dates, timeZone) {
   const entriesByDate = groupBy(moodEntries, ({ at }) =>
     toLocalDate(at, timeZone),
@@ -114,7 +131,10 @@ function listMoodDays(moodEntries, dates, timeZone) {
   }));
 }
 
-/** Returns the newest 20 moods of the last 14 days, and each day's mean. `moodEntries` ascend. */
+/**
+ * Returns the newest 20 moods of the last 14 days, and each day's mean. `moodEntries` ascend.
+ * @param {SummaryRecords} records
+ */
 export function buildMoodSection({ moodEntries, patient }, format) {
   const { timeZone } = patient;
   const fromDate = addDays(format.today, 1 - MOOD_DAY_COUNT);

@@ -5,6 +5,8 @@ import mapValues from 'lodash/mapValues';
 import round from 'lodash/round';
 import { formatNumber } from '../format/numbers';
 
+/** @typedef {import('../../api/schema').components['schemas']} Schemas */
+
 /**
  * @typedef {object} Count
  * @property {number} value In the stored unit.
@@ -57,7 +59,10 @@ export const COUNT_NAMES = Object.keys(COUNT_FIELDS);
 // Rounding to this many decimals removes only binary floating-point error.
 const DECIMAL_PRECISION = 9;
 
-/** Returns the `Count` `name` of the record `bloodCount`, or null if it is blank. */
+/**
+ * Returns the `Count` `name` of the record `bloodCount`, or null if it is blank.
+ * @param {Schemas['BloodCount']} bloodCount
+ */
 export function getCount(bloodCount, name) {
   const value = bloodCount[name];
   return isNil(value)
@@ -138,7 +143,10 @@ export function formatCountInBothUnits(count, name, unit) {
   return `${formatCountReading(count, unit)} (${formatCountReading(count, otherUnit)})`;
 }
 
-/** Returns "ANC 0.36 ×10³/µL, WBC 1.2 ×10³/µL" for the counts that `bloodCount` has. */
+/**
+ * Returns "ANC 0.36 ×10³/µL, WBC 1.2 ×10³/µL" for the counts that `bloodCount` has.
+ * @param {Schemas['BloodCount']} bloodCount
+ */
 export function describeCounts(bloodCount, units) {
   return COUNT_NAMES.filter(name => getCount(bloodCount, name))
     .map(

@@ -9,7 +9,10 @@ export const FEVER_MESSAGE = "Fever: follow your care team's instructions";
 
 const FEVER_ALERT_MINUTES = 24 * 60;
 
-/** The fever rule, which the server repeats. Both temperatures are rounded to 0.1 °C first. */
+/**
+ * The fever rule, which the server repeats. Both temperatures are rounded to 0.1 °C first.
+ * @param {Partial<Schemas['SideEffect']>} sideEffect
+ */
 export function isFever({ kind, temperatureC }, feverThresholdC) {
   if (isNil(temperatureC)) {
     return kind === 'fever';
@@ -18,7 +21,10 @@ export function isFever({ kind, temperatureC }, feverThresholdC) {
   return Math.round(temperatureC * 10) >= Math.round(thresholdC * 10);
 }
 
-/** Returns whether `sideEffect` is a fever now, or was reported as one under a lower threshold. */
+/**
+ * Returns whether `sideEffect` is a fever now, or was reported as one under a lower threshold.
+ * @param {Schemas['SideEffect']} sideEffect
+ */
 export function isFeverEntry(sideEffect, feverThresholdC) {
   return (
     isFever(sideEffect, feverThresholdC) ||
@@ -31,7 +37,10 @@ export function isHistoricalFever(at, enteredAt) {
   return at < addMinutes(enteredAt, -FEVER_ALERT_MINUTES);
 }
 
-/** Returns whether `fever` is still in the queue and will cause an alert on arrival. */
+/**
+ * Returns whether `fever` is still in the queue and will cause an alert on arrival.
+ * @param {Schemas['SideEffect']} fever
+ */
 export function isFeverAlertPending(fever) {
   if (!fever.isPending || fever.feverReportedAt) {
     return false;
@@ -55,6 +64,7 @@ export function isFeverAlertCanceled(fields, record, feverThresholdC) {
 /**
  * Lists the fevers that are active at `now`, the latest measurement first. A fever is active for 24 hours
  * from the later of `at` and `feverReportedAt`, and for as long as its alert is pending.
+ * @param {{sideEffects: Schemas['SideEffect'][], feverThresholdC: number, now: string}} options
  */
 export function listActiveFevers({ sideEffects, feverThresholdC, now }) {
   const cutoff = addMinutes(now, -FEVER_ALERT_MINUTES);

@@ -6,6 +6,8 @@ import { toLocalTime } from '../time/timeZones';
 import { getCount } from './bloodCounts';
 import { getEntryDate, groupEntriesByDay } from './entries';
 
+/** @typedef {import('../../api/schema').components['schemas']} Schemas */
+
 /**
  * @typedef {object} TrendPoint
  * @property {string} date In the patient's time zone.
@@ -24,7 +26,10 @@ export function getReportPeriod(today, dayCount) {
   return { fromDate: addDays(today, 1 - dayCount), toDate: today };
 }
 
-/** Keeps the `entries` whose day in `timeZone` lies in the period. */
+/**
+ * Keeps the `entries` whose day in `timeZone` lies in the period.
+ * @param {import('./entries').Entry[]} entries
+ */
 export function filterEntriesByPeriod(entries, { fromDate, toDate }, timeZone) {
   return entries.filter(entry => {
     const date = getEntryDate(entry, timeZone);
@@ -32,7 +37,10 @@ export function filterEntriesByPeriod(entries, { fromDate, toDate }, timeZone) {
   });
 }
 
-/** Returns the `TrendPoint`s of the count `name`. Zero is a point; a blank is not. */
+/**
+ * Returns the `TrendPoint`s of the count `name`. Zero is a point; a blank is not.
+ * @param {Schemas['BloodCount'][]} bloodCounts
+ */
 export function listCountPoints(bloodCounts, name) {
   return bloodCounts
     .filter(bloodCount => getCount(bloodCount, name))
@@ -51,7 +59,10 @@ function toTimedPoint(entry, value, timeZone) {
   };
 }
 
-/** Returns a `TrendPoint` for each mood or, above the maximum count, for each day's mean score. */
+/**
+ * Returns a `TrendPoint` for each mood or, above the maximum count, for each day's mean score.
+ * @param {Schemas['MoodEntry'][]} moodEntries
+ */
 export function listMoodPoints(moodEntries, timeZone) {
   if (moodEntries.length > MAXIMUM_MOOD_POINT_COUNT) {
     return groupEntriesByDay(moodEntries, timeZone).map(
@@ -65,7 +76,10 @@ export function listMoodPoints(moodEntries, timeZone) {
   return moodEntries.map(entry => toTimedPoint(entry, entry.score, timeZone));
 }
 
-/** Returns a `TrendPoint` in °C for each side effect that has a temperature. */
+/**
+ * Returns a `TrendPoint` in °C for each side effect that has a temperature.
+ * @param {Schemas['SideEffect'][]} sideEffects
+ */
 export function listTemperaturePoints(sideEffects, timeZone) {
   return sideEffects
     .filter(({ temperatureC }) => !isNil(temperatureC))

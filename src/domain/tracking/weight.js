@@ -1,5 +1,7 @@
 import round from 'lodash/round';
 
+/** @typedef {import('../../api/schema').components['schemas']} Schemas */
+
 /** The kilograms in one of each unit. */
 export const WEIGHT_UNITS = { kg: 1, lb: 0.45359237 };
 
@@ -19,7 +21,10 @@ export function formatWeight(weightKg) {
   return `${convertWeight(weightKg, 'kg')} kg (${convertWeight(weightKg, 'lb')} lb)`;
 }
 
-/** Returns "32.5 kg (71.7 lb) on Jan 8", or null for a patient without a weight. */
+/**
+ * Returns "32.5 kg (71.7 lb) on Jan 8", or null for a patient without a weight.
+ * @param {Schemas['Patient']} patient
+ */
 export function describeWeight({ weightKg, weighedOn }, formatDate) {
   return weightKg
     ? `${formatWeight(weightKg)} on ${formatDate(weighedOn)}`

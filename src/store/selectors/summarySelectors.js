@@ -33,6 +33,7 @@ function readContext(state, patientId, options) {
     ...options,
     patient: selectRecord(state, patientId, 'patient', patientId),
     memberships: selectRecords(state, patientId, 'membership'),
+    hospitalStays: selectRecords(state, patientId, 'hospitalStay'),
     countUnits: resolveCountUnits(selectSettings(state).countUnits),
   };
 }
@@ -54,7 +55,6 @@ function readSummary(state, patientId, options) {
     ...context,
     medications: selectAll('medication'),
     medicationHolds: selectAll('medicationHold'),
-    hospitalStays: selectAll('hospitalStay'),
     providers: selectAll('provider'),
     doseLogs: selectRecent('doseLog', LAST_DOSE_DAY_COUNT),
     moodEntries: selectRecent('moodEntry', MOOD_DAY_COUNT),
@@ -118,7 +118,6 @@ export function selectPeriodReport(state, patientId, { dayCount, ...options }) {
     ...context,
     period,
     medicationHistories: selectMedicationHistories(state, patientId, period),
-    hospitalStays: selectRecords(state, patientId, 'hospitalStay'),
     bloodCounts: selectEntries('bloodCount'),
     sideEffects: selectEntries('sideEffect'),
   });
