@@ -107,6 +107,7 @@ test.describe('a PDF with the longest texts', () => {
       'W',
       '吐き気',
       'Тошнота ',
+      'ЩЖЮШ ',
       'One line\n',
       '1234567 ',
       '😀',

@@ -3,9 +3,11 @@ const CHARACTER_WIDTHS = [
   [/[ijl.,:;'’!·]/, 0.29],
   [/[ ftr()/-]/, 0.38],
   [/[mwMW@%]/, 0.96],
+  [/[ÆæŒœЖЉЊШЩЫЮљњ]/, 1.06],
   [/[a-z0-9•]/, 0.59],
   [/[ -ɏ]/, 0.74],
-  [/[ɐ-῿]/, 0.85],
+  // Greek, Cyrillic, Hebrew, Arabic and the Latin letters of Vietnamese.
+  [/[\u0250-\u06ff\u1e00-\u1fff]/, 0.85],
 ];
 const WIDE_CHARACTER_WIDTH = 1.3;
 
