@@ -1,5 +1,10 @@
 import { beforeEach, expect, test } from 'vitest';
-import { buildCreate, buildDelete, getOutcome } from './support/apiClient.js';
+import {
+  buildCreate,
+  buildDelete,
+  buildUpdate,
+  getOutcome,
+} from './support/apiClient.js';
 import { listTablesContaining } from './support/databaseSearch.js';
 import { setUpTestServer } from './support/testServer.js';
 
@@ -12,6 +17,21 @@ let medication;
 beforeEach(async () => {
   ({ owner, caregiver, patientId } = await server.createTeam());
   medication = await owner.createRecord(patientId, 'medication');
+});
+
+test('a medication whose schedules were edited can be deleted', async () => {
+  const schedules = [{ ...medication.schedules[0], doseAmount: 25 }];
+  await owner.send(
+    patientId,
+    buildUpdate('medication', medication, { schedules }),
+  );
+
+  const response = await owner.send(
+    patientId,
+    buildDelete('medication', medication),
+  );
+
+  expect(getOutcome(response)).toBe(200);
 });
 
 test.each(['medicationHold', 'medicationPhoto'])(

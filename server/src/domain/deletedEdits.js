@@ -1,5 +1,13 @@
 const getDeviceKey = ({ userId, deviceToken }) => `${userId} ${deviceToken}`;
 
+const NON_GROUP_KEYS = ['creation', 'scheduleVersions'];
+
+function listGroupVersions(fieldVersions) {
+  return Object.entries(fieldVersions)
+    .filter(([key]) => !NON_GROUP_KEYS.includes(key))
+    .map(([, version]) => version);
+}
+
 /**
  * Returns `{userId, deviceToken, lostFields}` for each other device whose edit a delete discards
  * unnoticed: it wrote a field group after the delete's `baseRevision`, or it has yet to receive one
@@ -11,11 +19,9 @@ export function listUnseenEditors(
   { baseRevision, version },
   undeliveredConflicts = [],
 ) {
-  const unseenVersions = Object.entries(fieldVersions)
-    .filter(
-      ([group, edit]) => group !== 'creation' && edit.revision > baseRevision,
-    )
-    .map(([, edit]) => edit);
+  const unseenVersions = listGroupVersions(fieldVersions).filter(
+    edit => edit.revision > baseRevision,
+  );
   const editors = new Map();
   for (const edit of [...unseenVersions, ...undeliveredConflicts]) {
     const { userId, deviceToken, conflicts = [] } = edit;
