@@ -9,6 +9,9 @@ import { hasSameOffset, toInstant, toLocalDate } from '../time/timeZones';
 // A reminder can appear on a locked screen, so it holds no drug name and no appointment title. It
 // can also fire before the phone has pulled another caregiver's log, so it never says "give".
 
+/** @typedef {import('../../api/schema').components['schemas']} Schemas */
+/** @typedef {import('../doses/doses').Dose} Dose */
+
 /**
  * @typedef {object} Reminder
  * @property {string} id
@@ -36,7 +39,10 @@ function formatPatientTime(instant, { timeZone }, phone) {
     : `${time} ${formatTimeZone(timeZone)}`;
 }
 
-/** Builds a reminder and a late reminder for each time that has an open dose. */
+/**
+ * Builds a reminder and a late reminder for each time that has an open dose.
+ * @param {{patient: Schemas['Patient'], doses: Dose[]}} carePlan
+ */
 export function buildDoseReminders({ patient, doses }, phone) {
   const name = getFirstName(patient.name);
   return listOpenDoseTimes(doses).flatMap(doseTime => {
@@ -70,11 +76,19 @@ export function buildDoseReminders({ patient, doses }, phone) {
   });
 }
 
-/** Builds the reminders of the evening before `appointment` and of the hour before it. */
-export function buildAppointmentReminders(appointment, patient, phone) {
+/**
+ * Builds the reminders of the evening before `appointment` and of the hour before it.
+ * @param {Schemas['Appointment']} appointment
+ * @param {{patient: Schemas['Patient'], phone: object, now: string}} options
+ */
+export function buildAppointmentReminders(
+  appointment,
+  { patient, phone, now },
+) {
   const { id, start, notes } = appointment;
   const name = getFirstName(patient.name);
   const date = toLocalDate(start, patient.timeZone);
+  const midnight = toInstant(date, '00:00', patient.timeZone);
   const time = formatPatientTime(start, patient, phone);
   const noteHint = notes && 'It has a note to read.';
   const target = {
@@ -85,13 +99,14 @@ export function buildAppointmentReminders(appointment, patient, phone) {
       // A note that is added later in the evening changes the id, and so reminds again.
       id: `evening/${id}/${start}${notes ? '/note' : ''}`,
       at: toInstant(addDays(date, -1), EVENING_REMINDER_TIME, patient.timeZone),
-      title: `${name}: appointment tomorrow`,
+      // It can be displayed, snoozed or delayed past midnight.
+      title: `${name}: appointment ${now < midnight ? 'tomorrow' : 'today'}`,
       body: joinSentences([
         `${formatDate(date, 'dddd')} at ${time}.`,
         noteHint,
       ]),
       target,
-      catchUpUntil: toInstant(date, '00:00', patient.timeZone),
+      catchUpUntil: midnight,
     },
     {
       id: `appointment/${id}/${start}`,
@@ -104,7 +119,10 @@ export function buildAppointmentReminders(appointment, patient, phone) {
   ];
 }
 
-/** Builds one question a day while `openStay` has no end, also on the day of a morning admission. */
+/**
+ * Builds one question a day while `openStay` has no end, also on the day of a morning admission.
+ * @param {{patient: Schemas['Patient'], openStay?: Schemas['HospitalStay'], lastDate: string}} carePlan
+ */
 export function buildHospitalReminders({ patient, openStay, lastDate }, now) {
   if (!openStay) {
     return [];

@@ -12,6 +12,21 @@ import {
   buildSessionExpiredReminder,
 } from './reminderContent';
 
+/** @typedef {import('../../api/schema').components['schemas']} Schemas */
+/** @typedef {import('./reminderContent').Reminder} Reminder */
+
+/**
+ * @typedef {object} CarePlan An element of `selectCarePlans`.
+ * @property {Schemas['Patient']} patient
+ * @property {string} lastDate
+ * @property {import('../doses/doses').Dose[]} doses
+ * @property {Schemas['Medication'][]} medications
+ * @property {Schemas['HospitalStay']} [openStay]
+ * @property {Schemas['Handover'][]} handovers
+ * @property {Schemas['Membership'][]} memberships
+ * @property {Schemas['Appointment'][]} appointments
+ */
+
 /** iOS keeps 64 scheduled notifications, and Android is reliable up to 50. */
 const SCHEDULED_REMINDER_LIMIT = 50;
 const REFILL_TIME = '18:00';
@@ -49,7 +64,7 @@ function listPatientReminders(carePlan, { userId, phone, now }) {
     ...appointments
       .filter(({ start }) => !isAfterLastDate(start, carePlan))
       .flatMap(appointment =>
-        buildAppointmentReminders(appointment, patient, phone),
+        buildAppointmentReminders(appointment, { patient, phone, now }),
       ),
     ...buildHospitalReminders(carePlan, now),
   ]
@@ -97,10 +112,11 @@ function appendRefillReminder({ carePlans, reminders }) {
  * Plans the reminders of every care plan for the phone of `userId`.
  *
  * @param {object} options
+ * @param {CarePlan[]} options.carePlans
  * @param {{timeZone: string, uses24HourClock: boolean}} options.phone
  * @param {Object<string, string>} options.snoozeTimes The new time of each snoozed reminder, by id.
- * @returns {{upcoming: object[], elapsed: object[]}} `upcoming` is in time order and has at most
- *   50 reminders. `elapsed` are the reminders whose time has come and that still apply.
+ * @returns {{upcoming: Reminder[], elapsed: Reminder[]}} `upcoming` is in time order and has at
+ *   most 50 reminders. `elapsed` are the reminders whose time has come and that still apply.
  */
 export function planReminders({
   carePlans,

@@ -58,7 +58,9 @@ export async function reconcileReminders({
       }
     } else if (scheduledById[id]) {
       // An armed alarm that is inexact can still fire after its time.
-      if (!areAlarmsArmed) {
+      const isAboutToFire =
+        areAlarmsArmed && scheduledById[id].at <= clock.getNow();
+      if (!isAboutToFire) {
         await localNotifications.displayNotification(notification);
         await localNotifications.cancelScheduled([id]);
       }

@@ -95,3 +95,34 @@ test('a handover that ends in the evening postpones the 6 PM reminder to its end
     parseLocalTime('2027-01-10 20:30'),
   );
 });
+
+test('a handover that is ended early displays the postponed reminder at once', async () => {
+  await addAppointment();
+  const handover = await scenario.addSyncedRecord(
+    'handover',
+    buildHandover(scenario.luis, '2027-01-10 23:00'),
+  );
+  await scenario.setLocalTime('2027-01-10 19:00');
+  const fields = { endsAt: scenario.clock.getNow() };
+  scenario.api.updateRecord({ ...handover, fields });
+  await scenario.pull();
+  expect(scenario.listDisplayedTitles()).toEqual(['Sam: appointment tomorrow']);
+});
+
+describe('on the day of the appointment, the 6 PM reminder says "today"', () => {
+  beforeEach(() => addAppointment());
+
+  test('after a snooze', async () => {
+    await scenario.setLocalTime('2027-01-11 07:00');
+    const [{ id }] = scenario.getDisplayed();
+    await scenario.localNotifications.snoozeNotification(id);
+    expect(scenario.getScheduled()[0].title).toBe('Sam: appointment today');
+  });
+
+  test('after a force stop delayed it', async () => {
+    scenario.localNotifications.disarmAlarms();
+    await scenario.setLocalTime('2027-01-11 07:00');
+    await scenario.restart();
+    expect(scenario.listDisplayedTitles()).toEqual(['Sam: appointment today']);
+  });
+});

@@ -66,6 +66,18 @@ test("another caregiver's phone reminds when it pulls the change", async () => {
   expect(scenario.listDisplayedTitles()).toEqual([LATE_TITLE]);
 });
 
+test('a dose that moves to the former time of another dose gets its late reminder at once', async () => {
+  await scenario.addSyncedRecord(
+    'medication',
+    buildMedication('Ondansetron', {
+      times: ['10:00'],
+      startDate: '2027-01-10',
+    }),
+  );
+  await changeTimeZone('Atlantic/Azores');
+  expect(scenario.listDisplayedTitles()).toEqual([LATE_TITLE]);
+});
+
 test('a change to the west displays no reminder', async () => {
   await changeTimeZone('America/Los_Angeles');
   expect(scenario.getDisplayed()).toEqual([]);
