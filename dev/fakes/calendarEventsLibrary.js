@@ -59,6 +59,7 @@ export function createFakeCalendarEventsLibrary({ platform, state, onChange }) {
       location: event.location || emptyText,
       [notesKey]: event.notes || emptyText,
       alarms: event.alarms ?? [],
+      ...(!isAndroid && { url: event.url ?? '' }),
     };
   }
 

@@ -11,6 +11,7 @@ const GRANT_RETRY_DELAY_MS = 500;
  * @property {string | null} end
  * @property {string} location
  * @property {string} notes
+ * @property {string} url iOS only. The app never writes it.
  * @property {boolean} isAllDay
  */
 
@@ -40,6 +41,7 @@ function toDeviceEvent(event) {
     end: normalizeInstant(event.endDate),
     location: event.location ?? '',
     notes: event.notes ?? event.description ?? '',
+    url: event.url ?? '',
     isAllDay: Boolean(event.allDay),
   };
 }

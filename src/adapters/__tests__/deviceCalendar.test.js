@@ -130,6 +130,7 @@ describe('reading', () => {
       end: END,
       location: '',
       notes: 'A note',
+      url: '',
       isAllDay: false,
     });
   });

@@ -7,7 +7,7 @@ import { digestText } from './hashes';
 import {
   buildContent,
   buildMergedContent,
-  buildReleasedContent,
+  buildUnmanagedContent,
   hasUserText,
   toManagedEvent,
 } from './managedEvents';
@@ -122,7 +122,7 @@ function planRemoval(event, { links }, writer) {
         operation: 'update',
         link,
         nextLink: null,
-        content: buildReleasedContent(event),
+        content: buildUnmanagedContent(event),
       }
     : { operation: 'remove', link, nextLink: null };
 }
@@ -162,8 +162,8 @@ function planCreation({ desiredEvent, links, currentLinks }, writer) {
   ];
 }
 
-/** Plans for an `event` that this phone does not want, at least in that calendar. */
-function planUnwantedEvent(event, item, writer) {
+/** Plans for an `event` that has no `desiredEvent` or is in a calendar that this phone does not maintain. */
+function planObsoleteEvent(event, item, writer) {
   const link = findLink(item.links, event);
   const isWriter = event.stamp.writerId === writer.writerId;
   const isAdopted =
@@ -228,24 +228,24 @@ export function planItemChanges({ deviceEvents, ...fields }, writer) {
       event =>
         !event.isAltered || links.some(link => link.deviceEventId === event.id),
     );
-  const [wantedEvents, unwantedEvents] = partition(
+  const [maintainedEvents, obsoleteEvents] = partition(
     events,
     event =>
       desiredEvent &&
       (event.calendarId === writer.calendarId || findLink(currentLinks, event)),
   );
   const eventsByCalendar = groupBy(
-    sortDuplicates(wantedEvents, item, writer),
+    sortDuplicates(maintainedEvents, item, writer),
     'calendarId',
   );
 
   return [
-    ...unwantedEvents.flatMap(event => planUnwantedEvent(event, item, writer)),
+    ...obsoleteEvents.flatMap(event => planObsoleteEvent(event, item, writer)),
     ...Object.values(eventsByCalendar).flatMap(([event, ...duplicates]) => [
       planUpdate(event, item, writer),
       ...duplicates.map(duplicate => planRemoval(duplicate, item, writer)),
     ]),
-    ...(desiredEvent && wantedEvents.length === 0
+    ...(desiredEvent && maintainedEvents.length === 0
       ? planCreation(item, writer)
       : []),
   ];

@@ -5,6 +5,8 @@ import { getFirstName } from '../team/people';
 import { MINUTES_PER_DAY, addMinutes } from '../time/dates';
 import { formatMarker } from './calendarMarkers';
 
+/** @typedef {import('../../api/schema').components['schemas']} Schemas */
+
 /**
  * @typedef {import('./calendarMarkers').EventReference & {
  *   title: string, start: string, end: string, location: string, notes: string, timeZone: string,
@@ -58,6 +60,7 @@ const formatTitle = (patient, text) => `${getFirstName(patient.name)}: ${text}`;
 
 /**
  * Builds an appointment's event. Its notes and provider are never included.
+ * @param {{userId: string, patient: Schemas['Patient'], appointment: Schemas['Appointment']}} options
  * @returns {DesiredEvent}
  */
 export function buildAppointmentEvent({ userId, patient, appointment }) {
@@ -82,6 +85,9 @@ export function buildAppointmentEvent({ userId, patient, appointment }) {
 /**
  * Builds one event for each time in the calendar window that has an open dose. Doses derive from
  * several records, so their version is the `revision` up to which the patient has been pulled.
+ * @param {object} options
+ * @param {Schemas['Patient']} options.patient
+ * @param {import('../doses/doses').Dose[]} options.doses
  * @returns {DesiredEvent[]}
  */
 export function buildDoseEvents({

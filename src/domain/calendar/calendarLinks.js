@@ -3,7 +3,7 @@ import { getUnstampedOriginId } from './calendarMarkers';
 import { hashText, listTimeFields, normalizeText } from './hashes';
 
 /**
- * @typedef {object} CalendarLink Locates the event of an item that this phone wants or wanted,
+ * @typedef {object} CalendarLink Locates the event of a current or former item of this phone,
  *   whichever phone wrote it. A link can outlive a sign-out, so it holds no text.
  * @property {string} userId The user of this phone.
  * @property {string} patientId

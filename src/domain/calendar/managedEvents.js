@@ -16,12 +16,13 @@ import { normalizeText } from './hashes';
  * @typedef {object} ManagedEvent A device event with a marker, and what the user changed in it.
  *   It also has the fields of the device event and of the marker.
  * @property {import('./calendarMarkers').EventStamp} stamp
- * @property {{title: string, location: string, notes: string}} userText Empty where there is none.
+ * @property {{title: string, location: string, notes: string, url: string}} userText Empty where
+ *   there is none.
  * @property {boolean} isAltered True if the user changed the title or the time.
  */
 
 const TEXT_FIELD_NAMES = ['title', 'location'];
-const RELEASED_TITLE = 'Your note from a removed Goldcrest event';
+const UNMANAGED_TITLE = 'Your note from a removed Goldcrest event';
 
 /** Infers the stamp of an event of the first release from its link, or else from the plan. */
 function inferStamp(event, { desiredEvent, links }) {
@@ -73,6 +74,7 @@ export function toManagedEvent(deviceEvent, item) {
       title: isChanged('title') ? event.title : '',
       location: isChanged('location') ? event.location : '',
       notes: extractUserNotes(event),
+      url: event.url,
     },
     isAltered: isChanged('title') || isChanged('time'),
   };
@@ -113,6 +115,6 @@ export function buildMergedContent(event, desiredEvent, writerId) {
 }
 
 /** Builds the fields that leave only the user's text in the managed `event`, without a marker. */
-export function buildReleasedContent({ userText }) {
-  return { ...userText, title: userText.title || RELEASED_TITLE };
+export function buildUnmanagedContent({ userText }) {
+  return { ...userText, title: userText.title || UNMANAGED_TITLE };
 }

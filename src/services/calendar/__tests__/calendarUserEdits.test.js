@@ -1,3 +1,4 @@
+import { Platform } from 'react-native';
 import {
   buildAppointment,
   createPlatformPhone,
@@ -130,6 +131,17 @@ test("the user's alarm survives an update", async () => {
   await updateAppointment({ start: NEW_START });
   expect(deviceCalendar.getState().events[0].alarms).toEqual([{ date: 10 }]);
 });
+
+if (Platform.OS === 'ios') {
+  test("the user's URL outlives turning sync off", async () => {
+    const url = 'https://video.example.org/visit';
+    editEvent({ url });
+    await disableSync();
+    expect(deviceCalendar.getState().events).toMatchObject([
+      { url, notes: '' },
+    ]);
+  });
+}
 
 describe('an event that the user moved to another calendar', () => {
   beforeEach(() => deviceCalendar.moveEventAsUser(event.id, '2'));
