@@ -20,6 +20,11 @@ const SOURCE_RULES = [
     fault: 'a permission can inherit maxSdkVersion from a Maven dependency',
   },
   {
+    filePath: 'android/app/src/main/AndroidManifest.xml',
+    pattern: /<queries>[^]*android\.settings\.DATE_SETTINGS[^]*<\/queries>/,
+    fault: 'Linking.sendIntent cannot resolve the date settings on Android 11',
+  },
+  {
     filePath: 'ios/Podfile',
     pattern: /pods_project\.targets[^]*IPHONEOS_DEPLOYMENT_TARGET/,
     fault: 'Xcode 27 refuses the deployment targets of resource bundles',

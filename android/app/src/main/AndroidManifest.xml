@@ -48,6 +48,10 @@
             <category android:name="android.intent.category.BROWSABLE" />
             <data android:scheme="https" />
         </intent>
+        <!-- Correct the phone's clock. Linking.sendIntent resolves the activity before it starts it. -->
+        <intent>
+            <action android:name="android.settings.DATE_SETTINGS" />
+        </intent>
     </queries>
 
     <!-- The React Native Gradle plugin allows cleartext traffic in debug builds only. -->
