@@ -22,7 +22,7 @@ export function ScreenHeader({ title, action, isModal = false }) {
         <AppText variant="sectionTitle" numberOfLines={2}>
           {title}
         </AppText>
-        <PatientCaption />
+        <PatientCaption title={title} />
       </View>
       {action}
     </View>

@@ -9,7 +9,7 @@ export function SheetTitle({ leading, title, subtitle }) {
     <View style={styles.row}>
       {leading}
       <View style={styles.text}>
-        <PatientCaption />
+        <PatientCaption title={title} />
         <AppText variant="sheetTitle">{title}</AppText>
         {subtitle ? <AppText variant="secondary">{subtitle}</AppText> : null}
       </View>

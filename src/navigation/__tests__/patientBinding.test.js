@@ -1,4 +1,5 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, within } from '@testing-library/react-native';
+import { buildAppointment } from '../../../dev/testing/carePlans';
 import { buildMedication } from '../../../dev/testing/doseFixtures';
 import {
   advanceTime,
@@ -30,10 +31,14 @@ async function renderWithSibling() {
   return siblingId;
 }
 
-async function pressNotificationOf(patientId) {
+async function pressNotificationOf(patientId, target) {
   const { localNotifications } = phone.adapters;
   const notification = { id: 'alert', channel: 'alerts', title: 'Fever' };
-  await localNotifications.displayNotification({ ...notification, patientId });
+  await localNotifications.displayNotification({
+    ...notification,
+    patientId,
+    target,
+  });
   await act(() => localNotifications.pressNotification(notification.id));
   await advanceTime();
 }
@@ -84,6 +89,51 @@ describe('a press on another child’s notification', () => {
     expect(getCurrentName()).toBe('Mateo');
   });
 
+  test('asks about each of two changed forms before it switches', async () => {
+    const siblingId = await renderWithSibling();
+    await openAppointmentForm();
+    await fill('Title', 'MRI');
+    await press('Add a provider');
+    await fill('Name', 'Dr. Okafor');
+    await pressNotificationOf(siblingId);
+    await press('Discard');
+    const nameAfterFirstAnswer = getCurrentName();
+
+    await press('Discard');
+
+    expect([nameAfterFirstAnswer, getCurrentName()]).toEqual(['Sam', 'Mateo']);
+  });
+
+  test('replaces a changed form’s picker with the question', async () => {
+    const siblingId = await renderWithSibling();
+    await openAppointmentForm();
+    await fill('Title', 'MRI');
+    await press(/^Starts, time/);
+
+    await pressNotificationOf(siblingId);
+
+    expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
+  });
+
+  test('opens that child’s appointment after the changes are discarded', async () => {
+    const siblingId = await renderWithSibling();
+    const { id: appointmentId } = family.api.addRecord({
+      patientId: siblingId,
+      entityType: 'appointment',
+      fields: buildAppointment({ notes: 'No food from midnight' }),
+      userId: family.dana.id,
+    });
+    await openAppointmentForm();
+    await fill('Title', 'MRI');
+    await pressNotificationOf(siblingId, {
+      route: { name: 'AppointmentDetail', params: { appointmentId } },
+    });
+
+    await press('Discard');
+
+    expect(screen.getByText('No food from midnight')).toBeOnTheScreen();
+  });
+
   test('leaves a kept form’s next form with the same child', async () => {
     await pressOverChangedForm();
     await press('Keep editing');
@@ -108,10 +158,24 @@ describe('the child’s name', () => {
 
   test('is on a dialog of a user with two children', async () => {
     await renderWithSibling();
+    await openAppointmentForm();
 
-    await press('Log');
+    await press(/^Starts, time/);
 
-    expect(screen.getByText('For Sam')).toBeOnTheScreen();
+    expect(
+      within(screen.UNSAFE_getByType(DialogModal)).getByText('For Sam'),
+    ).toBeOnTheScreen();
+  });
+
+  test.each([
+    ['a dialog', 'Log'],
+    ['a screen', /^Activity/],
+  ])('is not repeated on %s whose title has it', async (_, buttonName) => {
+    await renderWithSibling();
+
+    await press(buttonName);
+
+    expect(screen.queryByText('For Sam')).toBeNull();
   });
 
   test('is not on a form of a user with one child', async () => {
