@@ -1,3 +1,4 @@
+import sortBy from 'lodash/sortBy';
 import { useMemo } from 'react';
 import { FlatList, RefreshControl, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -20,6 +21,14 @@ import { useTimeline } from './useTimeline';
 
 // The unseen section is not virtualized.
 const MAXIMUM_UNSEEN_ROW_COUNT = 30;
+
+/** Appointments come last, so that a repeated one cannot push out a change to a medication. */
+function listPinnedEvents(unseenEvents) {
+  return sortBy(
+    unseenEvents,
+    ({ subjectType }) => subjectType === 'appointment',
+  ).slice(0, MAXIMUM_UNSEEN_ROW_COUNT);
+}
 
 function TimelineDay({ date, items, context }) {
   const isRelativeDay = Math.abs(countDaysBetween(date, context.today)) <= 1;
@@ -50,11 +59,7 @@ export function Timeline({ filter }) {
   const unseenEvents = useUnseenEvents();
   const { items, isLoading, loadNextPage } = useTimeline(filter.kind);
   const pinnedEvents = useMemo(
-    () =>
-      unseenEvents.slice(
-        0,
-        filter.hasPlanChanges ? MAXIMUM_UNSEEN_ROW_COUNT : 0,
-      ),
+    () => (filter.hasPlanChanges ? listPinnedEvents(unseenEvents) : []),
     [unseenEvents, filter],
   );
   const days = useMemo(
@@ -81,7 +86,7 @@ export function Timeline({ filter }) {
           {pinnedEvents.length > 0 && (
             <UnseenSection
               events={pinnedEvents}
-              earlierCount={unseenEvents.length - pinnedEvents.length}
+              unseenEvents={unseenEvents}
               context={context}
             />
           )}

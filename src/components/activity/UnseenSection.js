@@ -14,8 +14,8 @@ import { ListCard } from '../common/ListCard';
 import { SectionHeader } from '../common/SectionHeader';
 import { ActivityRow } from './ActivityRow';
 
-/** The unseen `events` that arrived last, and the button that marks them and `earlierCount` more as seen. */
-export function UnseenSection({ events, earlierCount, context }) {
+/** `events`, which are some or all of `unseenEvents`, and the button that marks all as seen. */
+export function UnseenSection({ events, unseenEvents, context }) {
   const { colors } = useAppTheme();
   const { id: patientId } = usePatient();
   const { records } = useServices();
@@ -23,12 +23,13 @@ export function UnseenSection({ events, earlierCount, context }) {
   const items = sortTimelineItems(
     events.map(event => toTimelineItem('activityEvent', event)),
   );
+  const omittedCount = unseenEvents.length - events.length;
   const markAsSeen = () =>
     runAction(() =>
       records.createRecord({
         patientId,
         entityType: 'activityReceipt',
-        fields: { seenThrough: events[0].createdAt },
+        fields: { seenThrough: unseenEvents[0].createdAt },
       }),
     );
 
@@ -53,8 +54,8 @@ export function UnseenSection({ events, earlierCount, context }) {
           />
         ))}
       </ListCard>
-      {earlierCount > 0 && (
-        <AppText variant="secondary">{`And ${earlierCount} earlier, in the list below.`}</AppText>
+      {omittedCount > 0 && (
+        <AppText variant="secondary">{`And ${omittedCount} more, in the list below.`}</AppText>
       )}
     </View>
   );

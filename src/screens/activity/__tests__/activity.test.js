@@ -1,4 +1,6 @@
-import { screen } from '@testing-library/react-native';
+import { screen, within } from '@testing-library/react-native';
+import range from 'lodash/range';
+import { buildAppointment } from '../../../../dev/testing/carePlans';
 import {
   buildMedication,
   buildSchedule,
@@ -11,13 +13,23 @@ import {
   press,
   renderApp,
 } from '../../../../dev/testing/renderApp';
+import { UnseenSection } from '../../../components/activity/UnseenSection';
 
-async function updateAsLuis(family, update) {
+const APPOINTMENT = buildAppointment({
+  location: null,
+  providerId: null,
+  notes: null,
+});
+
+async function writeAsLuis(family, write) {
   const phonePromise = createTestPhone(family, { user: family.luis });
   await advanceTime();
-  await (await phonePromise).services.records.updateRecord(update);
+  await write((await phonePromise).services.records);
   await advanceTime();
 }
+
+const updateAsLuis = (family, update) =>
+  writeAsLuis(family, records => records.updateRecord(update));
 
 /** Returns a family in which Luis has lowered the 10 AM dose from 50 to 25 mg. */
 async function createFamilyWithChange() {
@@ -49,6 +61,28 @@ describe('an unseen change', () => {
     await renderApp(await createFamilyWithChange());
 
     expect(screen.getByText('Was 50 mg · Luis, today')).toBeOnTheScreen();
+  });
+
+  test('stays above the timeline after 30 appointments are added', async () => {
+    const family = await createFamilyWithChange();
+    await writeAsLuis(family, async records => {
+      for (const title of range(30).map(index => `Visit ${index}`)) {
+        await records.createRecord({
+          patientId: family.patientId,
+          entityType: 'appointment',
+          fields: { ...APPOINTMENT, title },
+        });
+      }
+    });
+    await renderApp(family);
+
+    await press(/31 changes since you last looked/);
+
+    expect(
+      within(screen.UNSAFE_getByType(UnseenSection)).getByText(
+        'Mercaptopurine',
+      ),
+    ).toBeOnTheScreen();
   });
 
   test('leaves Home once it is marked as seen', async () => {
