@@ -67,4 +67,9 @@ test('hospital stay', async ({ openDemoPhone }) => {
   await phone.press('In hospital. Open the stay');
   await capture(phone, 'going-home', { hasVariants: true });
   await capture(phone, 'going-home-whole', { height: 1400 });
+
+  await phone.press('Back home');
+  await openFromMore(phone, 'Activity');
+  await pressRow(phone, 'Back home');
+  await capture(phone, 'hospital-ended', { hasVariants: true });
 });

@@ -1,11 +1,11 @@
+import differenceBy from 'lodash/differenceBy';
 import max from 'lodash/max';
 import { z } from 'zod';
 import { LIMITS } from '../config/limits';
-import { addMinutes } from '../domain/time/dates';
+import { listAdmissions } from '../domain/team/hospitalStays';
+import { MINUTES_PER_DAY, addMinutes } from '../domain/time/dates';
 import { createEntryTimeSchema } from './entryTime';
 import { createInstantSchema, createOptionalTextSchema } from './fields';
-
-const DAY_MINUTES = 24 * 60;
 
 /** The handover form. A handover starts when it is saved. */
 export function createHandoverFormSchema({ now }) {
@@ -18,7 +18,7 @@ export function createHandoverFormSchema({ now }) {
       )
       .refine(
         endsAt =>
-          endsAt <= addMinutes(now, LIMITS.handoverDayCount * DAY_MINUTES),
+          endsAt <= addMinutes(now, LIMITS.handoverDayCount * MINUTES_PER_DAY),
         `A handover can last up to ${LIMITS.handoverDayCount} days.`,
       ),
     note: createOptionalTextSchema(),
@@ -26,7 +26,7 @@ export function createHandoverFormSchema({ now }) {
 }
 
 /** The form of an open stay, which cannot begin before any of the ended `hospitalStays`. */
-export function createHospitalStayFormSchema({ now, hospitalStays }) {
+export function createOpenStayFormSchema({ now, hospitalStays }) {
   const lastStart = max(
     hospitalStays.filter(stay => stay.endsAt).map(stay => stay.startsAt),
   );
@@ -37,4 +37,31 @@ export function createHospitalStayFormSchema({ now, hospitalStays }) {
     ),
     note: createOptionalTextSchema(),
   });
+}
+
+/** The form of an ended `admission`, which cannot overlap another one of `hospitalStays`. */
+export function createEndedStayFormSchema({ now, hospitalStays, admission }) {
+  const otherAdmissions = listAdmissions(
+    differenceBy(hospitalStays, admission.stays, 'id'),
+  );
+  const overlapsOtherAdmission = ({ startsAt, endsAt }) =>
+    otherAdmissions.some(
+      other =>
+        other.startsAt < endsAt && (!other.endsAt || startsAt < other.endsAt),
+    );
+  return z
+    .object({
+      startsAt: createEntryTimeSchema({ now }),
+      // A future end would turn off reminders without the daily question.
+      endsAt: createEntryTimeSchema({ now, record: { at: admission.endsAt } }),
+      note: createOptionalTextSchema(),
+    })
+    .refine(({ startsAt, endsAt }) => startsAt <= endsAt, {
+      path: ['endsAt'],
+      message: 'This is before the stay began. Check the day and the time.',
+    })
+    .refine(period => !overlapsOtherAdmission(period), {
+      path: ['endsAt'],
+      message: 'This overlaps another stay. Check the days and the times.',
+    });
 }

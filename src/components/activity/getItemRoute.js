@@ -20,6 +20,13 @@ function getSubjectRoute({ subjectType, subjectId, subject }, { findRecord }) {
           { appointmentId: subjectId },
         ]
       );
+    case 'hospitalStay':
+      return (
+        findRecord('hospitalStay', subjectId) && [
+          'HospitalStay',
+          { stayId: subjectId },
+        ]
+      );
     case 'provider':
     case 'membership':
       return ['CareTeam'];

@@ -6,7 +6,6 @@ import { useFormatters } from '../../hooks/useFormatters';
 import { usePatient } from '../../hooks/usePatient';
 import { AppButton } from '../common/AppButton';
 import { Banner } from '../common/Banner';
-import { ButtonRow } from '../common/ButtonRow';
 import { Field } from '../forms/Field';
 import { PickerButton } from '../forms/PickerButton';
 import { Sheet } from '../layout/Sheet';
@@ -20,8 +19,7 @@ export function GoingHomeForm({ stay, isOpen }) {
   const navigation = useNavigation();
   const { name } = usePatient();
   const { today, timeZone } = useFormatters();
-  const { firstDoseLabel, chooseFirstDose, endStay, deleteStay } =
-    useDischarge(stay);
+  const { firstDoseLabel, chooseFirstDose, endStay } = useDischarge(stay);
   const startDay = formatDayInSentence(
     toLocalDate(stay.startsAt, timeZone),
     today,
@@ -52,18 +50,13 @@ export function GoingHomeForm({ stay, isOpen }) {
             variant="outlined"
             onPress={navigation.goBack}
           />
-          <ButtonRow>
-            <AppButton
-              label="Edit stay"
-              variant="text"
-              onPress={() => navigation.navigate('HospitalStay')}
-            />
-            <AppButton
-              label="Delete stay"
-              variant="destructiveText"
-              onPress={deleteStay}
-            />
-          </ButtonRow>
+          <AppButton
+            label="Edit or delete the stay"
+            variant="text"
+            onPress={() =>
+              navigation.replace('HospitalStay', { stayId: stay.id })
+            }
+          />
         </>
       ) : (
         <Banner

@@ -9,14 +9,14 @@ import { useSnackbar } from '../../hooks/useSnackbar';
 import { useTakeoverOptions } from './useTakeoverOptions';
 
 /**
- * Returns the actions that close the open `stay`. The family's first dose is the next one, also after
+ * Returns the actions that end the open `stay`. The family's first dose is the next one, also after
  * a change to the medications, unless the user chooses another.
  */
 export function useDischarge(stay) {
   const navigation = useNavigation();
   const { clock } = useAdapters();
   const { care } = useServices();
-  const { chooseOption, confirm } = useDialogs();
+  const { chooseOption } = useDialogs();
   const { showSnackbar } = useSnackbar();
   const [runAction] = useAction();
   const { options, defaultOption } = useTakeoverOptions(stay);
@@ -42,7 +42,7 @@ export function useDischarge(stay) {
         now: clock.getNow(),
       });
       const stayIds = await care.endStay({ patientId, endsAt });
-      showSnackbar('Back home. Doses and reminders are on again.', {
+      showSnackbar(`Back home. The family’s first dose: ${firstDose.label}`, {
         label: 'Undo',
         onPress: () =>
           runAction(() => care.reopenStays({ patientId, stayIds })),
@@ -51,27 +51,5 @@ export function useDischarge(stay) {
     });
   }
 
-  function deleteStay() {
-    return runAction(async () => {
-      const isConfirmed = await confirm({
-        title: 'Delete this stay?',
-        message:
-          'For a stay that was added by mistake. Its unlogged doses become due or late again, for every caregiver.',
-        confirmLabel: 'Delete',
-        isDestructive: true,
-      });
-      if (isConfirmed) {
-        await care.deleteStay(patientId);
-        showSnackbar('Hospital stay deleted');
-        navigation.goBack();
-      }
-    });
-  }
-
-  return {
-    firstDoseLabel: firstDose.label,
-    chooseFirstDose,
-    endStay,
-    deleteStay,
-  };
+  return { firstDoseLabel: firstDose.label, chooseFirstDose, endStay };
 }

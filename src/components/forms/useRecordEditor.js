@@ -14,9 +14,11 @@ import { selectRecord } from '../../store/selectors';
  * Backs a form that adds a record, or edits `recordId`. Pass the result to the form as `editor`.
  * - `record` is the record as it was when the form opened, so that only the user's changes are sent.
  * - `saveRecord(fields, writer?)` resolves to the stored record, which includes concurrent edits.
- *   A record that was deleted meanwhile is created again under a new id. `writer` replaces the
- *   record service's `createRecord` and `updateRecord`.
- * - `deleteRecord({title, message, snackbarMessage})` requires confirmation, then leaves the form.
+ *   A record that was deleted meanwhile is created again under a new id.
+ * - `deleteRecord({title, message, snackbarMessage}, writer?)` requires confirmation, then leaves
+ *   the form.
+ *
+ * `writer` replaces the record service's `createRecord`, `updateRecord` or `deleteRecord`.
  */
 export function useRecordEditor(entityType, recordId) {
   const navigation = useNavigation();
@@ -50,11 +52,11 @@ export function useRecordEditor(entityType, recordId) {
     return findRecord(newId);
   }
 
-  function deleteRecord({ title, message, snackbarMessage }) {
+  function deleteRecord({ title, message, snackbarMessage }, writer = records) {
     return runAction(async () => {
       const question = { title, message, confirmLabel: 'Delete' };
       if (await confirm({ ...question, isDestructive: true })) {
-        await records.deleteRecord({ entityType, record });
+        await writer.deleteRecord({ entityType, record });
         showSnackbar(snackbarMessage);
         setIsDeleted(true);
       }

@@ -35,9 +35,9 @@ export function isInHospitalAt(hospitalStays, instant) {
 
 /**
  * Lists one stay for each admission, earliest first, with its actual end. Records that overlap are
- * merged into the first, with all their notes.
+ * merged into the first, with all their notes, and listed as its `stays`.
  * @param {Schemas['HospitalStay'][]} hospitalStays
- * @returns {Schemas['HospitalStay'][]}
+ * @returns {(Schemas['HospitalStay'] & {stays: Schemas['HospitalStay'][]})[]}
  */
 export function listAdmissions(hospitalStays) {
   const groups = [];
@@ -55,7 +55,15 @@ export function listAdmissions(hospitalStays) {
     ...stays[0],
     endsAt,
     note: joinDetails(uniq(stays.map(({ note }) => note))) || null,
+    stays,
   }));
+}
+
+/** Returns the result of `listAdmissions` that the record `stayId` belongs to, if any. */
+export function findAdmission(hospitalStays, stayId) {
+  return listAdmissions(hospitalStays).find(({ stays }) =>
+    stays.some(({ id }) => id === stayId),
+  );
 }
 
 /**

@@ -1,6 +1,8 @@
+import difference from 'lodash/difference';
+import isMatch from 'lodash/isMatch';
 import max from 'lodash/max';
-import { UserFacingError } from '../../domain/errors';
-import { listOpenStays } from '../../domain/team/hospitalStays';
+import pick from 'lodash/pick';
+import { findAdmission, listOpenStays } from '../../domain/team/hospitalStays';
 import { selectRecord, selectRecords } from '../../store/selectors';
 
 /** Creates the service for handovers and hospital stays. Each method resolves once saved locally. */
@@ -27,28 +29,45 @@ export function createCareService({ adapters: { clock }, store, records }) {
     return setEnd('handover', handover, clock.getNow());
   }
 
-  /**
-   * Starts a stay from `{startsAt, note}`, or saves them over `stay`. An earlier stay that ends after
-   * `startsAt` is shortened, because it would otherwise end the open one.
-   */
-  async function saveStay({ patientId, stay, fields }) {
+  /** Ends the earlier stays by `startsAt`. One that ended later would also end the stay `stayId`. */
+  async function shortenEarlierStays({ patientId, stayId, startsAt }) {
     const stays = listStays(patientId);
-    if (stay && !listOpenStays(stays).some(({ id }) => id === stay.id)) {
-      throw new UserFacingError('Another caregiver has ended this stay.');
+    const ownStays = findAdmission(stays, stayId)?.stays ?? [];
+    for (const stay of difference(stays, ownStays)) {
+      if (stay.startsAt <= startsAt && startsAt < stay.endsAt) {
+        await setEnd('hospitalStay', stay, startsAt);
+      }
     }
-    for (const earlierStay of stays.filter(
-      ({ endsAt }) => endsAt > fields.startsAt,
-    )) {
-      await setEnd('hospitalStay', earlierStay, fields.startsAt);
-    }
+  }
+
+  /** Creates a stay from `{startsAt, endsAt?, note}`. */
+  async function createStay({ patientId, id, fields }) {
+    await shortenEarlierStays({ patientId, startsAt: fields.startsAt });
+    await records.createRecord({
+      patientId,
+      entityType: 'hospitalStay',
+      id,
+      fields: { endsAt: null, ...fields },
+    });
+  }
+
+  /** Saves `{startsAt, endsAt?, note}` over `record`, and a new period over its whole admission. */
+  async function updateStay({ record, fields }) {
     const entityType = 'hospitalStay';
-    await (stay
-      ? records.updateRecord({ entityType, record: stay, fields })
-      : records.createRecord({
-          patientId,
+    const { patientId, id: stayId } = record;
+    const admission = findAdmission(listStays(patientId), stayId);
+    const period = pick({ ...admission, ...fields }, ['startsAt', 'endsAt']);
+    await shortenEarlierStays({ patientId, stayId, startsAt: period.startsAt });
+    await records.updateRecord({ entityType, record, fields });
+    if (!isMatch(admission, period)) {
+      for (const stay of admission.stays.filter(({ id }) => id !== stayId)) {
+        await records.updateRecord({
           entityType,
-          fields: { ...fields, endsAt: null },
-        }));
+          record: stay,
+          fields: period,
+        });
+      }
+    }
   }
 
   /** Ends the current admission at `endsAt` and resolves to the ids that `reopenStays` takes. */
@@ -75,17 +94,19 @@ export function createCareService({ adapters: { clock }, store, records }) {
     }
   }
 
-  /** Deletes the current admission, so that its unlogged doses await a log again. */
-  async function deleteStay(patientId) {
-    for (const record of listOpenStays(listStays(patientId))) {
-      await records.deleteRecord({ entityType: 'hospitalStay', record });
+  /** Deletes the whole admission of `record`, so that its unlogged doses await a log again. */
+  async function deleteStay({ record }) {
+    const admission = findAdmission(listStays(record.patientId), record.id);
+    for (const stay of admission?.stays ?? []) {
+      await records.deleteRecord({ entityType: 'hospitalStay', record: stay });
     }
   }
 
   return {
     startHandover,
     endHandover,
-    saveStay,
+    createStay,
+    updateStay,
     endStay,
     reopenStays,
     deleteStay,

@@ -18,9 +18,8 @@ function describeWrite(
   entityType,
   operation,
   fields,
-  medication = RECORDS.medication,
+  { medication = RECORDS.medication, sample = RECORDS[entityType] } = {},
 ) {
-  const sample = RECORDS[entityType];
   const event = buildActivityEvent(SERVER_RECORD_TYPES[entityType].activity, {
     entityType,
     operation,
@@ -137,6 +136,20 @@ test.each([
   },
 );
 
+test('describes a corrected end of a stay with the former one, not as a discharge', () => {
+  expect(
+    describeWrite(
+      'hospitalStay',
+      'update',
+      { endsAt: '2027-01-10T13:00:00.000Z' },
+      { sample: { ...RECORDS.hospitalStay, endsAt: NOW } },
+    ),
+  ).toEqual([
+    'Hospital stay corrected',
+    'Ended: now Today, 8:00 AM, was Today, 9:41 AM',
+  ]);
+});
+
 test('states no amount while the schedule has two versions', () => {
   const scheduleVersions = [RECORDS.medication.schedules, halvedSchedules].map(
     (schedules, index) => ({
@@ -150,7 +163,7 @@ test('states no amount while the schedule has two versions', () => {
       'medication',
       'update',
       { schedules: halvedSchedules },
-      { ...RECORDS.medication, scheduleVersions },
+      { medication: { ...RECORDS.medication, scheduleVersions } },
     ),
   ).toEqual(['Mercaptopurine', 'Changed, and now has two versions']);
 });

@@ -3,8 +3,9 @@ import { formatDayAndTime } from '../../format/dateFormats';
 import { defineField, defineRecordType } from '../defineRecordType';
 
 function describeChange(event, context) {
-  const { startsAt, endsAt, note } = event.newValues;
-  if (endsAt) {
+  const { formerValues, newValues } = event;
+  const { startsAt, endsAt, note } = newValues;
+  if (endsAt && !formerValues?.endsAt) {
     const text = formatEffect(
       'The family gives the doses',
       endsAt,
@@ -19,7 +20,7 @@ function describeChange(event, context) {
       tone: 'primary',
     };
   }
-  if (!event.formerValues) {
+  if (!formerValues) {
     const text = formatEffect(
       'The hospital gives the doses',
       startsAt,
@@ -28,7 +29,9 @@ function describeChange(event, context) {
     );
     return { title: 'In hospital', lines: [{ text }], note };
   }
-  return { title: 'Still in hospital', describedFields: ['endsAt'] };
+  return endsAt
+    ? { title: 'Hospital stay corrected' }
+    : { title: 'Still in hospital', describedFields: ['endsAt'] };
 }
 
 /** @type {import('../defineRecordType').RecordType<import('../../../api/schema').components['schemas']['HospitalStay']>} */
@@ -38,7 +41,7 @@ export const hospitalStay = defineRecordType({
   authorField: 'by',
   describeChange,
   fields: {
-    startsAt: defineField('In hospital since', formatDayAndTime),
+    startsAt: defineField('Began', formatDayAndTime),
     endsAt: defineField('Ended', formatDayAndTime, 'Still in hospital'),
     note: defineField('Note'),
   },
