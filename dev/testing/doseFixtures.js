@@ -61,6 +61,7 @@ export function buildDoseLog(medication, dateAndTime, overrides) {
     doseUnit,
     status: 'given',
     givenAt: scheduledAt,
+    confirmedWarningKeys: [],
     ...(!medication.asNeeded && { scheduledDate, scheduledTime, scheduledAt }),
     ...overrides,
   };

@@ -67,12 +67,11 @@ export function createDoseService({
         duplicateOfLogId: listAdministrations(dose.doseLogs).at(-1)?.id,
       }),
     };
-    if (
-      !confirmWarnings ||
-      !fields.givenAt ||
-      fields.givenAt === doseLog?.givenAt
-    ) {
+    if (!fields.givenAt || fields.givenAt === doseLog?.givenAt) {
       return fields;
+    }
+    if (!confirmWarnings) {
+      return { ...fields, confirmedWarningKeys: [] };
     }
     const keys = await confirmLog({
       store,

@@ -43,12 +43,12 @@ function listWarnings(medications, doseLogs, medicationHolds = []) {
 
 const listTypes = (...args) => listWarnings(...args).map(({ type }) => type);
 
-function listAlerts(medications, doseLogs) {
+function listAlerts(medications, doseLogs, medicationHolds = []) {
   return listDoseAlerts(
     listDoseWarnings({
       doseLogs,
       medications,
-      medicationHolds: [],
+      medicationHolds,
       timeZone: TIME_ZONE,
       from: '2027-01-01',
     }),
@@ -430,5 +430,71 @@ describe('alerts', () => {
     expect(listAlerts([steroid], [doseLog, { ...doseLog, id: 'b' }])).toEqual(
       [],
     );
+  });
+});
+
+describe('logs of the first release, which stored no confirmations,', () => {
+  const buildFormerLog = (medication, time, loggedBy) => ({
+    ...buildSundayLog(medication, time),
+    loggedBy,
+    confirmedWarningKeys: null,
+  });
+
+  test('raise no alert for two strengths that one caregiver gave together', () => {
+    const medications = ['Temozolomide 100', 'Temozolomide 20'].map(name =>
+      buildMedication(name),
+    );
+    const doseLogs = medications.map(medication =>
+      buildFormerLog(medication, '08:00', 'dana'),
+    );
+
+    expect(listAlerts(medications, doseLogs)).toEqual([]);
+  });
+
+  test('raise no alert for a dose whose weekday changed after it was given', () => {
+    const medication = buildMedication('Methotrexate', {
+      recurrence: { type: 'weekly', weekdays: [2] },
+    });
+    const doseLog = buildFormerLog(medication, '08:00', 'dana');
+
+    expect(listAlerts([medication], [doseLog])).toEqual([]);
+  });
+
+  test('raise an alert for close logs of two caregivers', () => {
+    const doseLogs = [
+      buildFormerLog(opioid, '08:00', 'dana'),
+      buildFormerLog(opioid, '08:40', 'luis'),
+    ];
+
+    expect(listAlerts([opioid], doseLogs)).toHaveLength(1);
+  });
+
+  test('raise an alert beside an unconfirmed log of this release', () => {
+    const doseLogs = [
+      buildFormerLog(opioid, '08:00', 'dana'),
+      { ...buildSundayLog(opioid, '08:40'), loggedBy: 'dana' },
+    ];
+
+    expect(listAlerts([opioid], doseLogs)).toHaveLength(1);
+  });
+
+  test.each([
+    ['dana', 0],
+    ['luis', 1],
+  ])('by Dana inside a hold by %s raise %i alerts', (by, expectedCount) => {
+    const startsAt = toSundayInstant('07:00');
+    const hold = { id: 'hold', medicationId: steroid.id, startsAt, by };
+    const doseLog = buildFormerLog(steroid, '08:00', 'dana');
+
+    expect(listAlerts([steroid], [doseLog], [hold])).toHaveLength(
+      expectedCount,
+    );
+  });
+
+  test('raise an alert after a stop, whose author is unknown', () => {
+    const medication = { ...steroid, stoppedAt: toSundayInstant('07:00') };
+    const doseLog = buildFormerLog(steroid, '08:00', 'dana');
+
+    expect(listAlerts([medication], [doseLog])).toHaveLength(1);
   });
 });

@@ -1,4 +1,5 @@
 import { openStorageFixture } from '../../../../dev/testing/openStorageFixture';
+import { getWarningKey } from '../../../domain/doses/doseAlerts';
 import { selectSessionStatus, selectSettings } from '../../../store/selectors';
 import { FORMAT_VERSION } from '../storageMigrations';
 // The storage of a phone that synced with the real server and then made two writes offline.
@@ -69,6 +70,17 @@ test('opens the settings', async () => {
     temperatureUnit: 'F',
     updatesOn: false,
   });
+});
+
+test('keeps a dismissed pair of close logs dismissed', async () => {
+  const { phone } = await openStorageFixture({
+    ...initialEntries,
+    'core/settings': JSON.stringify({ dismissedLogPairKeys: ['a/b'] }),
+  });
+  const warning = { type: 'interval', doseLogs: [{ id: 'b' }, { id: 'a' }] };
+  expect(phone.select(selectSettings).dismissedWarningKeys).toEqual([
+    getWarningKey(warning),
+  ]);
 });
 
 test('is migrated once and keeps its queue across a further restart', async () => {
