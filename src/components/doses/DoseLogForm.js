@@ -1,9 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { getAmountAt } from '../../domain/doses/doseAmounts';
-import {
-  describeVersions,
-  formatDoseDayAndTime,
-} from '../../domain/doses/doseDescriptions';
+import { formatDoseDayAndTime } from '../../domain/doses/doseDescriptions';
 import { joinDetails } from '../../domain/format/text';
 import { getLogVersions } from '../../domain/medications/scheduleVersions';
 import { useAdapters } from '../../hooks/useAdapters';
@@ -26,8 +23,8 @@ import { TextField } from '../forms/TextField';
 import { useRecordEditor } from '../forms/useRecordEditor';
 import { useSchemaForm } from '../forms/useSchemaForm';
 import { useMissingWriteConfirmation } from '../sync/useMissingWriteConfirmation';
+import { AmountNote } from './AmountNote';
 import { DoseAmountFields } from './DoseAmountFields';
-import { InlineNote } from './InlineNote';
 import { useLogAnnouncement } from './useLogAnnouncement';
 import { useLogQuestions } from './useLogQuestions';
 
@@ -148,10 +145,8 @@ export function DoseLogForm({ title, dose, editedLogId, status, sheetCount }) {
             onChange={updateAmount}
           />
           <DoseAmountFields label="Amount" />
-          {versions && (
-            <InlineNote icon="source-branch" color="onWarningContainer">
-              {describeVersions(dose, versions)}
-            </InlineNote>
+          {!doseLog && (
+            <AmountNote dose={dose} versions={versions} getAmount={getAmount} />
           )}
           <SegmentedField
             name="administrationOutcome"

@@ -4,6 +4,8 @@ import { useSelector } from 'react-redux';
 import { createUnsavedLog, getDoseFields } from '../../domain/doses/doseLogs';
 import { listLogWarnings } from '../../domain/doses/doseWarnings';
 import { describeLogWarnings } from '../../domain/doses/warningDescriptions';
+import { describeVersionTimes } from '../../domain/medications/versionDescriptions';
+import { useFormatters } from '../../hooks/useFormatters';
 import { usePatient } from '../../hooks/usePatient';
 import { useRecords } from '../../hooks/useRecords';
 import { selectNow } from '../../store/selectors';
@@ -49,11 +51,23 @@ function WarningNote({ dose }) {
   );
 }
 
-/** The facts under an unlogged `dose`: the warnings that giving it would raise, and a stale sync. */
+function VersionTimesNote({ dose }) {
+  const text = describeVersionTimes(dose, useFormatters());
+  return (
+    text && (
+      <InlineNote icon="source-branch" color="onWarningContainer">
+        {text}
+      </InlineNote>
+    )
+  );
+}
+
+/** The facts under an unlogged `dose`: the warnings that giving it would raise, conflicting times and a stale sync. */
 export function DoseNotes({ dose }) {
   return (
     <>
       <WarningNote dose={dose} />
+      <VersionTimesNote dose={dose} />
       <DoseSyncNote dose={dose} />
     </>
   );

@@ -1,10 +1,10 @@
+import groupBy from 'lodash/groupBy';
 import isEqual from 'lodash/isEqual';
-import uniqBy from 'lodash/uniqBy';
+import uniq from 'lodash/uniq';
 import { useStore } from 'react-redux';
 import { getAmountAt, pickAmount } from '../../domain/doses/doseAmounts';
 import {
   describeDose,
-  describeVersions,
   formatDoseDayAndTime,
   formatTimePhrase,
 } from '../../domain/doses/doseDescriptions';
@@ -15,7 +15,9 @@ import {
 } from '../../domain/doses/doseTiming';
 import { describeLogWarnings } from '../../domain/doses/warningDescriptions';
 import { formatDoseAmount } from '../../domain/format/doseFormats';
+import { formatList } from '../../domain/format/text';
 import { getLogVersions } from '../../domain/medications/scheduleVersions';
+import { describeDoseVersions } from '../../domain/medications/versionDescriptions';
 import { useAdapters } from '../../hooks/useAdapters';
 import { useDialogs } from '../../hooks/useDialogs';
 import { usePatient } from '../../hooks/usePatient';
@@ -37,6 +39,18 @@ const CORRECTION_TEXTS = {
 function toAmountOption(source, description) {
   const value = pickAmount(source);
   return { value, label: formatDoseAmount(value), description };
+}
+
+/** Lists one option for each distinct amount among `versions`, with its authors. */
+function listVersionOptions(versions, { getCaregiverName }) {
+  const groups = groupBy(
+    versions.filter(version => version.doseAmount !== null),
+    formatDoseAmount,
+  );
+  return Object.values(groups).map(group => {
+    const names = uniq(group.map(({ by }) => getCaregiverName(by)));
+    return toAmountOption(group[0], `As ${formatList(names)} entered it`);
+  });
 }
 
 /**
@@ -101,7 +115,7 @@ export function useLogQuestions() {
       title: 'Which amount was given?',
       message,
       isGuarded: true,
-      options: uniqBy(options, 'label'),
+      options,
     });
   }
 
@@ -111,15 +125,8 @@ export function useLogQuestions() {
       medication && getLogVersions(medication, dose, context.today);
     if (versions) {
       return askAmount(
-        describeVersions(dose, versions),
-        versions
-          .filter(version => version.doseAmount !== null)
-          .map(version =>
-            toAmountOption(
-              version,
-              `As ${context.getCaregiverName(version.by)} entered it`,
-            ),
-          ),
+        describeDoseVersions(dose, versions, context),
+        listVersionOptions(versions, context),
       );
     }
     const amount = getAmountAt({

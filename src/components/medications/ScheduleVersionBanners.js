@@ -1,9 +1,21 @@
 import { useNavigation } from '@react-navigation/native';
-import { getScheduleVersions } from '../../domain/medications/scheduleVersions';
+import { joinSentences } from '../../domain/format/text';
+import {
+  getScheduleVersions,
+  hasDifferentTimings,
+} from '../../domain/medications/scheduleVersions';
 import { formatVersionsTitle } from '../../domain/medications/versionDescriptions';
 import { useRecords } from '../../hooks/useRecords';
 import { useToday } from '../../hooks/useToday';
 import { Banner } from '../common/Banner';
+
+function getMessage(versions, today) {
+  return joinSentences([
+    hasDifferentTimings(versions, today) &&
+      'Their days or times differ, and only one of them is listed.',
+    'Tap to compare them and keep one, before the next dose.',
+  ]);
+}
 
 /** A banner for each active medication with unresolved versions, or only for `medicationId`. */
 export function ScheduleVersionBanners({ medicationId }) {
@@ -20,7 +32,7 @@ export function ScheduleVersionBanners({ medicationId }) {
             tone="warning"
             icon="source-branch"
             title={formatVersionsTitle(medication.name, versions)}
-            message="Tap to compare them and keep one, before the next dose."
+            message={getMessage(versions, today)}
             isAnnounced
             onPress={() =>
               navigation.navigate('ScheduleVersions', {

@@ -108,6 +108,7 @@ export function useHoldActions(medication) {
       title: `Resume ${name}?`,
       message:
         'Doses are due again from now on, for everyone on the team. Those that were held stay held.',
+      isGuarded: true,
       options: [
         {
           value: 'same',

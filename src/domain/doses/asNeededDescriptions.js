@@ -4,7 +4,7 @@ import { describeAdministration, describeDoseLog } from './doseDescriptions';
 
 function describeLastDose(lastLog, medication, context) {
   if (!lastLog) {
-    return 'Not given in the last 7 days';
+    return 'No dose logged in the last 7 days';
   }
   // A log of the same drug under another medication may have another name and amount.
   if (lastLog.medicationId !== medication.id) {

@@ -1,4 +1,6 @@
+import compact from 'lodash/compact';
 import pick from 'lodash/pick';
+import uniqBy from 'lodash/uniqBy';
 import { LIMITS } from '../../config/limits';
 import {
   clipSchedules,
@@ -14,15 +16,21 @@ export function pickAmount(source) {
 
 /**
  * Returns the `replacedSchedules` to store with an edit of `medication.schedules` at `now`.
- * Schedules change by whole days, so this field retains the part of the day before the edit.
+ * Schedules change by whole days, so this field retains the part of the day before the edit. A
+ * restart also cuts the day of its stop, so it retains that day too.
  */
 export function recordReplacedSchedules(medication, { now, timeZone }) {
-  const today = toLocalDate(now, timeZone);
-  const schedules = clipSchedules(medication.schedules, today, today);
-  return [
-    ...(medication.replacedSchedules ?? []),
-    { replacedAt: now, schedules },
-  ].slice(-LIMITS.scheduleReplacementCount);
+  const instants = uniqBy(compact([now, medication.stoppedAt]), instant =>
+    toLocalDate(instant, timeZone),
+  );
+  const replacements = instants.sort().map(replacedAt => {
+    const date = toLocalDate(replacedAt, timeZone);
+    const schedules = clipSchedules(medication.schedules, date, date);
+    return { replacedAt, schedules };
+  });
+  return [...(medication.replacedSchedules ?? []), ...replacements].slice(
+    -LIMITS.scheduleReplacementCount,
+  );
 }
 
 /** Returns the schedules that governed `date` as of `instant`. */

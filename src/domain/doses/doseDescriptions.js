@@ -95,8 +95,3 @@ export function describeAdministration(doseLog, context) {
   const when = formatTimePhrase(doseLog.givenAt, context);
   return `${caregiverName} gave ${formatNameAndAmount(doseLog)} ${when}.`;
 }
-
-/** States the unresolved `versions` of the amount of `dose`, before it is logged. */
-export function describeVersions(dose, versions) {
-  return `${dose.medicationName} has two versions: ${formatDoseAmount({ versions })}. If you haven’t given it yet, check the label or ask your care team first.`;
-}

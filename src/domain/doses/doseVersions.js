@@ -8,6 +8,7 @@ import sortBy from 'lodash/sortBy';
  * @property {string} at
  * @property {?number} doseAmount Null if that version has no such dose.
  * @property {?string} doseUnit
+ * @property {string} [time] That version's clock time of the dose, if it has one.
  */
 
 /** Lists the medication's `scheduleVersions`, or none once a caregiver has resolved all of them. */
@@ -62,6 +63,6 @@ export function matchDoseVersions(medication, time, filterDaySchedules) {
   return versions.map(({ by, at }, index) => {
     const dose = findMatchingDose(days[index], listDayDoses(medication), time);
     const { doseAmount = null, doseUnit = null } = dose ?? {};
-    return { by, at, doseAmount, doseUnit };
+    return { by, at, doseAmount, doseUnit, time: dose?.time };
   });
 }

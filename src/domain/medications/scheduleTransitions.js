@@ -7,17 +7,14 @@ import { pickAmount } from '../doses/doseAmounts';
 import { listPlannedDoses } from '../doses/doseVersions';
 import { countMinutesBetween } from '../time/dates';
 import { toInstant } from '../time/timeZones';
-import { clipSchedules, hasDosesOn, listAsNeededSchedules } from './schedules';
+import {
+  clipSchedules,
+  hasDosesOn,
+  listAsNeededSchedules,
+  listTimesOn,
+} from './schedules';
 
 // A transition is the day of an edit, on which the old schedules give way to the new ones.
-
-function listTimesOn(schedules, date) {
-  return sortBy(
-    schedules
-      .filter(schedule => hasDosesOn(schedule, date))
-      .flatMap(schedule => schedule.times),
-  );
-}
 
 /** Returns the `count` of `times` that lie nearest to any of `otherTimes`, in clock order. */
 function listNearestTimes(times, otherTimes, count) {

@@ -8,10 +8,14 @@ import { listUnresolvedVersions } from '../doses/doseVersions';
 import {
   clipSchedules,
   joinAdjacentSchedules,
+  listNextDates,
+  listTimesOn,
   normalizeSchedule,
 } from './schedules';
 
 /** @typedef {import('../../api/schema').components['schemas']} Schemas */
+
+const COMPARED_DAY_COUNT = 14;
 
 /**
  * Lists the unresolved versions that differ from `today` on, oldest first, with their `schedules`
@@ -34,6 +38,17 @@ export function getScheduleVersions(medication, today) {
       xorWith(version.schedules, other.schedules, isEqual).length === 0,
   );
   return distinctVersions.length > 1 ? distinctVersions : null;
+}
+
+/** Returns whether the results of `getScheduleVersions` differ in the days or times of their next doses. */
+export function hasDifferentTimings(versions, today) {
+  const timings = versions.map(({ schedules }) =>
+    listNextDates(schedules, today, COMPARED_DAY_COUNT).map(date => [
+      date,
+      listTimesOn(schedules, date),
+    ]),
+  );
+  return timings.some(timing => !isEqual(timing, timings[0]));
 }
 
 /** Returns the `resolvedVersionRevision` that resolves every version of `medication`, or null. */

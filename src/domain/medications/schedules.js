@@ -101,6 +101,18 @@ export function hasDosesOn(schedule, date) {
 }
 
 /**
+ * Lists the times of the doses of `schedules` on `date`, in clock order.
+ * @param {Schemas['Schedule'][]} schedules
+ */
+export function listTimesOn(schedules, date) {
+  return sortBy(
+    schedules
+      .filter(schedule => hasDosesOn(schedule, date))
+      .flatMap(schedule => schedule.times),
+  );
+}
+
+/**
  * Returns the schedule of `medication` that yields `dose`, if there is one.
  * @param {Schemas['Medication']} medication
  */

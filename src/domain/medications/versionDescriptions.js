@@ -1,11 +1,14 @@
+import compact from 'lodash/compact';
 import isEqual from 'lodash/isEqual';
 import uniq from 'lodash/uniq';
 import { pickAmount } from '../doses/doseAmounts';
 import { formatDayPhrase } from '../doses/doseDescriptions';
-import { formatList } from '../format/text';
+import { formatClockTime } from '../format/dateFormats';
+import { formatDoseAmount } from '../format/doseFormats';
+import { formatList, joinSentences } from '../format/text';
 import { toLocalDate } from '../time/timeZones';
 
-// `context` is `{today, timeZone, getCaregiverName}` throughout.
+// `context` is `{today, timeZone, uses24HourClock, getCaregiverName}` throughout.
 
 const CHANGED_PARTS = {
   'the amount': pickAmount,
@@ -47,4 +50,29 @@ export function describeVersionChange(
     )
     .map(([part]) => part);
   return `${context.getCaregiverName(by)} changed ${formatList(parts) || 'it'} ${day}`;
+}
+
+/** States who entered each of the unresolved `versions` of `dose`, before it is logged. */
+export function describeDoseVersions(dose, versions, context) {
+  const sentences = versions.map(version => {
+    const amount = formatDoseAmount({ versions: [version] });
+    const time = version.time
+      ? ` at ${formatClockTime(version.time, context)}`
+      : '';
+    return `${context.getCaregiverName(version.by)} entered ${amount}${time}.`;
+  });
+  return joinSentences([
+    `${formatVersionsTitle(dose.medicationName, versions)}.`,
+    ...sentences,
+    'If you haven’t given it yet, check the label or ask your care team first.',
+  ]);
+}
+
+/** States the times of a dose's `versions` if they differ, else returns null. */
+export function describeVersionTimes({ versions }, context) {
+  const times = uniq(compact(versions?.map(version => version.time)));
+  const clockTimes = times.map(time => formatClockTime(time, context));
+  return times.length > 1
+    ? `Its versions differ in time: ${clockTimes.join(' or ')}.`
+    : null;
 }

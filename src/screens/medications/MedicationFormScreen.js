@@ -8,6 +8,7 @@ import { useSchemaForm } from '../../components/forms/useSchemaForm';
 import { FormSummary } from '../../components/medications/form/FormSummary';
 import { NameField } from '../../components/medications/form/NameField';
 import { NextDoseSwitch } from '../../components/medications/form/NextDoseSwitch';
+import { useRetainedHolds } from '../../components/medications/form/useRetainedHolds';
 import { useSaveQuestions } from '../../components/medications/form/useSaveQuestions';
 import { getScheduleVersions } from '../../domain/medications/scheduleVersions';
 import { RouteField } from '../../components/medications/form/RouteField';
@@ -75,6 +76,7 @@ function MedicationForm({ editor, mode, isResuming }) {
     uses24HourClock,
     photos: storedPhotos,
   });
+  const holds = useRetainedHolds(target);
   const form = useSchemaForm(
     createMedicationFormSchema(context),
     toMedicationFormValues(medication, context),
@@ -108,6 +110,7 @@ function MedicationForm({ editor, mode, isResuming }) {
       createRecord: creation =>
         services.medications.createMedication({
           ...creation,
+          holds,
           // The details form has no schedules, so a deleted medication returns as it had ended.
           fields:
             mode === 'details'

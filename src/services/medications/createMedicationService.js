@@ -1,6 +1,7 @@
 import max from 'lodash/max';
 import min from 'lodash/min';
 import omit from 'lodash/omit';
+import pick from 'lodash/pick';
 import { createPubchemClient } from '../../api/pubchem';
 import { LIMITS } from '../../config/limits';
 import { UserFacingError } from '../../domain/errors';
@@ -91,10 +92,14 @@ export function createMedicationService({ adapters, store, records }) {
       return getScheduleVersions(baseMedication, today) ? resolution : {};
     }
     const oldFirstDate = getFirstDate(medication);
+    // No unresolved version was in force, so the chosen one also applies to earlier today.
+    const replacedMedication = getScheduleVersions(medication, today)
+      ? { ...medication, schedules: plan.schedules }
+      : medication;
     return {
       ...toScheduleFields(plan.schedules),
       ...resolution,
-      replacedSchedules: recordReplacedSchedules(medication, context),
+      replacedSchedules: recordReplacedSchedules(replacedMedication, context),
       // The days that a corrected start date adds have no missed doses.
       ...(getFirstDate(plan) < oldFirstDate && {
         trackedFrom: max([
@@ -105,9 +110,20 @@ export function createMedicationService({ adapters, store, records }) {
     };
   }
 
-  /** Creates a medication from the form's `fields`. Its doses are tracked from today, or from now. */
-  async function createMedication({ patientId, id, fields }) {
+  /**
+   * Creates a medication from the form's `fields`. Its doses are tracked from today, or from now.
+   * `holds` are copied to it from the deleted medication that it replaces.
+   */
+  async function createMedication({ patientId, id, fields, holds = [] }) {
     const { now, today, timeZone } = getTimeContext(patientId);
+    // The holds go first, so that no phone shows a held dose as due.
+    for (const hold of holds) {
+      await holdMedication({
+        patientId,
+        medicationId: id,
+        fields: pick(hold, 'startsAt', 'endsAt', 'note'),
+      });
+    }
     await records.createRecord({
       patientId,
       entityType: 'medication',

@@ -161,6 +161,22 @@ describe('Log all', () => {
     expect(listLogs(family)).toEqual([]);
   });
 
+  test("names another caregiver's log that arrives during a question", async () => {
+    const hold = { medicationId: steroid.id, startsAt: toInstant('08:30') };
+    const family = await openHome('09:00', [
+      ...medications,
+      ['medicationHold', hold],
+    ]);
+    await press(/^Log all 2/);
+    const doseLog = buildDoseLog(famotidine, '2027-01-10 08:00');
+    family.addRecord('doseLog', doseLog, family.luis);
+    await advanceTime(POLL_MILLISECONDS);
+
+    await press('Don’t log it');
+
+    expect(screen.getByText('This dose is already logged')).toBeOnTheScreen();
+  });
+
   test('leaves out a dose whose confirmation is refused, and says so', async () => {
     const hold = { medicationId: steroid.id, startsAt: toInstant('08:30') };
     await openHome('09:00', [...medications, ['medicationHold', hold]]);
@@ -221,12 +237,8 @@ describe('a hold', () => {
 });
 
 describe('the log form', () => {
-  test.each([
-    ['08:00', '3'],
-    ['11:30', '1.5'],
-  ])(
-    'after an edit at 11:00 has for %s the amount %s',
-    async (time, expectedAmount) => {
+  describe('after an edit at 11:00', () => {
+    async function openFormAt(time) {
       const family = createTestFamily({ now: toInstant('07:00') });
       family.addRecord('medication', {
         ...buildSteroid({ doseAmount: 1.5 }),
@@ -238,14 +250,30 @@ describe('the log form', () => {
       await renderApp(family);
       await press(/^Dexamethasone$/);
       await press(/^Given at another time/);
-
       await pickValue(/^Given at, time/, time);
+    }
+
+    test.each([
+      ['08:00', '3'],
+      ['11:30', '1.5'],
+    ])('has for %s the amount %s', async (time, expectedAmount) => {
+      await openFormAt(time);
 
       expect(screen.getByLabelText('Amount')).toHaveDisplayValue(
         expectedAmount,
       );
-    },
-  );
+    });
+
+    test("says why its amount differs from the dose's", async () => {
+      await openFormAt('08:00');
+
+      expect(
+        screen.getByText(
+          'The amount was changed. It was 3 mg at 8:00 AM, and this dose was shown as 1.5 mg.',
+        ),
+      ).toBeOnTheScreen();
+    });
+  });
 
   describe('of a given dose', () => {
     async function openEditForm() {

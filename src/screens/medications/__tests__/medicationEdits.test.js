@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import {
   buildDoseLog,
   buildMedication,
@@ -139,6 +139,16 @@ describe('during an open hold', () => {
     await press(/^Resume with a different amount/);
     await press('Close');
     expect(getRecords('medicationHold')[0].endsAt).toBeNull();
+  });
+
+  test('a medication that is deleted under its open form returns on hold', async () => {
+    const { listDoses, services, getRecords } = await openHeldMedication();
+    await press('Edit');
+    await act(() =>
+      services.medications.deleteMedication(getRecords('medication')[0]),
+    );
+    await press('Save medication');
+    expect(listDoses()).toEqual(['08:00 3 held', '20:00 3 held']);
   });
 
   test('cancelling names the doses that become late', async () => {

@@ -9,6 +9,7 @@ import {
   buildMedication,
   buildSchedule,
   generateTestDoses,
+  parseLocalTime,
 } from '../../../../dev/testing/doseFixtures';
 import { addMinutes } from '../../../domain/time/dates';
 import {
@@ -16,6 +17,7 @@ import {
   selectRecord,
   selectRecords,
 } from '../../../store/selectors';
+import { selectDoseAlerts } from '../../../store/selectors/doseWarningSelectors';
 
 jest.useFakeTimers();
 
@@ -71,6 +73,8 @@ async function createScenario() {
         fields: { ...FIELDS, name: getMedication(id).name, ...changes },
       }),
     getRecords: type => selectRecords(store.getState(), patientId, type),
+    listAlerts: () =>
+      selectDoseAlerts(store.getState(), patientId, family.clock.getNow()),
     getQueuedFields: () =>
       selectPendingMutations(store.getState()).map(({ fields }) => fields),
     async releasePubchem() {
@@ -200,6 +204,26 @@ test('stopMedication sets stoppedAt and clears active', async () => {
     active: false,
     stoppedAt: TEST_NOW,
   });
+});
+
+test('a restart raises no alert for a dose that was given early, just before the stop', async () => {
+  const scenario = await createScenario();
+  const medication = {
+    ...buildMedication('Lactulose', { times: ['10:00'] }),
+    active: false,
+    stoppedAt: parseLocalTime('2027-01-10 09:50'),
+  };
+  scenario.addRecord('medication', medication);
+  scenario.addRecord(
+    'doseLog',
+    buildDoseLog(medication, '2027-01-10 10:00', { givenAt: TEST_NOW }),
+  );
+  scenario.clock.advanceMinutes(24 * 60);
+  await scenario.syncNow();
+  await scenario.editMedication('lactulose', {
+    schedules: [buildSchedule({ startDate: '2027-01-11' })],
+  });
+  expect(scenario.listAlerts()).toEqual([]);
 });
 
 test('resumeMedication ends every current hold and keeps a planned one', async () => {
