@@ -1,13 +1,15 @@
 import max from 'lodash/max';
 import { useMemo } from 'react';
-import { useSelector } from 'react-redux';
+import { shallowEqual, useSelector } from 'react-redux';
+import { getAmountAt, pickAmount } from '../../domain/doses/doseAmounts';
 import { createUnsavedLog, getDoseFields } from '../../domain/doses/doseLogs';
 import { listLogWarnings } from '../../domain/doses/doseWarnings';
 import { describeLogWarnings } from '../../domain/doses/warningDescriptions';
+import { formatDoseAmount } from '../../domain/format/doseFormats';
 import { describeVersionTimes } from '../../domain/medications/versionDescriptions';
 import { useFormatters } from '../../hooks/useFormatters';
 import { usePatient } from '../../hooks/usePatient';
-import { useRecords } from '../../hooks/useRecords';
+import { useRecord, useRecords } from '../../hooks/useRecords';
 import { selectNow } from '../../store/selectors';
 import { selectDrugLogs } from '../../store/selectors/doseWarningSelectors';
 import { DoseSyncNote } from '../sync/DoseSyncNote';
@@ -51,6 +53,23 @@ function WarningNote({ dose }) {
   );
 }
 
+function ChangedAmountNote({ dose }) {
+  const { timeZone } = usePatient();
+  const medication = useRecord('medication', dose.medicationId);
+  const amount = useSelector(state => {
+    const instant = max([selectNow(state), dose.scheduledAt]);
+    return getAmountAt({ dose, medication, instant, timeZone });
+  }, shallowEqual);
+  if (dose.versions || shallowEqual(amount, pickAmount(dose))) {
+    return null;
+  }
+  return (
+    <InlineNote icon="history" color="onWarningContainer">
+      {`The amount was changed since this dose. It is ${formatDoseAmount(amount)} now.`}
+    </InlineNote>
+  );
+}
+
 function VersionTimesNote({ dose }) {
   const text = describeVersionTimes(dose, useFormatters());
   return (
@@ -62,11 +81,15 @@ function VersionTimesNote({ dose }) {
   );
 }
 
-/** The facts under an unlogged `dose`: the warnings that giving it would raise, conflicting times and a stale sync. */
+/**
+ * The facts under an unlogged `dose`: the warnings that giving it would raise, a changed amount,
+ * conflicting times and a stale sync.
+ */
 export function DoseNotes({ dose }) {
   return (
     <>
       <WarningNote dose={dose} />
+      <ChangedAmountNote dose={dose} />
       <VersionTimesNote dose={dose} />
       <DoseSyncNote dose={dose} />
     </>

@@ -8,6 +8,8 @@ import {
   listAsNeededSchedules,
 } from '../medications/schedules';
 import { toLocalDate } from '../time/timeZones';
+import { isScheduleInForce, matchesRecurrence } from './doses';
+import { findNearestDose, listPlannedDoses } from './doseVersions';
 
 /** Returns the `{doseAmount, doseUnit}` of a schedule, a dose or a log. */
 export function pickAmount(source) {
@@ -46,6 +48,19 @@ export function getSchedulesAt(medication, { date, instant, timeZone }) {
   return (replacement ?? medication).schedules;
 }
 
+/** Returns the planned dose that the `schedules` in force on `date` would have in place of `dose`. */
+function findCorrespondingDose(dose, schedules, date) {
+  const matchingSchedules = schedules.filter(
+    schedule =>
+      isScheduleInForce(schedule, date) &&
+      matchesRecurrence(schedule.recurrence, dose.scheduledDate),
+  );
+  return findNearestDose(
+    listPlannedDoses(matchingSchedules),
+    dose.scheduledTime,
+  );
+}
+
 /**
  * Returns the `{doseAmount, doseUnit}` in force for `dose` if it is given at `instant`. A dose that
  * is given on a later day keeps the amount of its own day, unless an edit lies in between.
@@ -54,21 +69,24 @@ export function getAmountAt({ dose, medication, instant, timeZone }) {
   if (!medication) {
     return pickAmount(dose);
   }
-  const { scheduledTime, scheduledAt } = dose;
-  const isEditedSince = medication.replacedSchedules?.some(
-    ({ replacedAt }) => scheduledAt < replacedAt && replacedAt <= instant,
-  );
-
-  function findScheduleOn(date) {
-    const schedules = getSchedulesAt(medication, { date, instant, timeZone });
-    return scheduledTime
-      ? findDoseSchedule({ scheduledDate: date, scheduledTime }, { schedules })
-      : listAsNeededSchedules(schedules, date)[0];
+  const getSchedules = date =>
+    getSchedulesAt(medication, { date, instant, timeZone });
+  const givenDate = toLocalDate(instant, timeZone);
+  if (!dose.scheduledTime) {
+    const [schedule] = listAsNeededSchedules(
+      getSchedules(givenDate),
+      givenDate,
+    );
+    return pickAmount(schedule ?? dose);
   }
-
-  const dates = [
-    (isEditedSince || !scheduledTime) && toLocalDate(instant, timeZone),
-    scheduledTime && dose.scheduledDate,
-  ].filter(Boolean);
-  return pickAmount(dates.map(findScheduleOn).find(Boolean) ?? dose);
+  const isEditedSince = medication.replacedSchedules?.some(
+    ({ replacedAt }) => dose.scheduledAt < replacedAt && replacedAt <= instant,
+  );
+  const editedDose =
+    isEditedSince &&
+    findCorrespondingDose(dose, getSchedules(givenDate), givenDate);
+  const schedules = getSchedules(dose.scheduledDate);
+  return pickAmount(
+    editedDose || findDoseSchedule(dose, { schedules }) || dose,
+  );
 }

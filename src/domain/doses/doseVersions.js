@@ -28,7 +28,8 @@ export function listPlannedDoses(schedules) {
   return sortBy(doses, 'time');
 }
 
-function findNearestDose(doses, time) {
+/** Returns the result of `listPlannedDoses` that is nearest to the clock time `time`. */
+export function findNearestDose(doses, time) {
   const toTimestamp = clockTime => Date.parse(`2000-01-01T${clockTime}Z`);
   return minBy(doses, dose =>
     Math.abs(toTimestamp(dose.time) - toTimestamp(time)),

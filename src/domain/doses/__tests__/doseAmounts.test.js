@@ -68,6 +68,23 @@ test.each([
   },
 );
 
+test.each([
+  ['a weekly dose', { recurrence: { type: 'weekly', weekdays: [6] } }, {}],
+  ['a dose whose time moved', {}, { times: ['09:00'] }],
+])(
+  '%s of yesterday that is given after an edit has the new amount',
+  (_, overrides, changes) => {
+    const medication = changeAmount(
+      buildMedication('Methotrexate', overrides),
+      '07:00',
+      2,
+    );
+    Object.assign(medication.schedules[1], changes);
+
+    expect(getAmount(medication, '2027-01-09', '2027-01-10 07:30')).toBe(2);
+  },
+);
+
 test('a taper dose that is given after midnight keeps the amount of its day', () => {
   const taper = buildMedication(
     'Prednisone',

@@ -140,6 +140,28 @@ describe('Given on the 8 AM dose at 8 PM', () => {
   );
 });
 
+test("last night's dose names an amount that was changed this morning", async () => {
+  const schedule = { startDate: '2027-01-09', times: ['20:00'] };
+  const medication = {
+    ...buildMedication(
+      'Dexamethasone',
+      { ...schedule, endDate: '2027-01-09' },
+      { ...schedule, startDate: '2027-01-10', doseAmount: 1.5 },
+    ),
+    replacedSchedules: [
+      { replacedAt: toInstant('00:15'), schedules: steroid.schedules },
+    ],
+  };
+
+  await openHome('00:30', [['medication', medication]]);
+
+  expect(
+    screen.getByText(
+      'The amount was changed since this dose. It is 1.5 mg now.',
+    ),
+  ).toBeOnTheScreen();
+});
+
 describe('Log all', () => {
   const famotidine = buildMedication('Famotidine', { startDate: '2027-01-10' });
   const medications = [steroid, famotidine].map(item => ['medication', item]);
