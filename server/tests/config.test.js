@@ -54,6 +54,7 @@ test.each([
 test.each([
   ['smtp://user:p%40ss@smtp.example.org:587', '?requireTLS=true'],
   ['smtp://smtp.example.org?requireTLS=false', ''],
+  ['smtp://smtp.example.org?ignoreTLS=false', '&requireTLS=true'],
   ['smtp://127.0.0.1:25', ''],
 ])('SMTP_URL=%s gets the suffix "%s"', (SMTP_URL, suffix) => {
   expect(parseConfig({ ...ENVIRONMENT, SMTP_URL }).smtpUrl).toBe(

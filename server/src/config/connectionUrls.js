@@ -9,28 +9,29 @@ export function isLoopbackHost(host) {
   );
 }
 
-function hasAnyParameter(url, names) {
-  return names.some(name => url.searchParams.has(name));
-}
-
 /** Returns `databaseUrl` with verified TLS, unless its host is local or it sets `sslmode` or `ssl`. */
 export function requireDatabaseTls(databaseUrl) {
   const url = new URL(databaseUrl);
   const host = url.searchParams.get('host') ?? decodeURIComponent(url.hostname);
   const isLocal = host === '' || host.startsWith('/') || isLoopbackHost(host);
-  if (isLocal || hasAnyParameter(url, ['sslmode', 'ssl'])) {
+  if (
+    isLocal ||
+    url.searchParams.has('sslmode') ||
+    url.searchParams.has('ssl')
+  ) {
     return databaseUrl;
   }
   url.searchParams.set('sslmode', 'verify-full');
   return url.href;
 }
 
-/** Returns `smtpUrl` with mandatory TLS, unless its host is local or it sets `requireTLS` or `ignoreTLS`. */
+/** Returns `smtpUrl` with mandatory TLS, unless its host is local or it sets `requireTLS` or `ignoreTLS=true`. */
 export function requireSmtpTls(smtpUrl) {
   const url = new URL(smtpUrl);
   if (
     isLoopbackHost(url.hostname) ||
-    hasAnyParameter(url, ['requireTLS', 'ignoreTLS'])
+    url.searchParams.has('requireTLS') ||
+    url.searchParams.get('ignoreTLS') === 'true'
   ) {
     return smtpUrl;
   }

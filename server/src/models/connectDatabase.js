@@ -12,6 +12,16 @@ const CLOSE_TIMEOUT_MS = 2000;
 // A process that hangs inside a transaction must not hold a patient's lock indefinitely.
 const IDLE_TRANSACTION_TIMEOUT_MS = 30000;
 
+/** Sequelize leaves a connection open when this hook rejects, as it does on a standby. */
+async function prepareConnection(connection) {
+  try {
+    await storeClusterIdentity(connection);
+  } catch (error) {
+    await connection.end();
+    throw error;
+  }
+}
+
 /**
  * Connects to PostgreSQL and returns `{sequelize, models, close}`. PostgreSQL enforces
  * `databaseTimeouts.lockMs` and `statementMs`; `responseMs` covers a connection that stops answering.
@@ -23,7 +33,7 @@ export async function connectDatabase({
 }) {
   const sequelize = new Sequelize(databaseUrl, {
     logging: false,
-    hooks: { afterConnect: storeClusterIdentity },
+    hooks: { afterConnect: prepareConnection },
     define: { underscored: true, timestamps: false },
     pool: { max: databasePoolSize, acquire: POOL_ACQUIRE_TIMEOUT_MS },
     dialectOptions: {
