@@ -1,8 +1,17 @@
 import mapValues from 'lodash/mapValues';
+import omit from 'lodash/omit';
 import pickBy from 'lodash/pickBy';
-import { expect, test } from 'vitest';
+import { describe, expect, test } from 'vitest';
+import { buildSchedule } from '../../dev/testing/doseFixtures';
 import storageVersion1 from '../../src/services/storage/__tests__/storageVersion1.json';
-import { createFamily, setUpServer } from './support/createFamily';
+import { selectPatients } from '../../src/store/selectors';
+import { selectMissingWrites } from '../../src/store/selectors/syncSelectors';
+import {
+  createFamily,
+  openPhone,
+  setUpServer,
+  syncAll,
+} from './support/createFamily';
 
 const server = setUpServer();
 
@@ -79,4 +88,87 @@ test('the records of a type that version 1 did not know move to their monthly sh
 test('the new epoch of the upgraded server is not reported as a restore', async () => {
   const { phone } = await upgradePhone();
   expect(phone.getNotices()).toEqual([]);
+});
+
+describe('a phone that is upgraded after it synced with the upgraded server', () => {
+  const createDose = doseAmount => ({
+    schedules: [buildSchedule({ doseAmount })],
+  });
+
+  /** Restarts the offline `phone` from storage of version 1, whose deletes have no `baseRevision`. */
+  async function upgradeAndConnect(phone) {
+    phone.terminate();
+    const queue = phone
+      .getQueue()
+      .map(mutation =>
+        mutation.operation === 'delete'
+          ? omit(mutation, 'baseRevision')
+          : mutation,
+      );
+    await phone.adapters.keyValueStorage.setMany({
+      'core/formatVersion': '1',
+      'core/queue': JSON.stringify(queue),
+    });
+    await phone.restart();
+    await phone.setOnline(true);
+    await phone.syncNow();
+  }
+
+  /** Returns a family whose medication the phone at `editorIndex` has set to 25 mg. Luis is offline. */
+  async function editDose(editorIndex) {
+    const family = await createFamily(server);
+    const { phones, editRecord } = family;
+    const id = await family.createSharedRecord('medication', createDose(10));
+    await editRecord(phones[editorIndex], 'medication', id, createDose(25));
+    await syncAll(phones);
+    await phones[1].setOnline(false);
+    return { ...family, id, dana: phones[0], luis: phones[1] };
+  }
+
+  test('does not send its own edit again after another caregiver replaced it', async () => {
+    const { dana, luis, id, editRecord, readServerRecords } = await editDose(1);
+    await editRecord(dana, 'medication', id, createDose(50));
+    await dana.syncNow();
+    await upgradeAndConnect(luis);
+    expect(await readServerRecords('medication')).toMatchObject([
+      { ...createDose(50), scheduleVersions: null },
+    ]);
+  });
+
+  test('lists no replaced edit of another caregiver as lost', async () => {
+    const family = await editDose(0);
+    const { dana, luis, id, patientId } = family;
+    const secondPhone = await openPhone(server, luis.user);
+    await family.editRecord(secondPhone, 'medication', id, createDose(50));
+    await syncAll([secondPhone, dana]);
+    await upgradeAndConnect(luis);
+    expect(luis.select(selectMissingWrites, patientId)).toEqual([]);
+  });
+
+  test('sends its queued edit without a conflict with the edit that it saw', async () => {
+    const { luis, id, editRecord, readServerRecords } = await editDose(0);
+    await editRecord(luis, 'medication', id, createDose(50));
+    await upgradeAndConnect(luis);
+    expect(await readServerRecords('medication')).toMatchObject([
+      { ...createDose(50), scheduleVersions: null },
+    ]);
+  });
+
+  test('sends its queued delete without a notice to an earlier editor', async () => {
+    const { dana, luis, id, deleteRecord } = await editDose(0);
+    await deleteRecord(luis, 'medication', id);
+    await upgradeAndConnect(luis);
+    await dana.syncNow();
+    expect(dana.getNotices()).toEqual([]);
+  });
+
+  test('erases a patient from whose team its user was removed', async () => {
+    const { dana, luis, patientId } = await editDose(0);
+    await dana.services.team.removeCaregiver({
+      patientId,
+      userId: luis.user.id,
+    });
+    await upgradeAndConnect(luis);
+    expect(luis.select(selectPatients)).toEqual([]);
+  });
 });

@@ -81,7 +81,7 @@ export function MissingWritesList() {
           .reverse()
           .map(write => (
             <WriteCard
-              key={write.record.id}
+              key={`${write.record.id} ${write.updatedAt}`}
               {...write}
               subtitle={joinDetails([
                 `${OPERATION_LABELS[write.operation]} by ${write.userName}`,

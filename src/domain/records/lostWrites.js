@@ -1,6 +1,8 @@
+import findLast from 'lodash/findLast';
 import isEqual from 'lodash/isEqual';
+import minBy from 'lodash/minBy';
 import omit from 'lodash/omit';
-import pickBy from 'lodash/pickBy';
+import omitBy from 'lodash/omitBy';
 import sortBy from 'lodash/sortBy';
 import { getUpdateFields } from './mutations';
 import { RECORD_TYPES } from './recordTypes';
@@ -12,7 +14,7 @@ import { getWritableFields, isWritableType } from './writableFields';
  * @property {string} entityType
  * @property {object} record That version, or its tombstone.
  * @property {object} [restoredRecord] The server's version when the loss was found, if it had one.
- * @property {number} baseRevision The patient's head in the backup.
+ * @property {number} baseRevision The revision in the backup on which the write builds.
  * @property {string} ownUserId This user's id before the restore.
  * @property {object} [storedRecord] The server's version at the last check.
  * @property {string} [userName] The name of the caregiver who wrote it.
@@ -23,6 +25,24 @@ export function capRevisionFields(fields, backupRevision) {
   return fields.resolvedVersionRevision > backupRevision
     ? { ...fields, resolvedVersionRevision: backupRevision }
     : fields;
+}
+
+/** Makes each lost schedule version a write of its author, based on none of the other versions. */
+function splitScheduleVersions(lostWrite) {
+  const { record, baseRevision } = lostWrite;
+  const versions = record.scheduleVersions ?? [];
+  const lostVersions = versions.filter(
+    ({ revision }) => revision > baseRevision,
+  );
+  if (lostVersions.length === 0) {
+    return [lostWrite];
+  }
+  const firstRevision = minBy(versions, 'revision').revision;
+  return lostVersions.map(({ schedules, by, at }) => ({
+    ...lostWrite,
+    record: { ...record, schedules, updatedBy: by, updatedAt: at },
+    baseRevision: Math.min(baseRevision, firstRevision - 1),
+  }));
 }
 
 /**
@@ -53,8 +73,20 @@ export function findLostWrites(
       restoredRecord: restoredById.get(record.id),
       baseRevision: backupRevision,
       ownUserId,
-    }));
+    }))
+    .flatMap(splitScheduleVersions);
   return sortBy(lostWrites, 'record.createdAt', 'record.revision');
+}
+
+/** Lists the ids of the users who left the team in `formerMemberships` and whom a restore put back. */
+export function findLostRemovals(formerMemberships, restoredChanges) {
+  return formerMemberships
+    .filter(({ id, removedAt }) => {
+      const restored =
+        removedAt && findLast(restoredChanges, { record: { id } })?.record;
+      return restored && !restored.removedAt && restored.joinedAt < removedAt;
+    })
+    .map(({ userId }) => userId);
 }
 
 function getLostCreate({ entityType, record }) {
@@ -86,11 +118,14 @@ function getLostUpdate(lostWrite, storedRecord) {
   if (isSentAgainByOthers(lostWrite, storedRecord)) {
     return null;
   }
-  // A field that was written since the loss was found is settled.
-  const unsettledFields = pickBy(
+  // A field that was written since the loss was found is settled, unless that write is older.
+  const isSuperseded = name =>
+    restoredRecord &&
+    storedRecord.updatedAt >= record.updatedAt &&
+    !isEqual(restoredRecord[name], storedRecord[name]);
+  const unsettledFields = omitBy(
     getWritableFields(entityType, record),
-    (value, name) =>
-      !restoredRecord || isEqual(restoredRecord[name], storedRecord[name]),
+    (value, name) => isSuperseded(name),
   );
   // An allergy that only the server has may have been added after the restore.
   const fields = omit(

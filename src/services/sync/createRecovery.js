@@ -1,6 +1,9 @@
 import { v4 as createUuid } from 'uuid';
+import { isRefusal } from '../../api/ApiError';
 import { fetchChanges, fetchEpochStart } from '../../api/recordsApi';
+import { removeMember } from '../../api/teamApi';
 import {
+  findLostRemovals,
   findLostWrites,
   getMissingMutation,
   isSettled,
@@ -27,9 +30,9 @@ function listChanges(shardsByType = {}) {
 }
 
 /**
- * Replaces a patient's records with the server's after a restore. The former copy stays on screen
- * until the whole feed is downloaded. The user's own lost writes are then queued again, and the
- * other caregivers' are kept until they are back.
+ * Replaces a patient's records with the server's after a restore or an upgrade. The former copy
+ * stays on screen until the whole feed is downloaded. The user's own lost writes are then queued
+ * again, and the other caregivers' are kept until they are back.
  */
 export function createRecovery({
   store,
@@ -149,9 +152,26 @@ export function createRecovery({
     downloads.delete(patientId);
   }
 
-  async function handleAbsentPatient(patientId, epochStart, applyResponse) {
+  // It runs before the copy, the only evidence of these removals, is replaced.
+  async function repeatLostRemovals(patientId, { changes }) {
+    const memberships = selectRecords(
+      store.getState(),
+      patientId,
+      'membership',
+    );
+    for (const userId of findLostRemovals(memberships, changes)) {
+      await removeMember(apiClient, { patientId, userId }).catch(error => {
+        if (!isRefusal(error)) {
+          throw error;
+        }
+      });
+    }
+  }
+
+  async function handleAbsentPatient(copy, epochStart, applyResponse) {
+    const { id: patientId, predatesRestore } = copy;
     const joinedAt = findFormerMembership(patientId)?.joinedAt;
-    if (joinedAt > (epochStart.latestJoinedAt ?? '')) {
+    if (predatesRestore && joinedAt > (epochStart.latestJoinedAt ?? '')) {
       await applyResponse(() => store.dispatch(patientMissed(patientId)));
     } else {
       await patientRegistry.removePatient(patientId, applyResponse);
@@ -163,21 +183,26 @@ export function createRecovery({
     const applyResponse = requestGuard.beginRequest();
     const epochStart = await fetchEpochStart(apiClient);
     const state = store.getState();
+    const copy = selectPatientSyncState(state, patientId);
     // After a further restore, the next poll starts again.
-    if (
-      epochStart.databaseEpoch !== state.patients.databaseEpoch ||
-      !selectPatientSyncState(state, patientId)
-    ) {
+    if (epochStart.databaseEpoch !== state.patients.databaseEpoch || !copy) {
       return false;
     }
     const backupHead = epochStart.patients.find(({ id }) => id === patientId);
     if (!backupHead) {
-      await handleAbsentPatient(patientId, epochStart, applyResponse);
+      await handleAbsentPatient(copy, epochStart, applyResponse);
       return false;
     }
     const download = await downloadFeed(patientId, epochStart.databaseEpoch);
+    if (copy.role === 'owner') {
+      await repeatLostRemovals(patientId, download);
+    }
+    // Without a restore, the server has lost no revision.
+    const backupRevision = copy.predatesRestore
+      ? backupHead.headRevision
+      : download.cursor;
     const { isApplied } = await applyResponse(() =>
-      replaceCopy(patientId, download, backupHead.headRevision),
+      replaceCopy(patientId, download, backupRevision),
     );
     return !isApplied;
   }

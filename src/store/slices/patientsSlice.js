@@ -4,7 +4,8 @@ import { cacheRecovered, patientRemoved, stateRestored } from './sharedActions';
 
 // `cacheId` names one local copy of a patient's records. `isComplete` is set once a pull has
 // reached the head, and `cursor` is the revision up to which that copy is complete. A copy that
-// `needsRecovery` predates a restore; it `isMissingFromBackup` if the user has no access since.
+// `needsRecovery` is downloaded again, after an upgrade or because it `predatesRestore`. It
+// `isMissingFromBackup` if the user has had no access since that restore.
 
 /** The user's patients with their sync positions, and the invitations that the user received. */
 export const patientsSlice = createSlice({
@@ -32,6 +33,7 @@ export const patientsSlice = createSlice({
     restoreDetected(state) {
       for (const patient of Object.values(state.byId)) {
         patient.needsRecovery = true;
+        patient.predatesRestore = true;
       }
     },
     patientMissed(state, { payload: patientId }) {

@@ -9,7 +9,8 @@ import {
 
 // After a restore, the revisions above the backup's are issued again, and the user may have a new id.
 function rebaseMutation(mutation, { patientId, backupRevision, userId }) {
-  const baseRevision = Math.min(mutation.baseRevision ?? 0, backupRevision);
+  const baseRevision =
+    mutation.baseRevision && Math.min(mutation.baseRevision, backupRevision);
   return mutation.patientId === patientId
     ? {
         ...mutation,

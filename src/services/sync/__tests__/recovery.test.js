@@ -1,3 +1,4 @@
+import sortBy from 'lodash/sortBy';
 import {
   OLD_INSTANT,
   createFamilyPhone,
@@ -231,6 +232,94 @@ describe("another caregiver's lost write", () => {
     await dana.syncNow();
     await edit(dana, 'medication', MEDICATION.id, { instructions: 'At night' });
     expect(getMissing(dana)).toMatchObject([{ fields: HALF_DOSE }]);
+  });
+});
+
+describe('two unresolved schedule versions', () => {
+  const DOUBLE_DOSE = { schedules: [buildSchedule({ doseAmount: 100 })] };
+
+  /** Dana saves 25 mg and Luis, offline, 100 mg. A further backup holds only the first. */
+  async function createVersions() {
+    const scenario = await createScenario();
+    const { family, dana, luis, edit, syncBoth } = scenario;
+    await luis.setOnline(false);
+    await edit(dana, 'medication', MEDICATION.id, HALF_DOSE);
+    const restoreLaterBackup = family.api.createBackup();
+    await edit(luis, 'medication', MEDICATION.id, DOUBLE_DOSE);
+    await luis.setOnline(true);
+    await syncBoth();
+    return { ...scenario, restoreLaterBackup };
+  }
+
+  function listVersions({ getStored }) {
+    return sortBy(getStored('medication')[0].scheduleVersions, 'at');
+  }
+
+  test.each(['dana', 'luis'])(
+    'are both back when %s reconnects first',
+    async name => {
+      const scenario = await createVersions();
+      scenario.restore();
+      await scenario[name].syncNow();
+      await scenario.syncBoth();
+      expect(listVersions(scenario)).toMatchObject([HALF_DOSE, DOUBLE_DOSE]);
+    },
+  );
+
+  test('are both back when the backup holds the first', async () => {
+    const scenario = await createVersions();
+    scenario.restoreLaterBackup();
+    await scenario.syncBoth();
+    expect(listVersions(scenario)).toMatchObject([HALF_DOSE, DOUBLE_DOSE]);
+  });
+
+  test('keep the later one listed while only the earlier one is back', async () => {
+    const { dana, restore, getMissing } = await createVersions();
+    restore();
+    await dana.syncNow();
+    await dana.syncNow();
+    expect(getMissing(dana)).toMatchObject([{ fields: DOUBLE_DOSE }]);
+  });
+});
+
+describe('a removal after the backup', () => {
+  async function loseRemoval() {
+    const scenario = await createScenario();
+    const { clock, patientId, luis } = scenario.family;
+    clock.advanceMinutes(1);
+    await scenario.dana.services.team.removeCaregiver({
+      patientId,
+      userId: luis.id,
+    });
+    scenario.restore();
+    return scenario;
+  }
+
+  test("is repeated by the owner's phone", async () => {
+    const { dana, luis } = await loseRemoval();
+    await dana.syncNow();
+    await luis.syncNow();
+    expect(luis.select(selectPatients)).toEqual([]);
+  });
+
+  test('is repeated after a failed request', async () => {
+    const { dana, luis } = await loseRemoval();
+    const endFailures = dana.replaceResponses(/^DELETE /, { status: 503 });
+    await dana.syncNow();
+    endFailures();
+    await dana.syncNow();
+    await luis.syncNow();
+    expect(luis.select(selectPatients)).toEqual([]);
+  });
+
+  test('is not repeated for a caregiver who has joined again since', async () => {
+    const { family, dana, luis } = await loseRemoval();
+    const member = { patientId: family.patientId, userId: family.luis.id };
+    family.api.removeMember(member);
+    family.api.addMember(member);
+    await dana.syncNow();
+    await luis.syncNow();
+    expect(luis.select(selectPatients)).toHaveLength(1);
   });
 });
 
