@@ -62,7 +62,10 @@ export function listAgendaItems({ doses, appointments }) {
   );
 }
 
-/** Returns "Day 4 of 5" for a dose of a cycle with several active days, else null. */
+/**
+ * Returns "Day 4 of 5" for a dose of a cycle with several active days, else null.
+ * @param {Schemas['Medication']} medication
+ */
 export function describeCycleDay(dose, medication) {
   const recurrence = findDoseSchedule(dose, medication)?.recurrence;
   if (recurrence?.type !== 'cycle' || recurrence.activeDayCount === 1) {

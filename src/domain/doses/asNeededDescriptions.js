@@ -2,6 +2,8 @@ import { formatDuration, formatElapsedTime } from '../format/dateFormats';
 import { joinDetails } from '../format/text';
 import { describeAdministration, describeDoseLog } from './doseDescriptions';
 
+/** @typedef {import('../../api/schema').components['schemas']} Schemas */
+
 function describeLastDose(lastLog, medication, context) {
   if (!lastLog) {
     return 'No dose logged in the last 7 days';
@@ -29,6 +31,7 @@ function describeLimits({ minimumIntervalMinutes, maximumDailyDoseCount }) {
  * Returns the lines `{lastDose, recentDoses, limits}` for a result of `getAsNeededStatus`, and
  * `intervalProgress` from 0 to 1. That is null outside the interval, since a full bar would read
  * as permission. `context` is `{today, timeZone, uses24HourClock, getCaregiverName}`.
+ * @param {Schemas['Medication']} medication
  */
 export function describeAsNeededStatus(status, medication, context) {
   const { lastLog, elapsedMinutes, recentCount, minimumIntervalMinutes } =

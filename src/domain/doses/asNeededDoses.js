@@ -9,7 +9,12 @@ import { listShownSchedules } from '../medications/medications';
 import { listAsNeededSchedules } from '../medications/schedules';
 import { pickAmount } from './doseAmounts';
 
-/** Returns a loggable dose of `medication` that has no planned time: as-needed, or an extra dose. */
+/** @typedef {import('../../api/schema').components['schemas']} Schemas */
+
+/**
+ * Returns a loggable dose of `medication` that has no planned time: as-needed, or an extra dose.
+ * @param {Schemas['Medication']} medication
+ */
 export function createUntimedDose(medication, { today, timeZone }) {
   const [schedule] = [
     ...listAsNeededSchedules(medication.schedules, today),
@@ -27,6 +32,10 @@ export function createUntimedDose(medication, { today, timeZone }) {
 /**
  * Returns the facts of an as-needed medication at `now`. `doseLogs` are those of its drug, under
  * any record; `recentCount` covers 24 hours. The label's limits are null unless entered.
+ * @param {object} options
+ * @param {Schemas['Medication']} options.medication
+ * @param {Schemas['MedicationHold'][]} options.medicationHolds
+ * @param {Schemas['DoseLog'][]} options.doseLogs
  */
 export function getAsNeededStatus({
   medication,

@@ -11,6 +11,8 @@ import { toLocalDate } from '../time/timeZones';
 import { isScheduleInForce, matchesRecurrence } from './doses';
 import { findNearestDose, listPlannedDoses } from './doseVersions';
 
+/** @typedef {import('../../api/schema').components['schemas']} Schemas */
+
 /** Returns the `{doseAmount, doseUnit}` of a schedule, a dose or a log. */
 export function pickAmount(source) {
   return pick(source, 'doseAmount', 'doseUnit');
@@ -20,6 +22,7 @@ export function pickAmount(source) {
  * Returns the `replacedSchedules` to store with an edit of `medication.schedules` at `now`.
  * Schedules change by whole days, so this field retains the part of the day before the edit. A
  * restart also cuts the day of its stop, so it retains that day too.
+ * @param {Schemas['Medication']} medication
  */
 export function recordReplacedSchedules(medication, { now, timeZone }) {
   const instants = uniqBy(compact([now, medication.stoppedAt]), instant =>
@@ -35,7 +38,10 @@ export function recordReplacedSchedules(medication, { now, timeZone }) {
   );
 }
 
-/** Returns the schedules that governed `date` as of `instant`. */
+/**
+ * Returns the schedules that governed `date` as of `instant`.
+ * @param {Schemas['Medication']} medication
+ */
 export function getSchedulesAt(medication, { date, instant, timeZone }) {
   // A value that was corrected after `createdAt` was never in force before it.
   if (instant < medication.createdAt) {
@@ -64,6 +70,8 @@ function findCorrespondingDose(dose, schedules, date) {
 /**
  * Returns the `{doseAmount, doseUnit}` in force for `dose` if it is given at `instant`. A dose that
  * is given on a later day keeps the amount of its own day, unless an edit lies in between.
+ * @param {object} options
+ * @param {Schemas['Medication']} options.medication
  */
 export function getAmountAt({ dose, medication, instant, timeZone }) {
   if (!medication) {

@@ -2,6 +2,8 @@ import { LIMITS } from '../../config/limits';
 import { addDays, countMinutesBetween } from '../time/dates';
 import { isScheduleInForce, matchesRecurrence } from './doses';
 
+/** @typedef {import('../../api/schema').components['schemas']} Schemas */
+
 /** Returns the nearest planned `YYYY-MM-DDTHH:mm` in `direction` (1 or -1) that passes `isMatch`. */
 function findPlannedTime(schedules, date, direction, isMatch) {
   for (let dayCount = 0; dayCount <= LIMITS.cycleDayCount; dayCount += 1) {
@@ -22,6 +24,7 @@ function findPlannedTime(schedules, date, direction, isMatch) {
  * Returns `{before, after}`: the clock minutes between the planned doses that enclose the moment
  * just before, and just after, `date` and `time`. It assumes that the schedules in force on `date`
  * apply to every day. Returns null if none of them has times.
+ * @param {Schemas['Schedule'][]} schedules
  */
 export function getPlannedIntervals(schedules, date, time) {
   const timedSchedules = schedules.filter(

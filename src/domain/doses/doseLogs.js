@@ -95,6 +95,7 @@ function isUnanswered({ doseLog, earlierLog }) {
 /**
  * Lists `{doseLog, earlierLog}` for each administration of one dose that follows another and is not
  * confirmed as a repeat. Two logs of the same ordered repeat also require an answer.
+ * @param {Schemas['DoseLog'][]} doseLogs
  */
 export function listUnansweredDuplicates(doseLogs) {
   const administrations = listAdministrations(doseLogs);
@@ -104,7 +105,10 @@ export function listUnansweredDuplicates(doseLogs) {
     .filter(isUnanswered);
 }
 
-/** Returns the latest of `listUnansweredDuplicates`, which is answered first, or null. */
+/**
+ * Returns the latest of `listUnansweredDuplicates`, which is answered first, or null.
+ * @param {Schemas['DoseLog'][]} doseLogs
+ */
 export function findUnansweredDuplicate(doseLogs) {
   return listUnansweredDuplicates(doseLogs).at(-1) ?? null;
 }

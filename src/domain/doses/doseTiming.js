@@ -2,6 +2,8 @@ import minBy from 'lodash/minBy';
 import { MINUTES_PER_DAY, countMinutesBetween } from '../time/dates';
 import { toLocalDate } from '../time/timeZones';
 
+/** @typedef {import('../../api/schema').components['schemas']} Schemas */
+
 const EARLY_AFTER_MINUTES = 2 * 60;
 const OVERNIGHT_TOLERANCE_MINUTES = 3 * 60;
 
@@ -38,6 +40,8 @@ export function isImplausiblyLate({ dose, doses, instant, timeZone }) {
  * Returns `{type, minuteCount, causeId}` if `givenAt` is an implausible time for `doseLog`, else
  * null. `type` is early or late for a timed dose, and backdated for another one. Its author always
  * knows these facts, so unlike a `DoseWarning` they raise no alert.
+ * @param {object} options
+ * @param {Schemas['DoseLog']} options.doseLog
  */
 export function findTimeWarning({ doseLog, doses, timeZone, now }) {
   const { givenAt, scheduledTime, scheduledAt } = doseLog;

@@ -2,6 +2,8 @@ import isEqual from 'lodash/isEqual';
 import minBy from 'lodash/minBy';
 import sortBy from 'lodash/sortBy';
 
+/** @typedef {import('../../api/schema').components['schemas']} Schemas */
+
 /**
  * @typedef {object} DoseVersion What one of several concurrent schedule edits says of a dose.
  * @property {string} by
@@ -11,7 +13,10 @@ import sortBy from 'lodash/sortBy';
  * @property {string} [time] That version's clock time of the dose, if it has one.
  */
 
-/** Lists the medication's `scheduleVersions`, or none once a caregiver has resolved all of them. */
+/**
+ * Lists the medication's `scheduleVersions`, or none once a caregiver has resolved all of them.
+ * @param {Schemas['Medication']} medication
+ */
 export function listUnresolvedVersions(medication) {
   const versions = medication.scheduleVersions ?? [];
   const resolvedRevision = medication.resolvedVersionRevision ?? 0;
@@ -20,7 +25,10 @@ export function listUnresolvedVersions(medication) {
     : [];
 }
 
-/** Lists `{time, doseAmount, doseUnit}` for each time of `schedules`, in clock order. */
+/**
+ * Lists `{time, doseAmount, doseUnit}` for each time of `schedules`, in clock order.
+ * @param {Schemas['Schedule'][]} schedules
+ */
 export function listPlannedDoses(schedules) {
   const doses = schedules.flatMap(({ times, doseAmount, doseUnit }) =>
     times.map(time => ({ time, doseAmount, doseUnit })),
@@ -51,6 +59,7 @@ function findMatchingDose(doses, storedDoses, time) {
 /**
  * Returns what each unresolved version says of the dose at `time`, or null if they agree on its day.
  * `filterDaySchedules(schedules)` keeps the schedules that have doses on that day.
+ * @param {Schemas['Medication']} medication
  * @returns {?DoseVersion[]}
  */
 export function matchDoseVersions(medication, time, filterDaySchedules) {

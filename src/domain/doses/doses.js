@@ -38,7 +38,7 @@ export const LATE_AFTER_MINUTES = 60;
  * @property {'due'|'late'|'held'|'inHospital'|'untracked'|'given'|'skipped'} status
  * @property {{at: string, formerScheduledAt: string}} [zoneMove] Set on an unlogged dose that a
  *   change of the patient's zone, made `at`, moved into the past.
- * @property {object[]} doseLogs In time order.
+ * @property {Schemas['DoseLog'][]} doseLogs In time order.
  * @property {boolean} isUnscheduled True for an as-needed log and for one that no schedule yields.
  */
 
@@ -127,7 +127,10 @@ export function isAwaitingLog(dose) {
   return dose.status === 'due' || dose.status === 'late';
 }
 
-/** Returns the `versions` of the medication's dose at `scheduledDate` and `scheduledTime`. */
+/**
+ * Returns the `versions` of the medication's dose at `scheduledDate` and `scheduledTime`.
+ * @param {Schemas['Medication']} medication
+ */
 export function getDoseVersions(medication, { scheduledDate, scheduledTime }) {
   return matchDoseVersions(medication, scheduledTime, schedules =>
     schedules.filter(
@@ -233,6 +236,11 @@ function createLoggedDose({ key, doseLogs, occurrence, timeZone }) {
 /**
  * Derives from schedules, holds, stays and logs the doses from `fromDate` to `toDate`, inclusive, in the
  * patient's `timeZone`. Every log of those days is in exactly one dose.
+ * @param {object} options
+ * @param {Schemas['Medication'][]} options.medications
+ * @param {Schemas['MedicationHold'][]} options.medicationHolds
+ * @param {Schemas['HospitalStay'][]} [options.hospitalStays]
+ * @param {Schemas['DoseLog'][]} options.doseLogs
  * @returns {Dose[]} In time order.
  */
 export function generateDoses({

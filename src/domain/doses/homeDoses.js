@@ -55,7 +55,11 @@ export function arrangeHomeDoses(doses, { today, now, requestedTime }) {
   };
 }
 
-/** Lists the earliest current hold of each medication that is on hold, in order of name. */
+/**
+ * Lists the earliest current hold of each medication that is on hold, in order of name.
+ * @param {object} options
+ * @param {Schemas['Medication'][]} options.medications
+ */
 export function listActiveHolds({ medications, ...context }) {
   return sortBy(medications, 'name')
     .filter(

@@ -10,6 +10,8 @@ import {
 import { sortDoseLogs } from './doseLogs';
 import { sortBySeverity } from './doseWarnings';
 
+/** @typedef {import('../../api/schema').components['schemas']} Schemas */
+
 // `context` is `{today, timeZone, uses24HourClock, getCaregiverName}` throughout.
 
 /** The labels that mark a log in the history, by the type of its `listSuspensionWarnings`. */
@@ -107,7 +109,10 @@ function describeWarnings(warnings, subject, context) {
   };
 }
 
-/** Returns the `{title, lines}` that state the `warnings` of the unsaved `doseLog`. */
+/**
+ * Returns the `{title, lines}` that state the `warnings` of the unsaved `doseLog`.
+ * @param {Schemas['DoseLog']} doseLog
+ */
 export function describeLogWarnings(warnings, doseLog, context) {
   const { question, facts, doseLogs } = describeWarnings(
     warnings,

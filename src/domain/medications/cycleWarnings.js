@@ -8,6 +8,8 @@ import { addDays, listDates } from '../time/dates';
 import { isSameMedicationName } from './medicationNames';
 import { listCurrentSchedules } from './medications';
 
+/** @typedef {import('../../api/schema').components['schemas']} Schemas */
+
 function listDoseDates(schedules, fromDate, toDate) {
   const dates = schedules.flatMap(schedule =>
     listScheduleDates(schedule, fromDate, toDate),
@@ -15,7 +17,10 @@ function listDoseDates(schedules, fromDate, toDate) {
   return sortBy(uniq(dates));
 }
 
-/** Returns the length of the medication's longest current cycle in days, or 0 without a cycle. */
+/**
+ * Returns the length of the medication's longest current cycle in days, or 0 without a cycle.
+ * @param {Schemas['Medication']} medication
+ */
 export function getCycleDayCount(medication, today) {
   const schedules = listCurrentSchedules(medication, today);
   return max([

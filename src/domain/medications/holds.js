@@ -47,6 +47,8 @@ export function isDayHeld(holds, date, { timeZone, now }) {
 /**
  * Counts the elapsed, unlogged doses from `fromDate` on that `medicationHolds` cover and `newHolds`
  * do not. The other options are those of `generateDoses`.
+ * @param {object} options
+ * @param {Schemas['MedicationHold'][]} options.medicationHolds
  */
 export function countUncoveredDoses({ medicationHolds, newHolds, ...options }) {
   const toDate = toLocalDate(options.now, options.timeZone);

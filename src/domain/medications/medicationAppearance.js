@@ -5,6 +5,8 @@ import sumBy from 'lodash/sumBy';
 import { MEDICATION_ROUTES } from '../../config/labels';
 import { MEDICATION_TONES } from '../../config/theme';
 
+/** @typedef {import('../../api/schema').components['schemas']} Schemas */
+
 const UNIT_ICONS = {
   mL: 'bottle-tonic-plus',
   drop: 'eyedropper',
@@ -16,7 +18,10 @@ const UNIT_ICONS = {
 // The form follows from these routes whatever the unit is: 2 mL by injection is a syringe.
 const FORM_ROUTES = ['IV', 'injection'];
 
-/** Returns the icon of the medication's form: a tablet, a liquid, an injection, a cream and so on. */
+/**
+ * Returns the icon of the medication's form: a tablet, a liquid, an injection, a cream and so on.
+ * @param {Schemas['Medication']} medication
+ */
 export function getMedicationIcon({ route, schedules }) {
   const routeIcon = MEDICATION_ROUTES[route].icon;
   return FORM_ROUTES.includes(route)
@@ -33,12 +38,18 @@ function getToneIndex({ id, toneIndex }) {
   );
 }
 
-/** Returns the key of `TONES` that identifies `medication`. */
+/**
+ * Returns the key of `TONES` that identifies `medication`.
+ * @param {Schemas['Medication']} medication
+ */
 export function getMedicationTone(medication) {
   return MEDICATION_TONES[getToneIndex(medication)];
 }
 
-/** Returns the `toneIndex` for a new medication: the least used among the active `medications`. */
+/**
+ * Returns the `toneIndex` for a new medication: the least used among the active `medications`.
+ * @param {Schemas['Medication'][]} medications
+ */
 export function chooseToneIndex(medications) {
   const counts = countBy(
     medications.filter(({ active }) => active),

@@ -19,6 +19,8 @@ import {
   planTransition,
 } from './scheduleTransitions';
 
+/** @typedef {import('../../api/schema').components['schemas']} Schemas */
+
 /** Returns the schedules that were in effect, so that a restart adds no dose to a past day. */
 function listEffectiveSchedules(medication, { timeZone, today }) {
   const { stoppedAt } = medication;
@@ -36,7 +38,11 @@ function listEffectiveSchedules(medication, { timeZone, today }) {
   ];
 }
 
-/** Returns whether two lists of schedules differ on `today` or a later day. */
+/**
+ * Returns whether two lists of schedules differ on `today` or a later day.
+ * @param {Schemas['Schedule'][]} schedules
+ * @param {Schemas['Schedule'][]} otherSchedules
+ */
 export function hasScheduleChanges(schedules, otherSchedules, today) {
   const clipToFuture = items =>
     clipSchedules(items.map(normalizeSchedule), today, null);
@@ -49,6 +55,7 @@ export function hasScheduleChanges(schedules, otherSchedules, today) {
 /**
  * Returns the schedules that today's edit entered, if the stored ones of today are only its
  * transition, or else null. The form edits these, so that one schedule never shows as two.
+ * @param {Schemas['Medication']} medication
  */
 export function findTransitionTarget(medication, { timeZone, today }) {
   const editedAt = medication.replacedSchedules?.at(-1)?.replacedAt;
@@ -83,7 +90,10 @@ export function findTransitionTarget(medication, { timeZone, today }) {
     : null;
 }
 
-/** Returns the first day of a medication's earliest schedule. */
+/**
+ * Returns the first day of a medication's earliest schedule.
+ * @param {Schemas['Medication']} medication
+ */
 export function getFirstDate({ schedules }) {
   return min(schedules.map(({ startDate }) => startDate));
 }
@@ -99,7 +109,10 @@ function moveFirstDate(schedules, firstDate) {
   return clipSchedules(movedSchedules, firstDate, null);
 }
 
-/** Returns the value of a medication's `asNeeded` field, which describes its latest schedule. */
+/**
+ * Returns the value of a medication's `asNeeded` field, which describes its latest schedule.
+ * @param {Schemas['Schedule'][]} schedules
+ */
 export function isLatestScheduleAsNeeded(schedules) {
   return !sortBy(schedules, 'startDate').at(-1).recurrence;
 }
@@ -162,8 +175,8 @@ function replaceSchedules({ medication, schedules, keptUntil, ...context }) {
  * `generateDoses`, with today's `doseLogs`.
  *
  * @param {object} options
- * @param {object} options.medication The record as it is now, which supplies the earlier days.
- * @param {object} [options.baseMedication] The record as it was when the form opened. Values that
+ * @param {Schemas['Medication']} options.medication The record as it is now, which supplies the earlier days.
+ * @param {Schemas['Medication']} [options.baseMedication] The record as it was when the form opened. Values that
  *   equal its values do not revert another caregiver's edit.
  * @param {{schedules: object[], firstDate?: string, startsWithNextDose?: boolean}} options.fields
  * @returns {?{schedules: object[], areNewTimesDeferred: boolean}}
@@ -199,6 +212,7 @@ export function planScheduleEdit({
 /**
  * Lists the schedules that a restart proposes: those that would still be in force, or else the
  * last ones, moved to start `today` with their length kept.
+ * @param {Schemas['Medication']} medication
  */
 export function listRestartSchedules(medication, today) {
   const remainingSchedules = listCurrentSchedules(medication, today);

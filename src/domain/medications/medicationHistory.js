@@ -20,6 +20,8 @@ import { addDays } from '../time/dates';
 import { toInstant, toLocalDate } from '../time/timeZones';
 import { clipSchedules, listLastSchedules } from './schedules';
 
+/** @typedef {import('../../api/schema').components['schemas']} Schemas */
+
 /**
  * @typedef {object} Departure A difference between the plan and what happened.
  * @property {string} key
@@ -38,7 +40,7 @@ import { clipSchedules, listLastSchedules } from './schedules';
  * @typedef {object} MedicationHistory
  * @property {string} medicationId
  * @property {string} name
- * @property {object} [medication] Absent once the medication is deleted.
+ * @property {Schemas['Medication']} [medication] Absent once the medication is deleted.
  * @property {boolean} isAsNeeded Whether it has doses in the period, and none with a planned time.
  * @property {Record<string, {status: string, doses: object[]}>} days By date. `status` is a dose result.
  * @property {Record<string, number>} totals The number of doses with each result.
@@ -138,6 +140,10 @@ function hasDoseInStay(doses, { startsAt, endsAt }) {
 /**
  * Returns what happened to one medication from `fromDate` to `toDate`. `doses` are its doses of
  * those days, from `generateDoses`; `medication` is undefined if it was deleted.
+ * @param {object} options
+ * @param {Schemas['Medication']} options.medication
+ * @param {Schemas['MedicationHold'][]} options.medicationHolds
+ * @param {Schemas['HospitalStay'][]} options.hospitalStays
  * @returns {MedicationHistory}
  */
 export function buildMedicationHistory({
@@ -178,6 +184,8 @@ export function buildMedicationHistory({
 /**
  * Returns a `MedicationHistory`, in order of name, for each medication that has a past dose among
  * `doses`, deleted ones included. The other options are those of `buildMedicationHistory`.
+ * @param {object} options
+ * @param {Schemas['Medication'][]} options.medications
  */
 export function listMedicationHistories({ medications, doses, ...options }) {
   const histories = Object.entries(groupBy(doses, 'medicationId'))

@@ -8,6 +8,8 @@ import { isMethotrexate, isSameMedicationName } from './medicationNames';
 import { listCurrentSchedules } from './medications';
 import { listPatternDays } from './schedules';
 
+/** @typedef {import('../../api/schema').components['schemas']} Schemas */
+
 /** Oral methotrexate is expected on at most one day in this many. */
 export const METHOTREXATE_INTERVAL_DAY_COUNT = 7;
 
@@ -40,6 +42,9 @@ function listGivenDates({ medication, medications, doseLogs, timeZone }) {
 /**
  * Lists the other medications that are neither stopped nor ended, have the same name or an alias,
  * and were not confirmed as intended together with `medication`.
+ * @param {object} options
+ * @param {Schemas['Medication']} options.medication
+ * @param {Schemas['Medication'][]} options.medications
  */
 export function listSameNameMedications({ medication, medications, today }) {
   return listOtherActiveMedications({ medication, medications, today }).filter(

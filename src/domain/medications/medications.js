@@ -4,10 +4,15 @@ import { generateDoses, isAwaitingLog } from '../doses/doses';
 import { toLocalDate } from '../time/timeZones';
 import { clipSchedules, listLastSchedules, listNextDates } from './schedules';
 
+/** @typedef {import('../../api/schema').components['schemas']} Schemas */
+
 /** The number of dose days that are searched for one that is neither held nor logged. */
 const NEXT_DOSE_DAY_COUNT = 14;
 
-/** Lists the schedules that are in force on `date` or later, by start date. */
+/**
+ * Lists the schedules that are in force on `date` or later, by start date.
+ * @param {Schemas['Medication']} medication
+ */
 export function listCurrentSchedules(medication, date) {
   return sortBy(
     medication.schedules.filter(({ endDate }) => !endDate || endDate >= date),
@@ -15,7 +20,11 @@ export function listCurrentSchedules(medication, date) {
   );
 }
 
-/** Lists a medication's holds that have not ended at `now`, future ones included, by start. */
+/**
+ * Lists a medication's holds that have not ended at `now`, future ones included, by start.
+ * @param {object} options
+ * @param {Schemas['MedicationHold'][]} options.medicationHolds
+ */
 export function listOpenHolds({ medicationId, medicationHolds, now }) {
   return sortBy(
     medicationHolds.filter(
@@ -27,14 +36,23 @@ export function listOpenHolds({ medicationId, medicationHolds, now }) {
   );
 }
 
-/** Lists a medication's holds that cover `now`, by start. */
+/**
+ * Lists a medication's holds that cover `now`, by start.
+ * @param {object} options
+ * @param {Schemas['MedicationHold'][]} options.medicationHolds
+ */
 export function listCurrentHolds({ medicationId, medicationHolds, now }) {
   return listOpenHolds({ medicationId, medicationHolds, now }).filter(
     hold => hold.startsAt <= now,
   );
 }
 
-/** Returns stopped, ended (every schedule ended before today), held or active. */
+/**
+ * Returns stopped, ended (every schedule ended before today), held or active.
+ * @param {object} options
+ * @param {Schemas['Medication']} options.medication
+ * @param {Schemas['MedicationHold'][]} options.medicationHolds
+ */
 export function getMedicationStatus({
   medication,
   medicationHolds,
@@ -56,7 +74,10 @@ export function getMedicationStatus({
   return currentHolds.length > 0 ? 'held' : 'active';
 }
 
-/** Returns the day on which a stopped or ended medication finished. */
+/**
+ * Returns the day on which a stopped or ended medication finished.
+ * @param {Schemas['Medication']} medication
+ */
 export function getFinishDate(medication, timeZone) {
   return medication.stoppedAt
     ? toLocalDate(medication.stoppedAt, timeZone)
@@ -66,6 +87,7 @@ export function getFinishDate(medication, timeZone) {
 /**
  * Lists the schedules that describe a medication: the current ones, or else those that ended last.
  * A stop ends them on its day, so a medication that was stopped before it began has none.
+ * @param {Schemas['Medication']} medication
  */
 export function listShownSchedules(medication, { today, timeZone }) {
   if (medication.stoppedAt) {
@@ -79,7 +101,11 @@ export function listShownSchedules(medication, { today, timeZone }) {
     : listLastSchedules(medication.schedules);
 }
 
-/** Returns a medication's first due or late dose from today on, or undefined if the searched days have none. */
+/**
+ * Returns a medication's first due or late dose from today on, or undefined if the searched days have none.
+ * @param {object} options
+ * @param {Schemas['Medication']} options.medication
+ */
 export function findNextDose({ medication, ...context }) {
   const today = toLocalDate(context.now, context.timeZone);
   const dates = listNextDates(medication.schedules, today, NEXT_DOSE_DAY_COUNT);

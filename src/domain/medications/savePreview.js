@@ -2,13 +2,18 @@ import { generateDoses, isAwaitingLog } from '../doses/doses';
 import { toLocalDate } from '../time/timeZones';
 import { listNextDates } from './schedules';
 
+/** @typedef {import('../../api/schema').components['schemas']} Schemas */
+
 /** The number of dose days that are searched for doses that are neither held nor logged. */
 const SEARCHED_DAY_COUNT = 14;
 const NEXT_DATE_COUNT = 3;
 
 // `context` is `{medicationHolds, hospitalStays, doseLogs, timeZone, now}` throughout.
 
-/** Lists the medication's due and late doses of `date`, and those that a discharge would make due. */
+/**
+ * Lists the medication's due and late doses of `date`, and those that a discharge would make due.
+ * @param {Schemas['Medication']} medication
+ */
 export function listOpenDoses(medication, date, context) {
   return generateDoses({
     ...context,
@@ -22,14 +27,21 @@ export function listOpenDoses(medication, date, context) {
   );
 }
 
-/** Lists the next three dates from `fromDate` on that have a due or late dose. */
+/**
+ * Lists the next three dates from `fromDate` on that have a due or late dose.
+ * @param {Schemas['Medication']} medication
+ */
 export function listNextOpenDates(medication, fromDate, context) {
   return listNextDates(medication.schedules, fromDate, SEARCHED_DAY_COUNT)
     .filter(date => listOpenDoses(medication, date, context).length > 0)
     .slice(0, NEXT_DATE_COUNT);
 }
 
-/** Lists `{dose, newDose}` for today's elapsed, unlogged doses whose amount `schedules` would change. */
+/**
+ * Lists `{dose, newDose}` for today's elapsed, unlogged doses whose amount `schedules` would change.
+ * @param {Schemas['Medication']} medication
+ * @param {Schemas['Schedule'][]} schedules
+ */
 export function listChangedElapsedDoses(medication, schedules, context) {
   const today = toLocalDate(context.now, context.timeZone);
   const newDoses = listOpenDoses({ ...medication, schedules }, today, context);

@@ -2,6 +2,8 @@ import uniq from 'lodash/uniq';
 import { formatList } from '../format/text';
 import { describeCurrentSchedules } from './scheduleDescriptions';
 
+/** @typedef {import('../../api/schema').components['schemas']} Schemas */
+
 // Each question is `{title, message}`. `formatters` is the result of `useFormatters`.
 
 /** Describes a result of `findMethotrexateWarning`. */
@@ -44,7 +46,10 @@ export function describeSameName(other, formatters) {
   };
 }
 
-/** Names the schedules that a concurrent edit gave `medication`. */
+/**
+ * Names the schedules that a concurrent edit gave `medication`.
+ * @param {Schemas['Medication']} medication
+ */
 export function describeConcurrentEdit(medication, formatters) {
   return {
     title: 'The schedule changed while you were editing',

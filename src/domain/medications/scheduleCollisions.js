@@ -1,6 +1,8 @@
 import { LIMITS } from '../../config/limits';
 import { clipSchedules, listPatternDays } from './schedules';
 
+/** @typedef {import('../../api/schema').components['schemas']} Schemas */
+
 function findAsNeededOverlap(schedules) {
   const index = schedules.findIndex(
     (schedule, scheduleIndex) =>
@@ -18,6 +20,7 @@ function findAsNeededOverlap(schedules) {
  * Returns the first collision among `schedules` from `fromDate` on, or null. `type` is sameTime
  * (with `date` and `time`), tooManyTimes (with `date`) or asNeededOverlap. `index` is the later of
  * the schedules involved.
+ * @param {Schemas['Schedule'][]} schedules
  */
 export function findScheduleCollision(schedules, fromDate) {
   const timesByDate = new Map();

@@ -4,6 +4,8 @@ import { formatCount } from '../format/text';
 import { listCurrentSchedules } from './medications';
 import { getScheduleVersions } from './scheduleVersions';
 
+/** @typedef {import('../../api/schema').components['schemas']} Schemas */
+
 const DESCRIBED_SCHEDULE_COUNT = 2;
 
 function describeSchedules(schedules, context) {
@@ -21,6 +23,7 @@ function describeSchedules(schedules, context) {
 /**
  * Returns "5 mg every day at 8:00 PM", with "or" between unresolved versions, or an empty string
  * once the medication has ended. `context` is `{today, uses24HourClock}`.
+ * @param {Schemas['Medication']} medication
  */
 export function describeCurrentSchedules(medication, context) {
   const versions = getScheduleVersions(medication, context.today);

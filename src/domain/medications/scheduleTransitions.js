@@ -14,6 +14,8 @@ import {
   listTimesOn,
 } from './schedules';
 
+/** @typedef {import('../../api/schema').components['schemas']} Schemas */
+
 // A transition is the day of an edit, on which the old schedules give way to the new ones.
 
 /** Returns the `count` of `times` that lie nearest to any of `otherTimes`, in clock order. */
@@ -68,14 +70,21 @@ function deferAddedTimes({ schedules, oldSchedules, addedTimes, today }) {
   return transitionSchedules;
 }
 
-/** Keeps the times of timed `schedules` that satisfy `predicate`, and drops a schedule without any. */
+/**
+ * Keeps the times of timed `schedules` that satisfy `predicate`, and drops a schedule without any.
+ * @param {Schemas['Schedule'][]} schedules
+ */
 export function filterTimes(schedules, predicate) {
   return schedules
     .map(schedule => ({ ...schedule, times: schedule.times.filter(predicate) }))
     .filter(schedule => !schedule.recurrence || schedule.times.length > 0);
 }
 
-/** Returns whether both lists of schedules yield the same timed and as-needed doses on `date`. */
+/**
+ * Returns whether both lists of schedules yield the same timed and as-needed doses on `date`.
+ * @param {Schemas['Schedule'][]} schedules
+ * @param {Schemas['Schedule'][]} otherSchedules
+ */
 export function hasEqualDosesOn(schedules, otherSchedules, date) {
   const listDoses = items => [
     ...listPlannedDoses(items.filter(item => hasDosesOn(item, date))),
@@ -89,8 +98,8 @@ export function hasEqualDosesOn(schedules, otherSchedules, date) {
  * once a dose of today is settled or kept.
  *
  * @param {object} options
- * @param {object[]} options.schedules The new schedules.
- * @param {object[]} options.oldSchedules
+ * @param {Schemas['Schedule'][]} options.schedules The new schedules.
+ * @param {Schemas['Schedule'][]} options.oldSchedules
  * @param {Array<?string>} options.settledTimes The times of today's doses that may have been given.
  * @param {?string} options.keptUntil Until this instant, today keeps exactly its old doses.
  * @param {?string} options.stoppedAt Old doses from this instant on do not exist.

@@ -51,7 +51,10 @@ export function hasDifferentTimings(versions, today) {
   return timings.some(timing => !isEqual(timing, timings[0]));
 }
 
-/** Returns the `resolvedVersionRevision` that resolves every version of `medication`, or null. */
+/**
+ * Returns the `resolvedVersionRevision` that resolves every version of `medication`, or null.
+ * @param {Schemas['Medication']} medication
+ */
 export function getLatestVersionRevision(medication) {
   const versions = medication.scheduleVersions ?? [];
   return (
@@ -62,7 +65,10 @@ export function getLatestVersionRevision(medication) {
   );
 }
 
-/** Returns the `versions` of a dose without a planned time: each version's first amount from `today`. */
+/**
+ * Returns the `versions` of a dose without a planned time: each version's first amount from `today`.
+ * @param {Schemas['Medication']} medication
+ */
 export function getUntimedDoseVersions(medication, today) {
   return (
     getScheduleVersions(medication, today)?.map(({ by, at, schedules }) => {
@@ -75,7 +81,10 @@ export function getUntimedDoseVersions(medication, today) {
   );
 }
 
-/** Returns the versions that apply to a further log of `dose`, whether or not it is logged or timed. */
+/**
+ * Returns the versions that apply to a further log of `dose`, whether or not it is logged or timed.
+ * @param {Schemas['Medication']} medication
+ */
 export function getLogVersions(medication, dose, today) {
   return dose.scheduledTime
     ? getDoseVersions(medication, dose)

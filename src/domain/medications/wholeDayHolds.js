@@ -19,6 +19,7 @@ export function isWholeDayHold({ startsAt, endsAt }, timeZone) {
 /**
  * Returns the `{startsAt, endsAt}` of `hold` after a change of zone. A whole-day hold keeps its
  * days, and any other keeps its instants.
+ * @param {Schemas['MedicationHold']} hold
  */
 export function getMovedHoldPeriod(hold, { timeZone, nextTimeZone }) {
   const { startsAt, endsAt } = hold;
