@@ -1,13 +1,26 @@
 import deburr from 'lodash/deburr';
 import groupBy from 'lodash/groupBy';
+import sortBy from 'lodash/sortBy';
 import { getFirstName } from './people';
 
-/** Returns each group of `patients` with one first name and date of birth. Twins differ by name. */
+const normalizeName = ({ name }) => deburr(getFirstName(name)).toLowerCase();
+
+/** "Samuel" is a copy of "Sam" unless both have one owner, as twins with similar names do. */
+function isCopyOf(patient, original) {
+  const [name, originalName] = [patient, original].map(normalizeName);
+  return (
+    patient.dateOfBirth === original.dateOfBirth &&
+    (patient.ownerId === original.ownerId
+      ? name === originalName
+      : name.startsWith(originalName))
+  );
+}
+
+/** Returns each group of `patients` that appear to be one child, by first name and date of birth. */
 export function listDuplicateGroups(patients) {
-  const groups = groupBy(
-    patients,
-    ({ name, dateOfBirth }) =>
-      `${deburr(getFirstName(name)).toLowerCase()} ${dateOfBirth}`,
+  const originals = sortBy(patients, normalizeName);
+  const groups = groupBy(patients, patient =>
+    originals.findIndex(original => isCopyOf(patient, original)),
   );
   return Object.values(groups).filter(group => group.length > 1);
 }
