@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useStore } from 'react-redux';
-import { formatAge } from '../../domain/team/people';
+import { formatAge, getFirstName } from '../../domain/team/people';
 import { useAction } from '../../hooks/useAction';
 import { useDialogs } from '../../hooks/useDialogs';
 import { usePatient } from '../../hooks/usePatient';
@@ -23,7 +23,7 @@ export function usePatientSwitcher() {
   return () =>
     runAction(async () => {
       const choice = await chooseOption({
-        title: 'Switch child',
+        title: `Switch from ${getFirstName(patient.name)}`,
         selectedValue: patient.id,
         options: [
           ...selectPatients(store.getState()).map(

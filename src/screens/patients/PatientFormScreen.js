@@ -4,6 +4,7 @@ import { useStore } from 'react-redux';
 import { v4 as createUuid } from 'uuid';
 import { AppText } from '../../components/common/AppText';
 import { FormScreen } from '../../components/forms/FormScreen';
+import { useRecordEditor } from '../../components/forms/useRecordEditor';
 import { useSchemaForm } from '../../components/forms/useSchemaForm';
 import { FeverFields } from '../../components/patients/FeverFields';
 import { PatientFields } from '../../components/patients/PatientFields';
@@ -80,15 +81,15 @@ function EditPatientForm() {
   const { patients } = useServices();
   const { showSnackbar } = useSnackbar();
   const confirmTimeZone = useTimeZoneConfirmation();
-  const [initialPatient] = useState(usePatient());
-  const form = usePatientForm(initialPatient);
+  const editor = useRecordEditor('patient', usePatient().id);
+  const form = usePatientForm(editor.record);
 
   async function updatePatient(fields) {
-    const hasNewTimeZone = fields.timeZone !== initialPatient.timeZone;
+    const hasNewTimeZone = fields.timeZone !== editor.record.timeZone;
     if (hasNewTimeZone && !(await confirmTimeZone(fields.timeZone))) {
       return false;
     }
-    await patients.updatePatient(initialPatient, fields);
+    await patients.updatePatient(editor.record, fields);
     showSnackbar('Details saved');
     return true;
   }
@@ -98,6 +99,7 @@ function EditPatientForm() {
       title="Edit details"
       form={form}
       submitLabel="Save"
+      editor={editor}
       onSubmit={updatePatient}
     >
       <PatientFields />
