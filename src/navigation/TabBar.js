@@ -1,9 +1,42 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../components/common/AppText';
 import { Icon } from '../components/common/Icon';
 import { Touchable } from '../components/common/Touchable';
 import { RADII, TAB_BAR_HEIGHT } from '../config/theme';
 import { useAppTheme } from '../hooks/useAppTheme';
+
+const Tab = memo(function TabContent({ name, icon, isSelected, navigation }) {
+  const { colors } = useAppTheme();
+  const color = isSelected ? 'primary' : 'onSurfaceVariant';
+  return (
+    <Touchable
+      role="tab"
+      aria-label={name}
+      aria-selected={isSelected}
+      onPress={() => navigation.navigate(name)}
+      style={styles.tab}
+      contentStyle={styles.tabContent}
+    >
+      <View
+        style={[
+          styles.indicator,
+          isSelected && { backgroundColor: colors.primaryContainer },
+        ]}
+      >
+        <Icon name={icon} size={24} color={color} />
+      </View>
+      <AppText
+        variant="chip"
+        color={color}
+        allowFontScaling={false}
+        style={styles.label}
+      >
+        {name}
+      </AppText>
+    </Touchable>
+  );
+});
 
 /** The dashboard's tab bar. */
 export function TabBar({ state, descriptors, navigation, insets }) {
@@ -20,42 +53,15 @@ export function TabBar({ state, descriptors, navigation, insets }) {
         },
       ]}
     >
-      {state.routes.map((route, index) => {
-        const isSelected = index === state.index;
-        const color = isSelected ? 'primary' : 'onSurfaceVariant';
-        return (
-          <Touchable
-            key={route.key}
-            role="tab"
-            aria-label={route.name}
-            aria-selected={isSelected}
-            onPress={() => navigation.navigate(route.name)}
-            style={styles.tab}
-            contentStyle={styles.tabContent}
-          >
-            <View
-              style={[
-                styles.indicator,
-                isSelected && { backgroundColor: colors.primaryContainer },
-              ]}
-            >
-              <Icon
-                name={descriptors[route.key].options.icon}
-                size={24}
-                color={color}
-              />
-            </View>
-            <AppText
-              variant="chip"
-              color={color}
-              allowFontScaling={false}
-              style={styles.label}
-            >
-              {route.name}
-            </AppText>
-          </Touchable>
-        );
-      })}
+      {state.routes.map((route, index) => (
+        <Tab
+          key={route.key}
+          name={route.name}
+          icon={descriptors[route.key].options.icon}
+          isSelected={index === state.index}
+          navigation={navigation}
+        />
+      ))}
     </View>
   );
 }

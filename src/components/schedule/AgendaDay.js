@@ -1,29 +1,23 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../config/theme';
-import {
-  listAgendaItems,
-  listAppointmentsOnDate,
-} from '../../domain/doses/agenda';
+import { listAgendaItems } from '../../domain/doses/agenda';
 import { formatDate } from '../../domain/format/dateFormats';
 import { countDaysBetween } from '../../domain/time/dates';
 import { useDoses } from '../../hooks/useDoses';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useIsDateLoaded } from '../../hooks/useIsDateLoaded';
-import { usePatient } from '../../hooks/usePatient';
-import { useRecords } from '../../hooks/useRecords';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
 import { SectionHeader } from '../common/SectionHeader';
 import { Skeleton } from '../common/Skeleton';
 import { AgendaAppointment, AgendaDoseGroup } from './AgendaRows';
+import { useAppointmentsOnDate } from './useAppointmentsOnDate';
 
 function DayItems({ date }) {
-  const { timeZone } = usePatient();
-  const appointments = useRecords('appointment');
   const items = listAgendaItems({
     doses: useDoses(date, date),
-    appointments: listAppointmentsOnDate(appointments, date, timeZone),
+    appointments: useAppointmentsOnDate(date),
   });
   if (items.length === 0) {
     return (

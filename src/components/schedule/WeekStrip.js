@@ -1,4 +1,5 @@
 import clamp from 'lodash/clamp';
+import { memo } from 'react';
 import { FlatList, StyleSheet, View, useWindowDimensions } from 'react-native';
 import { LIMITS } from '../../config/limits';
 import { RADII, SPACING, TOUCH_TARGET_SIZE } from '../../config/theme';
@@ -8,6 +9,7 @@ import { addDays, listDates } from '../../domain/time/dates';
 import { useDialogs } from '../../hooks/useDialogs';
 import { useToday } from '../../hooks/useToday';
 import { AppText } from '../common/AppText';
+import { Deferred } from '../common/Deferred';
 import { Icon } from '../common/Icon';
 import { IconButton } from '../common/IconButton';
 import { Touchable } from '../common/Touchable';
@@ -78,29 +80,36 @@ function WeekControls({ selectedDate, onSelect }) {
   );
 }
 
-function Week({ startDate, selectedDate, onSelect, width }) {
+const Week = memo(function WeekContent({
+  startDate,
+  selectedDate,
+  onSelect,
+  width,
+}) {
   // The margins shrink before a day becomes narrower than a touch target.
   const paddingHorizontal = clamp(
     (width - 7 * TOUCH_TARGET_SIZE) / 2,
     0,
     SPACING.lg,
   );
+  const isOffscreen = startDate !== getWeekStart(selectedDate);
+  const days = listDates(startDate, addDays(startDate, 6)).map(date => (
+    <WeekStripDay
+      key={date}
+      date={date}
+      isSelected={date === selectedDate}
+      onSelect={onSelect}
+    />
+  ));
   return (
     <View
-      aria-hidden={startDate !== getWeekStart(selectedDate)}
+      aria-hidden={isOffscreen}
       style={[styles.week, { width, paddingHorizontal }]}
     >
-      {listDates(startDate, addDays(startDate, 6)).map(date => (
-        <WeekStripDay
-          key={date}
-          date={date}
-          isSelected={date === selectedDate}
-          onSelect={onSelect}
-        />
-      ))}
+      {isOffscreen ? <Deferred>{days}</Deferred> : days}
     </View>
   );
-}
+});
 
 /** The week of `selectedDate`. A press, a swipe, an arrow, Today or the date picker calls `onSelect`. */
 export function WeekStrip({ selectedDate, onSelect }) {

@@ -1,13 +1,12 @@
 import { StyleSheet, View } from 'react-native';
 import { RADII } from '../../config/theme';
-import { listAppointmentsOnDate } from '../../domain/doses/agenda';
 import { formatDate } from '../../domain/format/dateFormats';
 import { formatCount } from '../../domain/format/text';
 import { useAppTheme } from '../../hooks/useAppTheme';
-import { useFormatters } from '../../hooks/useFormatters';
-import { useRecords } from '../../hooks/useRecords';
+import { useToday } from '../../hooks/useToday';
 import { AppText } from '../common/AppText';
 import { Touchable } from '../common/Touchable';
+import { useAppointmentsOnDate } from './useAppointmentsOnDate';
 
 export const WEEK_STRIP_HEIGHT = 68;
 const MAXIMUM_TEXT_SCALE = 1.2;
@@ -15,9 +14,8 @@ const MAXIMUM_TEXT_SCALE = 1.2;
 /** A day of the week strip. A dot marks a day with an appointment. */
 export function WeekStripDay({ date, isSelected, onSelect }) {
   const { colors } = useAppTheme();
-  const { today, timeZone } = useFormatters();
-  const appointments = useRecords('appointment');
-  const count = listAppointmentsOnDate(appointments, date, timeZone).length;
+  const today = useToday();
+  const count = useAppointmentsOnDate(date).length;
   const isToday = date === today;
   const label = [
     formatDate(date, 'ddd D MMMM'),

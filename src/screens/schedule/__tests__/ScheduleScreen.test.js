@@ -87,6 +87,32 @@ describe('agenda', () => {
     expect(screen.getAllByText('Vincristine')).toHaveLength(2);
   });
 
+  test('counts an appointment that began in an earlier month', async () => {
+    const start = parseLocalTime('2026-12-28 09:30');
+    await openSchedule({ appointment: { ...VISIT, start } });
+
+    expect(
+      screen.getByLabelText('Mon 11 January, 1 appointment'),
+    ).toBeOnTheScreen();
+  });
+
+  test('counts an early Sunday appointment that ends on Saturday in UTC', async () => {
+    const family = createTestFamily({
+      patientFields: { timeZone: 'Asia/Tokyo' },
+    });
+    family.addRecord('appointment', {
+      ...VISIT,
+      start: '2027-01-09T22:00:00.000Z',
+      end: '2027-01-09T23:00:00.000Z',
+    });
+    await renderApp(family);
+    await press('Schedule', 'tab');
+
+    expect(
+      screen.getByLabelText(/^Sun 10 January, today, 1 appointment/),
+    ).toBeOnTheScreen();
+  });
+
   test('starts at the date chosen in the picker', async () => {
     await openSchedule({ appointment: VISIT });
 
