@@ -1,4 +1,6 @@
+import findLast from 'lodash/findLast';
 import findLastIndex from 'lodash/findLastIndex';
+import memoize from 'lodash/memoize';
 import { useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 import { LineChart } from 'react-native-chart-kit/v2';
@@ -14,6 +16,8 @@ const TICK_COUNT = 4;
 const MAXIMUM_DOT_COUNT = 31;
 const SPARSE_SERIES = [{ yKey: 'value', strokeWidth: 2.5 }];
 const DENSE_SERIES = [{ yKey: 'value', strokeWidth: 1.5, curve: 'monotone' }];
+
+const formatTickDate = memoize(date => formatDate(date, 'MMM D'));
 
 /**
  * A line through `points` on a date axis that spans `period`, with the latest point marked. `band`
@@ -46,9 +50,10 @@ export function TrendChart({ points, period, band, ...props }) {
     ],
   };
 
+  // chart-kit draws a repeated label only at its first row. An empty one would cost two SVG views a row.
   function formatTick(_position, index) {
-    const { tickDate } = rows[index];
-    return tickDate ? formatDate(tickDate, 'MMM D') : '';
+    const precedingTick = findLast(rows, 'tickDate', index);
+    return formatTickDate(precedingTick?.tickDate ?? period.fromDate);
   }
 
   return (
@@ -64,7 +69,7 @@ export function TrendChart({ points, period, band, ...props }) {
           connectNulls
           decimation={false}
           showHorizontalGridLines
-          labelStrategy="show"
+          labelStrategy="auto"
           formatXLabel={formatTick}
           dots={{
             visible: !isDense,

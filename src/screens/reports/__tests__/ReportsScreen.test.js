@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { Text as SvgText } from 'react-native-svg';
 import {
   TWICE_DAILY,
   buildDoseLog,
@@ -40,6 +41,15 @@ test("a count's chart has a text alternative", async () => {
   ).toHaveAccessibleName(
     'ANC chart. From 0.82 ×10³/µL on Dec 28, 2026 to 0 ×10³/µL on Jan 8. Lowest 0 ×10³/µL on Jan 8. Highest 0.82 ×10³/µL on Dec 28, 2026',
   );
+});
+
+test("a chart's date axis has four labels and no empty one", async () => {
+  await renderReports('bloodCount', BLOOD_COUNTS);
+  const dateLabels = screen
+    .UNSAFE_getAllByType(SvgText)
+    .map(label => label.props.children)
+    .filter(text => !/^[\d.]+$/.test(text));
+  expect(dateLabels).toEqual(['Dec 12', 'Dec 22', 'Dec 31', 'Jan 10']);
 });
 
 test('the ANC trend shows the Low ANC chip and limit', async () => {
