@@ -1,5 +1,5 @@
+import { weakMapMemoize } from '@reduxjs/toolkit';
 import keyBy from 'lodash/keyBy';
-import memoize from 'lodash/memoize';
 import sortBy from 'lodash/sortBy';
 import takeRightWhile from 'lodash/takeRightWhile';
 import uniqBy from 'lodash/uniqBy';
@@ -45,6 +45,9 @@ const WARNING_TYPES = [
 ];
 
 const MINIMUM_LOOKBACK_DAY_COUNT = 7;
+
+// Records are immutable, so a new log derives the plan of no earlier log again.
+const createCachedAdministration = weakMapMemoize(createAdministration);
 
 const listLogs = administrations => administrations.map(item => item.doseLog);
 
@@ -173,9 +176,12 @@ export function listDoseWarnings({
   from,
 }) {
   const medicationsById = keyBy(medications, 'id');
-  const getAdministration = memoize(log =>
-    createAdministration(log, medicationsById[log.medicationId], timeZone),
-  );
+  const getAdministration = log =>
+    createCachedAdministration(
+      log,
+      medicationsById[log.medicationId],
+      timeZone,
+    );
   const givenLogs = listAdministrations(doseLogs);
   return givenLogs.flatMap((doseLog, index) => {
     if (doseLog.givenAt < from) {
