@@ -1,6 +1,7 @@
 import { openEveningPhone } from '../playwright/eveningPhone.js';
 import { test } from '../playwright/fixtures.js';
 import {
+  addLabelPhoto,
   openMedication,
   openMedicationList,
 } from '../playwright/medicationSteps.js';
@@ -72,6 +73,18 @@ test('the agenda and the medication list', async ({ openDemoPhone }) => {
   await capture(phone, 'agenda-groups', { hasVariants: true });
   await openMedicationList(phone);
   await capture(phone, 'medication-icons');
+});
+
+test('a photo as the medication’s icon', async ({ server, openPhone }) => {
+  const phone = await openEveningPhone({ server, openPhone });
+  await openMedicationList(phone);
+  await openMedication(phone, 'Mercaptopurine');
+  await addLabelPhoto(phone, 'MERCAPTOPURINE\n50 mg tablets');
+  await phone.getButton('Open photo 1').waitFor();
+  await phone.press('Back');
+  await capture(phone, 'medication-thumbnail');
+  await phone.openTab('Home');
+  await capture(phone, 'home-thumbnail', { hasVariants: true });
 });
 
 test('a medication’s history', async ({ openDemoPhone }) => {

@@ -1,9 +1,10 @@
-import { Image } from 'react-native';
+import { Image, StyleSheet } from 'react-native';
 import { RADII } from '../../config/theme';
 import {
   getMedicationIcon,
   getMedicationTone,
 } from '../../domain/medications/medicationAppearance';
+import { useAppTheme } from '../../hooks/useAppTheme';
 import { useFontScale } from '../../hooks/useFontScale';
 import { useRecord } from '../../hooks/useRecords';
 import { IconTile } from '../common/IconTile';
@@ -13,15 +14,18 @@ import { usePhotoFile } from '../photos/usePhotoFile';
 const DELETED_MEDICATION_ICON = 'medication-outline';
 
 function PhotoThumbnail({ photo, size, fallback }) {
+  const { colors } = useAppTheme();
   const { uri } = usePhotoFile(photo);
-  const style = { width: size, height: size, borderRadius: RADII.control };
   return uri ? (
     <Image
       source={{ uri }}
       resizeMethod="resize"
       accessibilityIgnoresInvertColors
       aria-hidden
-      style={style}
+      style={[
+        styles.photo,
+        { width: size, height: size, borderColor: colors.outlineVariant },
+      ]}
     />
   ) : (
     fallback
@@ -54,3 +58,8 @@ export function MedicationIcon({ medicationId, size = 44 }) {
     tile
   );
 }
+
+const styles = StyleSheet.create({
+  // Without a border, a white label has no edge on a white card.
+  photo: { borderWidth: 1, borderRadius: RADII.control },
+});
