@@ -6,7 +6,7 @@ import { promisify } from 'node:util';
 import omit from 'lodash/omit';
 import { expect, onTestFinished, test } from 'vitest';
 import { getDatabaseUrl } from '../../server/dev/databases.js';
-import { selectUser } from '../../src/store/selectors';
+import { selectPatients, selectUser } from '../../src/store/selectors';
 import { selectMissingWrites } from '../../src/store/selectors/syncSelectors';
 import {
   createFamily,
@@ -71,6 +71,41 @@ test('after a restore, the phones send every lost write again with its id, autho
   const family = await loseWrites();
   await syncAll(family.phones);
   expect(await readContent(family)).toEqual(family.formerRecords);
+});
+
+test.each([
+  'appointment',
+  'bloodCount',
+  'handover',
+  'hospitalStay',
+  'provider',
+  'sideEffect',
+])('after a restore, a lost %s is sent again', async entityType => {
+  const family = await createFamily(server, ['Dana']);
+  const readRecords = async () =>
+    (await family.readServerRecords(entityType)).map(record =>
+      omit(record, 'revision', 'createdAt'),
+    );
+  const restoreDatabase = await backUpDatabase();
+  await family.createSharedRecord(entityType);
+  const [formerRecord] = await readRecords();
+  await restoreDatabase();
+
+  await syncAll(family.phones);
+
+  expect(await readRecords()).toEqual([formerRecord]);
+});
+
+test('after a restore, the owner’s phone repeats a removal from the team', async () => {
+  const { phones, patientId } = await createFamily(server);
+  const [dana, luis] = phones;
+  const restoreDatabase = await backUpDatabase();
+  await dana.services.team.removeCaregiver({ patientId, userId: luis.user.id });
+  await restoreDatabase();
+
+  await syncAll(phones);
+
+  expect(luis.select(selectPatients)).toEqual([]);
 });
 
 test('after a restore, a phone lists what the other phone has not sent again', async () => {
