@@ -36,7 +36,7 @@ test('a replaced handover does not resume when its replacement ends', () => {
 });
 
 test('a handover to a removed caregiver has no effect', () => {
-  const memberships = [{ userId: 'rose', removedAt: NOW }];
+  const memberships = [{ userId: 'rose', removedAt: NOW }, { userId: 'luis' }];
   expect(findHandover({ memberships })).toBeUndefined();
 });
 

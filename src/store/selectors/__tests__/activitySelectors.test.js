@@ -3,9 +3,13 @@ import {
   createTestFamily,
   createTestPhone,
 } from '../../../../dev/testing/createTestPhone';
+import {
+  buildDoseLog,
+  buildMedication,
+} from '../../../../dev/testing/doseFixtures';
 import validRecords from '../../../../rule-cases/validRecords.json';
 import { addMinutes } from '../../../domain/time/dates';
-import { selectUnseenEvents } from '../activitySelectors';
+import { selectDoseChange, selectUnseenEvents } from '../activitySelectors';
 import { createTimelineSelector } from '../timelineSelectors';
 
 const getInstant = minuteCount => addMinutes(TEST_NOW, minuteCount);
@@ -69,6 +73,34 @@ describe('selectUnseenEvents', () => {
 
     expect(await countUnseenEvents(family)).toBe(1);
   });
+});
+
+test.each([
+  ['the user’s log of the new amount clears a dose’s change', 'dana', false],
+  ['another caregiver’s log of it does not', 'luis', true],
+])('%s', async (_title, author, isChangeExpected) => {
+  const family = createTestFamily();
+  const [formerValues, newValues] = [50, 25].map(doseAmount =>
+    buildMedication('Senna', { doseAmount }),
+  );
+  const medication = family.addRecord('medication', newValues);
+  addEvent(family, {
+    subjectType: 'medication',
+    subjectId: medication.id,
+    operation: 'update',
+    formerValues,
+    newValues,
+  });
+  const doseLog = buildDoseLog(medication, '2027-01-10 08:00');
+  family.addRecord('doseLog', doseLog, family[author]);
+  const { store } = await createTestPhone(family);
+
+  const change = selectDoseChange(store.getState(), family.patientId, {
+    ...doseLog,
+    scheduledDate: '2027-01-11',
+  });
+
+  expect(change !== null).toBe(isChangeExpected);
 });
 
 describe('selectTimeline', () => {
