@@ -23,6 +23,21 @@ test('summary', async ({ openDemoPhone }) => {
   await capture(phone, 'summary-export-failed', { hasVariants: true });
 });
 
+test('summary during a hospital stay', async ({ openDemoPhone }) => {
+  const phone = await openDemoPhone();
+  await phone.createRecord('hospitalStay', {
+    startsAt: START_TIME,
+    endsAt: null,
+    note: 'Fever, ward 4',
+  });
+  await openFromMore(phone, 'Summary');
+  await phone
+    .getText(/^In hospital since Jan/)
+    .last()
+    .scrollIntoViewIfNeeded();
+  await capture(phone, 'summary-hospital-stay', { hasVariants: true });
+});
+
 test('summary of a new patient', async ({ openPhone }) => {
   const phone = await openPhone();
   await phone.signIn(createEmail('dana'), 'Dana');

@@ -207,11 +207,20 @@ test('a bound entered with the toggle is listed as a low bound', async () => {
   expect(screen.getByLabelText('ANC <0.5 ×10³/µL, low')).toBeOnTheScreen();
 });
 
-test('a typed "<" is stored as a bound', async () => {
+test.each([
+  ['WBC', '<0,1', { wbc: 0.1, isWbcBound: true }],
+  ['Platelets', '< 5', { platelets: 5, isPlateletsBound: true }],
+])('stores %s %j as a bound', async (label, text, expected) => {
   const phone = await openNewForm();
-  await fill('Platelets', '< 5');
+  await fill(label, text);
   await press('Save counts');
-  expect(phone.listRecords('bloodCount')).toMatchObject([
-    { platelets: 5, isPlateletsBound: true },
-  ]);
+  expect(phone.listRecords('bloodCount')).toMatchObject([expected]);
+});
+
+test('stores platelets "142 000" per µL as 142', async () => {
+  const phone = await openNewForm();
+  await chooseUnit('Platelets', 'per µL');
+  await fill('Platelets', '142 000');
+  await press('Save counts');
+  expect(phone.listRecords('bloodCount')).toMatchObject([{ platelets: 142 }]);
 });
