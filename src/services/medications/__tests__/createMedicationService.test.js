@@ -75,8 +75,7 @@ async function createScenario() {
     getRecords: type => selectRecords(store.getState(), patientId, type),
     listAlerts: () =>
       selectDoseAlerts(store.getState(), patientId, family.clock.getNow()),
-    getQueuedFields: () =>
-      selectPendingMutations(store.getState()).map(({ fields }) => fields),
+    getQueue: () => selectPendingMutations(store.getState()),
     async releasePubchem() {
       releaseResponses();
       await jest.advanceTimersByTimeAsync(1000);
@@ -127,7 +126,9 @@ test('an edit of only the instructions sends no other field', async () => {
   const scenario = await createScenario();
   scenario.api.setOnline(false);
   await scenario.editMedication('senna', { instructions: 'With food' });
-  expect(scenario.getQueuedFields()).toEqual([{ instructions: 'With food' }]);
+  expect(scenario.getQueue().map(({ fields }) => fields)).toEqual([
+    { instructions: 'With food' },
+  ]);
 });
 
 test('an edit that began before a stop leaves the medication stopped', async () => {
@@ -265,3 +266,43 @@ test('deleteMedication deletes its holds and photos and keeps its logs', async (
     0, 0, 1,
   ]);
 });
+
+test('a resume with a new amount makes the end of the hold depend on that amount', async () => {
+  const scenario = await createScenario();
+  scenario.addRecord('medicationHold', {
+    medicationId: 'senna',
+    startsAt: addMinutes(TEST_NOW, -60),
+  });
+  await scenario.syncNow();
+  scenario.api.setOnline(false);
+  await scenario.updateMedication({
+    medication: scenario.getMedication('senna'),
+    fields: { name: 'Senna', schedules: [buildSchedule({ doseAmount: 1 })] },
+    isResuming: true,
+  });
+  expect(scenario.getQueue()).toMatchObject([
+    { entityId: 'senna' },
+    { entityType: 'medicationHold', prerequisiteId: 'senna' },
+  ]);
+});
+
+test.each([
+  [false, 'late'],
+  [true, 'untracked'],
+])(
+  'with startsWithNextDose %s, the elapsed dose of a new medication is %s',
+  async (startsWithNextDose, expectedStatus) => {
+    const scenario = await createScenario();
+    await scenario.createMedication({
+      patientId: scenario.patientId,
+      id: 'aspirin',
+      fields: { ...FIELDS, startsWithNextDose },
+    });
+    const [dose] = generateTestDoses({
+      medications: [scenario.getMedication('aspirin')],
+      fromDate: '2027-01-10',
+      now: TEST_NOW,
+    });
+    expect(dose.status).toBe(expectedStatus);
+  },
+);
