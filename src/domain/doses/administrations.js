@@ -10,14 +10,16 @@ import { getPlannedIntervals } from './doseIntervals';
 import { getDoseDate } from './doseLogs';
 import { getDoseKey } from './doses';
 
+/** @typedef {import('../../api/schema').components['schemas']} Schemas */
+
 /** The interval of an as-needed medication without `minimumIntervalMinutes`. */
 const DEFAULT_AS_NEEDED_INTERVAL_MINUTES = 4 * 60;
 
 /**
  * A Given log, with the plan that was in force when it was given.
  * @typedef {object} Administration
- * @property {object} doseLog
- * @property {object} [medication] Undefined once it is deleted.
+ * @property {Schemas['DoseLog']} doseLog
+ * @property {Schemas['Medication']} [medication] Undefined once it is deleted.
  * @property {string} doseKey
  * @property {string} date The date of its dose.
  * @property {boolean} isAsNeeded False also for an extra dose of a scheduled medication.
@@ -31,7 +33,11 @@ function countPlannedDoses(schedules, date) {
   );
 }
 
-/** @returns {Administration} */
+/**
+ * @param {Schemas['DoseLog']} doseLog
+ * @param {Schemas['Medication']} medication
+ * @returns {Administration}
+ */
 export function createAdministration(doseLog, medication, timeZone) {
   const { givenAt, scheduledTime } = doseLog;
   const date = getDoseDate(doseLog, timeZone);

@@ -17,6 +17,8 @@ import {
 import { listAdministrations } from './doseLogs';
 import { findHoldAt } from './doses';
 
+/** @typedef {import('../../api/schema').components['schemas']} Schemas */
+
 // One rule set compares Given logs with the plan. Before a log is saved or its time is changed, the
 // warnings that involve it require confirmation, and the log stores their keys. Any warning that
 // no log confirms, because a phone was offline, is an alert on every phone.
@@ -24,9 +26,9 @@ import { findHoldAt } from './doses';
 /**
  * @typedef {object} DoseWarning
  * @property {'held'|'heldDose'|'stopped'|'sameDose'|'dailyMaximum'|'interval'|'plannedCount'} type
- * @property {object[]} doseLogs The logs involved, in time order.
+ * @property {Schemas['DoseLog'][]} doseLogs The logs involved, in time order.
  * @property {string} [causeId] The hold's id, the instant of the stop or the planned date.
- * @property {object} [hold] For `held` and `heldDose`.
+ * @property {Schemas['MedicationHold']} [hold] For `held` and `heldDose`.
  * @property {?number} [limit] The label's minutes or count, or the planned count.
  */
 
@@ -55,7 +57,10 @@ function isStoppedAt(medication, instant) {
   return Boolean(medication?.stoppedAt) && medication.stoppedAt <= instant;
 }
 
-/** Returns how many minutes apart two logs of `medications` can be and still share a warning. */
+/**
+ * Returns how many minutes apart two logs of `medications` can be and still share a warning.
+ * @param {Schemas['Medication'][]} medications
+ */
 export function getLookbackMinutes(medications) {
   const halfCycles = medications.flatMap(({ schedules }) =>
     schedules.map(({ recurrence }) => (recurrence?.cycleDayCount ?? 0) / 2),
@@ -77,6 +82,9 @@ function findHoldWarning(doseLog, medicationHolds) {
 /**
  * Lists the warnings of a Given log that concern a hold or the stop. `held` means that a hold covers
  * `givenAt`, and `heldDose` that one already covered only the dose's planned time.
+ * @param {Schemas['DoseLog']} doseLog
+ * @param {Schemas['Medication']} medication
+ * @param {Schemas['MedicationHold'][]} medicationHolds
  * @returns {DoseWarning[]}
  */
 export function listSuspensionWarnings(doseLog, medication, medicationHolds) {
@@ -166,6 +174,10 @@ function listAdministrationWarnings(administration, earlierItems, holds) {
 /**
  * Lists the warnings whose latest log was given at or after `from`, confirmed or not. `doseLogs`
  * must reach `getLookbackMinutes` further back.
+ * @param {object} options
+ * @param {Schemas['DoseLog'][]} options.doseLogs
+ * @param {Schemas['Medication'][]} options.medications
+ * @param {Schemas['MedicationHold'][]} options.medicationHolds
  * @returns {DoseWarning[]}
  */
 export function listDoseWarnings({
@@ -209,6 +221,9 @@ export function listDoseWarnings({
 /**
  * Lists the warnings that `doseLog` would share once it is saved among `doseLogs`, where it replaces
  * any log with its id. Other options are those of `listDoseWarnings`.
+ * @param {object} options
+ * @param {Schemas['DoseLog']} options.doseLog
+ * @param {Schemas['DoseLog'][]} options.doseLogs
  */
 export function listLogWarnings({ doseLog, doseLogs, ...options }) {
   const { id, givenAt } = doseLog;
@@ -223,7 +238,10 @@ export function listLogWarnings({ doseLog, doseLogs, ...options }) {
   }).filter(warning => warning.doseLogs.some(log => log.id === id));
 }
 
-/** Lists the `confirmedWarningKeys` with which `doseLog` confirms `warning`. */
+/**
+ * Lists the `confirmedWarningKeys` with which `doseLog` confirms `warning`.
+ * @param {Schemas['DoseLog']} doseLog
+ */
 export function listConfirmationKeys(
   { type, causeId, doseLogs = [] },
   doseLog,
@@ -232,7 +250,10 @@ export function listConfirmationKeys(
   return [causeId, ...otherIds].filter(Boolean).map(id => `${type}/${id}`);
 }
 
-/** Returns whether the author of `doseLog` confirmed `warning`. */
+/**
+ * Returns whether the author of `doseLog` confirmed `warning`.
+ * @param {Schemas['DoseLog']} doseLog
+ */
 export function isConfirmedBy(warning, doseLog) {
   return listConfirmationKeys(warning, doseLog).every(key =>
     doseLog.confirmedWarningKeys?.includes(key),
