@@ -40,6 +40,7 @@ test.each([
 
 test.each([
   [3.4, 'thousandsPerMicroliter', 1.8, 'thousandsPerMicroliter'],
+  [0.1, 'thousandsPerMicroliter', 0.1, 'thousandsPerMicroliter'],
   [0.9, 'perMicroliter', 80, 'perMicroliter'],
   [3.4, 'perMicroliter', 1.8, 'thousandsPerMicroliter'],
   [3.4, 'perMicroliter', 52.5, null],

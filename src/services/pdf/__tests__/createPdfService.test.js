@@ -39,6 +39,30 @@ test('markup in a note is escaped and non-Latin characters are unchanged', async
   );
 });
 
+test('markup in names is escaped', async () => {
+  const markup = '<img src=x>';
+  const family = createTestFamily({
+    patientFields: { name: markup, diagnosis: markup, allergies: [markup] },
+  });
+  family.addRecord('provider', { name: markup, isOnCall: false });
+
+  const { adapters } = await exportPdf(family);
+
+  expect(adapters.pdfRenderer.getDocuments()[0].html).not.toContain('<img');
+});
+
+test('a note that continues in another column keeps every word', async () => {
+  const words = Array.from({ length: 500 }, (_, index) => `word${index}`);
+  const family = createTestFamily();
+  const note = words.join(' ');
+  family.addRecord('moodEntry', { score: 4, at: TEST_NOW, note });
+
+  const { adapters } = await exportPdf(family);
+
+  const [{ html }] = adapters.pdfRenderer.getDocuments();
+  expect(html.match(/word\d+/g)).toEqual(words);
+});
+
 test('sign-out deletes the rendered file', async () => {
   const { adapters, services } = await exportPdf(createTestFamily());
 

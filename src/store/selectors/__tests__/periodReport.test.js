@@ -153,3 +153,26 @@ test('the count table has the period’s sets, with bounds and low values marked
     ['Jan 4', 'Low <0.1', '–', '–', '40'],
   ]);
 });
+
+describe('with vomiting at 39.2 °C and a reading of 37.2 °C', () => {
+  beforeEach(() => {
+    family.addRecord('sideEffect', {
+      kind: 'vomiting',
+      severity: 2,
+      temperatureC: 39.2,
+      at: TEST_NOW,
+    });
+    family.addRecord('sideEffect', {
+      kind: 'fever',
+      temperatureC: 37.2,
+      at: TEST_NOW,
+    });
+  });
+
+  test.each([
+    ['Fevers', '39.2 °C (102.6 °F)'],
+    ['Side effects', 'Vomiting'],
+  ])('%s lists only %s', async (sectionTitle, title) => {
+    expect((await getSection(sectionTitle)).rows).toMatchObject([{ title }]);
+  });
+});
