@@ -178,3 +178,12 @@ test('all networks together get 100 comparisons with an address’s codes in a d
 
   expect(comparisonCount).toBe(100);
 });
+
+test('an address gets 100 codes a day from all networks together', async () => {
+  for (let round = 0; round < 11; round += 1) {
+    await endShortWindows();
+    await repeatRequest(10, index => requestCode(`203.0.${round}.${index}`));
+  }
+
+  expect(listCodes()).toHaveLength(100);
+});

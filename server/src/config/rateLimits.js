@@ -31,6 +31,12 @@ export const RATE_LIMITS = {
     duration: 10 * MINUTE,
     cause: 'Several codes were just sent to this address. Use one of them.',
   },
+  dailyCodesPerEmail: {
+    points: 100,
+    duration: DAY,
+    cause:
+      'Too many codes were sent to this address today. A passkey still works.',
+  },
   guessesPerEmailAndNetwork: {
     points: 40,
     duration: DAY,

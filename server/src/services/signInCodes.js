@@ -47,6 +47,7 @@ export async function sendSignInCode(dependencies, { email, network }) {
     dailyCodesPerEmailAndNetwork: `${email} ${network}`,
     codesPerEmailAndNetwork: `${email} ${network}`,
     codesPerEmail: email,
+    dailyCodesPerEmail: email,
   };
   const id = await runInTransaction(dependencies, async scope => {
     await consumeRateLimits(scope, limitSubjects);

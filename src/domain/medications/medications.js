@@ -3,6 +3,7 @@ import sortBy from 'lodash/sortBy';
 import { generateDoses, isAwaitingLog } from '../doses/doses';
 import { toLocalDate } from '../time/timeZones';
 import { clipSchedules, listLastSchedules, listNextDates } from './schedules';
+import { getScheduleVersions } from './scheduleVersions';
 
 /** @typedef {import('../../api/schema').components['schemas']} Schemas */
 
@@ -48,7 +49,7 @@ export function listCurrentHolds({ medicationId, medicationHolds, now }) {
 }
 
 /**
- * Returns stopped, ended (every schedule ended before today), held or active.
+ * Returns stopped, ended (every schedule of every version ended before today), held or active.
  * @param {object} options
  * @param {Schemas['Medication']} options.medication
  * @param {Schemas['MedicationHold'][]} options.medicationHolds
@@ -63,7 +64,10 @@ export function getMedicationStatus({
     return 'stopped';
   }
   const today = toLocalDate(now, timeZone);
-  if (listCurrentSchedules(medication, today).length === 0) {
+  if (
+    listCurrentSchedules(medication, today).length === 0 &&
+    !getScheduleVersions(medication, today)
+  ) {
     return 'ended';
   }
   const currentHolds = listCurrentHolds({

@@ -57,6 +57,15 @@ export function renderPdfHtml(summary, periodReport) {
     {
       title: 'Care summary',
       sections: [
+        ...(summary.staleText
+          ? [
+              {
+                title: 'Not up to date',
+                rows: [],
+                emptyText: summary.staleText,
+              },
+            ]
+          : []),
         buildPatientSection(summary),
         summary.temperatureSection,
         ...summary.sections,

@@ -18,6 +18,13 @@ export function getConflictTitle({ conflicts }, userId) {
  */
 export function describeConflicts({ entityType, conflicts }, record, context) {
   const { fields } = getRecordType(entityType);
+  // A formatter can read other fields of its group, such as a count's bound flag.
+  const lostRecord = {
+    ...record,
+    ...Object.fromEntries(
+      conflicts.map(({ field, lostValue }) => [field, lostValue]),
+    ),
+  };
   return conflicts
     .filter(conflict => conflict.field in fields)
     .filter(
@@ -29,12 +36,9 @@ export function describeConflicts({ entityType, conflicts }, record, context) {
       const formatValue = value =>
         formatFieldValue(field, value, record, context);
       const currentValue = name in record ? record[name] : storedValue;
-      const [lostText, currentText] = formatFieldPair(
-        field,
-        [lostValue, currentValue],
-        record,
-        context,
-      );
+      const values = [lostValue, currentValue];
+      const [lostText] = formatFieldPair(field, values, lostRecord, context);
+      const [, currentText] = formatFieldPair(field, values, record, context);
       const isUnchanged =
         formatValue(currentValue) === formatValue(storedValue);
       return {

@@ -34,6 +34,7 @@ import {
  *   latestTemperatures: Schemas['SideEffect'][],
  *   activeFevers: Schemas['SideEffect'][],
  *   latestCounts: Record<string, ?object>,
+ *   staleSyncTime?: ?string,
  * }} SummaryRecords
  */
 
@@ -75,6 +76,9 @@ export function buildSummary(records) {
     diagnosis: patient.diagnosis,
     allergies: patient.allergies,
     timeText: `${formatDate(format.today)}, ${formatTime(now, { timeZone, uses24HourClock })} (${formatTimeZone(timeZone)})`,
+    staleText:
+      records.staleSyncTime &&
+      `This phone was last updated ${format.formatInstant(records.staleSyncTime)}. Other caregivers’ newer entries are missing.`,
     temperatureSection: removeBlankText(
       buildTemperatureSection(records, format),
     ),

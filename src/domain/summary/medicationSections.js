@@ -106,18 +106,7 @@ function getStatus(medication, { medicationHolds, patient, now }) {
     return 'deleted';
   }
   const { timeZone } = patient;
-  const status = getMedicationStatus({
-    medication,
-    medicationHolds,
-    timeZone,
-    now,
-  });
-  // The stored schedules are only one of the unresolved versions.
-  const hasVersions = getScheduleVersions(
-    medication,
-    toLocalDate(now, timeZone),
-  );
-  return status === 'ended' && hasVersions ? 'active' : status;
+  return getMedicationStatus({ medication, medicationHolds, timeZone, now });
 }
 
 /**

@@ -4,6 +4,7 @@ import {
   selectPeriodReport,
   selectSummary,
 } from '../../store/selectors/summarySelectors';
+import { selectStaleSyncTime } from '../../store/selectors/syncSelectors';
 
 /** Creates the service that renders a patient's summary on the phone and shares it. */
 export function createPdfService({
@@ -23,6 +24,7 @@ export function createPdfService({
       now: clock.getNow(),
       uses24HourClock: clock.uses24HourClock(),
       temperatureUnit,
+      staleSyncTime: selectStaleSyncTime(state),
     };
     const summary = selectSummary(state, patientId, options);
     const periodReport =

@@ -73,8 +73,8 @@ function readSummary(state, patientId, options) {
 }
 
 /**
- * `selectSummary(state, patientId, {now, uses24HourClock, temperatureUnit})` returns the result of
- * `buildSummary`. It is rebuilt only when the records, the queue, the settings or an option change.
+ * `selectSummary(state, patientId, {now, uses24HourClock, temperatureUnit, staleSyncTime?})` returns
+ * the result of `buildSummary`. It is rebuilt only when the records, the queue, the settings or an option change.
  */
 export const selectSummary = createSelector(
   [
@@ -85,6 +85,7 @@ export const selectSummary = createSelector(
     (state, patientId, { now }) => now,
     (state, patientId, { uses24HourClock }) => uses24HourClock,
     (state, patientId, { temperatureUnit }) => temperatureUnit,
+    (state, patientId, { staleSyncTime }) => staleSyncTime,
   ],
   (
     records,
@@ -94,11 +95,13 @@ export const selectSummary = createSelector(
     now,
     uses24HourClock,
     temperatureUnit,
+    staleSyncTime,
   ) =>
     readSummary({ records, queue, settings }, patientId, {
       now,
       uses24HourClock,
       temperatureUnit,
+      staleSyncTime,
     }),
   { memoize: lruMemoize, argsMemoize: lruMemoize },
 );

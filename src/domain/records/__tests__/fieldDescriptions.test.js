@@ -200,3 +200,15 @@ describe('describeFields', () => {
     expect(describeFields(mutation, {}, context)).toEqual(expectedRows);
   });
 });
+
+test('a conflict states a lost bound as a bound', () => {
+  const conflicts = [
+    { field: 'platelets', lostValue: 5, storedValue: 12 },
+    { field: 'isPlateletsBound', lostValue: true, storedValue: false },
+  ];
+  const record = { platelets: 12, isPlateletsBound: false };
+
+  expect(
+    describeConflicts({ entityType: 'bloodCount', conflicts }, record, context),
+  ).toMatchObject([{ lostText: expect.stringMatching(/^<5/) }]);
+});

@@ -110,3 +110,25 @@ test('siblings’ files have different names', async () => {
     'Eva Rivera care summary 2027-01-10',
   ]);
 });
+
+describe('the note about missing entries', () => {
+  async function renderAfterMinutes(minuteCount) {
+    const family = createTestFamily();
+    const { services, adapters } = await createTestPhone(family);
+    family.api.setOnline(false);
+    family.clock.advanceMinutes(minuteCount);
+    await services.pdf.exportSummary({
+      patientId: family.patientId,
+      temperatureUnit: 'C',
+    });
+    return adapters.pdfRenderer.getDocuments()[0].html;
+  }
+
+  test('names the last sync of a phone that has been offline', async () => {
+    expect(await renderAfterMinutes(90)).toMatch(/last updated Jan 10, 9:41/);
+  });
+
+  test('is absent just after a sync', async () => {
+    expect(await renderAfterMinutes(0)).not.toMatch(/last updated/);
+  });
+});
