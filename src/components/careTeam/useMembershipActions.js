@@ -10,7 +10,7 @@ import { useServices } from '../../hooks/useServices';
 import { useSnackbar } from '../../hooks/useSnackbar';
 import { selectUnsentCounts } from '../../store/selectors/unsentSelectors';
 
-/** Returns the changes to the patient's team. Each asks first, and rejects if the server refuses. */
+/** Returns the changes to the patient's team. Each requires confirmation, and rejects if the server refuses. */
 export function useMembershipActions() {
   const store = useStore();
   const { team } = useServices();
